@@ -1,0 +1,43 @@
+import { DAY_MS } from '../common/dates.js';
+import { LINK_PREFIX } from '../common/links.js';
+import { foldWidth, plainCode } from '../common/text.js';
+
+// No 0, O, 1, I or L, which are mistaken for each other.
+const ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
+export const INVITE_CODE_LENGTH = 8;
+export const INVITE_DAYS = 7;
+
+/** `randomBelow(n)` gives a whole number under n, and must be unguessable. */
+export const newInvite = (randomBelow, now) => ({
+  inviteCode: Array.from(
+    { length: INVITE_CODE_LENGTH },
+    () => ALPHABET[randomBelow(ALPHABET.length)],
+  ).join(''),
+  inviteExpiresAt: new Date(now.getTime() + INVITE_DAYS * DAY_MS).toISOString(),
+});
+
+/** `ABCD-2345`, which is easier to read aloud. */
+export const spellInviteCode = (code) => `${code.slice(0, 4)}-${code.slice(4)}`;
+
+export const inviteLink = (code) => `${LINK_PREFIX}join/${code}`;
+
+const HALF = `[${ALPHABET}]{4}`;
+// Surest first: a team's name in a pasted invite can look like a code, and its link cannot.
+const SPELLINGS = [
+  new RegExp(`${inviteLink('')}([a-z0-9]{8})\\b`, 'gi'),
+  new RegExp(`\\b(${HALF}-${HALF})\\b`, 'g'),
+  new RegExp(`\\b(${HALF} ?${HALF})\\b`, 'g'),
+  new RegExp(`\\b(${HALF}-${HALF})\\b`, 'gi'),
+];
+
+/** The different codes that a typed code or a whole pasted invite could mean. */
+export const inviteCodesIn = (text) => {
+  const typed = plainCode(text);
+  if (typed.length === INVITE_CODE_LENGTH && /^[A-Z0-9]+$/.test(typed)) return [typed];
+  const folded = foldWidth(text);
+  for (const spelling of SPELLINGS) {
+    const codes = Array.from(folded.matchAll(spelling), ([, code]) => plainCode(code));
+    if (codes.length > 0) return Array.from(new Set(codes));
+  }
+  return [];
+};

@@ -1,0 +1,13 @@
+import { defineRefusals } from '../common/refusal.js';
+
+export const MAX_MEMBERS = 500;
+export const MAX_TEAMS = 50;
+
+export const teamRefusals = defineRefusals({
+  wrongTeamName: [400, 'Deleting a team takes its name.'],
+  lastAdmin: [409, 'A team keeps at least one admin.'],
+  teamFull: [409, `A team has at most ${MAX_MEMBERS} members.`, { max: MAX_MEMBERS }],
+  tooManyTeams: [409, `A person is in at most ${MAX_TEAMS} teams.`, { max: MAX_TEAMS }],
+  inviteInvalid: [410, 'This invite is no longer valid'],
+  tooManyInviteTries: [429, '10 wrong invite codes in 15 minutes. Try again later.'],
+});

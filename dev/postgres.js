@@ -1,0 +1,41 @@
+/** Databases of our own, on the server that DATABASE_URL names or else on the local one. */
+import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+// Debian lets the current user in without a password on its socket alone.
+const DEBIAN_SOCKETS = '/var/run/postgresql';
+
+const localServerUrl = () => {
+  const host = existsSync(DEBIAN_SOCKETS) ? encodeURIComponent(DEBIAN_SOCKETS) : 'localhost';
+  return `postgres://${encodeURIComponent(userInfo().username)}@${host}/postgres`;
+};
+
+const serverUrl = process.env.DATABASE_URL || localServerUrl();
+
+const urlOf = (name) => serverUrl.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
+
+const ask = async (statement, values) => {
+  const client = new pg.Client({ connectionString: serverUrl, connectionTimeoutMillis: 5000 });
+  await client.connect().catch((cause) => {
+    const reason = cause.message || cause.code;
+    throw new Error(`Cannot reach PostgreSQL (${reason}). Start it, or set DATABASE_URL.`);
+  });
+  return client.query(statement, values).finally(() => client.end());
+};
+
+export const dropDatabase = (name) =>
+  ask(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`);
+
+export const ensureDatabase = async (name) => {
+  const { rowCount } = await ask('SELECT FROM pg_database WHERE datname = $1', [name]);
+  const isNew = rowCount === 0;
+  if (isNew) {
+    await ask(`CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`);
+  }
+  return { url: urlOf(name), isNew, drop: () => dropDatabase(name) };
+};
+
+export const createThrowawayDatabase = () =>
+  ensureDatabase(`takkyu_biyori_test_${randomBytes(6).toString('hex')}`);

@@ -1,0 +1,29 @@
+CREATE TABLE teams (
+  id uuid PRIMARY KEY,
+  name text NOT NULL,
+  region text,
+  invite_code text UNIQUE,
+  invite_expires_at timestamptz(3),
+  created_by uuid NOT NULL REFERENCES users,
+  created_at timestamptz(3) NOT NULL
+);
+
+CREATE TABLE memberships (
+  team_id uuid NOT NULL REFERENCES teams ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  role text NOT NULL CHECK (role IN ('admin', 'treasurer', 'member')),
+  status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'removed')),
+  joined_at timestamptz(3) NOT NULL,
+  -- The code in force when an admin removed this person, which will not let them back in.
+  barred_invite_code text,
+  PRIMARY KEY (team_id, user_id)
+);
+CREATE INDEX ON memberships (user_id);
+
+CREATE TABLE calendars (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  user_id uuid UNIQUE REFERENCES accounts ON DELETE CASCADE,
+  team_id uuid UNIQUE REFERENCES teams ON DELETE CASCADE,
+  color text NOT NULL,
+  CHECK (num_nonnulls(user_id, team_id) = 1)
+);

@@ -1,0 +1,69 @@
+import etag from '@fastify/etag';
+import helmet from '@fastify/helmet';
+import { check } from '@takkyu/core/common/check.js';
+import { commonRefusals } from '@takkyu/core/common/refusals.js';
+import Fastify, { LogController } from 'fastify';
+import sql from 'sql-template-tag';
+import { features } from './features/index.js';
+import { replyWithError } from './platform/errors.js';
+import { startJobs } from './platform/jobs.js';
+import { createLimits } from './platform/limits.js';
+import { createLive } from './platform/live.js';
+import { loggerOptions, logRequest } from './platform/logging.js';
+import { requireSession } from './platform/sessions.js';
+import { admitSockets, openSockets } from './platform/sockets.js';
+
+const MAX_BODY_BYTES = 256 * 1024;
+
+const validateWithCore =
+  ({ schema }) =>
+  (input) => {
+    try {
+      return { value: check(schema, input) };
+    } catch (error) {
+      return { error };
+    }
+  };
+
+/** Builds HTTP, sockets and jobs. They start with `listen` and stop with `close`. */
+export const buildApp = ({ db, mailer, clock, settings }) => {
+  const app = Fastify({
+    logger: loggerOptions(settings),
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: settings.TRUST_PROXY,
+    frameworkErrors: replyWithError,
+    return503OnClosing: false,
+  });
+  const io = openSockets(app, db);
+  const limits = createLimits(db, settings);
+  const context = { db, mailer, clock, settings, limits, live: createLive(io), log: app.log };
+  admitSockets(io, context, features);
+
+  app.decorate('context', context);
+  app.decorateRequest('userId', '');
+  app.decorateRequest('sessionId', '');
+  app.setValidatorCompiler(validateWithCore);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(async () => {
+    throw commonRefusals.notFound();
+  });
+  app.register(helmet);
+  app.register(etag);
+  app.addHook('onRequest', requireSession(context));
+  app.addHook('onResponse', logRequest);
+
+  app.get('/health', { config: { public: true } }, async (_request, reply) => {
+    await db.run(sql`SELECT`);
+    return reply.code(204).send();
+  });
+  for (const { routes } of features) app.register(async (scope) => routes(scope, context));
+
+  let stopJobs;
+  app.addHook('onReady', async () => {
+    stopJobs = await startJobs(context, features);
+  });
+  app.addHook('onClose', async () => stopJobs?.());
+
+  return app;
+};

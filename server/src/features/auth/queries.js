@@ -1,0 +1,63 @@
+import { MAILED_CODE } from '@takkyu/core/auth/schemas.js';
+import { PERSONAL_COLOR } from '@takkyu/core/common/colors.js';
+import sql, { raw } from 'sql-template-tag';
+
+/** The path of the photo of the `users` row called `alias`, or null. */
+export const photoUrlOf = (alias) => raw(`'/photos/' || ${alias}.photo_id`);
+
+/** A person as only they may see themselves, e-mail address included. */
+export const findOwnUser = (db, userId) =>
+  db.row(sql`
+    SELECT u.id, a.email, u.display_name AS "displayName", ${photoUrlOf('u')} AS "photoUrl",
+      u.play_style AS "playStyle", u.racket, u.rubber, u.region, u.region_detail AS "regionDetail",
+      u.discoverable, u.language, u.created_at AS "createdAt"
+    FROM users u JOIN accounts a ON a.user_id = u.id
+    WHERE u.id = ${userId}`);
+
+/** Makes the person, their account and their calendar. Resolves to 0 if the address is taken. */
+export const insertAccount = (db, { userId, email, passwordHash, language }, now) =>
+  db.run(sql`
+    WITH person AS (
+      INSERT INTO users (id, language, created_at) VALUES (${userId}, ${language}, ${now})
+    ), account AS (
+      INSERT INTO accounts (user_id, email, password_hash)
+      VALUES (${userId}, ${email}, ${passwordHash})
+      ON CONFLICT (email) DO NOTHING
+      RETURNING user_id
+    )
+    INSERT INTO calendars (user_id, color) SELECT user_id, ${PERSONAL_COLOR} FROM account`);
+
+const accounts = sql`
+  SELECT a.user_id AS "userId", a.email, a.password_hash AS "passwordHash", u.language
+  FROM accounts a JOIN users u ON u.id = a.user_id`;
+
+export const findAccount = (db, userId) => db.row(sql`${accounts} WHERE a.user_id = ${userId}`);
+
+export const findAccountByEmail = (db, email) => db.row(sql`${accounts} WHERE a.email = ${email}`);
+
+/** Keeps the password as it is until the commit. Resolves to 0 if it has already changed. */
+export const holdPassword = (db, { userId, passwordHash }) =>
+  db.run(sql`
+    SELECT FROM accounts WHERE user_id = ${userId} AND password_hash = ${passwordHash} FOR SHARE`);
+
+export const updatePassword = (db, userId, passwordHash) =>
+  db.run(sql`UPDATE accounts SET password_hash = ${passwordHash} WHERE user_id = ${userId}`);
+
+export const replaceCode = (db, { userId, purpose, codeHash, expiresAt }) =>
+  db.run(sql`
+    INSERT INTO mailed_codes (user_id, purpose, code_hash, expires_at)
+    VALUES (${userId}, ${purpose}, ${codeHash}, ${expiresAt})
+    ON CONFLICT (user_id, purpose) DO UPDATE
+    SET code_hash = excluded.code_hash, expires_at = excluded.expires_at, tries = 0`);
+
+/** The try is spent before the code is compared, so simultaneous guesses each cost one. */
+export const spendCodeTry = (db, email, purpose, now) =>
+  db.row(sql`
+    UPDATE mailed_codes c SET tries = tries + 1
+    FROM accounts a
+    WHERE a.email = ${email} AND c.user_id = a.user_id AND c.purpose = ${purpose}
+      AND c.expires_at > ${now} AND c.tries < ${MAILED_CODE.tries}
+    RETURNING c.user_id AS "userId", c.code_hash AS "codeHash"`);
+
+export const deleteCode = (db, { userId, codeHash }) =>
+  db.run(sql`DELETE FROM mailed_codes WHERE user_id = ${userId} AND code_hash = ${codeHash}`);

@@ -1,0 +1,44 @@
+import {
+  passwordChangeSchema,
+  resetCodeSchema,
+  resetSchema,
+  signInSchema,
+  signUpSchema,
+} from '@takkyu/core/auth/schemas.js';
+import * as service from './service.js';
+
+const withoutSession = (body) => ({ config: { public: true }, schema: { body } });
+
+export const routes = (app, context) => {
+  app.post('/auth/sign-up', withoutSession(signUpSchema), async ({ ip, body }, reply) =>
+    reply.code(201).send(await service.signUp(context, ip, body)),
+  );
+
+  app.post('/auth/sign-in', withoutSession(signInSchema), ({ body }) =>
+    service.signIn(context, body),
+  );
+
+  app.post('/auth/sign-out', async ({ sessionId }, reply) => {
+    await service.signOut(context, sessionId);
+    return reply.code(204).send();
+  });
+
+  app.post('/auth/reset-code', withoutSession(resetCodeSchema), async ({ body }, reply) => {
+    await service.requestResetCode(context, body);
+    return reply.code(204).send();
+  });
+
+  app.post('/auth/reset', withoutSession(resetSchema), async ({ body }, reply) => {
+    await service.resetPassword(context, body);
+    return reply.code(204).send();
+  });
+
+  app.post(
+    '/auth/password',
+    { schema: { body: passwordChangeSchema } },
+    async ({ userId, sessionId, body }, reply) => {
+      await service.changePassword(context, userId, sessionId, body);
+      return reply.code(204).send();
+    },
+  );
+};

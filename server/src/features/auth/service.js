@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { authRefusals } from '@takkyu/core/auth/refusals.js';
+import { endOtherSessions, endSession, startSession } from '../../platform/sessions.js';
+import { redeemCode, requestCode } from './mailedCodes.js';
+import * as queries from './queries.js';
+import { hashSecret, isSecretOf } from './secrets.js';
+
+const WRONG_PASSWORDS = {
+  name: 'passwords',
+  times: 10,
+  minutes: 15,
+  refusal: authRefusals.tooManyPasswords,
+};
+
+const signUpLimit = ({ SIGN_UPS_PER_HOUR }) => ({
+  name: 'signUps',
+  times: SIGN_UPS_PER_HOUR,
+  minutes: 60,
+  refusal: authRefusals.tooManySignUps,
+});
+
+const isRightPassword = ({ limits }, email, account, password) =>
+  limits.countIfWrong(WRONG_PASSWORDS, email, () => isSecretOf(account?.passwordHash, password));
+
+const openSession = async (tx, userId, now) => ({
+  token: await startSession(tx, userId, now),
+  user: await queries.findOwnUser(tx, userId),
+});
+
+export const signUp = async ({ db, clock, limits, settings }, address, input) => {
+  await limits.count(signUpLimit(settings), address);
+  const account = {
+    ...input,
+    userId: randomUUID(),
+    passwordHash: await hashSecret(input.password),
+  };
+  return db.transaction(async (tx) => {
+    if (!(await queries.insertAccount(tx, account, clock.now()))) throw authRefusals.emailTaken();
+    return openSession(tx, account.userId, clock.now());
+  });
+};
+
+export const signIn = async (context, { email, password }) => {
+  const { db, clock } = context;
+  const account = await queries.findAccountByEmail(db, email);
+  if (!(await isRightPassword(context, email, account, password))) {
+    throw authRefusals.wrongCredentials();
+  }
+  return db.transaction(async (tx) => {
+    // A reset that landed while the hash was being checked must keep the old password out.
+    if (!(await queries.holdPassword(tx, account))) throw authRefusals.wrongCredentials();
+    return openSession(tx, account.userId, clock.now());
+  });
+};
+
+export const signOut = async ({ db, live }, sessionId) => {
+  await endSession(db, sessionId);
+  live.closeSessions([sessionId]);
+};
+
+const confirmPassword = async (context, userId, password) => {
+  const account = await queries.findAccount(context.db, userId);
+  if (!(await isRightPassword(context, account.email, account, password))) {
+    throw authRefusals.wrongPassword();
+  }
+};
+
+const replacePassword = async ({ db, live }, userId, password, keptSessionId) => {
+  const passwordHash = await hashSecret(password);
+  const endedSessionIds = await db.transaction(async (tx) => {
+    await queries.updatePassword(tx, userId, passwordHash);
+    return endOtherSessions(tx, userId, keptSessionId);
+  });
+  live.closeSessions(endedSessionIds);
+};
+
+export const changePassword = async (context, userId, sessionId, { currentPassword, password }) => {
+  await confirmPassword(context, userId, currentPassword);
+  await replacePassword(context, userId, password, sessionId);
+};
+
+export const requestResetCode = (context, { email }) => requestCode(context, email, 'reset');
+
+export const resetPassword = async (context, { email, code, password }) => {
+  const userId = await redeemCode(context, email, 'reset', code);
+  await replacePassword(context, userId, password);
+  await context.limits.forget(WRONG_PASSWORDS, email);
+};

@@ -1,0 +1,28 @@
+import { PHOTO_LIMITS, profileRefusals } from '@takkyu/core/profile/refusals.js';
+import sharp from 'sharp';
+
+const SIDE_PIXELS = 320;
+
+// Uploads reach only the decoders of formats that a photo library holds: no SVG, no TIFF.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['Jpeg', 'Png', 'Webp', 'Nsgif'].map((format) => `VipsForeignLoad${format}Buffer`),
+});
+
+const refuseAsNoPhoto = () => {
+  throw profileRefusals.notAPhoto();
+};
+
+/** A small upright square JPEG. Encoding it anew drops the metadata, its location included. */
+export const toAvatar = async (upload) => {
+  if (upload.length === 0) refuseAsNoPhoto();
+  const image = sharp(upload, { limitInputPixels: false, autoOrient: true });
+  const { width, height } = await image.metadata().catch(refuseAsNoPhoto);
+  if (width * height > PHOTO_LIMITS.megapixels * 1e6) throw profileRefusals.photoTooLarge();
+  return image
+    .resize(SIDE_PIXELS, SIDE_PIXELS)
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer()
+    .catch(refuseAsNoPhoto);
+};

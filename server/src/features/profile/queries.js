@@ -1,0 +1,34 @@
+import sql from 'sql-template-tag';
+
+export const lockUser = (db, userId) =>
+  db.run(sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
+
+export const updateProfile = (db, profile) =>
+  db.run(sql`
+    UPDATE users
+    SET display_name = ${profile.displayName}, play_style = ${profile.playStyle},
+      racket = ${profile.racket}, rubber = ${profile.rubber}, region = ${profile.region},
+      region_detail = ${profile.regionDetail}, discoverable = ${profile.discoverable},
+      language = ${profile.language}
+    WHERE id = ${profile.id}`);
+
+export const listTeamIds = async (db, userId) => {
+  const rows = await db.rows(sql`
+    SELECT team_id AS id FROM memberships WHERE user_id = ${userId} AND status = 'active'`);
+  return rows.map(({ id }) => id);
+};
+
+export const replacePhoto = (db, userId, jpeg) =>
+  db.run(sql`
+    WITH renamed AS (UPDATE users SET photo_id = gen_random_uuid() WHERE id = ${userId})
+    INSERT INTO photos (user_id, jpeg) VALUES (${userId}, ${jpeg})
+    ON CONFLICT (user_id) DO UPDATE SET jpeg = excluded.jpeg`);
+
+export const deletePhoto = (db, userId) =>
+  db.run(sql`
+    WITH unnamed AS (UPDATE users SET photo_id = NULL WHERE id = ${userId})
+    DELETE FROM photos WHERE user_id = ${userId}`);
+
+export const findPhoto = (db, photoId) =>
+  db.row(sql`
+    SELECT p.jpeg FROM users u JOIN photos p ON p.user_id = u.id WHERE u.photo_id = ${photoId}`);

@@ -1,0 +1,39 @@
+import { check } from '@takkyu/core/common/check.js';
+import { found } from '@takkyu/core/common/refusals.js';
+import { equipmentSchema } from '@takkyu/core/profile/schemas.js';
+import { findOwnUser } from '../auth/queries.js';
+import { toAvatar } from './avatar.js';
+import * as queries from './queries.js';
+
+export const getMe = ({ db }, userId) => findOwnUser(db, userId);
+
+const announceProfile = async ({ db, live }, userId) => {
+  live.changedForUser(userId, 'profile', userId);
+  for (const teamId of await queries.listTeamIds(db, userId)) {
+    live.changedForTeam(teamId, 'profile', userId);
+  }
+  return findOwnUser(db, userId);
+};
+
+export const updateProfile = async (context, userId, changes) => {
+  await context.db.transaction(async (tx) => {
+    await queries.lockUser(tx, userId);
+    const profile = { ...(await findOwnUser(tx, userId)), ...changes };
+    // Racket and rubber share one limit, and a change may bring only one of them.
+    check(equipmentSchema, profile);
+    await queries.updateProfile(tx, profile);
+  });
+  return announceProfile(context, userId);
+};
+
+export const setPhoto = async (context, userId, upload) => {
+  await queries.replacePhoto(context.db, userId, await toAvatar(upload));
+  return announceProfile(context, userId);
+};
+
+export const removePhoto = async (context, userId) => {
+  await queries.deletePhoto(context.db, userId);
+  return announceProfile(context, userId);
+};
+
+export const getPhoto = async ({ db }, photoId) => found(await queries.findPhoto(db, photoId)).jpeg;

@@ -1,0 +1,18 @@
+import { assertRole } from '@takkyu/core/teams/roles.js';
+import * as queries from './queries.js';
+
+/** Resolves to the person's role if `isAllowed` accepts it. Refuses with 404 or 403 otherwise. */
+export const requireRole = async (db, userId, teamId, isAllowed) => {
+  const role = await queries.findRole(db, userId, teamId);
+  assertRole(role, isAllowed);
+  return role;
+};
+
+/**
+ * `requireRole` for a write. The team's writes take turns, so the members and roles that one
+ * reads still stand when it commits.
+ */
+export const lockTeamAs = async (tx, userId, teamId, isAllowed) => {
+  await queries.lockTeam(tx, teamId);
+  return requireRole(tx, userId, teamId, isAllowed);
+};

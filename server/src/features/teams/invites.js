@@ -1,0 +1,46 @@
+import { randomInt } from 'node:crypto';
+import { newInvite } from '@takkyu/core/teams/invites.js';
+import { teamRefusals } from '@takkyu/core/teams/refusals.js';
+import { isAdmin } from '@takkyu/core/teams/roles.js';
+import { lockTeamAs } from './access.js';
+import { admitMember, announceMember } from './members.js';
+import * as queries from './queries.js';
+import { getTeam } from './service.js';
+
+const WRONG_CODES = {
+  name: 'invites',
+  times: 10,
+  minutes: 15,
+  refusal: teamRefusals.tooManyInviteTries,
+};
+
+const replaceInvite = async ({ db, live }, userId, teamId, invite) => {
+  await db.transaction(async (tx) => {
+    await lockTeamAs(tx, userId, teamId, isAdmin);
+    await queries.updateInvite(tx, teamId, invite);
+  });
+  live.changedForTeam(teamId, 'teams', teamId);
+  return invite;
+};
+
+export const createInvite = (context, userId, teamId) =>
+  replaceInvite(context, userId, teamId, newInvite(randomInt, context.clock.now()));
+
+export const revokeInvite = (context, userId, teamId) =>
+  replaceInvite(context, userId, teamId, { inviteCode: null, inviteExpiresAt: null });
+
+export const joinTeam = async (context, userId, { code }) => {
+  const { db, clock, limits } = context;
+  const team = await limits.countIfWrong(WRONG_CODES, userId, () =>
+    db.transaction(async (tx) => {
+      const inviting = await queries.lockInvitingTeam(tx, userId, code, clock.now());
+      if (inviting) {
+        await admitMember(tx, { teamId: inviting.id, userId, role: 'member' }, clock.now());
+      }
+      return inviting;
+    }),
+  );
+  if (!team) throw teamRefusals.inviteInvalid();
+  announceMember(context, userId, team.id);
+  return getTeam(context, userId, team.id);
+};

@@ -1,0 +1,96 @@
+import sql from 'sql-template-tag';
+import { photoUrlOf } from '../auth/queries.js';
+
+const teamsOf = (userId, now) => sql`
+  SELECT t.id, t.name, c.color, t.region, c.id AS "calendarId", m.role,
+    t.created_by AS "createdBy", t.created_at AS "createdAt",
+    invite.invite_code AS "inviteCode", invite.invite_expires_at AS "inviteExpiresAt",
+    (SELECT count(*) FROM memberships WHERE team_id = t.id AND status = 'active') AS "memberCount"
+  FROM memberships m
+  JOIN teams t ON t.id = m.team_id
+  JOIN calendars c ON c.team_id = t.id
+  LEFT JOIN LATERAL (
+    SELECT t.invite_code, t.invite_expires_at WHERE m.role = 'admin' AND t.invite_expires_at > ${now}
+  ) invite ON true
+  WHERE m.user_id = ${userId} AND m.status = 'active'`;
+
+export const listTeams = (db, userId, now) =>
+  db.rows(sql`${teamsOf(userId, now)} ORDER BY m.joined_at, t.name, t.id`);
+
+export const findTeam = (db, userId, teamId, now) =>
+  db.row(sql`${teamsOf(userId, now)} AND t.id = ${teamId}`);
+
+export const lockTeam = (db, teamId) =>
+  db.run(sql`SELECT FROM teams WHERE id = ${teamId} FOR NO KEY UPDATE`);
+
+export const insertTeam = (db, { id, name, color, region }, userId, now) =>
+  db.run(sql`
+    WITH team AS (
+      INSERT INTO teams (id, name, region, created_by, created_at)
+      VALUES (${id}, ${name}, ${region}, ${userId}, ${now})
+    )
+    INSERT INTO calendars (team_id, color) VALUES (${id}, ${color})`);
+
+export const updateTeam = (db, { id, name, color, region }) =>
+  db.run(sql`
+    WITH calendar AS (UPDATE calendars SET color = ${color} WHERE team_id = ${id})
+    UPDATE teams SET name = ${name}, region = ${region} WHERE id = ${id}`);
+
+export const deleteTeam = (db, teamId) => db.run(sql`DELETE FROM teams WHERE id = ${teamId}`);
+
+export const updateInvite = (db, teamId, { inviteCode, inviteExpiresAt }) =>
+  db.run(sql`
+    UPDATE teams SET invite_code = ${inviteCode}, invite_expires_at = ${inviteExpiresAt}
+    WHERE id = ${teamId}`);
+
+export const lockInvitingTeam = (db, userId, code, now) =>
+  db.row(sql`
+    SELECT id FROM teams t
+    WHERE invite_code = ${code} AND invite_expires_at > ${now}
+      AND NOT EXISTS (
+        SELECT FROM memberships
+        WHERE team_id = t.id AND user_id = ${userId} AND barred_invite_code = t.invite_code)
+    FOR NO KEY UPDATE`);
+
+export const findRole = async (db, userId, teamId) => {
+  const membership = await db.row(sql`
+    SELECT role FROM memberships
+    WHERE team_id = ${teamId} AND user_id = ${userId} AND status = 'active'`);
+  return membership?.role;
+};
+
+export const listMembers = (db, teamId) =>
+  db.rows(sql`
+    SELECT u.id AS "userId", u.display_name AS "displayName", ${photoUrlOf('u')} AS "photoUrl",
+      u.play_style AS "playStyle", m.role, m.joined_at AS "joinedAt"
+    FROM memberships m JOIN users u ON u.id = m.user_id
+    WHERE m.team_id = ${teamId} AND m.status = 'active'
+    ORDER BY m.joined_at, u.display_name, u.id`);
+
+/** Leaves an active member as they are. Someone who returns keeps their first joining date. */
+export const activateMembership = (db, { teamId, userId, role }, now) =>
+  db.run(sql`
+    INSERT INTO memberships (team_id, user_id, role, joined_at)
+    VALUES (${teamId}, ${userId}, ${role}, ${now})
+    ON CONFLICT (team_id, user_id) DO UPDATE
+    SET status = 'active', role = excluded.role, barred_invite_code = NULL
+    WHERE memberships.status = 'removed'`);
+
+export const countMemberships = (db, { teamId, userId }) =>
+  db.row(sql`
+    SELECT
+      (SELECT count(*) FROM memberships WHERE team_id = ${teamId} AND status = 'active')
+        AS "memberCount",
+      (SELECT count(*) FROM memberships WHERE user_id = ${userId} AND status = 'active')
+        AS "teamCount"`);
+
+export const updateRole = (db, teamId, userId, role) =>
+  db.run(sql`
+    UPDATE memberships SET role = ${role} WHERE team_id = ${teamId} AND user_id = ${userId}`);
+
+export const endMembership = (db, teamId, userId, { barCurrentCode }) =>
+  db.run(sql`
+    UPDATE memberships m
+    SET status = 'removed', barred_invite_code = CASE WHEN ${barCurrentCode} THEN t.invite_code END
+    FROM teams t
+    WHERE t.id = ${teamId} AND m.team_id = t.id AND m.user_id = ${userId} AND m.status = 'active'`);

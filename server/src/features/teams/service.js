@@ -1,0 +1,47 @@
+import { found } from '@takkyu/core/common/refusals.js';
+import { teamRefusals } from '@takkyu/core/teams/refusals.js';
+import { isAdmin } from '@takkyu/core/teams/roles.js';
+import { isSameTeamName } from '@takkyu/core/teams/schemas.js';
+import { createOnce } from '../../platform/createOnce.js';
+import { wholeList } from '../../platform/pages.js';
+import { lockTeamAs } from './access.js';
+import { admitMember, announceMember } from './members.js';
+import * as queries from './queries.js';
+
+export const listTeams = async ({ db, clock }, userId) =>
+  wholeList(await queries.listTeams(db, userId, clock.now()));
+
+export const getTeam = async ({ db, clock }, userId, teamId) =>
+  found(await queries.findTeam(db, userId, teamId, clock.now()));
+
+export const createTeam = async (context, userId, input) => {
+  const now = context.clock.now();
+  const teamId = await createOnce(context.db, input.id, async (tx, id) => {
+    await queries.insertTeam(tx, { ...input, id }, userId, now);
+    await admitMember(tx, { teamId: id, userId, role: 'admin' }, now);
+  });
+  const team = await getTeam(context, userId, teamId);
+  announceMember(context, userId, teamId);
+  return team;
+};
+
+export const updateTeam = async (context, userId, teamId, changes) => {
+  const { db, clock, live } = context;
+  await db.transaction(async (tx) => {
+    await lockTeamAs(tx, userId, teamId, isAdmin);
+    const team = await queries.findTeam(tx, userId, teamId, clock.now());
+    await queries.updateTeam(tx, { ...team, ...changes });
+  });
+  live.changedForTeam(teamId, 'teams', teamId);
+  return getTeam(context, userId, teamId);
+};
+
+export const deleteTeam = async ({ db, clock, live }, userId, teamId, { name }) => {
+  await db.transaction(async (tx) => {
+    await lockTeamAs(tx, userId, teamId, isAdmin);
+    const team = await queries.findTeam(tx, userId, teamId, clock.now());
+    if (!isSameTeamName(name, team.name)) throw teamRefusals.wrongTeamName();
+    await queries.deleteTeam(tx, teamId);
+  });
+  live.changedForTeam(teamId, 'teams', teamId);
+};

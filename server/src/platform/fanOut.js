@@ -1,0 +1,43 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+
+// NOTIFY takes fewer than 8,000 bytes, and the adapter's default lets exactly 8,000 through.
+const PAYLOAD_THRESHOLD = 7900;
+const POOL_SIZE = 3;
+
+/**
+ * Carries socket broadcasts between processes through PostgreSQL. What is broadcast while this
+ * process is not listening is lost, so `onGap` is called once it listens again.
+ */
+export const createFanOut = ({ db, log, onGap }) => {
+  const pool = db.openSidePool(POOL_SIZE);
+  let hasListened = false;
+  let releaseListener = () => {};
+
+  // The adapter never releases a listener whose connection dropped, which would drain the pool.
+  const connectListener = async () => {
+    const client = await pool.connect();
+    const { release } = client;
+    let isHeld = true;
+    releaseListener = () => {
+      if (isHeld) release(true);
+      isHeld = false;
+    };
+    client.release = releaseListener;
+    client.once('end', releaseListener);
+    // "drain" follows the adapter's LISTEN, its only statement on this connection.
+    if (hasListened) client.once('drain', onGap);
+    hasListened = true;
+    return client;
+  };
+
+  return {
+    adapter: createAdapter(
+      { query: (...args) => pool.query(...args), connect: connectListener },
+      { payloadThreshold: PAYLOAD_THRESHOLD, errorHandler: (err) => log.warn({ err }) },
+    ),
+    close: () => {
+      releaseListener();
+      return pool.end();
+    },
+  };
+};

@@ -1,0 +1,27 @@
+import { fileURLToPath } from 'node:url';
+import { Logger, runMigrations } from 'graphile-worker';
+import { runner } from 'node-pg-migrate';
+
+const MIGRATIONS = fileURLToPath(new URL('../../migrations', import.meta.url));
+const quiet = () => {};
+
+/** Applies pending migrations, ours and the job queue's. Processes starting together take turns. */
+export const migrate = async ({ pool }) => {
+  const client = await pool.connect();
+  try {
+    await client.query("SELECT pg_advisory_lock(hashtext('takkyu_biyori_migrations'))");
+    await runMigrations({ pgPool: pool, logger: new Logger(() => quiet) });
+    await runner({
+      dbClient: client,
+      dir: MIGRATIONS,
+      direction: 'up',
+      migrationsTable: 'migrations',
+      singleTransaction: true,
+      noLock: true,
+      log: quiet,
+    });
+  } finally {
+    // Ending the connection is what frees the lock.
+    client.release(true);
+  }
+};

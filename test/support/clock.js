@@ -1,0 +1,13 @@
+/** A clock that moves only when told to. It starts on a Thursday, at noon in Tokyo. */
+export const createTestClock = (start = '2027-01-07T12:00:00+09:00') => {
+  let milliseconds = Date.parse(start);
+  return {
+    now: () => new Date(milliseconds),
+    set: (instant) => {
+      milliseconds = Date.parse(instant);
+    },
+    advance: (duration) => {
+      milliseconds += duration;
+    },
+  };
+};

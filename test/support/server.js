@@ -1,0 +1,79 @@
+import { io } from 'socket.io-client';
+import { startMailCatcher } from '../../dev/mailCatcher.js';
+import { createThrowawayDatabase } from '../../dev/postgres.js';
+import { serve } from '../../server/src/serve.js';
+import { createTestClock } from './clock.js';
+import { eventually } from './eventually.js';
+import { createPeople } from './people.js';
+
+const startInstance = async (environment, clock) => {
+  const server = await serve(environment, clock);
+  const sockets = [];
+
+  /** A connected socket. `heard` lists each `[event, payload]` that it has received. */
+  const connect = ({ token }) =>
+    new Promise((resolve, reject) => {
+      const options = { auth: { token }, transports: ['websocket'], reconnection: false };
+      const socket = Object.assign(io(server.url, { ...options, forceNew: true }), { heard: [] });
+      sockets.push(socket);
+      socket.onAny((event, payload) => socket.heard.push([event, payload]));
+      socket.on('connect', () => resolve(socket)).on('connect_error', reject);
+    });
+
+  const stop = () => {
+    for (const socket of sockets) socket.close();
+    return server.stop();
+  };
+  return { ...server, ...createPeople({ baseURL: server.url }), connect, stop };
+};
+
+/** The real server on loopback, with a database and a mail server of its own. */
+export const startTestServer = async ({ settings, clock = createTestClock() } = {}) => {
+  const database = await createThrowawayDatabase();
+  const inbox = [];
+  const catcher = await startMailCatcher((mail) => inbox.push(mail));
+  const environment = {
+    DATABASE_URL: database.url,
+    SMTP_URL: catcher.url,
+    MAIL_FROM: 'Takkyu Biyori <hello@example.com>',
+    PORT: 0,
+    LOG_LEVEL: 'error',
+    SIGN_UPS_PER_HOUR: 100_000,
+    REQUESTS_PER_MINUTE: 100_000_000,
+    ...settings,
+  };
+  const instances = [];
+  const stop = async () => {
+    await Promise.all(instances.map((instance) => instance.stop()));
+    await Promise.all([catcher.stop(), database.drop()]);
+  };
+
+  /** One more server on the same database, sharing nothing else. */
+  const startAnother = async () => {
+    const instance = await startInstance(environment, clock);
+    instances.push(instance);
+    return instance;
+  };
+
+  /** Waits for the next mail to an address, and takes it out of the inbox. */
+  const takeMail = async (address) => {
+    const mail = await eventually(() => inbox.find(({ to }) => to === address));
+    inbox.splice(inbox.indexOf(mail), 1);
+    return mail;
+  };
+
+  try {
+    return { ...(await startAnother()), environment, clock, inbox, takeMail, startAnother, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+};
+
+/** Waits until a socket from `connect` has been told that something changed. */
+export const hearsChange = (socket, area, id) =>
+  eventually(() =>
+    socket.heard.some(
+      ([event, news]) => event === 'changed' && news.area === area && news.id === id,
+    ),
+  );
