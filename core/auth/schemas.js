@@ -1,6 +1,13 @@
-import { atMost, choice, record, required, rule, tidied } from '../common/fields.js';
+import {
+  maxLength,
+  oneOf,
+  record,
+  required,
+  defineRule,
+  normalizedText,
+} from '../common/fields.js';
 import { LANGUAGES } from '../common/languages.js';
-import { foldWidth, lengthOf, plainCode, trimmed } from '../common/text.js';
+import { normalizeWidth, countCodePoints, normalizeCode, trimText } from '../common/text.js';
 
 export const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_LENGTH = 128;
@@ -11,23 +18,24 @@ export const MAILED_CODE = { digits: 8, minutes: 15, tries: 5 };
 const EMAIL = /^[\w.!#$%&'*+/=?^`{|}~-]+@[a-z0-9-]+(\.[a-z0-9-]+)+$/;
 
 const email = () =>
-  required(tidied((value) => trimmed(foldWidth(value)).toLowerCase()))
-    .test(atMost(MAX_EMAIL_LENGTH))
-    .test(rule('notAnEmail', (value) => EMAIL.test(value)));
+  required(normalizedText((value) => trimText(normalizeWidth(value)).toLowerCase()))
+    .test(maxLength(MAX_EMAIL_LENGTH))
+    .test(defineRule('notAnEmail', (value) => EMAIL.test(value)));
 
 // Width is folded so that a keyboard left in full-width mode locks nobody out.
-export const password = () => required(tidied(foldWidth)).test(atMost(MAX_PASSWORD_LENGTH));
+export const password = () =>
+  required(normalizedText(normalizeWidth)).test(maxLength(MAX_PASSWORD_LENGTH));
 
 const newPassword = () =>
   password().test(
-    rule('tooShort', (value) => lengthOf(value) >= MIN_PASSWORD_LENGTH, {
+    defineRule('tooShort', (value) => countCodePoints(value) >= MIN_PASSWORD_LENGTH, {
       min: MIN_PASSWORD_LENGTH,
     }),
   );
 
 const mailedCode = () =>
-  required(tidied(plainCode)).test(
-    rule('notACode', (value) => /^\d+$/.test(value) && value.length === MAILED_CODE.digits, {
+  required(normalizedText(normalizeCode)).test(
+    defineRule('notACode', (value) => /^\d+$/.test(value) && value.length === MAILED_CODE.digits, {
       digits: MAILED_CODE.digits,
     }),
   );
@@ -35,7 +43,7 @@ const mailedCode = () =>
 export const signUpSchema = record({
   email: email(),
   password: newPassword(),
-  language: choice(LANGUAGES).default('ja'),
+  language: oneOf(LANGUAGES).default('ja'),
 });
 
 export const signInSchema = record({ email: email(), password: password() });

@@ -1,48 +1,56 @@
-/** A "day" is a date with no zone, written YYYY-MM-DD. Days compare correctly as text. */
+/** A `day` is a calendar date without a time zone, as YYYY-MM-DD. Days sort lexicographically. */
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-// Days are counted in UTC, where each is as long as the next.
-const dayAt = (milliseconds) => new Date(milliseconds).toISOString().slice(0, 10);
+// Day arithmetic uses UTC, which has no daylight saving transitions.
+const toUtcDay = (timestamp) => new Date(timestamp).toISOString().slice(0, 10);
 
-const twoDigits = (number) => String(number).padStart(2, '0');
+const padTwoDigits = (number) => String(number).padStart(2, '0');
 
 export const isDay = (text) => {
-  const milliseconds = /^\d{4}-\d\d-\d\d$/.test(text) ? Date.parse(text) : NaN;
-  return !Number.isNaN(milliseconds) && dayAt(milliseconds) === text;
+  const timestamp = /^\d{4}-\d\d-\d\d$/.test(text) ? Date.parse(text) : NaN;
+  return !Number.isNaN(timestamp) && toUtcDay(timestamp) === text;
 };
 
-export const addDays = (day, count) => dayAt(Date.parse(day) + count * DAY_MS);
+export const addDays = (day, dayCount) => toUtcDay(Date.parse(day) + dayCount * DAY_MS);
 
-export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+export const countDaysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
-/** 0 is Sunday. */
-export const weekdayOf = (day) => new Date(day).getUTCDay();
+export const listDays = (firstDay, dayCount) =>
+  Array.from({ length: dayCount }, (_, index) => addDays(firstDay, index));
 
-/** The first day of the month that lies `offset` months from the one holding `day`. */
-export const monthStart = (day, offset = 0) => {
+/** Returns 0 for Sunday through 6 for Saturday. */
+export const getWeekday = (day) => new Date(day).getUTCDay();
+
+/** Returns the Sunday on or before `day`. */
+export const getWeekStart = (day) => addDays(day, -getWeekday(day));
+
+/** Returns the first day of the month that is `monthOffset` months after the month of `day`. */
+export const getMonthStart = (day, monthOffset = 0) => {
   const [year, month] = day.split('-').map(Number);
-  return dayAt(Date.UTC(year, month - 1 + offset));
+  return toUtcDay(Date.UTC(year, month - 1 + monthOffset));
 };
 
-export const monthEnd = (day, offset = 0) => addDays(monthStart(day, offset + 1), -1);
+export const getMonthEnd = (day, monthOffset = 0) =>
+  addDays(getMonthStart(day, monthOffset + 1), -1);
 
-/** The day of an instant where this device is. The server uses its TIME_ZONE instead. */
-export const localDay = (instant) => {
+/** Returns the day of `instant` in the device's time zone. The server uses TIME_ZONE instead. */
+export const toLocalDay = (instant) => {
   const date = new Date(instant);
-  return `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
+  const month = padTwoDigits(date.getMonth() + 1);
+  return `${date.getFullYear()}-${month}-${padTwoDigits(date.getDate())}`;
 };
 
-/** HH:MM where this device is. */
-export const localTime = (instant) => {
+/** Returns the HH:MM of `instant` in the device's time zone. */
+export const toLocalTime = (instant) => {
   const date = new Date(instant);
-  return `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
+  return `${padTwoDigits(date.getHours())}:${padTwoDigits(date.getMinutes())}`;
 };
 
-/** The Date at which this device's clock shows `time` on `day`. */
-export const localDate = (day, time = '00:00') => {
+/** Returns the Date for `day` at `time` (HH:MM) in the device's time zone. */
+export const toLocalDate = (day, time = '00:00') => {
   const [year, month, date] = day.split('-').map(Number);
   const [hours, minutes] = time.split(':').map(Number);
   return new Date(year, month - 1, date, hours, minutes);

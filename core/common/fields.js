@@ -1,105 +1,119 @@
 /**
- * The parts that every schema is built from, for forms and the server alike. A field tidies text
- * but never turns one type into another. A problem is `{code, ...figures}`, for the app to word.
+ * Schema builders shared by forms and routes, named after their type as in yup. They normalize
+ * strings but never coerce between types. An error message is `{code, ...values}`, which the app
+ * translates.
  */
 import { array, mixed, object } from 'yup';
 import { isDay } from './dates.js';
-import { isBackwards } from './periods.js';
-import { isStorable, lengthOf, trimmed } from './text.js';
+import { isRangeInverted } from './periods.js';
+import { countCodePoints, isStorable, trimText } from './text.js';
 
 const INVALID = { code: 'invalid' };
 const REQUIRED = { code: 'required' };
 
-const FIRST_YEAR = 1970;
-const LAST_YEAR = 2199;
-const DEFAULT_PAGE_ROWS = 50;
-const MAX_PAGE_ROWS = 200;
+const MIN_YEAR = 1970;
+const MAX_YEAR = 2199;
+const DEFAULT_PAGE_SIZE = 50;
+const MAX_PAGE_SIZE = 200;
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const HEX_COLOR = /^#[0-9A-F]{6}$/;
 const TIME_WITH_OFFSET = /^T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-][01]\d:[0-5]\d)$/;
 
 const isString = (value) => typeof value === 'string';
-const strictly = (schema) => schema.typeError(INVALID).nonNullable(REQUIRED);
+const withTypeErrors = (schema) => schema.typeError(INVALID).nonNullable(REQUIRED);
 
-/** A test for `field.test(...)`. An absent value passes, since that is `required`'s concern. */
-export const rule = (code, holds, figures) => ({
+/** Builds an argument for `schema.test()`. `isValid(value, parent)` is skipped for absent values. */
+export const defineRule = (code, isValid, values) => ({
   name: code,
-  message: { code, ...figures },
+  message: { code, ...values },
   skipAbsent: true,
-  test: (value, { parent }) => holds(value, parent),
+  test: (value, { parent }) => isValid(value, parent),
 });
 
-/** The field may be left out, but not given empty. */
-export const filled = (field) => field.test(rule('required', (value) => value !== ''));
+/** Allows `undefined` but rejects the empty string. */
+export const nonEmpty = (field) => field.test(defineRule('required', (value) => value !== ''));
 
-export const required = (field) => filled(field.defined(REQUIRED).nonNullable(REQUIRED));
+export const required = (field) => nonEmpty(field.defined(REQUIRED).nonNullable(REQUIRED));
 
-/** Text that `tidy` turns into its one spelling before any rule sees it. */
-export const tidied = (tidy) =>
-  strictly(mixed(isString))
-    .transform((value) => (isString(value) ? tidy(value) : value))
-    .test(rule('unusableCharacter', isStorable));
+/** A string that is passed through `normalize` before any rule runs. */
+export const normalizedText = (normalize) =>
+  withTypeErrors(mixed(isString))
+    .transform((value) => (isString(value) ? normalize(value) : value))
+    .test(defineRule('unusableCharacter', isStorable));
 
-export const atMost = (max) => rule('tooLong', (value) => lengthOf(value) <= max, { max });
+export const maxLength = (max) =>
+  defineRule('tooLong', (value) => countCodePoints(value) <= max, { max });
 
-export const text = (max) => tidied(trimmed).test(atMost(max));
+export const text = (max) => normalizedText(trimText).test(maxLength(max));
 
-export const flag = () => strictly(mixed((value) => typeof value === 'boolean'));
+export const boolean = () => withTypeErrors(mixed((value) => typeof value === 'boolean'));
 
-export const choice = (options) => strictly(mixed()).oneOf(options, INVALID);
+export const oneOf = (options) => withTypeErrors(mixed()).oneOf(options, INVALID);
 
 export const integer = (min, max) =>
-  strictly(mixed(Number.isInteger)).test(
-    rule('outOfRange', (value) => value >= min && value <= max, { min, max }),
+  withTypeErrors(mixed(Number.isInteger)).test(
+    defineRule('outOfRange', (value) => value >= min && value <= max, { min, max }),
   );
 
-/** A query string has only text, so this is the one field that reads a number from it. */
-export const integerInQuery = (min, max) =>
+/** An integer parsed from a query string. */
+export const queryInteger = (min, max) =>
   integer(min, max).transform((value) =>
     isString(value) && /^\d+$/.test(value) ? Number(value) : value,
   );
 
-export const id = () =>
-  tidied((value) => value.toLowerCase()).test(rule('invalid', (value) => UUID.test(value)));
+/** A boolean parsed from a query string. Defaults to false. */
+export const queryBoolean = () =>
+  boolean()
+    .transform((value) => (['true', 'false'].includes(value) ? value === 'true' : value))
+    .default(false);
 
-const withinYears = rule(
+export const id = () =>
+  normalizedText((value) => value.toLowerCase()).test(
+    defineRule('invalid', (value) => UUID.test(value)),
+  );
+
+export const color = () =>
+  normalizedText((value) => value.toUpperCase()).test(
+    defineRule('invalid', (value) => HEX_COLOR.test(value)),
+  );
+
+const yearRangeRule = defineRule(
   'yearOutOfRange',
-  (value) => value >= String(FIRST_YEAR) && value < String(LAST_YEAR + 1),
-  { min: FIRST_YEAR, max: LAST_YEAR },
+  (value) => value >= String(MIN_YEAR) && value < String(MAX_YEAR + 1),
+  { min: MIN_YEAR, max: MAX_YEAR },
 );
 
-export const day = () => strictly(mixed((v) => isString(v) && isDay(v))).test(withinYears);
+export const day = () =>
+  withTypeErrors(mixed((value) => isString(value) && isDay(value))).test(yearRangeRule);
 
 const isInstant = (value) =>
   isString(value) && isDay(value.slice(0, 10)) && TIME_WITH_OFFSET.test(value.slice(10));
 
-/** Any ISO 8601 instant with an offset, respelled in UTC so that instants compare as text. */
+/** An ISO 8601 instant with an offset, normalized to UTC so that instants compare as strings. */
 export const instant = () =>
-  strictly(mixed(isInstant))
+  withTypeErrors(mixed(isInstant))
     .transform((value) => (isInstant(value) ? new Date(value).toISOString() : value))
-    .test(withinYears);
+    .test(yearRangeRule);
 
-export const record = (fields) => strictly(object(fields)).default(undefined);
+export const record = (fields) => withTypeErrors(object(fields)).default(undefined);
 
-export const listOf = (item, min, max) =>
-  strictly(array(item))
-    // One item past the limit proves the list too long, and spares checking thousands.
+export const arrayOf = (item, min, max) =>
+  withTypeErrors(array(item))
+    // Truncating to max + 1 still fails the length rule, without validating thousands of items.
     .transform((value) => (Array.isArray(value) ? value.slice(0, max + 1) : value))
-    .test(rule('wrongCount', ({ length }) => length >= min && length <= max, { min, max }));
+    .test(defineRule('wrongCount', ({ length }) => length >= min && length <= max, { min, max }));
 
-/** The schema of a route's `:parameters`, which are all ids. */
+/** The schema for a route's path parameters, all of which are ids. */
 export const ids = (...names) =>
   record(Object.fromEntries(names.map((name) => [name, id().defined(REQUIRED)])));
 
 export const pageFields = {
-  limit: integerInQuery(1, MAX_PAGE_ROWS).default(DEFAULT_PAGE_ROWS),
+  limit: queryInteger(1, MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
   cursor: text(1000),
 };
 
 export const periodFields = {
   from: day(),
-  to: day().test(rule('rangeBackwards', (to, { from }) => !isBackwards({ from, to }))),
+  to: day().test(defineRule('rangeInverted', (to, { from }) => !isRangeInverted({ from, to }))),
 };
-
-export const color = () =>
-  tidied((value) => value.toUpperCase()).test(rule('invalid', (v) => /^#[0-9A-F]{6}$/.test(v)));

@@ -1,18 +1,19 @@
-import { monthEnd, monthStart } from './dates.js';
+import { getMonthEnd, getMonthStart } from './dates.js';
 
-export const PERIODS = ['all', 'thisMonth', 'lastMonth', 'range'];
+export const PERIOD_KINDS = ['all', 'thisMonth', 'lastMonth', 'range'];
 
-const wholeMonth = (day, offset) => ({ from: monthStart(day, offset), to: monthEnd(day, offset) });
+export const getMonthRange = (day, monthOffset = 0) => ({
+  from: getMonthStart(day, monthOffset),
+  to: getMonthEnd(day, monthOffset),
+});
 
-/** The days that a period filter covers, both ends included. "all" has no ends. */
-export const daysOfPeriod = ({ kind, from, to }, today) =>
-  ({
-    all: {},
-    thisMonth: wholeMonth(today, 0),
-    lastMonth: wholeMonth(today, -1),
-    range: { from, to },
-  })[kind];
+/** Returns the inclusive `{from, to}` of a period filter. Kind "all" has neither bound. */
+export const getPeriodRange = ({ kind, from, to }, today) => {
+  if (kind === 'thisMonth') return getMonthRange(today);
+  if (kind === 'lastMonth') return getMonthRange(today, -1);
+  return kind === 'range' ? { from, to } : {};
+};
 
-export const isWithinDays = (day, { from, to }) => (!from || day >= from) && (!to || day <= to);
+export const isDayInRange = (day, { from, to }) => (!from || day >= from) && (!to || day <= to);
 
-export const isBackwards = ({ from, to }) => Boolean(from && to && from > to);
+export const isRangeInverted = ({ from, to }) => Boolean(from && to && from > to);

@@ -1,25 +1,29 @@
-/** Counts code points, as PostgreSQL does: 🏓 is one. */
-export const lengthOf = (text) => Array.from(text).length;
+/** Matches PostgreSQL's char_length: 🏓 counts as one. */
+export const countCodePoints = (text) => Array.from(text).length;
 
-/** Full-width letters, digits and spaces become plain ones, and half-width kana full. */
-export const foldWidth = (text) => text.normalize('NFKC');
+/** Converts full-width ASCII to ASCII and half-width kana to full-width. */
+export const normalizeWidth = (text) => text.normalize('NFKC');
 
-// Zero-width characters and direction marks come along unseen with text copied from a chat.
-const SPACE = /[\s\u200B-\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
-// A Japanese keyboard gives ー or − where a hyphen was meant.
+// Text pasted from chat apps often contains zero-width characters and direction marks.
+const WHITESPACE = /[\s\u200B-\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
+// Japanese input methods produce ー or − for the hyphen key.
 const DASH = /[-\u2010-\u2015\u2212ー]/g;
 
-export const withoutSpaces = (text) => text.replace(SPACE, '');
+export const removeWhitespace = (text) => text.replace(WHITESPACE, '');
 
-export const isBlank = (text) => withoutSpaces(text) === '';
+export const isBlank = (text) => removeWhitespace(text) === '';
 
-export const trimmed = (text) => (isBlank(text) ? '' : text.trim());
+export const trimText = (text) => (isBlank(text) ? '' : text.trim());
 
-/** `ａｂｃｄ-2345` and `1234 5678` as the codes that they spell. */
-export const plainCode = (text) => withoutSpaces(foldWidth(text)).replace(DASH, '').toUpperCase();
+/** Normalizes a typed number: `－１ １` becomes `-11`. */
+export const normalizeNumericText = (text) =>
+  removeWhitespace(normalizeWidth(text)).replace(DASH, '-');
 
-const isHalfSurrogate = (character) =>
+/** Normalizes a typed code: `ａｂｃｄ-2345` becomes `ABCD2345`. */
+export const normalizeCode = (text) => normalizeNumericText(text).replaceAll('-', '').toUpperCase();
+
+const isLoneSurrogate = (character) =>
   character.length === 1 && character >= '\uD800' && character <= '\uDFFF';
 
-/** PostgreSQL refuses NUL, and half of a surrogate pair would be stored as another character. */
-export const isStorable = (text) => !text.includes('\0') && !Array.from(text).some(isHalfSurrogate);
+/** PostgreSQL rejects NUL, and UTF-8 encoding would replace a lone surrogate with U+FFFD. */
+export const isStorable = (text) => !text.includes('\0') && !Array.from(text).some(isLoneSurrogate);

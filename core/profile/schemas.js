@@ -1,6 +1,6 @@
-import { choice, filled, flag, record, rule, text } from '../common/fields.js';
+import { oneOf, nonEmpty, boolean, record, defineRule, text } from '../common/fields.js';
 import { LANGUAGES } from '../common/languages.js';
-import { lengthOf } from '../common/text.js';
+import { countCodePoints } from '../common/text.js';
 import { REGIONS } from './regions.js';
 
 export const PLAY_STYLES = [
@@ -14,13 +14,14 @@ export const PLAY_STYLES = [
 
 const MAX_EQUIPMENT_LENGTH = 200;
 
-const fitsBesideRacket = rule(
+const fitsBesideRacket = defineRule(
   'equipmentTooLong',
-  (rubber, { racket }) => lengthOf(rubber) + lengthOf(racket ?? '') <= MAX_EQUIPMENT_LENGTH,
+  (rubber, { racket }) =>
+    countCodePoints(rubber) + countCodePoints(racket ?? '') <= MAX_EQUIPMENT_LENGTH,
   { max: MAX_EQUIPMENT_LENGTH },
 );
 
-export const displayName = () => filled(text(30));
+export const displayName = () => nonEmpty(text(30));
 
 export const equipmentSchema = record({
   racket: text(MAX_EQUIPMENT_LENGTH),
@@ -29,9 +30,9 @@ export const equipmentSchema = record({
 
 export const profileSchema = equipmentSchema.shape({
   displayName: displayName(),
-  playStyle: choice(PLAY_STYLES).nullable(),
-  region: choice(REGIONS).nullable(),
+  playStyle: oneOf(PLAY_STYLES).nullable(),
+  region: oneOf(REGIONS).nullable(),
   regionDetail: text(60),
-  discoverable: flag(),
-  language: choice(LANGUAGES),
+  discoverable: boolean(),
+  language: oneOf(LANGUAGES),
 });

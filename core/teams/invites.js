@@ -1,6 +1,6 @@
 import { DAY_MS } from '../common/dates.js';
 import { LINK_PREFIX } from '../common/links.js';
-import { foldWidth, plainCode } from '../common/text.js';
+import { normalizeWidth, normalizeCode } from '../common/text.js';
 
 // No 0, O, 1, I or L, which are mistaken for each other.
 const ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
@@ -32,11 +32,11 @@ const SPELLINGS = [
 
 /** The different codes that a typed code or a whole pasted invite could mean. */
 export const inviteCodesIn = (text) => {
-  const typed = plainCode(text);
+  const typed = normalizeCode(text);
   if (typed.length === INVITE_CODE_LENGTH && /^[A-Z0-9]+$/.test(typed)) return [typed];
-  const folded = foldWidth(text);
+  const folded = normalizeWidth(text);
   for (const spelling of SPELLINGS) {
-    const codes = Array.from(folded.matchAll(spelling), ([, code]) => plainCode(code));
+    const codes = Array.from(folded.matchAll(spelling), ([, code]) => normalizeCode(code));
     if (codes.length > 0) return Array.from(new Set(codes));
   }
   return [];

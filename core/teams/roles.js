@@ -1,5 +1,5 @@
-import { commonRefusals, found } from '../common/refusals.js';
-import { teamRefusals } from './refusals.js';
+import { commonErrors, requireFound } from '../common/errors.js';
+import { teamErrors } from './errors.js';
 
 export const ROLES = ['admin', 'treasurer', 'member'];
 
@@ -12,12 +12,12 @@ export const handlesFees = (role) => isAdmin(role) || role === 'treasurer';
 
 /** An outsider, who has no role, is not told that the thing exists. */
 export const assertRole = (role, isAllowed) => {
-  if (!isAllowed(found(role))) throw commonRefusals.forbidden();
+  if (!isAllowed(requireFound(role))) throw commonErrors.forbidden();
 };
 
 /** Refuses to let `userId` step down or go when no other of the `members` is an admin. */
 export const assertAnotherAdmin = (members, userId) => {
   if (!members.some((member) => isAdmin(member.role) && member.userId !== userId)) {
-    throw teamRefusals.lastAdmin();
+    throw teamErrors.lastAdmin();
   }
 };

@@ -1,22 +1,22 @@
 import { TEAM_COLOR } from '../common/colors.js';
 import {
-  choice,
+  oneOf,
   color,
-  filled,
+  nonEmpty,
   id,
   record,
   required,
-  rule,
+  defineRule,
   text,
-  tidied,
+  normalizedText,
 } from '../common/fields.js';
-import { foldWidth, trimmed, withoutSpaces } from '../common/text.js';
+import { normalizeWidth, trimText, removeWhitespace } from '../common/text.js';
 import { REGIONS } from '../profile/regions.js';
 import { INVITE_CODE_LENGTH, inviteCodesIn } from './invites.js';
 import { ROLES } from './roles.js';
 
 const name = () => text(40);
-const region = () => choice(REGIONS).nullable();
+const region = () => oneOf(REGIONS).nullable();
 
 export const newTeamSchema = record({
   id: id(),
@@ -25,28 +25,32 @@ export const newTeamSchema = record({
   region: region().default(null),
 });
 
-export const teamChangesSchema = record({ name: filled(name()), color: color(), region: region() });
+export const teamChangesSchema = record({
+  name: nonEmpty(name()),
+  color: color(),
+  region: region(),
+});
 
-export const teamDeletionSchema = record({ name: required(tidied(trimmed)) });
+export const teamDeletionSchema = record({ name: required(normalizedText(trimText)) });
 
-const looseSpelling = (teamName) => withoutSpaces(foldWidth(teamName)).toLowerCase();
+const looseSpelling = (teamName) => removeWhitespace(normalizeWidth(teamName)).toLowerCase();
 
 /** Typing the name shows intent, so width, case and spaces do not matter. */
 export const isSameTeamName = (typed, actual) => looseSpelling(typed) === looseSpelling(actual);
 
-export const roleChangeSchema = record({ role: required(choice(ROLES)) });
+export const roleChangeSchema = record({ role: required(oneOf(ROLES)) });
 
 const onlyCodeIn = (typed) => {
   const codes = inviteCodesIn(typed);
-  return codes.length === 1 ? codes[0] : trimmed(typed);
+  return codes.length === 1 ? codes[0] : trimText(typed);
 };
 
 export const joinSchema = record({
-  code: required(tidied(onlyCodeIn))
+  code: required(normalizedText(onlyCodeIn))
     .test(
-      rule('notAnInviteCode', (typed) => inviteCodesIn(typed).length > 0, {
+      defineRule('notAnInviteCode', (typed) => inviteCodesIn(typed).length > 0, {
         length: INVITE_CODE_LENGTH,
       }),
     )
-    .test(rule('severalInviteCodes', (typed) => inviteCodesIn(typed).length < 2)),
+    .test(defineRule('severalInviteCodes', (typed) => inviteCodesIn(typed).length < 2)),
 });

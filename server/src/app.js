@@ -1,7 +1,7 @@
 import etag from '@fastify/etag';
 import helmet from '@fastify/helmet';
-import { check } from '@takkyu/core/common/check.js';
-import { commonRefusals } from '@takkyu/core/common/refusals.js';
+import { validateInput } from '@takkyu/core/common/validation.js';
+import { commonErrors } from '@takkyu/core/common/errors.js';
 import Fastify, { LogController } from 'fastify';
 import sql from 'sql-template-tag';
 import { features } from './features/index.js';
@@ -11,7 +11,7 @@ import { createLimits } from './platform/limits.js';
 import { createLive } from './platform/live.js';
 import { loggerOptions, logRequest } from './platform/logging.js';
 import { requireSession } from './platform/sessions.js';
-import { admitSockets, openSockets } from './platform/sockets.js';
+import { authenticateSockets, openSockets } from './platform/sockets.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
 
@@ -19,7 +19,7 @@ const validateWithCore =
   ({ schema }) =>
   (input) => {
     try {
-      return { value: check(schema, input) };
+      return { value: validateInput(schema, input) };
     } catch (error) {
       return { error };
     }
@@ -38,7 +38,7 @@ export const buildApp = ({ db, mailer, clock, settings }) => {
   const io = openSockets(app, db);
   const limits = createLimits(db, settings);
   const context = { db, mailer, clock, settings, limits, live: createLive(io), log: app.log };
-  admitSockets(io, context, features);
+  authenticateSockets(io, context, features);
 
   app.decorate('context', context);
   app.decorateRequest('userId', '');
@@ -46,7 +46,7 @@ export const buildApp = ({ db, mailer, clock, settings }) => {
   app.setValidatorCompiler(validateWithCore);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(async () => {
-    throw commonRefusals.notFound();
+    throw commonErrors.notFound();
   });
   app.register(helmet);
   app.register(etag);
@@ -54,7 +54,7 @@ export const buildApp = ({ db, mailer, clock, settings }) => {
   app.addHook('onResponse', logRequest);
 
   app.get('/health', { config: { public: true } }, async (_request, reply) => {
-    await db.run(sql`SELECT`);
+    await db.execute(sql`SELECT`);
     return reply.code(204).send();
   });
   for (const { routes } of features) app.register(async (scope) => routes(scope, context));

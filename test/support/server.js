@@ -3,20 +3,22 @@ import { startMailCatcher } from '../../dev/mailCatcher.js';
 import { createThrowawayDatabase } from '../../dev/postgres.js';
 import { serve } from '../../server/src/serve.js';
 import { createTestClock } from './clock.js';
-import { eventually } from './eventually.js';
-import { createPeople } from './people.js';
+import { waitUntil } from './waitUntil.js';
+import { createUserFactory } from './users.js';
 
 const startInstance = async (environment, clock) => {
   const server = await serve(environment, clock);
   const sockets = [];
 
-  /** A connected socket. `heard` lists each `[event, payload]` that it has received. */
+  /** A connected socket. `receivedEvents` lists each `[event, payload]` that it has received. */
   const connect = ({ token }) =>
     new Promise((resolve, reject) => {
       const options = { auth: { token }, transports: ['websocket'], reconnection: false };
-      const socket = Object.assign(io(server.url, { ...options, forceNew: true }), { heard: [] });
+      const socket = Object.assign(io(server.url, { ...options, forceNew: true }), {
+        receivedEvents: [],
+      });
       sockets.push(socket);
-      socket.onAny((event, payload) => socket.heard.push([event, payload]));
+      socket.onAny((event, payload) => socket.receivedEvents.push([event, payload]));
       socket.on('connect', () => resolve(socket)).on('connect_error', reject);
     });
 
@@ -24,7 +26,7 @@ const startInstance = async (environment, clock) => {
     for (const socket of sockets) socket.close();
     return server.stop();
   };
-  return { ...server, ...createPeople({ baseURL: server.url }), connect, stop };
+  return { ...server, ...createUserFactory({ baseURL: server.url }), connect, stop };
 };
 
 /** The real server on loopback, with a database and a mail server of its own. */
@@ -48,32 +50,32 @@ export const startTestServer = async ({ settings, clock = createTestClock() } = 
     await Promise.all([catcher.stop(), database.drop()]);
   };
 
-  /** One more server on the same database, sharing nothing else. */
-  const startAnother = async () => {
+  /** Starts another server on the same database, sharing nothing else. */
+  const addInstance = async () => {
     const instance = await startInstance(environment, clock);
     instances.push(instance);
     return instance;
   };
 
-  /** Waits for the next mail to an address, and takes it out of the inbox. */
+  /** Waits for the next mail to an address, and removes it from the inbox. */
   const takeMail = async (address) => {
-    const mail = await eventually(() => inbox.find(({ to }) => to === address));
+    const mail = await waitUntil(() => inbox.find(({ to }) => to === address));
     inbox.splice(inbox.indexOf(mail), 1);
     return mail;
   };
 
   try {
-    return { ...(await startAnother()), environment, clock, inbox, takeMail, startAnother, stop };
+    return { ...(await addInstance()), environment, clock, inbox, takeMail, addInstance, stop };
   } catch (error) {
     await stop();
     throw error;
   }
 };
 
-/** Waits until a socket from `connect` has been told that something changed. */
-export const hearsChange = (socket, area, id) =>
-  eventually(() =>
-    socket.heard.some(
-      ([event, news]) => event === 'changed' && news.area === area && news.id === id,
+/** Waits until a socket from `connect` has received "changed" for `area` and `id`. */
+export const waitForChange = (socket, area, id) =>
+  waitUntil(() =>
+    socket.receivedEvents.some(
+      ([event, change]) => event === 'changed' && change.area === area && change.id === id,
     ),
   );

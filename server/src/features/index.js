@@ -1,6 +1,8 @@
 import { auth } from './auth/index.js';
+import { fees } from './fees/index.js';
 import { profile } from './profile/index.js';
+import { schedule } from './schedule/index.js';
 import { teams } from './teams/index.js';
 
-/** Each has `routes`, and may have `tasks`, `cron` and `roomsOf`. */
-export const features = [auth, profile, teams];
+/** Each feature has `routes`, and optionally `tasks`, `cron` and `listRooms`. */
+export const features = [auth, profile, teams, fees, schedule];

@@ -8,8 +8,8 @@ import sql from 'sql-template-tag';
  */
 export const createOnce = async (db, givenId, create) => {
   const id = givenId ?? randomUUID();
-  await db.transaction(async (tx) => {
-    const isNew = await tx.run(sql`INSERT INTO used_ids VALUES (${id}) ON CONFLICT DO NOTHING`);
+  await db.runTransaction(async (tx) => {
+    const isNew = await tx.execute(sql`INSERT INTO used_ids VALUES (${id}) ON CONFLICT DO NOTHING`);
     if (isNew) await create(tx, id);
   });
   return id;

@@ -1,56 +1,64 @@
 import pg from 'pg';
+import { raw } from 'sql-template-tag';
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 5000;
 
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 const types = new pg.TypeOverrides();
-// Rows come out spelled as the API spells them, so the rules in core/ read either.
+// Rows use the API's representations, so the rules in core/ accept both.
 types.setTypeParser(DATE, (day) => day);
 types.setTypeParser(TIMESTAMPTZ, (instant) => new Date(instant).toISOString());
 types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
 
-// A named statement is parsed once a connection. Texts hold no values, so they are few.
+/** SQL that formats the timestamptz `column` as the type parser does, for use inside JSON. */
+export const selectIsoInstant = (column) =>
+  raw(`to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
+
+// A named statement is parsed once per connection. Texts contain no values, so the map is bounded.
 const statementNames = new Map();
-const prepared = ({ text, values }) => {
+const toPreparedStatement = ({ text, values }) => {
   if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
   return { name: statementNames.get(text), text, values };
 };
 
-/** Each method takes a statement made with the `sql` tag. */
-const statementsOn = (connection) => ({
-  rows: async (statement) => (await connection.query(prepared(statement))).rows,
-  row: async (statement) => (await connection.query(prepared(statement))).rows[0],
-  /** Resolves to the number of rows changed. */
-  run: async (statement) => (await connection.query(prepared(statement))).rowCount,
-});
+/** Each method takes a statement built with the `sql` tag. */
+const createQueryMethods = (connection) => {
+  const runQuery = (statement) => connection.query(toPreparedStatement(statement));
+  return {
+    queryRows: async (statement) => (await runQuery(statement)).rows,
+    queryRow: async (statement) => (await runQuery(statement)).rows[0],
+    /** Resolves to the row count. */
+    execute: async (statement) => (await runQuery(statement)).rowCount,
+  };
+};
 
-// The statement under way rejects by itself. An unheard "error" event would end the process.
-const survive = () => {};
+// The in-flight query rejects on its own. An unhandled "error" event would crash the process.
+const ignoreError = () => {};
 
 const createPool = (connectionString, max) =>
   new pg.Pool({ connectionString, max, types, connectionTimeoutMillis: CONNECT_TIMEOUT_MS })
-    .on('error', survive)
-    .on('connect', (client) => client.on('error', survive));
+    .on('error', ignoreError)
+    .on('connect', (client) => client.on('error', ignoreError));
 
 export const openDatabase = (url) => {
   const pool = createPool(url, POOL_SIZE);
   return {
-    ...statementsOn(pool),
+    ...createQueryMethods(pool),
     pool,
-    /** For a library that holds connections for long, which requests must not wait behind. */
-    openSidePool: (size) => createPool(url, size),
-    transaction: async (work) => {
+    /** For libraries with long-lived connections, which must not starve requests. */
+    createDedicatedPool: (size) => createPool(url, size),
+    runTransaction: async (callback) => {
       const client = await pool.connect();
       try {
         await client.query('BEGIN');
-        const result = await work(statementsOn(client));
+        const result = await callback(createQueryMethods(client));
         await client.query('COMMIT');
         client.release();
         return result;
       } catch (error) {
-        // Releasing with an error discards a connection that could not roll back.
+        // Releasing with an error destroys a connection that failed to roll back.
         await client.query('ROLLBACK').then(() => client.release(), client.release);
         throw error;
       }
@@ -60,12 +68,12 @@ export const openDatabase = (url) => {
 };
 
 // SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const AWAY_STATES = /^(08|53|57P|55000)/;
-const AWAY_MESSAGES = /^(Connection terminated|timeout exceeded|Client .* not queryable)/;
-const AWAY_SYSTEM_CODES = /^E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)/;
+const UNAVAILABLE_STATES = /^(08|53|57P|55000)/;
+const UNAVAILABLE_MESSAGES = /^(Connection terminated|timeout exceeded|Client .* not queryable)/;
+const NETWORK_ERROR_CODES = /^E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)/;
 
-export const isDatabaseAway = ({ code, message, syscall }) =>
+export const isDatabaseUnavailable = ({ code, message, syscall }) =>
   syscall === 'connect' ||
-  AWAY_SYSTEM_CODES.test(code) ||
-  AWAY_STATES.test(code) ||
-  AWAY_MESSAGES.test(message);
+  NETWORK_ERROR_CODES.test(code) ||
+  UNAVAILABLE_STATES.test(code) ||
+  UNAVAILABLE_MESSAGES.test(message);

@@ -1,17 +1,17 @@
-import { Refusal } from '@takkyu/core/common/refusal.js';
-import { commonRefusals } from '@takkyu/core/common/refusals.js';
-import { isDatabaseAway } from './database.js';
+import { ApiError } from '@takkyu/core/common/ApiError.js';
+import { commonErrors } from '@takkyu/core/common/errors.js';
+import { isDatabaseUnavailable } from './database.js';
 
-/** What to tell the caller about any error, over HTTP or a socket. Logs those that are ours. */
-export const refusalFor = (error, log) => {
-  if (error instanceof Refusal) return error;
-  if (error.statusCode === 413) return commonRefusals.tooLarge();
-  if (error.statusCode >= 400 && error.statusCode < 500) return commonRefusals.invalidInput();
+/** Maps any error to the ApiError sent over HTTP or a socket. Logs unexpected errors. */
+export const toApiError = (error, log) => {
+  if (error instanceof ApiError) return error;
+  if (error.statusCode === 413) return commonErrors.tooLarge();
+  if (error.statusCode >= 400 && error.statusCode < 500) return commonErrors.invalidInput();
   log.error({ err: error });
-  return isDatabaseAway(error) ? commonRefusals.unavailable() : commonRefusals.serverFault();
+  return isDatabaseUnavailable(error) ? commonErrors.unavailable() : commonErrors.serverFault();
 };
 
 export const replyWithError = (error, request, reply) => {
-  const refusal = refusalFor(error, request.log);
-  return reply.code(refusal.status).send({ error: refusal.toJSON() });
+  const apiError = toApiError(error, request.log);
+  return reply.code(apiError.status).send({ error: apiError.toJSON() });
 };

@@ -9,7 +9,7 @@ const POOL_SIZE = 3;
  * process is not listening is lost, so `onGap` is called once it listens again.
  */
 export const createFanOut = ({ db, log, onGap }) => {
-  const pool = db.openSidePool(POOL_SIZE);
+  const pool = db.createDedicatedPool(POOL_SIZE);
   let hasListened = false;
   let releaseListener = () => {};
 

@@ -5,7 +5,7 @@ const CONCURRENCY = 2;
 
 /** Given a transaction, the job exists only if that commits. A `key` replaces a waiting twin. */
 export const addJob = (db, task, payload, { runAt = null, key = null } = {}) =>
-  db.run(sql`
+  db.execute(sql`
     SELECT FROM graphile_worker.add_job(
       ${task}, ${JSON.stringify(payload)}::json, run_at := ${runAt}, job_key := ${key})`);
 
@@ -15,7 +15,7 @@ export const addJob = (db, task, payload, { runAt = null, key = null } = {}) =>
  */
 export const startJobs = async (context, features) => {
   const tasks = features.flatMap((feature) => Object.entries(feature.tasks ?? {}));
-  const pgPool = context.db.openSidePool(CONCURRENCY + 1);
+  const pgPool = context.db.createDedicatedPool(CONCURRENCY + 1);
   const runner = await run({
     pgPool,
     concurrency: CONCURRENCY,

@@ -1,16 +1,16 @@
 import { createHash } from 'node:crypto';
-import { commonRefusals } from '@takkyu/core/common/refusals.js';
+import { commonErrors } from '@takkyu/core/common/errors.js';
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
-const consume = (limiter, key, refusal) =>
+const consume = (limiter, key, createError) =>
   limiter.consume(key).catch((reason) => {
-    throw reason instanceof RateLimiterRes ? refusal() : reason;
+    throw reason instanceof RateLimiterRes ? createError() : reason;
   });
 
 // Keys are e-mail and network addresses, which need not be readable in the table.
-const hidden = (key) => createHash('sha256').update(key).digest('base64url');
+const hashKey = (key) => createHash('sha256').update(key).digest('base64url');
 
-/** A `limit` is `{name, times, minutes, refusal}`, declared by the feature that it guards. */
+/** A `limit` is `{name, times, minutes, createError}`, declared by the feature that it guards. */
 export const createLimits = (db, settings) => {
   // Counted in each process: a shared count would add a write to every request.
   const requests = new RateLimiterMemory({ points: settings.REQUESTS_PER_MINUTE, duration: 60 });
@@ -32,10 +32,10 @@ export const createLimits = (db, settings) => {
     return limiters.get(name);
   };
 
-  const count = (limit, key) => consume(limiterFor(limit), hidden(key), limit.refusal);
+  const count = (limit, key) => consume(limiterFor(limit), hashKey(key), limit.createError);
 
   return {
-    countRequest: (userId) => consume(requests, userId, commonRefusals.tooManyRequests),
+    countRequest: (userId) => consume(requests, userId, commonErrors.tooManyRequests),
     count,
     /**
      * Counts a guess that resolves to nothing. It is counted first and given back when right, so
@@ -44,9 +44,9 @@ export const createLimits = (db, settings) => {
     countIfWrong: async (limit, key, guess) => {
       await count(limit, key);
       const result = await guess();
-      if (result) await limiterFor(limit).reward(hidden(key));
+      if (result) await limiterFor(limit).reward(hashKey(key));
       return result;
     },
-    forget: (limit, key) => limiterFor(limit).delete(hidden(key)),
+    forget: (limit, key) => limiterFor(limit).delete(hashKey(key)),
   };
 };

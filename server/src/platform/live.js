@@ -6,24 +6,25 @@ export const rooms = {
   team: (teamId) => `team:${teamId}`,
 };
 
-/** What services tell open phones, on whichever process. Call it after the commit. */
+/** Broadcasts to connected clients on every process. Call these only after the commit. */
 export const createLive = (io) => {
-  const waiting = new Set();
+  const pendingKeys = new Set();
 
-  // Thirty answers to one event within a moment are one piece of news.
-  const announce = (room, area, id) => {
+  // Identical changes within CHANGE_BATCH_MS are coalesced into one "changed" event.
+  const notifyRoom = (room, area, id) => {
     const key = `${room} ${area} ${id}`;
-    if (waiting.has(key)) return;
-    waiting.add(key);
+    if (pendingKeys.has(key)) return;
+    pendingKeys.add(key);
     setTimeout(() => {
-      waiting.delete(key);
+      pendingKeys.delete(key);
       io.to(room).emit('changed', { area, id });
     }, CHANGE_BATCH_MS).unref();
   };
 
   return {
-    changedForTeam: (teamId, area, id) => announce(rooms.team(teamId), area, id),
-    changedForUser: (userId, area, id) => announce(rooms.user(userId), area, id),
+    notifyTeam: (teamId, area, id) => notifyRoom(rooms.team(teamId), area, id),
+    notifyUser: (userId, area, id) => notifyRoom(rooms.user(userId), area, id),
+    emitToUser: (userId, event, payload) => io.to(rooms.user(userId)).emit(event, payload),
     joinTeam: (userId, teamId) => io.in(rooms.user(userId)).socketsJoin(rooms.team(teamId)),
     leaveTeam: (userId, teamId) => io.in(rooms.user(userId)).socketsLeave(rooms.team(teamId)),
     closeSessions: (sessionIds) => {

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@takkyu/core/common/dates.js';
-import { commonRefusals } from '@takkyu/core/common/refusals.js';
+import { commonErrors } from '@takkyu/core/common/errors.js';
 import sql from 'sql-template-tag';
 
 const LIFETIME_MS = 180 * DAY_MS;
@@ -12,7 +12,7 @@ const oldestLiveUse = (now) => new Date(now - LIFETIME_MS);
 
 export const startSession = async (db, userId, now) => {
   const token = randomBytes(32).toString('base64url');
-  await db.run(sql`
+  await db.execute(sql`
     INSERT INTO sessions (token_hash, user_id, last_used_at)
     VALUES (${hashOf(token)}, ${userId}, ${now})`);
   return token;
@@ -20,32 +20,32 @@ export const startSession = async (db, userId, now) => {
 
 /** The session that a token opens. Throws if there is none. */
 export const resumeSession = async ({ db, clock }, token) => {
-  if (typeof token !== 'string') throw commonRefusals.signedOut();
+  if (typeof token !== 'string') throw commonErrors.signedOut();
   const now = clock.now();
-  const session = await db.row(sql`
+  const session = await db.queryRow(sql`
     SELECT id, user_id AS "userId", last_used_at AS "lastUsedAt"
     FROM sessions WHERE token_hash = ${hashOf(token)}`);
   const idleMs = session ? now - Date.parse(session.lastUsedAt) : Infinity;
-  if (idleMs > LIFETIME_MS) throw commonRefusals.signedOut();
+  if (idleMs > LIFETIME_MS) throw commonErrors.signedOut();
   if (idleMs > RENEW_AFTER_MS) {
-    await db.run(sql`UPDATE sessions SET last_used_at = ${now} WHERE id = ${session.id}`);
+    await db.execute(sql`UPDATE sessions SET last_used_at = ${now} WHERE id = ${session.id}`);
   }
   return session;
 };
 
 export const endSession = (db, sessionId) =>
-  db.run(sql`DELETE FROM sessions WHERE id = ${sessionId}`);
+  db.execute(sql`DELETE FROM sessions WHERE id = ${sessionId}`);
 
 /** Resolves to the ids of the sessions ended, for closing their sockets after the commit. */
 export const endOtherSessions = async (db, userId, keptSessionId = null) => {
-  const ended = await db.rows(sql`
+  const ended = await db.queryRows(sql`
     DELETE FROM sessions WHERE user_id = ${userId} AND id IS DISTINCT FROM ${keptSessionId}
     RETURNING id`);
   return ended.map(({ id }) => id);
 };
 
 export const deleteExpiredSessions = ({ db, clock }) =>
-  db.run(sql`DELETE FROM sessions WHERE last_used_at < ${oldestLiveUse(clock.now())}`);
+  db.execute(sql`DELETE FROM sessions WHERE last_used_at < ${oldestLiveUse(clock.now())}`);
 
 /** A route needs a session unless it has `config: {public: true}`. */
 export const requireSession = (context) => async (request) => {

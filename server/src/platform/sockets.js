@@ -1,5 +1,5 @@
 import { Server } from 'socket.io';
-import { refusalFor } from './errors.js';
+import { toApiError } from './errors.js';
 import { createFanOut } from './fanOut.js';
 import { rooms } from './live.js';
 import { resumeSession } from './sessions.js';
@@ -28,21 +28,21 @@ export const openSockets = (app, db) => {
   return io;
 };
 
-/** Lets in sockets that bring a session, and puts them in the rooms that features name. */
-export const admitSockets = (io, context, features) => {
-  const admit = async (socket) => {
+/** Accepts sockets with a valid session token and joins them to the rooms from `listRooms`. */
+export const authenticateSockets = (io, context, features) => {
+  const authenticateSocket = async (socket) => {
     const { id, userId } = await resumeSession(context, socket.handshake.auth.token);
     const featureRooms = await Promise.all(
-      features.map((feature) => feature.roomsOf?.(context, userId) ?? []),
+      features.map((feature) => feature.listRooms?.(context, userId) ?? []),
     );
     socket.data.userId = userId;
     socket.join([rooms.session(id), rooms.user(userId), ...featureRooms.flat()]);
   };
 
   io.use((socket, next) =>
-    admit(socket).then(next, (error) => {
-      const refusal = refusalFor(error, context.log);
-      next(Object.assign(new Error(refusal.message), { data: refusal.toJSON() }));
+    authenticateSocket(socket).then(next, (error) => {
+      const apiError = toApiError(error, context.log);
+      next(Object.assign(new Error(apiError.message), { data: apiError.toJSON() }));
     }),
   );
 };

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { authRefusals } from '@takkyu/core/auth/refusals.js';
+import { authErrors } from '@takkyu/core/auth/errors.js';
 import { MAILED_CODE } from '@takkyu/core/auth/schemas.js';
 import { MINUTE_MS } from '@takkyu/core/common/dates.js';
 import { addJob } from '../../platform/jobs.js';
@@ -7,7 +7,12 @@ import { codeMail } from './mails.js';
 import * as queries from './queries.js';
 import { hashSecret, isSecretOf } from './secrets.js';
 
-const CODE_REQUESTS = { name: 'codes', times: 5, minutes: 60, refusal: authRefusals.tooManyCodes };
+const CODE_REQUESTS = {
+  name: 'codes',
+  times: 5,
+  minutes: 60,
+  createError: authErrors.tooManyCodes,
+};
 
 const randomCode = () => Array.from({ length: MAILED_CODE.digits }, () => randomInt(10)).join('');
 
@@ -35,6 +40,6 @@ export const mailCode = async ({ db, clock, mailer }, { email, purpose }) => {
 export const redeemCode = async ({ db, clock }, email, purpose, code) => {
   const stored = await queries.spendCodeTry(db, email, purpose, clock.now());
   const isRight = await isSecretOf(stored?.codeHash, code);
-  if (!isRight || !(await queries.deleteCode(db, stored))) throw authRefusals.wrongCode();
+  if (!isRight || !(await queries.deleteCode(db, stored))) throw authErrors.wrongCode();
   return stored.userId;
 };

@@ -3,12 +3,12 @@ import { PERSONAL_COLOR } from '@takkyu/core/common/colors.js';
 import sql, { raw } from 'sql-template-tag';
 
 /** The path of the photo of the `users` row called `alias`, or null. */
-export const photoUrlOf = (alias) => raw(`'/photos/' || ${alias}.photo_id`);
+export const selectPhotoUrl = (alias) => raw(`'/photos/' || ${alias}.photo_id`);
 
 /** A person as only they may see themselves, e-mail address included. */
 export const findOwnUser = (db, userId) =>
-  db.row(sql`
-    SELECT u.id, a.email, u.display_name AS "displayName", ${photoUrlOf('u')} AS "photoUrl",
+  db.queryRow(sql`
+    SELECT u.id, a.email, u.display_name AS "displayName", ${selectPhotoUrl('u')} AS "photoUrl",
       u.play_style AS "playStyle", u.racket, u.rubber, u.region, u.region_detail AS "regionDetail",
       u.discoverable, u.language, u.created_at AS "createdAt"
     FROM users u JOIN accounts a ON a.user_id = u.id
@@ -16,7 +16,7 @@ export const findOwnUser = (db, userId) =>
 
 /** Makes the person, their account and their calendar. Resolves to 0 if the address is taken. */
 export const insertAccount = (db, { userId, email, passwordHash, language }, now) =>
-  db.run(sql`
+  db.execute(sql`
     WITH person AS (
       INSERT INTO users (id, language, created_at) VALUES (${userId}, ${language}, ${now})
     ), account AS (
@@ -31,20 +31,22 @@ const accounts = sql`
   SELECT a.user_id AS "userId", a.email, a.password_hash AS "passwordHash", u.language
   FROM accounts a JOIN users u ON u.id = a.user_id`;
 
-export const findAccount = (db, userId) => db.row(sql`${accounts} WHERE a.user_id = ${userId}`);
+export const findAccount = (db, userId) =>
+  db.queryRow(sql`${accounts} WHERE a.user_id = ${userId}`);
 
-export const findAccountByEmail = (db, email) => db.row(sql`${accounts} WHERE a.email = ${email}`);
+export const findAccountByEmail = (db, email) =>
+  db.queryRow(sql`${accounts} WHERE a.email = ${email}`);
 
 /** Keeps the password as it is until the commit. Resolves to 0 if it has already changed. */
 export const holdPassword = (db, { userId, passwordHash }) =>
-  db.run(sql`
+  db.execute(sql`
     SELECT FROM accounts WHERE user_id = ${userId} AND password_hash = ${passwordHash} FOR SHARE`);
 
 export const updatePassword = (db, userId, passwordHash) =>
-  db.run(sql`UPDATE accounts SET password_hash = ${passwordHash} WHERE user_id = ${userId}`);
+  db.execute(sql`UPDATE accounts SET password_hash = ${passwordHash} WHERE user_id = ${userId}`);
 
 export const replaceCode = (db, { userId, purpose, codeHash, expiresAt }) =>
-  db.run(sql`
+  db.execute(sql`
     INSERT INTO mailed_codes (user_id, purpose, code_hash, expires_at)
     VALUES (${userId}, ${purpose}, ${codeHash}, ${expiresAt})
     ON CONFLICT (user_id, purpose) DO UPDATE
@@ -52,7 +54,7 @@ export const replaceCode = (db, { userId, purpose, codeHash, expiresAt }) =>
 
 /** The try is spent before the code is compared, so simultaneous guesses each cost one. */
 export const spendCodeTry = (db, email, purpose, now) =>
-  db.row(sql`
+  db.queryRow(sql`
     UPDATE mailed_codes c SET tries = tries + 1
     FROM accounts a
     WHERE a.email = ${email} AND c.user_id = a.user_id AND c.purpose = ${purpose}
@@ -60,4 +62,4 @@ export const spendCodeTry = (db, email, purpose, now) =>
     RETURNING c.user_id AS "userId", c.code_hash AS "codeHash"`);
 
 export const deleteCode = (db, { userId, codeHash }) =>
-  db.run(sql`DELETE FROM mailed_codes WHERE user_id = ${userId} AND code_hash = ${codeHash}`);
+  db.execute(sql`DELETE FROM mailed_codes WHERE user_id = ${userId} AND code_hash = ${codeHash}`);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { authRefusals } from '@takkyu/core/auth/refusals.js';
+import { authErrors } from '@takkyu/core/auth/errors.js';
 import { endOtherSessions, endSession, startSession } from '../../platform/sessions.js';
 import { redeemCode, requestCode } from './mailedCodes.js';
 import * as queries from './queries.js';
@@ -9,14 +9,14 @@ const WRONG_PASSWORDS = {
   name: 'passwords',
   times: 10,
   minutes: 15,
-  refusal: authRefusals.tooManyPasswords,
+  createError: authErrors.tooManyPasswords,
 };
 
 const signUpLimit = ({ SIGN_UPS_PER_HOUR }) => ({
   name: 'signUps',
   times: SIGN_UPS_PER_HOUR,
   minutes: 60,
-  refusal: authRefusals.tooManySignUps,
+  createError: authErrors.tooManySignUps,
 });
 
 const isRightPassword = ({ limits }, email, account, password) =>
@@ -34,8 +34,8 @@ export const signUp = async ({ db, clock, limits, settings }, address, input) =>
     userId: randomUUID(),
     passwordHash: await hashSecret(input.password),
   };
-  return db.transaction(async (tx) => {
-    if (!(await queries.insertAccount(tx, account, clock.now()))) throw authRefusals.emailTaken();
+  return db.runTransaction(async (tx) => {
+    if (!(await queries.insertAccount(tx, account, clock.now()))) throw authErrors.emailTaken();
     return openSession(tx, account.userId, clock.now());
   });
 };
@@ -44,11 +44,11 @@ export const signIn = async (context, { email, password }) => {
   const { db, clock } = context;
   const account = await queries.findAccountByEmail(db, email);
   if (!(await isRightPassword(context, email, account, password))) {
-    throw authRefusals.wrongCredentials();
+    throw authErrors.wrongCredentials();
   }
-  return db.transaction(async (tx) => {
+  return db.runTransaction(async (tx) => {
     // A reset that landed while the hash was being checked must keep the old password out.
-    if (!(await queries.holdPassword(tx, account))) throw authRefusals.wrongCredentials();
+    if (!(await queries.holdPassword(tx, account))) throw authErrors.wrongCredentials();
     return openSession(tx, account.userId, clock.now());
   });
 };
@@ -61,13 +61,13 @@ export const signOut = async ({ db, live }, sessionId) => {
 const confirmPassword = async (context, userId, password) => {
   const account = await queries.findAccount(context.db, userId);
   if (!(await isRightPassword(context, account.email, account, password))) {
-    throw authRefusals.wrongPassword();
+    throw authErrors.wrongPassword();
   }
 };
 
 const replacePassword = async ({ db, live }, userId, password, keptSessionId) => {
   const passwordHash = await hashSecret(password);
-  const endedSessionIds = await db.transaction(async (tx) => {
+  const endedSessionIds = await db.runTransaction(async (tx) => {
     await queries.updatePassword(tx, userId, passwordHash);
     return endOtherSessions(tx, userId, keptSessionId);
   });

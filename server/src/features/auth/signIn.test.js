@@ -2,15 +2,15 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { DAY_MS } from '@takkyu/core/common/dates.js';
 import sql from 'sql-template-tag';
-import { eventually } from '../../../../test/support/eventually.js';
-import { PASSWORD } from '../../../../test/support/people.js';
+import { waitUntil } from '../../../../test/support/waitUntil.js';
+import { PASSWORD } from '../../../../test/support/users.js';
 import { startTestServer } from '../../../../test/support/server.js';
 
 const server = await startTestServer();
 after(server.stop);
 
 const signUp = (email, password = PASSWORD) =>
-  server.stranger.post('/auth/sign-up', { email, password });
+  server.anonymous.post('/auth/sign-up', { email, password });
 
 test('an address is the same whatever its case, width and surrounding spaces', async () => {
   const { user } = await signUp('　Ａｏｉ＠Example.COM ');
@@ -31,14 +31,17 @@ test('a password has 10 to 128 characters, and an emoji is one', async () => {
 
 test('a wrong password and an unknown address get the same answer', async () => {
   const { email } = await server.signUp();
-  const refusal = { status: 401, code: 'wrongCredentials' };
-  await assert.rejects(server.signIn({ email, password: 'not-the-password' }), refusal);
-  await assert.rejects(server.signIn({ email: 'nobody@example.com', password: PASSWORD }), refusal);
+  const expectedError = { status: 401, code: 'wrongCredentials' };
+  await assert.rejects(server.signIn({ email, password: 'not-the-password' }), expectedError);
+  await assert.rejects(
+    server.signIn({ email: 'nobody@example.com', password: PASSWORD }),
+    expectedError,
+  );
 });
 
 test('neither the password nor the token is stored readable', async () => {
   const person = await server.signUp();
-  const stored = await server.context.db.row(sql`
+  const stored = await server.context.db.queryRow(sql`
     SELECT password_hash AS password, token_hash AS token
     FROM accounts JOIN sessions USING (user_id) WHERE user_id = ${person.id}`);
   assert.match(stored.password, /^\$argon2id\$/);
@@ -77,7 +80,7 @@ test('signing out ends that session and its socket, and no other', async () => {
 
   await phone.post('/auth/sign-out');
 
-  await eventually(() => phoneSocket.disconnected);
+  await waitUntil(() => phoneSocket.disconnected);
   await assert.rejects(phone.get('/me'), { code: 'signedOut' });
   await assert.rejects(server.connect(phone), ({ data }) => data.code === 'signedOut');
   assert.equal(tabletSocket.connected, true);

@@ -1,4 +1,4 @@
-import { PHOTO_LIMITS, profileRefusals } from '@takkyu/core/profile/refusals.js';
+import { PHOTO_LIMITS, profileErrors } from '@takkyu/core/profile/errors.js';
 import sharp from 'sharp';
 
 const SIDE_PIXELS = 320;
@@ -10,7 +10,7 @@ sharp.unblock({
 });
 
 const refuseAsNoPhoto = () => {
-  throw profileRefusals.notAPhoto();
+  throw profileErrors.notAPhoto();
 };
 
 /** A small upright square JPEG. Encoding it anew drops the metadata, its location included. */
@@ -18,7 +18,7 @@ export const toAvatar = async (upload) => {
   if (upload.length === 0) refuseAsNoPhoto();
   const image = sharp(upload, { limitInputPixels: false, autoOrient: true });
   const { width, height } = await image.metadata().catch(refuseAsNoPhoto);
-  if (width * height > PHOTO_LIMITS.megapixels * 1e6) throw profileRefusals.photoTooLarge();
+  if (width * height > PHOTO_LIMITS.megapixels * 1e6) throw profileErrors.photoTooLarge();
   return image
     .resize(SIDE_PIXELS, SIDE_PIXELS)
     .flatten({ background: 'white' })

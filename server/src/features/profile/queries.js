@@ -1,10 +1,10 @@
 import sql from 'sql-template-tag';
 
 export const lockUser = (db, userId) =>
-  db.run(sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
+  db.execute(sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
 
 export const updateProfile = (db, profile) =>
-  db.run(sql`
+  db.execute(sql`
     UPDATE users
     SET display_name = ${profile.displayName}, play_style = ${profile.playStyle},
       racket = ${profile.racket}, rubber = ${profile.rubber}, region = ${profile.region},
@@ -13,22 +13,22 @@ export const updateProfile = (db, profile) =>
     WHERE id = ${profile.id}`);
 
 export const listTeamIds = async (db, userId) => {
-  const rows = await db.rows(sql`
+  const rows = await db.queryRows(sql`
     SELECT team_id AS id FROM memberships WHERE user_id = ${userId} AND status = 'active'`);
   return rows.map(({ id }) => id);
 };
 
 export const replacePhoto = (db, userId, jpeg) =>
-  db.run(sql`
+  db.execute(sql`
     WITH renamed AS (UPDATE users SET photo_id = gen_random_uuid() WHERE id = ${userId})
     INSERT INTO photos (user_id, jpeg) VALUES (${userId}, ${jpeg})
     ON CONFLICT (user_id) DO UPDATE SET jpeg = excluded.jpeg`);
 
 export const deletePhoto = (db, userId) =>
-  db.run(sql`
+  db.execute(sql`
     WITH unnamed AS (UPDATE users SET photo_id = NULL WHERE id = ${userId})
     DELETE FROM photos WHERE user_id = ${userId}`);
 
 export const findPhoto = (db, photoId) =>
-  db.row(sql`
+  db.queryRow(sql`
     SELECT p.jpeg FROM users u JOIN photos p ON p.user_id = u.id WHERE u.photo_id = ${photoId}`);

@@ -1,6 +1,6 @@
 import multipart from '@fastify/multipart';
 import { ids } from '@takkyu/core/common/fields.js';
-import { PHOTO_LIMITS, profileRefusals } from '@takkyu/core/profile/refusals.js';
+import { PHOTO_LIMITS, profileErrors } from '@takkyu/core/profile/errors.js';
 import { profileSchema } from '@takkyu/core/profile/schemas.js';
 import * as service from './service.js';
 
@@ -9,7 +9,7 @@ const readUpload = async (request) => {
     return await (await request.file()).toBuffer();
   } catch ({ code }) {
     const isTooLarge = code === 'FST_REQ_FILE_TOO_LARGE';
-    throw isTooLarge ? profileRefusals.photoTooLarge() : profileRefusals.notAPhoto();
+    throw isTooLarge ? profileErrors.photoTooLarge() : profileErrors.notAPhoto();
   }
 };
 

@@ -1,5 +1,5 @@
-import { check } from '@takkyu/core/common/check.js';
-import { found } from '@takkyu/core/common/refusals.js';
+import { validateInput } from '@takkyu/core/common/validation.js';
+import { requireFound } from '@takkyu/core/common/errors.js';
 import { equipmentSchema } from '@takkyu/core/profile/schemas.js';
 import { findOwnUser } from '../auth/queries.js';
 import { toAvatar } from './avatar.js';
@@ -8,19 +8,19 @@ import * as queries from './queries.js';
 export const getMe = ({ db }, userId) => findOwnUser(db, userId);
 
 const announceProfile = async ({ db, live }, userId) => {
-  live.changedForUser(userId, 'profile', userId);
+  live.notifyUser(userId, 'profile', userId);
   for (const teamId of await queries.listTeamIds(db, userId)) {
-    live.changedForTeam(teamId, 'profile', userId);
+    live.notifyTeam(teamId, 'profile', userId);
   }
   return findOwnUser(db, userId);
 };
 
 export const updateProfile = async (context, userId, changes) => {
-  await context.db.transaction(async (tx) => {
+  await context.db.runTransaction(async (tx) => {
     await queries.lockUser(tx, userId);
     const profile = { ...(await findOwnUser(tx, userId)), ...changes };
     // Racket and rubber share one limit, and a change may bring only one of them.
-    check(equipmentSchema, profile);
+    validateInput(equipmentSchema, profile);
     await queries.updateProfile(tx, profile);
   });
   return announceProfile(context, userId);
@@ -36,4 +36,5 @@ export const removePhoto = async (context, userId) => {
   return announceProfile(context, userId);
 };
 
-export const getPhoto = async ({ db }, photoId) => found(await queries.findPhoto(db, photoId)).jpeg;
+export const getPhoto = async ({ db }, photoId) =>
+  requireFound(await queries.findPhoto(db, photoId)).jpeg;

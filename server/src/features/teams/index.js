@@ -4,5 +4,5 @@ import { routes } from './routes.js';
 
 export const teams = {
   routes,
-  roomsOf: async ({ db }, userId) => (await listTeamIds(db, userId)).map(rooms.team),
+  listRooms: async ({ db }, userId) => (await listTeamIds(db, userId)).map(rooms.team),
 };

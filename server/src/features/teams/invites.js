@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { newInvite } from '@takkyu/core/teams/invites.js';
-import { teamRefusals } from '@takkyu/core/teams/refusals.js';
+import { teamErrors } from '@takkyu/core/teams/errors.js';
 import { isAdmin } from '@takkyu/core/teams/roles.js';
 import { lockTeamAs } from './access.js';
 import { admitMember, announceMember } from './members.js';
@@ -11,15 +11,15 @@ const WRONG_CODES = {
   name: 'invites',
   times: 10,
   minutes: 15,
-  refusal: teamRefusals.tooManyInviteTries,
+  createError: teamErrors.tooManyInviteTries,
 };
 
 const replaceInvite = async ({ db, live }, userId, teamId, invite) => {
-  await db.transaction(async (tx) => {
+  await db.runTransaction(async (tx) => {
     await lockTeamAs(tx, userId, teamId, isAdmin);
     await queries.updateInvite(tx, teamId, invite);
   });
-  live.changedForTeam(teamId, 'teams', teamId);
+  live.notifyTeam(teamId, 'teams', teamId);
   return invite;
 };
 
@@ -32,7 +32,7 @@ export const revokeInvite = (context, userId, teamId) =>
 export const joinTeam = async (context, userId, { code }) => {
   const { db, clock, limits } = context;
   const team = await limits.countIfWrong(WRONG_CODES, userId, () =>
-    db.transaction(async (tx) => {
+    db.runTransaction(async (tx) => {
       const inviting = await queries.lockInvitingTeam(tx, userId, code, clock.now());
       if (inviting) {
         await admitMember(tx, { teamId: inviting.id, userId, role: 'member' }, clock.now());
@@ -40,7 +40,7 @@ export const joinTeam = async (context, userId, { code }) => {
       return inviting;
     }),
   );
-  if (!team) throw teamRefusals.inviteInvalid();
+  if (!team) throw teamErrors.inviteInvalid();
   announceMember(context, userId, team.id);
   return getTeam(context, userId, team.id);
 };

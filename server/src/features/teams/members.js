@@ -1,14 +1,14 @@
-import { found } from '@takkyu/core/common/refusals.js';
-import { MAX_MEMBERS, MAX_TEAMS, teamRefusals } from '@takkyu/core/teams/refusals.js';
+import { requireFound } from '@takkyu/core/common/errors.js';
+import { MAX_MEMBERS, MAX_TEAMS, teamErrors } from '@takkyu/core/teams/errors.js';
 import { assertAnotherAdmin, isAdmin, isMember } from '@takkyu/core/teams/roles.js';
-import { wholeList } from '../../platform/pages.js';
+import { toSinglePage } from '../../platform/pagination.js';
 import { lockUser } from '../profile/queries.js';
 import { lockTeamAs, requireRole } from './access.js';
 import * as queries from './queries.js';
 
 export const listMembers = async ({ db }, userId, teamId) => {
   await requireRole(db, userId, teamId, isMember);
-  return wholeList(await queries.listMembers(db, teamId));
+  return toSinglePage(await queries.listMembers(db, teamId));
 };
 
 /** The caller holds the team's lock. With the person's too, both counts stay true. */
@@ -16,37 +16,37 @@ export const admitMember = async (tx, membership, now) => {
   await lockUser(tx, membership.userId);
   await queries.activateMembership(tx, membership, now);
   const { memberCount, teamCount } = await queries.countMemberships(tx, membership);
-  if (memberCount > MAX_MEMBERS) throw teamRefusals.teamFull();
-  if (teamCount > MAX_TEAMS) throw teamRefusals.tooManyTeams();
+  if (memberCount > MAX_MEMBERS) throw teamErrors.teamFull();
+  if (teamCount > MAX_TEAMS) throw teamErrors.tooManyTeams();
 };
 
 export const announceMember = ({ live }, userId, teamId) => {
   live.joinTeam(userId, teamId);
-  live.changedForTeam(teamId, 'teams', teamId);
+  live.notifyTeam(teamId, 'teams', teamId);
 };
 
 export const changeRole = async ({ db, live }, userId, teamId, memberId, { role }) => {
-  const changed = await db.transaction(async (tx) => {
+  const changed = await db.runTransaction(async (tx) => {
     await lockTeamAs(tx, userId, teamId, isAdmin);
     const members = await queries.listMembers(tx, teamId);
-    const member = found(members.find((one) => one.userId === memberId));
+    const member = requireFound(members.find((one) => one.userId === memberId));
     if (!isAdmin(role)) assertAnotherAdmin(members, memberId);
     await queries.updateRole(tx, teamId, memberId, role);
     return { ...member, role };
   });
-  live.changedForTeam(teamId, 'teams', teamId);
+  live.notifyTeam(teamId, 'teams', teamId);
   return changed;
 };
 
 /** Removing oneself is leaving, which any member may do. */
 export const removeMember = async ({ db, live }, userId, teamId, memberId) => {
   const isLeaving = memberId === userId;
-  await db.transaction(async (tx) => {
+  await db.runTransaction(async (tx) => {
     await lockTeamAs(tx, userId, teamId, isLeaving ? isMember : isAdmin);
     assertAnotherAdmin(await queries.listMembers(tx, teamId), memberId);
-    found(await queries.endMembership(tx, teamId, memberId, { barCurrentCode: !isLeaving }));
+    requireFound(await queries.endMembership(tx, teamId, memberId, { barCurrentCode: !isLeaving }));
   });
   live.leaveTeam(memberId, teamId);
-  live.changedForUser(memberId, 'teams', teamId);
-  live.changedForTeam(teamId, 'teams', teamId);
+  live.notifyUser(memberId, 'teams', teamId);
+  live.notifyTeam(teamId, 'teams', teamId);
 };

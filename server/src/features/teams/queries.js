@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { photoUrlOf } from '../auth/queries.js';
+import { selectPhotoUrl } from '../auth/queries.js';
 
 const teamsOf = (userId, now) => sql`
   SELECT t.id, t.name, c.color, t.region, c.id AS "calendarId", m.role,
@@ -15,16 +15,16 @@ const teamsOf = (userId, now) => sql`
   WHERE m.user_id = ${userId} AND m.status = 'active'`;
 
 export const listTeams = (db, userId, now) =>
-  db.rows(sql`${teamsOf(userId, now)} ORDER BY m.joined_at, t.name, t.id`);
+  db.queryRows(sql`${teamsOf(userId, now)} ORDER BY m.joined_at, t.name, t.id`);
 
 export const findTeam = (db, userId, teamId, now) =>
-  db.row(sql`${teamsOf(userId, now)} AND t.id = ${teamId}`);
+  db.queryRow(sql`${teamsOf(userId, now)} AND t.id = ${teamId}`);
 
 export const lockTeam = (db, teamId) =>
-  db.run(sql`SELECT FROM teams WHERE id = ${teamId} FOR NO KEY UPDATE`);
+  db.execute(sql`SELECT FROM teams WHERE id = ${teamId} FOR NO KEY UPDATE`);
 
 export const insertTeam = (db, { id, name, color, region }, userId, now) =>
-  db.run(sql`
+  db.execute(sql`
     WITH team AS (
       INSERT INTO teams (id, name, region, created_by, created_at)
       VALUES (${id}, ${name}, ${region}, ${userId}, ${now})
@@ -32,19 +32,19 @@ export const insertTeam = (db, { id, name, color, region }, userId, now) =>
     INSERT INTO calendars (team_id, color) VALUES (${id}, ${color})`);
 
 export const updateTeam = (db, { id, name, color, region }) =>
-  db.run(sql`
+  db.execute(sql`
     WITH calendar AS (UPDATE calendars SET color = ${color} WHERE team_id = ${id})
     UPDATE teams SET name = ${name}, region = ${region} WHERE id = ${id}`);
 
-export const deleteTeam = (db, teamId) => db.run(sql`DELETE FROM teams WHERE id = ${teamId}`);
+export const deleteTeam = (db, teamId) => db.execute(sql`DELETE FROM teams WHERE id = ${teamId}`);
 
 export const updateInvite = (db, teamId, { inviteCode, inviteExpiresAt }) =>
-  db.run(sql`
+  db.execute(sql`
     UPDATE teams SET invite_code = ${inviteCode}, invite_expires_at = ${inviteExpiresAt}
     WHERE id = ${teamId}`);
 
 export const lockInvitingTeam = (db, userId, code, now) =>
-  db.row(sql`
+  db.queryRow(sql`
     SELECT id FROM teams t
     WHERE invite_code = ${code} AND invite_expires_at > ${now}
       AND NOT EXISTS (
@@ -53,15 +53,15 @@ export const lockInvitingTeam = (db, userId, code, now) =>
     FOR NO KEY UPDATE`);
 
 export const findRole = async (db, userId, teamId) => {
-  const membership = await db.row(sql`
+  const membership = await db.queryRow(sql`
     SELECT role FROM memberships
     WHERE team_id = ${teamId} AND user_id = ${userId} AND status = 'active'`);
   return membership?.role;
 };
 
 export const listMembers = (db, teamId) =>
-  db.rows(sql`
-    SELECT u.id AS "userId", u.display_name AS "displayName", ${photoUrlOf('u')} AS "photoUrl",
+  db.queryRows(sql`
+    SELECT u.id AS "userId", u.display_name AS "displayName", ${selectPhotoUrl('u')} AS "photoUrl",
       u.play_style AS "playStyle", m.role, m.joined_at AS "joinedAt"
     FROM memberships m JOIN users u ON u.id = m.user_id
     WHERE m.team_id = ${teamId} AND m.status = 'active'
@@ -69,7 +69,7 @@ export const listMembers = (db, teamId) =>
 
 /** Leaves an active member as they are. Someone who returns keeps their first joining date. */
 export const activateMembership = (db, { teamId, userId, role }, now) =>
-  db.run(sql`
+  db.execute(sql`
     INSERT INTO memberships (team_id, user_id, role, joined_at)
     VALUES (${teamId}, ${userId}, ${role}, ${now})
     ON CONFLICT (team_id, user_id) DO UPDATE
@@ -77,7 +77,7 @@ export const activateMembership = (db, { teamId, userId, role }, now) =>
     WHERE memberships.status = 'removed'`);
 
 export const countMemberships = (db, { teamId, userId }) =>
-  db.row(sql`
+  db.queryRow(sql`
     SELECT
       (SELECT count(*) FROM memberships WHERE team_id = ${teamId} AND status = 'active')
         AS "memberCount",
@@ -85,11 +85,11 @@ export const countMemberships = (db, { teamId, userId }) =>
         AS "teamCount"`);
 
 export const updateRole = (db, teamId, userId, role) =>
-  db.run(sql`
+  db.execute(sql`
     UPDATE memberships SET role = ${role} WHERE team_id = ${teamId} AND user_id = ${userId}`);
 
 export const endMembership = (db, teamId, userId, { barCurrentCode }) =>
-  db.run(sql`
+  db.execute(sql`
     UPDATE memberships m
     SET status = 'removed', barred_invite_code = CASE WHEN ${barCurrentCode} THEN t.invite_code END
     FROM teams t

@@ -1,18 +1,18 @@
-import { found } from '@takkyu/core/common/refusals.js';
-import { teamRefusals } from '@takkyu/core/teams/refusals.js';
+import { requireFound } from '@takkyu/core/common/errors.js';
+import { teamErrors } from '@takkyu/core/teams/errors.js';
 import { isAdmin } from '@takkyu/core/teams/roles.js';
 import { isSameTeamName } from '@takkyu/core/teams/schemas.js';
 import { createOnce } from '../../platform/createOnce.js';
-import { wholeList } from '../../platform/pages.js';
+import { toSinglePage } from '../../platform/pagination.js';
 import { lockTeamAs } from './access.js';
 import { admitMember, announceMember } from './members.js';
 import * as queries from './queries.js';
 
 export const listTeams = async ({ db, clock }, userId) =>
-  wholeList(await queries.listTeams(db, userId, clock.now()));
+  toSinglePage(await queries.listTeams(db, userId, clock.now()));
 
 export const getTeam = async ({ db, clock }, userId, teamId) =>
-  found(await queries.findTeam(db, userId, teamId, clock.now()));
+  requireFound(await queries.findTeam(db, userId, teamId, clock.now()));
 
 export const createTeam = async (context, userId, input) => {
   const now = context.clock.now();
@@ -27,21 +27,21 @@ export const createTeam = async (context, userId, input) => {
 
 export const updateTeam = async (context, userId, teamId, changes) => {
   const { db, clock, live } = context;
-  await db.transaction(async (tx) => {
+  await db.runTransaction(async (tx) => {
     await lockTeamAs(tx, userId, teamId, isAdmin);
     const team = await queries.findTeam(tx, userId, teamId, clock.now());
     await queries.updateTeam(tx, { ...team, ...changes });
   });
-  live.changedForTeam(teamId, 'teams', teamId);
+  live.notifyTeam(teamId, 'teams', teamId);
   return getTeam(context, userId, teamId);
 };
 
 export const deleteTeam = async ({ db, clock, live }, userId, teamId, { name }) => {
-  await db.transaction(async (tx) => {
+  await db.runTransaction(async (tx) => {
     await lockTeamAs(tx, userId, teamId, isAdmin);
     const team = await queries.findTeam(tx, userId, teamId, clock.now());
-    if (!isSameTeamName(name, team.name)) throw teamRefusals.wrongTeamName();
+    if (!isSameTeamName(name, team.name)) throw teamErrors.wrongTeamName();
     await queries.deleteTeam(tx, teamId);
   });
-  live.changedForTeam(teamId, 'teams', teamId);
+  live.notifyTeam(teamId, 'teams', teamId);
 };

@@ -1,9 +1,9 @@
-import { defineRefusals } from '../common/refusal.js';
+import { defineErrors } from '../common/ApiError.js';
 
 export const MAX_MEMBERS = 500;
 export const MAX_TEAMS = 50;
 
-export const teamRefusals = defineRefusals({
+export const teamErrors = defineErrors({
   wrongTeamName: [400, 'Deleting a team takes its name.'],
   lastAdmin: [409, 'A team keeps at least one admin.'],
   teamFull: [409, `A team has at most ${MAX_MEMBERS} members.`, { max: MAX_MEMBERS }],

@@ -1,15 +1,15 @@
-/** People and clubs made through the API, on the real server or on the in-memory fake. */
+/** Creates users and clubs through the API, on the real server or on the in-memory fake. */
 import { randomUUID } from 'node:crypto';
 import axios from 'axios';
 
 export const PASSWORD = 'forehand-drive';
 
 /**
- * `get`, `post`, `put`, `patch` and `delete` resolve to the reply's body, or reject with the
- * error's `status`, `code`, `fields` and `details`. `http` is the axios instance beneath them.
- * `target` is axios settings: a `baseURL`, or the fake's `adapter`.
+ * `get`, `post`, `put`, `patch` and `delete` resolve to the response body, or reject with the
+ * error's `status`, `code`, `fields` and `details`. `http` is the underlying axios instance.
+ * `target` is an axios config: a `baseURL`, or the fake's `adapter`.
  */
-export const createCaller = (target, token) => {
+export const createTestClient = (target, token) => {
   const headers = token && { authorization: `Bearer ${token}` };
   const http = axios.create({ ...target, headers, proxy: false, validateStatus: null });
   const call = (method, emptyBody) => async (url, data) => {
@@ -29,23 +29,23 @@ export const createCaller = (target, token) => {
   };
 };
 
-export const createPeople = (target) => {
-  const stranger = createCaller(target);
+export const createUserFactory = (target) => {
+  const anonymous = createTestClient(target);
 
-  const enter = async (path, credentials) => {
-    const { token, user } = await stranger.post(path, credentials);
+  const authenticate = async (path, credentials) => {
+    const { token, user } = await anonymous.post(path, credentials);
     const { email, password } = credentials;
-    return { ...createCaller(target, token), id: user.id, token, email, password };
+    return { ...createTestClient(target, token), id: user.id, token, email, password };
   };
 
-  /** Another session of the same person, as on a second phone. */
-  const signIn = ({ email, password }) => enter('/auth/sign-in', { email, password });
+  /** Another session of the same user, as on a second phone. */
+  const signIn = ({ email, password }) => authenticate('/auth/sign-in', { email, password });
 
   const signUp = async (displayName = 'Aoi Mori', profile = {}) => {
     const email = `${randomUUID()}@example.com`;
-    const person = await enter('/auth/sign-up', { email, password: PASSWORD, language: 'en' });
-    await person.patch('/me', { displayName, ...profile });
-    return { ...person, displayName };
+    const user = await authenticate('/auth/sign-up', { email, password: PASSWORD, language: 'en' });
+    await user.patch('/me', { displayName, ...profile });
+    return { ...user, displayName };
   };
 
   /** A team of three, one in each role. `join(name)` adds a plain member. */
@@ -54,14 +54,14 @@ export const createPeople = (target) => {
     const team = await admin.post('/teams', { name });
     const { inviteCode } = await admin.post(`/teams/${team.id}/invite`);
     const join = async (displayName, profile) => {
-      const person = await signUp(displayName, profile);
-      await person.post('/teams/join', { code: inviteCode });
-      return person;
+      const user = await signUp(displayName, profile);
+      await user.post('/teams/join', { code: inviteCode });
+      return user;
     };
     const treasurer = await join('Kenji Ono');
     await admin.patch(`/teams/${team.id}/members/${treasurer.id}`, { role: 'treasurer' });
     return { team, inviteCode, admin, treasurer, member: await join('Mei Kudo'), join };
   };
 
-  return { stranger, signIn, signUp, createClub };
+  return { anonymous, signIn, signUp, createClub };
 };

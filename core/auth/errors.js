@@ -1,6 +1,6 @@
-import { defineRefusals } from '../common/refusal.js';
+import { defineErrors } from '../common/ApiError.js';
 
-export const authRefusals = defineRefusals({
+export const authErrors = defineErrors({
   wrongCode: [400, 'The code is wrong or has expired.'],
   wrongCredentials: [401, 'Wrong email or password.'],
   wrongPassword: [401, 'Wrong password.'],

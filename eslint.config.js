@@ -1,0 +1,73 @@
+import js from '@eslint/js';
+import reactNativeConfig from '@react-native/eslint-config/flat';
+import importPlugin from 'eslint-plugin-import';
+import globals from 'globals';
+import { hermesRules } from './dev/lint/hermesRules.js';
+import { importZones } from './dev/lint/importZones.js';
+
+const TEST_FILES = ['**/*.test.js'];
+const REACT_NATIVE_FILES = ['mobile/**/*.js', 'dev/preview/client/**/*.js', 'test/screens/**/*.js'];
+const CONFIG_FILES = ['mobile/*.config.js'];
+
+const [, reactNativeBase, reactNativeBabel] = reactNativeConfig;
+
+export default [
+  { ignores: ['.cache/', 'test-results/', 'mobile/android/', 'mobile/ios/'] },
+  js.configs.recommended,
+  { ignores: REACT_NATIVE_FILES, languageOptions: { globals: globals.nodeBuiltin } },
+  { ...reactNativeBase, files: REACT_NATIVE_FILES },
+  {
+    files: REACT_NATIVE_FILES,
+    languageOptions: {
+      parser: reactNativeBabel.languageOptions.parser,
+      parserOptions: {
+        requireConfigFile: false,
+        babelOptions: { configFile: false, presets: ['module:@react-native/babel-preset'] },
+      },
+    },
+    rules: { curly: 'off', 'react-native/no-color-literals': 'error', 'react/jsx-key': 'error' },
+  },
+  { files: CONFIG_FILES, languageOptions: { globals: globals.node } },
+  {
+    files: ['mobile/**/*.test.js', 'test/screens/**/*.js'],
+    languageOptions: { globals: globals.jest },
+  },
+  {
+    files: ['dev/preview/client/**/*.js', 'test/journeys/**/*.js', 'bench/screens/**/*.js'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
+    plugins: { import: importPlugin },
+    // Dependencies ship Flow and TypeScript sources, which the plugin cannot parse for exports.
+    settings: { 'import/ignore': ['node_modules/(?!@takkyu)'] },
+    languageOptions: { parserOptions: { ecmaVersion: 'latest', sourceType: 'module' } },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'no-shadow': 'error',
+      'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'import/default': 'error',
+      'import/named': 'error',
+      'import/namespace': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-duplicates': 'error',
+      // The resolver does not read package "exports", so only project paths are checked.
+      'import/no-unresolved': ['error', { ignore: ['^(?!\\.|@takkyu)'] }],
+    },
+  },
+  {
+    files: ['core/**', 'server/**', 'mobile/**'].map((directory) => `${directory}/*.js`),
+    ignores: [...TEST_FILES, ...CONFIG_FILES],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: importZones },
+      ],
+    },
+  },
+  {
+    files: ['core/**/*.js', 'mobile/**/*.js'],
+    ignores: [...TEST_FILES, ...CONFIG_FILES],
+    rules: hermesRules,
+  },
+];
