@@ -1,7 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { authErrors } from '@takkyu/core/auth/errors.js';
-import { MAILED_CODE } from '@takkyu/core/auth/schemas.js';
-import { MINUTE_MS } from '@takkyu/core/common/dates.js';
+import { createMailedCode } from '@takkyu/core/auth/mailedCodes.js';
 import { addJob } from '../../platform/jobs.js';
 import { codeMail } from './mails.js';
 import * as queries from './queries.js';
@@ -14,8 +13,6 @@ const CODE_REQUESTS = {
   createError: authErrors.tooManyCodes,
 };
 
-const randomCode = () => Array.from({ length: MAILED_CODE.digits }, () => randomInt(10)).join('');
-
 /** Does the same for any address. Only the job finds out whether it has an account. */
 export const requestCode = async ({ db, limits }, email, purpose) => {
   await limits.count(CODE_REQUESTS, email);
@@ -26,12 +23,12 @@ export const requestCode = async ({ db, limits }, email, purpose) => {
 export const mailCode = async ({ db, clock, mailer }, { email, purpose }) => {
   const account = await queries.findAccountByEmail(db, email);
   if (!account) return;
-  const code = randomCode();
+  const { code, expiresAt } = createMailedCode(randomInt, clock.now());
   await queries.replaceCode(db, {
     userId: account.userId,
     purpose,
     codeHash: await hashSecret(code),
-    expiresAt: new Date(clock.now().getTime() + MAILED_CODE.minutes * MINUTE_MS),
+    expiresAt,
   });
   await mailer.send({ to: email, ...codeMail(purpose, account.language, code) });
 };

@@ -1,5 +1,5 @@
 import { requireFound } from '@takkyu/core/common/errors.js';
-import { MAX_MEMBERS, MAX_TEAMS, teamErrors } from '@takkyu/core/teams/errors.js';
+import { assertMembershipLimits } from '@takkyu/core/teams/limits.js';
 import { assertAnotherAdmin, isAdmin, isMember } from '@takkyu/core/teams/roles.js';
 import { toSinglePage } from '../../platform/pagination.js';
 import { lockUser } from '../profile/queries.js';
@@ -15,9 +15,7 @@ export const listMembers = async ({ db }, userId, teamId) => {
 export const admitMember = async (tx, membership, now) => {
   await lockUser(tx, membership.userId);
   await queries.activateMembership(tx, membership, now);
-  const { memberCount, teamCount } = await queries.countMemberships(tx, membership);
-  if (memberCount > MAX_MEMBERS) throw teamErrors.teamFull();
-  if (teamCount > MAX_TEAMS) throw teamErrors.tooManyTeams();
+  assertMembershipLimits(await queries.countMemberships(tx, membership));
 };
 
 export const announceMember = ({ live }, userId, teamId) => {

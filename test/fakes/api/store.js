@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+
+/** The fake's tables. Each Map is keyed by id unless its name says otherwise. */
+export const createStore = () => ({
+  usedIds: new Set(),
+  users: new Map(),
+  passwordsByUserId: new Map(),
+  userIdsByToken: new Map(),
+  resetCodesByEmail: new Map(),
+  calendars: new Map(),
+  teams: new Map(),
+});
+
+export const listRows = (table) => Array.from(table.values());
+
+/** Runs `create(id)` unless `id` was used by an earlier create, and returns `id`. */
+export const createOnce = (store, givenId, create) => {
+  const id = givenId ?? randomUUID();
+  if (!store.usedIds.has(id)) create(id);
+  store.usedIds.add(id);
+  return id;
+};
+
+/** Returns a copy of `rows` in ascending order of the string fields `keys`, like ORDER BY. */
+export const sortRows = (rows, ...keys) =>
+  [...rows].sort((left, right) => {
+    const key = keys.find((candidate) => left[candidate] !== right[candidate]);
+    return key ? left[key].localeCompare(right[key]) : 0;
+  });
+
+export const toSinglePage = (items) => ({ items, next: null });
