@@ -1,0 +1,16 @@
+import { getDateTimePicker } from './dateTimePicker';
+import { createKeychain } from './keychain';
+import { links } from './links';
+import { getLocale } from './locale';
+import { pickPhoto } from './photoPicker';
+import { shareText } from './share';
+
+/** Builds the adapters over the phone's native modules. `storage` is an AsyncStorage instance. */
+export const createPhoneDevice = ({ storage }) => ({
+  keychain: createKeychain(storage),
+  pickPhoto,
+  dateTimePicker: getDateTimePicker(),
+  shareText,
+  getLocale,
+  links,
+});

@@ -1,0 +1,44 @@
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+} from 'react-native-keychain';
+
+const SERVICE = 'jp.takkyubiyori.app.session';
+const USERNAME = 'token';
+const INSTALL_MARKER_KEY = 'keychain:initialized';
+
+/**
+ * Stores the session token. iOS keeps keychain entries after an uninstall but erases `storage`,
+ * so an entry without the marker in `storage` belongs to a previous installation.
+ */
+export const createKeychain = (storage) => {
+  const clearToken = async () => {
+    await resetGenericPassword({ service: SERVICE });
+  };
+
+  const readToken = async () => {
+    const isFirstRun = (await storage.getItem(INSTALL_MARKER_KEY)) === null;
+    if (isFirstRun) {
+      await clearToken();
+      return null;
+    }
+    const credentials = await getGenericPassword({ service: SERVICE });
+    return credentials ? credentials.password : null;
+  };
+
+  // Android can invalidate the Keystore key that encrypts the entry; signing in replaces it.
+  const getToken = () => readToken().catch(() => null);
+
+  const setToken = async (token) => {
+    const result = await setGenericPassword(USERNAME, token, {
+      service: SERVICE,
+      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    });
+    if (!result) throw new Error(`setGenericPassword returned false for service ${SERVICE}`);
+    await storage.setItem(INSTALL_MARKER_KEY, 'true');
+  };
+
+  return { getToken, setToken, clearToken };
+};

@@ -1,0 +1,88 @@
+import {
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+} from 'react-native-keychain';
+import { createKeychain } from './keychain';
+
+jest.mock('react-native-keychain', () => ({
+  ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' },
+  getGenericPassword: jest.fn(),
+  resetGenericPassword: jest.fn(),
+  setGenericPassword: jest.fn(),
+}));
+
+const createStorage = () => {
+  const values = new Map();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => values.set(key, value),
+  };
+};
+
+let entries;
+
+beforeEach(() => {
+  entries = new Map();
+  getGenericPassword.mockImplementation(async ({ service }) => entries.get(service) ?? false);
+  resetGenericPassword.mockImplementation(async ({ service }) => {
+    entries.delete(service);
+    return true;
+  });
+  setGenericPassword.mockImplementation(async (username, password, { service }) => {
+    entries.set(service, { username, password, service });
+    return { service, storage: 'keychain' };
+  });
+});
+
+test('returns the stored token after a restart', async () => {
+  const storage = createStorage();
+  await createKeychain(storage).setToken('token-1');
+
+  expect(await createKeychain(storage).getToken()).toBe('token-1');
+});
+
+test('returns null after clearToken', async () => {
+  const keychain = createKeychain(createStorage());
+  await keychain.setToken('token-1');
+  await keychain.clearToken();
+
+  expect(await keychain.getToken()).toBeNull();
+});
+
+test('deletes the token of a previous installation', async () => {
+  await createKeychain(createStorage()).setToken('token-1');
+
+  expect(await createKeychain(createStorage()).getToken()).toBeNull();
+  expect(entries.size).toBe(0);
+});
+
+test('ignores the token of a previous installation when deleting it fails', async () => {
+  await createKeychain(createStorage()).setToken('token-1');
+  resetGenericPassword.mockRejectedValue(new Error('User interaction is not allowed.'));
+
+  expect(await createKeychain(createStorage()).getToken()).toBeNull();
+});
+
+test('returns null when the entry cannot be decrypted', async () => {
+  const keychain = createKeychain(createStorage());
+  await keychain.setToken('token-1');
+  getGenericPassword.mockRejectedValue(new Error('Decryption failed'));
+
+  expect(await keychain.getToken()).toBeNull();
+});
+
+test('restricts the token to this device', async () => {
+  await createKeychain(createStorage()).setToken('token-1');
+
+  const [, , options] = setGenericPassword.mock.lastCall;
+  expect(options.accessible).toBe('AccessibleAfterFirstUnlockThisDeviceOnly');
+});
+
+test('rejects when the token was not stored', async () => {
+  setGenericPassword.mockResolvedValue(false);
+
+  await expect(createKeychain(createStorage()).setToken('token-1')).rejects.toThrow(
+    'returned false',
+  );
+});
