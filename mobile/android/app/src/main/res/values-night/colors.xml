@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#FFBE1A</color>
+</resources>
