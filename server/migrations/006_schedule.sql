@@ -12,9 +12,26 @@ CREATE TABLE events (
   note text NOT NULL DEFAULT '',
   attendance_enabled boolean NOT NULL DEFAULT false,
   response_deadline timestamptz(3),
+  -- response_deadline, or else starts_at. Null while attendance is off.
+  answers_close_at timestamptz(3),
   created_by uuid NOT NULL REFERENCES users,
   updated_at timestamptz(3) NOT NULL,
   CHECK (ends_at > starts_at),
   CHECK ((start_date IS NULL) = (end_date IS NULL))
 );
 CREATE INDEX ON events (calendar_id, starts_at);
+-- A range query scans the index above from 7 days before the range, and finds longer events here.
+CREATE INDEX ON events (calendar_id, ends_at) WHERE ends_at - starts_at > interval '168 hours';
+
+CREATE TABLE attendance (
+  event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  answer text NOT NULL CHECK (answer IN ('yes', 'no', 'maybe')),
+  -- The arrival time minus the time spent in the phone's outbox.
+  answered_at timestamptz(3) NOT NULL,
+  answered_by uuid NOT NULL REFERENCES users,
+  outbox_id uuid,
+  outbox_seq bigint,
+  PRIMARY KEY (event_id, user_id)
+);
+CREATE INDEX ON attendance (user_id);

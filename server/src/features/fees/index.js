@@ -1,1 +1,3 @@
-export const fees = { routes: () => {} };
+import { routes } from './routes.js';
+
+export const fees = { routes };

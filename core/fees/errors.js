@@ -1,0 +1,6 @@
+import { defineErrors } from '../common/ApiError.js';
+
+export const feeErrors = defineErrors({
+  confirmationNeeded: [409, 'The expense has paid lines. Repeat the request with confirm=true.'],
+  eventHasExpense: [409, 'The event identified by eventId already has an expense.'],
+});

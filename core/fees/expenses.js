@@ -1,0 +1,53 @@
+import { assertNotStale } from '../common/errors.js';
+import { handlesFees } from '../teams/roles.js';
+import { countPayments, filterVisiblePayments, summarizePayments } from './payments.js';
+
+/** `updatedAt` is also the version, so it increases even for two edits in one millisecond. */
+export const getNextUpdatedAt = ({ updatedAt }, now) =>
+  new Date(Math.max(now.getTime(), Date.parse(updatedAt) + 1)).toISOString();
+
+/** Builds an expense from validated `input`. `eventDate` is the day of the event, if it has one. */
+export const buildExpense = (input, eventDate, actor) => ({
+  ...input,
+  kind: input.kind ?? (input.eventId ? 'participation' : 'other'),
+  dueDate: input.dueDate ?? eventDate,
+  dueDateFollowsEvent: !input.dueDate,
+  createdBy: actor.userId,
+  updatedAt: actor.now.toISOString(),
+});
+
+/** Returns `expense` after a PATCH, or the same object if no value differs. Throws `staleEdit`. */
+export const applyExpenseChanges = (expense, changes, now) => {
+  assertNotStale(expense, changes);
+  const { updatedAt, ...values } = changes;
+  if (Object.entries(values).every(([field, value]) => value === expense[field])) return expense;
+  const merged = { ...expense, ...values };
+  return {
+    ...merged,
+    dueDateFollowsEvent: expense.dueDateFollowsEvent && merged.dueDate === expense.dueDate,
+    updatedAt: getNextUpdatedAt(expense, now),
+  };
+};
+
+/** Like `applyExpenseChanges`, for an edit of the event, whose day is now `eventDate`. */
+export const syncExpenseWithEvent = (expense, changes, eventDate, now) => {
+  const changed = applyExpenseChanges(expense, changes, now);
+  if (!expense.dueDateFollowsEvent || expense.dueDate === eventDate) return changed;
+  return { ...changed, dueDate: eventDate, updatedAt: getNextUpdatedAt(expense, now) };
+};
+
+/** Builds the detail that `userId`, whose role is `expense.role`, may see. */
+export const buildExpenseDetail = ({ expense, payments, members }, userId) => {
+  const { role } = expense;
+  const visiblePayments = filterVisiblePayments(payments, { userId, role });
+  const billedUserIds = new Set(payments.map((payment) => payment.userId));
+  return {
+    ...expense,
+    ...countPayments(visiblePayments),
+    ...summarizePayments(visiblePayments),
+    payments: visiblePayments,
+    membersWithoutLine: handlesFees(role)
+      ? members.filter((member) => !billedUserIds.has(member.userId))
+      : [],
+  };
+};

@@ -1,0 +1,69 @@
+import { handlesFees } from '../teams/roles.js';
+import { feeErrors } from './errors.js';
+
+const isPaid = ({ status }) => status === 'paid';
+const isUnpaid = ({ status }) => status === 'unpaid';
+const sumAmounts = (payments) => payments.reduce((sum, { amount }) => sum + amount, 0);
+
+export const buildPayment = (expense, userId) => ({
+  expenseId: expense.id,
+  userId,
+  status: 'unpaid',
+  amount: expense.amount,
+  hasCustomAmount: false,
+  paidAt: null,
+  markedBy: null,
+  note: '',
+});
+
+/**
+ * Returns `payment` after a PUT by `actor` (`{userId, now}`). A line that is already paid keeps
+ * `markedBy`, and keeps `paidAt` unless `changes.paidAt` corrects it.
+ */
+export const applyPaymentChanges = (payment, changes, actor) => {
+  const { status = payment.status, note = payment.note } = changes;
+  if (status !== 'paid') return { ...payment, status, note, paidAt: null, markedBy: null };
+  return {
+    ...payment,
+    status,
+    note,
+    paidAt: changes.paidAt ?? payment.paidAt ?? actor.now.toISOString(),
+    markedBy: payment.markedBy ?? actor.userId,
+  };
+};
+
+/** Returns only the lines that change when their expense's amount becomes `amount`. */
+export const repricePayments = (payments, amount) =>
+  payments
+    .filter((payment) => isUnpaid(payment) && !payment.hasCustomAmount && payment.amount !== amount)
+    .map((payment) => ({ ...payment, amount }));
+
+export const filterVisiblePayments = (payments, { userId, role }) =>
+  handlesFees(role) ? payments : payments.filter((payment) => payment.userId === userId);
+
+export const summarizePayments = (payments) => ({
+  collected: sumAmounts(payments.filter(isPaid)),
+  outstanding: sumAmounts(payments.filter(isUnpaid)),
+  unpaidCount: payments.filter(isUnpaid).length,
+});
+
+export const countPayments = (payments) => ({
+  paidCount: payments.filter(isPaid).length,
+  totalCount: payments.length,
+  unpaid: payments.some(isUnpaid),
+});
+
+/** Returns an event's badge: "unpaid", "collecting" or null. */
+export const getFeeBadge = ({ unpaid, owes, role }) => {
+  if (!unpaid) return null;
+  return owes || handlesFees(role) ? 'unpaid' : 'collecting';
+};
+
+/** Throws `confirmationNeeded`, with the paid lines' count and sum, unless `isConfirmed`. */
+export const assertDeletionConfirmed = (payments, isConfirmed) => {
+  const paidPayments = payments.filter(isPaid);
+  if (isConfirmed || paidPayments.length === 0) return;
+  throw feeErrors.confirmationNeeded({
+    details: { paidCount: paidPayments.length, paidAmount: sumAmounts(paidPayments) },
+  });
+};

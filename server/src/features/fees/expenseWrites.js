@@ -1,0 +1,28 @@
+/** Writes shared by the expense routes and the event routes. The caller holds the team's lock. */
+import {
+  assertDeletionConfirmed,
+  buildPayment,
+  repricePayments,
+} from '@takkyu/core/fees/payments.js';
+import { listMembers } from '../teams/queries.js';
+import { deletePayments, listPayments, savePayments } from './paymentQueries.js';
+import { deleteExpense, saveExpense } from './queries.js';
+
+export const insertExpenseWithPayments = async (tx, expense, actor) => {
+  await saveExpense(tx, expense);
+  const members = await listMembers(tx, expense.teamId);
+  const payments = members.map(({ userId }) => buildPayment(expense, userId));
+  await savePayments(tx, payments, { expense, action: 'created', actor });
+};
+
+export const updateExpenseWithPayments = async (tx, expense, actor) => {
+  await saveExpense(tx, expense);
+  const payments = repricePayments(await listPayments(tx, expense), expense.amount);
+  await savePayments(tx, payments, { expense, action: 'repriced', actor });
+};
+
+export const deleteExpenseWithPayments = async (tx, expense, actor, { confirm }) => {
+  assertDeletionConfirmed(await listPayments(tx, expense), confirm);
+  await deletePayments(tx, expense, actor);
+  await deleteExpense(tx, expense.id);
+};

@@ -1,0 +1,48 @@
+import sql from 'sql-template-tag';
+import { selectPhotoUrl } from '../auth/queries.js';
+
+const selectPayments = (expense) => sql`
+  SELECT p.expense_id AS "expenseId", p.user_id AS "userId", u.display_name AS "displayName",
+    ${selectPhotoUrl('u')} AS "photoUrl", p.status, p.amount,
+    p.has_custom_amount AS "hasCustomAmount", p.paid_at AS "paidAt", p.marked_by AS "markedBy",
+    marker.display_name AS "markedByName", p.note
+  FROM payments p
+  JOIN users u ON u.id = p.user_id
+  LEFT JOIN users marker ON marker.id = p.marked_by
+  LEFT JOIN memberships m ON m.team_id = ${expense.teamId} AND m.user_id = p.user_id
+  WHERE p.expense_id = ${expense.id}`;
+
+export const listPayments = (db, expense) =>
+  db.queryRows(sql`${selectPayments(expense)} ORDER BY m.joined_at, u.display_name, u.id`);
+
+export const findPayment = (db, expense, userId) =>
+  db.queryRow(sql`${selectPayments(expense)} AND p.user_id = ${userId}`);
+
+/** Runs `statement`, a write to payments, and appends each affected row to payment_log. */
+const executeWithLog = (db, statement, { expense, action, actor }) =>
+  db.execute(sql`
+    WITH affected AS (${statement} RETURNING *)
+    INSERT INTO payment_log
+      (team_id, expense_id, user_id, action, status, amount, paid_at, note, changed_by, changed_at)
+    SELECT ${expense.teamId}, expense_id, user_id, ${action}, status, amount, paid_at, note,
+      ${actor.userId}, ${actor.now}
+    FROM affected`);
+
+export const savePayments = (db, payments, { expense, action, actor }) => {
+  const statement = sql`
+    INSERT INTO payments
+      (expense_id, user_id, status, amount, has_custom_amount, paid_at, marked_by, note)
+    SELECT ${expense.id}, * FROM json_to_recordset(${JSON.stringify(payments)}) AS payment (
+      "userId" uuid, status text, amount integer, "hasCustomAmount" boolean,
+      "paidAt" timestamptz, "markedBy" uuid, note text)
+    ON CONFLICT (expense_id, user_id) DO UPDATE
+    SET status = excluded.status, amount = excluded.amount,
+      has_custom_amount = excluded.has_custom_amount, paid_at = excluded.paid_at,
+      marked_by = excluded.marked_by, note = excluded.note`;
+  return executeWithLog(db, statement, { expense, action, actor });
+};
+
+export const deletePayments = (db, expense, actor) => {
+  const statement = sql`DELETE FROM payments WHERE expense_id = ${expense.id}`;
+  return executeWithLog(db, statement, { expense, action: 'deleted', actor });
+};

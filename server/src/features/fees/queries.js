@@ -1,0 +1,96 @@
+import { ROLES, handlesFees } from '@takkyu/core/teams/roles.js';
+import sql, { empty } from 'sql-template-tag';
+
+const FEE_ROLES = ROLES.filter(handlesFees);
+
+const EXPENSE_COLUMNS = sql`
+  x.id, x.team_id AS "teamId", x.event_id AS "eventId", x.label, x.amount, x.kind,
+  x.due_date AS "dueDate", x.due_date_follows_event AS "dueDateFollowsEvent",
+  x.created_by AS "createdBy", x.updated_at AS "updatedAt",
+  x.role, t.name AS "teamName", c.color AS "teamColor",
+  e.title AS "eventTitle", e.start_date AS "eventDate", e.starts_at AS "eventStartsAt"`;
+
+const EXPENSE_JOINS = sql`
+  JOIN teams t ON t.id = x.team_id
+  JOIN calendars c ON c.team_id = x.team_id
+  LEFT JOIN events e ON e.id = x.event_id`;
+
+const SUMMARY_COLUMNS = sql`
+  coalesce(sum(p.amount) FILTER (WHERE p.status = 'paid'), 0) AS collected,
+  coalesce(sum(p.amount) FILTER (WHERE p.status = 'unpaid'), 0) AS outstanding,
+  count(*) FILTER (WHERE p.status = 'unpaid') AS "unpaidCount"`;
+
+/** The expenses of the teams of `userId`, each with that user's role. */
+const selectExpenses = (userId) => sql`
+  SELECT x.*, m.role FROM memberships m JOIN expenses x ON x.team_id = m.team_id
+  WHERE m.user_id = ${userId} AND m.status = 'active'`;
+
+const selectFilteredExpenses = (userId, { teamId, from, to }) => sql`
+  ${selectExpenses(userId)}
+  AND x.due_date BETWEEN ${from ?? '-infinity'} AND ${to ?? 'infinity'}
+  ${teamId ? sql`AND m.team_id = ${teamId}` : empty}`;
+
+/** `filterVisiblePayments` in SQL, for the `selectExpenses` row aliased as x. */
+const selectVisiblePayments = (userId) => sql`
+  SELECT status, amount FROM payments
+  WHERE expense_id = x.id AND (x.role = ANY(${FEE_ROLES}) OR user_id = ${userId})`;
+
+export const findExpense = (db, userId, expenseId) =>
+  db.queryRow(sql`
+    SELECT ${EXPENSE_COLUMNS} FROM (${selectExpenses(userId)}) x ${EXPENSE_JOINS}
+    WHERE x.id = ${expenseId}`);
+
+/** Resolves to up to `filter.limit + 1` rows that sort after `sortKey`, latest due date first. */
+export const listExpenses = (db, userId, filter, sortKey) =>
+  db.queryRows(sql`
+    SELECT ${EXPENSE_COLUMNS}, totals.*, totals."unpaidCount" > 0 AS unpaid
+    FROM (
+      SELECT * FROM (${selectFilteredExpenses(userId, filter)}) x
+      WHERE EXISTS (${selectVisiblePayments(userId)})
+        ${sortKey ? sql`AND (due_date, id) < (${sortKey.dueDate}, ${sortKey.id})` : empty}
+      ORDER BY due_date DESC, id DESC LIMIT ${filter.limit + 1}
+    ) x
+    ${EXPENSE_JOINS}
+    CROSS JOIN LATERAL (
+      SELECT ${SUMMARY_COLUMNS},
+        count(*) FILTER (WHERE p.status = 'paid') AS "paidCount", count(*) AS "totalCount"
+      FROM (${selectVisiblePayments(userId)}) p
+    ) totals
+    ORDER BY x.due_date DESC, x.id DESC`);
+
+export const summarizeExpenses = (db, userId, filter) =>
+  db.queryRow(sql`
+    SELECT ${SUMMARY_COLUMNS}
+    FROM (${selectFilteredExpenses(userId, filter)}) x
+    CROSS JOIN LATERAL (${selectVisiblePayments(userId)}) p`);
+
+export const saveExpense = (db, expense) =>
+  db.execute(sql`
+    INSERT INTO expenses (id, team_id, event_id, label, amount, kind, due_date,
+      due_date_follows_event, created_by, updated_at)
+    VALUES (${expense.id}, ${expense.teamId}, ${expense.eventId}, ${expense.label},
+      ${expense.amount}, ${expense.kind}, ${expense.dueDate}, ${expense.dueDateFollowsEvent},
+      ${expense.createdBy}, ${expense.updatedAt})
+    ON CONFLICT (id) DO UPDATE
+    SET label = excluded.label, amount = excluded.amount, kind = excluded.kind,
+      due_date = excluded.due_date, due_date_follows_event = excluded.due_date_follows_event,
+      updated_at = excluded.updated_at`);
+
+export const deleteExpense = (db, expenseId) =>
+  db.execute(sql`DELETE FROM expenses WHERE id = ${expenseId}`);
+
+export const findTeamEvent = (db, { teamId, eventId }) =>
+  db.queryRow(sql`
+    SELECT e.start_date AS "eventDate", e.starts_at AS "eventStartsAt",
+      e.updated_at AS "updatedAt", x.id AS "expenseId"
+    FROM events e
+    JOIN calendars c ON c.id = e.calendar_id
+    LEFT JOIN expenses x ON x.event_id = e.id
+    WHERE e.id = ${eventId} AND c.team_id = ${teamId}`);
+
+export const setEventUpdatedAt = (db, eventId, updatedAt) =>
+  db.execute(sql`UPDATE events SET updated_at = ${updatedAt} WHERE id = ${eventId}`);
+
+/** Records a server-generated id, so that `createOnce` never accepts it for another expense. */
+export const reserveExpenseId = (db, expenseId) =>
+  db.execute(sql`INSERT INTO used_ids VALUES (${expenseId})`);

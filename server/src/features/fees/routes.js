@@ -1,0 +1,57 @@
+import { ids } from '@takkyu/core/common/fields.js';
+import {
+  confirmationQuerySchema,
+  expenseChangesSchema,
+  expenseQuerySchema,
+  newExpenseSchema,
+  newPaymentSchema,
+  paymentChangesSchema,
+} from '@takkyu/core/fees/schemas.js';
+import * as payments from './payments.js';
+import * as service from './service.js';
+
+const expenseParams = ids('id');
+const paymentParams = ids('id', 'userId');
+
+export const routes = (app, context) => {
+  app.get('/expenses', { schema: { querystring: expenseQuerySchema } }, ({ userId, query }) =>
+    service.listExpenses(context, userId, query),
+  );
+
+  app.post('/expenses', { schema: { body: newExpenseSchema } }, async ({ userId, body }, reply) =>
+    reply.code(201).send(await service.createExpense(context, userId, body)),
+  );
+
+  app.get('/expenses/:id', { schema: { params: expenseParams } }, ({ userId, params }) =>
+    service.getExpense(context, userId, params.id),
+  );
+
+  app.patch(
+    '/expenses/:id',
+    { schema: { params: expenseParams, body: expenseChangesSchema } },
+    ({ userId, params, body }) => service.updateExpense(context, userId, params.id, body),
+  );
+
+  app.delete(
+    '/expenses/:id',
+    { schema: { params: expenseParams, querystring: confirmationQuerySchema } },
+    async ({ userId, params, query }, reply) => {
+      await service.deleteExpense(context, userId, params.id, query);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/expenses/:id/payments',
+    { schema: { params: expenseParams, body: newPaymentSchema } },
+    async ({ userId, params, body }, reply) =>
+      reply.code(201).send(await payments.addPayment(context, userId, params.id, body.userId)),
+  );
+
+  app.put(
+    '/expenses/:id/payments/:userId',
+    { schema: { params: paymentParams, body: paymentChangesSchema } },
+    ({ userId, params, body }) =>
+      payments.updatePayment(context, userId, params.id, params.userId, body),
+  );
+};
