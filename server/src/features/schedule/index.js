@@ -1,1 +1,3 @@
-export const schedule = { routes: () => {} };
+import { routes } from './routes.js';
+
+export const schedule = { routes };

@@ -1,0 +1,91 @@
+import { DAY_MS } from '../common/dates.js';
+import {
+  boolean,
+  color,
+  day,
+  defineRule,
+  id,
+  instant,
+  integer,
+  nonEmpty,
+  oneOf,
+  record,
+  required,
+  text,
+} from '../common/fields.js';
+import { clearableText, eventExpenseFormSchema, eventExpenseSchema } from '../fees/schemas.js';
+
+export const ANSWERS = ['yes', 'no', 'maybe'];
+const MAX_RANGE_DAYS = 400;
+
+// Both return false for an unparsable argument, which that field's own rules report.
+const isAtOrBefore = (first, second) => Date.parse(first) <= Date.parse(second);
+const isRangeTooLong = (from, to) => Date.parse(to) - Date.parse(from) > MAX_RANGE_DAYS * DAY_MS;
+
+const title = () => text(60);
+const place = () => clearableText(100);
+const note = () => clearableText(500);
+
+const dayOrInstant = (allDay) => required(allDay === true ? day() : instant());
+const endAfterStartRule = defineRule(
+  'endNotAfterStart',
+  (end, { start }) => !isAtOrBefore(end, start),
+);
+
+/** An event's editable values. `start` and `end` are days if `allDay`, and `end` is exclusive. */
+export const eventValuesSchema = record({
+  title: required(title()),
+  allDay: boolean().default(false),
+  start: instant().when('allDay', ([allDay]) => dayOrInstant(allDay)),
+  end: instant().when('allDay', ([allDay]) => dayOrInstant(allDay).test(endAfterStartRule)),
+  place: place().default(''),
+  note: note().default(''),
+  attendanceEnabled: boolean().default(false),
+  responseDeadline: instant().nullable().default(null),
+});
+
+export const newEventSchema = eventValuesSchema.shape({
+  id: id(),
+  calendarId: required(id()),
+  expense: eventExpenseSchema.nullable(),
+});
+
+export const eventFormSchema = newEventSchema.shape({ expense: eventExpenseFormSchema.nullable() });
+
+/** The type of `start` and `end` depends on the stored event, so `applyEventChanges` checks it. */
+export const eventChangesSchema = record({
+  calendarId: id(),
+  title: nonEmpty(title()),
+  allDay: boolean(),
+  start: text(40),
+  end: text(40),
+  place: place(),
+  note: note(),
+  attendanceEnabled: boolean(),
+  responseDeadline: instant().nullable(),
+  expense: eventExpenseSchema.nullable(),
+  updatedAt: instant(),
+});
+
+export const eventRangeSchema = record({
+  from: required(instant()),
+  to: required(instant())
+    .test(defineRule('rangeInverted', (to, { from }) => !isAtOrBefore(to, from)))
+    .test(
+      defineRule('rangeTooLong', (to, { from }) => !isRangeTooLong(from, to), {
+        max: MAX_RANGE_DAYS,
+      }),
+    ),
+});
+
+export const calendarChangesSchema = record({ color: required(color()) });
+
+export const answerSchema = record({
+  answer: required(oneOf(ANSWERS)),
+  stamp: record({
+    outboxId: required(id()),
+    seq: required(integer(0, Number.MAX_SAFE_INTEGER)),
+    // Negative if the phone's clock was set back while the answer was queued.
+    queuedMs: required(integer(Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER)),
+  }),
+});

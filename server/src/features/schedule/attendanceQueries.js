@@ -1,0 +1,75 @@
+import sql from 'sql-template-tag';
+import { selectPhotoUrl } from '../auth/queries.js';
+
+/**
+ * `countAnswers(buildRoster(…))` in SQL, for the event aliased as e. `answer` is the expression
+ * for the answer of membership m, whose stored attendance is a.
+ */
+export const selectTally = (answer) => sql`
+  SELECT json_build_object(
+    'yes', count(*) FILTER (WHERE ${answer} = 'yes'),
+    'no', count(*) FILTER (WHERE ${answer} = 'no'),
+    'maybe', count(*) FILTER (WHERE ${answer} = 'maybe'),
+    'noReply', count(*) FILTER (WHERE ${answer} IS NULL AND m.joined_at <= e.ends_at))
+  FROM memberships m
+  LEFT JOIN attendance a ON a.event_id = e.id AND a.user_id = m.user_id
+  WHERE m.team_id = e.team_id AND m.status = 'active'`;
+
+// A statement's snapshot excludes its own write, so the saved answer is substituted.
+const TALLY_AFTER_SAVE = selectTally(
+  sql`(CASE WHEN m.user_id = saved.user_id THEN saved.answer ELSE a.answer END)`,
+);
+
+/**
+ * Checks, stores and tallies an answer in one statement. Its conditions mirror `assertCanAnswer`
+ * and `isNewerAnswer`. Resolves to undefined if nothing was stored.
+ */
+export const saveAnswer = (db, { eventId, memberId, answer, version }, actor) =>
+  db.queryRow(sql`
+    WITH e AS (
+      SELECT events.id, events.ends_at, c.team_id
+      FROM events
+      JOIN calendars c ON c.id = events.calendar_id
+      JOIN memberships caller ON caller.team_id = c.team_id AND caller.user_id = ${actor.userId}
+      JOIN memberships target ON target.team_id = c.team_id AND target.user_id = ${memberId}
+      WHERE events.id = ${eventId} AND events.attendance_enabled
+        AND caller.status = 'active' AND target.status = 'active'
+        AND (caller.role = 'admin'
+          OR (caller.user_id = target.user_id AND events.answers_close_at > ${actor.now}))
+      FOR KEY SHARE OF events
+    ), saved AS (
+      INSERT INTO attendance AS stored
+        (event_id, user_id, answer, answered_at, answered_by, outbox_id, outbox_seq)
+      SELECT id, ${memberId}, ${answer}, ${version.answeredAt}, ${actor.userId},
+        ${version.outboxId}, ${version.seq}
+      FROM e
+      ON CONFLICT (event_id, user_id) DO UPDATE
+      SET answer = excluded.answer, answered_at = excluded.answered_at,
+        answered_by = excluded.answered_by, outbox_id = excluded.outbox_id,
+        outbox_seq = excluded.outbox_seq
+      WHERE CASE WHEN excluded.outbox_id = stored.outbox_id
+        THEN excluded.outbox_seq > stored.outbox_seq
+        ELSE excluded.answered_at >= stored.answered_at END
+      RETURNING *
+    )
+    SELECT e.team_id AS "teamId", e.id AS "eventId", saved.user_id AS "userId", saved.answer,
+      saved.answered_at AS "answeredAt", saved.answered_by AS "answeredBy",
+      (${TALLY_AFTER_SAVE}) AS tally
+    FROM e, saved`);
+
+export const findAnswerVersion = (db, eventId, userId) =>
+  db.queryRow(sql`
+    SELECT outbox_id AS "outboxId", outbox_seq AS seq, answered_at AS "answeredAt"
+    FROM attendance WHERE event_id = ${eventId} AND user_id = ${userId}`);
+
+export const listMemberAnswers = (db, event) =>
+  db.queryRows(sql`
+    SELECT u.id AS "userId", u.display_name AS "displayName", ${selectPhotoUrl('u')} AS "photoUrl",
+      m.joined_at AS "joinedAt", a.answer, a.answered_at AS "answeredAt",
+      a.answered_by AS "answeredBy", author.display_name AS "answeredByName"
+    FROM memberships m
+    JOIN users u ON u.id = m.user_id
+    LEFT JOIN attendance a ON a.event_id = ${event.id} AND a.user_id = m.user_id
+    LEFT JOIN users author ON author.id = a.answered_by
+    WHERE m.team_id = ${event.teamId} AND m.status = 'active'
+    ORDER BY m.joined_at, u.display_name, u.id`);
