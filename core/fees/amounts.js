@@ -1,6 +1,6 @@
 import { mixed } from 'yup';
 import { defineRule, integer } from '../common/fields.js';
-import { normalizeNumericText } from '../common/text.js';
+import { normalizeNumericText, normalizeWidth } from '../common/text.js';
 
 const MIN_AMOUNT = 1;
 const MAX_AMOUNT = 1_000_000;
@@ -9,12 +9,15 @@ const MAX_AMOUNT = 1_000_000;
 const CURRENCY_MARKS = /^[¥\\]|(円|-)$/g;
 // Japanese input methods produce 、 for the comma key.
 const WHOLE_NUMBER = /^(\d+|[1-9]\d{0,2}([,、]\d{3})+)$/;
+// Treated as a thousands separator, so `1 000` parses and `10 5` does not.
+const SPACE_BETWEEN_DIGITS = /(\d)\s+(?=\d)/g;
 const NEGATIVE_NUMBER = /^-¥?\d/;
 const DECIMAL_NUMBER = /^[\d,]*[.。]\d+$/;
 
 /** Parses typed text such as `￥１，０００`. Returns `{amount}`, or `{errorCode}` with the cause. */
 export const parseYen = (typedText) => {
-  const numberText = normalizeNumericText(typedText).replace(CURRENCY_MARKS, '');
+  const groupedText = normalizeWidth(typedText).replace(SPACE_BETWEEN_DIGITS, '$1,');
+  const numberText = normalizeNumericText(groupedText).replace(CURRENCY_MARKS, '');
   if (WHOLE_NUMBER.test(numberText)) return { amount: Number(numberText.replace(/\D/g, '')) };
   if (numberText === '') return { errorCode: 'required' };
   if (NEGATIVE_NUMBER.test(numberText)) return { errorCode: 'amountNegative' };

@@ -27,17 +27,17 @@ const place = () => clearableText(100);
 const note = () => clearableText(500);
 
 const dayOrInstant = (allDay) => required(allDay === true ? day() : instant());
-const endAfterStartRule = defineRule(
-  'endNotAfterStart',
-  (end, { start }) => !isAtOrBefore(end, start),
-);
+const afterStart = (field) =>
+  field.test(
+    defineRule('endNotAfterStart', (end, { start }) => !field.isValidSync(start) || end > start),
+  );
 
 /** An event's editable values. `start` and `end` are days if `allDay`, and `end` is exclusive. */
 export const eventValuesSchema = record({
   title: required(title()),
   allDay: boolean().default(false),
   start: instant().when('allDay', ([allDay]) => dayOrInstant(allDay)),
-  end: instant().when('allDay', ([allDay]) => dayOrInstant(allDay).test(endAfterStartRule)),
+  end: instant().when('allDay', ([allDay]) => afterStart(dayOrInstant(allDay))),
   place: place().default(''),
   note: note().default(''),
   attendanceEnabled: boolean().default(false),

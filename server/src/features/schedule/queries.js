@@ -34,14 +34,16 @@ const selectEvents = (userId, eventsOfCalendar) => sql`
   ) fee`;
 
 export const listEvents = (db, userId, { from, to }) => {
-  const scanStart = sql`${from}::timestamptz - ${LONG_EVENT_DURATION}`;
+  // OVERLAPS cannot use an index, which leaves each branch one bounded index scan.
+  const overlapsRange = sql`(starts_at, ends_at) OVERLAPS (${from}, ${to}::timestamptz)`;
   const overlappingEvents = sql`
     SELECT * FROM events
-    WHERE calendar_id = c.id AND ends_at > ${from} AND starts_at >= ${scanStart} AND starts_at < ${to}
+    WHERE calendar_id = c.id AND ends_at - starts_at <= ${LONG_EVENT_DURATION} AND ${overlapsRange}
+      AND starts_at BETWEEN ${from}::timestamptz - ${LONG_EVENT_DURATION} AND ${to}
     UNION ALL
     SELECT * FROM events
-    WHERE calendar_id = c.id AND ends_at > ${from} AND starts_at < ${scanStart}
-      AND ends_at - starts_at > ${LONG_EVENT_DURATION}`;
+    WHERE calendar_id = c.id AND ends_at - starts_at > ${LONG_EVENT_DURATION} AND ${overlapsRange}
+      AND ends_at > ${from}`;
   return db.queryRows(sql`${selectEvents(userId, overlappingEvents)} ORDER BY e.starts_at, e.id`);
 };
 
