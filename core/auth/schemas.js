@@ -7,7 +7,12 @@ import {
   normalizedText,
 } from '../common/fields.js';
 import { LANGUAGES } from '../common/languages.js';
-import { normalizeWidth, countCodePoints, normalizeCode, trimText } from '../common/text.js';
+import {
+  normalizeWidth,
+  countCodePoints,
+  normalizeCode,
+  removeInvisibleCharacters,
+} from '../common/text.js';
 
 export const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_LENGTH = 128;
@@ -17,8 +22,11 @@ export const MAILED_CODE = { digits: 8, minutes: 15, tries: 5 };
 // Dots may stand anywhere before the @, as they do in old Japanese carrier addresses.
 const EMAIL = /^[\w.!#$%&'*+/=?^`{|}~-]+@[a-z0-9-]+(\.[a-z0-9-]+)+$/;
 
+const normalizeEmail = (value) =>
+  removeInvisibleCharacters(normalizeWidth(value)).trim().toLowerCase();
+
 const email = () =>
-  required(normalizedText((value) => trimText(normalizeWidth(value)).toLowerCase()))
+  required(normalizedText(normalizeEmail))
     .test(maxLength(MAX_EMAIL_LENGTH))
     .test(defineRule('notAnEmail', (value) => EMAIL.test(value)));
 

@@ -21,7 +21,13 @@ const HEX_COLOR = /^#[0-9A-F]{6}$/;
 const TIME_WITH_OFFSET = /^T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-][01]\d:[0-5]\d)$/;
 
 const isString = (value) => typeof value === 'string';
+const isObject = (value) => typeof value === 'object' && value !== null;
 const withTypeErrors = (schema) => schema.typeError(INVALID).nonNullable(REQUIRED);
+
+// A sibling's rule still reads a value that failed its type check, so an object such as
+// `{length: 1e9}` is emptied first.
+const scalar = (isType) =>
+  withTypeErrors(mixed(isType)).transform((value) => (isObject(value) ? {} : value));
 
 /** Builds an argument for `schema.test()`. `isValid(value, parent)` is skipped for absent values. */
 export const defineRule = (code, isValid, values) => ({
@@ -38,7 +44,7 @@ export const required = (field) => nonEmpty(field.defined(REQUIRED).nonNullable(
 
 /** A string that is passed through `normalize` before any rule runs. */
 export const normalizedText = (normalize) =>
-  withTypeErrors(mixed(isString))
+  scalar(isString)
     .transform((value) => (isString(value) ? normalize(value) : value))
     .test(defineRule('unusableCharacter', isStorable));
 
@@ -47,12 +53,12 @@ export const maxLength = (max) =>
 
 export const text = (max) => normalizedText(trimText).test(maxLength(max));
 
-export const boolean = () => withTypeErrors(mixed((value) => typeof value === 'boolean'));
+export const boolean = () => scalar((value) => typeof value === 'boolean');
 
-export const oneOf = (options) => withTypeErrors(mixed()).oneOf(options, INVALID);
+export const oneOf = (options) => scalar().oneOf(options, INVALID);
 
 export const integer = (min, max) =>
-  withTypeErrors(mixed(Number.isInteger)).test(
+  scalar(Number.isInteger).test(
     defineRule('outOfRange', (value) => value >= min && value <= max, { min, max }),
   );
 
@@ -84,19 +90,25 @@ const yearRangeRule = defineRule(
   { min: MIN_YEAR, max: MAX_YEAR },
 );
 
-export const day = () =>
-  withTypeErrors(mixed((value) => isString(value) && isDay(value))).test(yearRangeRule);
+export const day = () => scalar((value) => isString(value) && isDay(value)).test(yearRangeRule);
 
 const isInstant = (value) =>
   isString(value) && isDay(value.slice(0, 10)) && TIME_WITH_OFFSET.test(value.slice(10));
 
 /** An ISO 8601 instant with an offset, normalized to UTC so that instants compare as strings. */
 export const instant = () =>
-  withTypeErrors(mixed(isInstant))
+  scalar(isInstant)
     .transform((value) => (isInstant(value) ? new Date(value).toISOString() : value))
     .test(yearRangeRule);
 
-export const record = (fields) => withTypeErrors(object(fields)).default(undefined);
+// yup looks input keys up in a plain object, and throws a TypeError for one such as "constructor".
+const omitPrototypeKeys = (value) =>
+  isObject(value) && !Array.isArray(value)
+    ? Object.fromEntries(Object.entries(value).filter(([key]) => !(key in Object.prototype)))
+    : value;
+
+export const record = (fields) =>
+  withTypeErrors(object(fields)).transform(omitPrototypeKeys).default(undefined);
 
 export const arrayOf = (item, min, max) =>
   withTypeErrors(array(item))

@@ -5,11 +5,15 @@ export const countCodePoints = (text) => Array.from(text).length;
 export const normalizeWidth = (text) => text.normalize('NFKC');
 
 // Text pasted from chat apps often contains zero-width characters and direction marks.
-const WHITESPACE = /[\s\u200B-\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
+const INVISIBLE = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
 // Japanese input methods produce ー or − for the hyphen key.
 const DASH = /[-\u2010-\u2015\u2212ー]/g;
 
-export const removeWhitespace = (text) => text.replace(WHITESPACE, '');
+export const removeInvisibleCharacters = (text) => text.replace(INVISIBLE, '');
+
+export const removeWhitespace = (text) => removeInvisibleCharacters(text).replace(/\s/g, '');
+
+export const normalizeDashes = (text) => text.replace(DASH, '-');
 
 export const isBlank = (text) => removeWhitespace(text) === '';
 
@@ -17,7 +21,7 @@ export const trimText = (text) => (isBlank(text) ? '' : text.trim());
 
 /** Normalizes a typed number: `－１ １` becomes `-11`. */
 export const normalizeNumericText = (text) =>
-  removeWhitespace(normalizeWidth(text)).replace(DASH, '-');
+  normalizeDashes(removeWhitespace(normalizeWidth(text)));
 
 /** Normalizes a typed code: `ａｂｃｄ-2345` becomes `ABCD2345`. */
 export const normalizeCode = (text) => normalizeNumericText(text).replaceAll('-', '').toUpperCase();

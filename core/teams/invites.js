@@ -1,6 +1,11 @@
 import { DAY_MS } from '../common/dates.js';
 import { LINK_PREFIX } from '../common/links.js';
-import { normalizeWidth, normalizeCode } from '../common/text.js';
+import {
+  normalizeCode,
+  normalizeDashes,
+  normalizeWidth,
+  removeInvisibleCharacters,
+} from '../common/text.js';
 
 // No 0, O, 1, I or L, which are mistaken for each other.
 const ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
@@ -22,21 +27,23 @@ export const spellInviteCode = (code) => `${code.slice(0, 4)}-${code.slice(4)}`;
 export const inviteLink = (code) => `${LINK_PREFIX}join/${code}`;
 
 const HALF = `[${ALPHABET}]{4}`;
-// Surest first: a team's name in a pasted invite can look like a code, and its link cannot.
-const SPELLINGS = [
+// Most specific first: a team's name in a pasted invite can look like a code, and its link cannot.
+const CODE_PATTERNS = [
   new RegExp(`${inviteLink('')}([a-z0-9]{8})\\b`, 'gi'),
   new RegExp(`\\b(${HALF}-${HALF})\\b`, 'g'),
   new RegExp(`\\b(${HALF} ?${HALF})\\b`, 'g'),
   new RegExp(`\\b(${HALF}-${HALF})\\b`, 'gi'),
+  // The lookahead requires a digit, so that a word such as "Thursday" does not match.
+  new RegExp(`\\b(?=[a-z]{0,7}\\d)(${HALF}${HALF})\\b`, 'gi'),
 ];
 
 /** The different codes that a typed code or a whole pasted invite could mean. */
 export const inviteCodesIn = (text) => {
   const typed = normalizeCode(text);
   if (typed.length === INVITE_CODE_LENGTH && /^[A-Z0-9]+$/.test(typed)) return [typed];
-  const folded = normalizeWidth(text);
-  for (const spelling of SPELLINGS) {
-    const codes = Array.from(folded.matchAll(spelling), ([, code]) => normalizeCode(code));
+  const normalized = normalizeDashes(removeInvisibleCharacters(normalizeWidth(text)));
+  for (const pattern of CODE_PATTERNS) {
+    const codes = Array.from(normalized.matchAll(pattern), ([, code]) => normalizeCode(code));
     if (codes.length > 0) return Array.from(new Set(codes));
   }
   return [];
