@@ -3,6 +3,7 @@ import { startMailCatcher } from '../../dev/mailCatcher.js';
 import { createThrowawayDatabase } from '../../dev/postgres.js';
 import { serve } from '../../server/src/serve.js';
 import { createTestClock } from './clock.js';
+import { takeMail } from './mail.js';
 import { waitUntil } from './waitUntil.js';
 import { createUserFactory } from './users.js';
 
@@ -57,15 +58,16 @@ export const startTestServer = async ({ settings, clock = createTestClock() } = 
     return instance;
   };
 
-  /** Waits for the next mail to an address, and removes it from the inbox. */
-  const takeMail = async (address) => {
-    const mail = await waitUntil(() => inbox.find(({ to }) => to === address));
-    inbox.splice(inbox.indexOf(mail), 1);
-    return mail;
-  };
-
   try {
-    return { ...(await addInstance()), environment, clock, inbox, takeMail, addInstance, stop };
+    return {
+      ...(await addInstance()),
+      environment,
+      clock,
+      inbox,
+      takeMail: (address) => takeMail(inbox, address),
+      addInstance,
+      stop,
+    };
   } catch (error) {
     await stop();
     throw error;

@@ -12,8 +12,8 @@ export const PASSWORD = 'forehand-drive';
 export const createTestClient = (target, token) => {
   const headers = token && { authorization: `Bearer ${token}` };
   const http = axios.create({ ...target, headers, proxy: false, validateStatus: null });
-  const call = (method, emptyBody) => async (url, data) => {
-    const { status, data: body } = await http.request({ method, url, data: data ?? emptyBody });
+  const call = (method) => async (url, data) => {
+    const { status, data: body } = await http.request({ method, url, data });
     if (status < 400) return body;
     const { code, fields, details } = body.error;
     const error = new Error(`${method} ${url}: ${status} ${JSON.stringify(body.error)}`);
@@ -22,9 +22,9 @@ export const createTestClient = (target, token) => {
   return {
     http,
     get: call('GET'),
-    post: call('POST', {}),
-    put: call('PUT', {}),
-    patch: call('PATCH', {}),
+    post: call('POST'),
+    put: call('PUT'),
+    patch: call('PATCH'),
     delete: call('DELETE'),
   };
 };

@@ -1,0 +1,38 @@
+import { after, test } from 'node:test';
+import { createFakeApi } from '../fakes/api/index.js';
+import { createTestClock } from '../support/clock.js';
+import { takeMail } from '../support/mail.js';
+import { startTestServer } from '../support/server.js';
+import { createUserFactory } from '../support/users.js';
+
+/** Gives the fake the same test interface as `startTestServer`. */
+const createFakeBackend = () => {
+  const clock = createTestClock();
+  const { adapter, subscribe, inbox } = createFakeApi({ clock });
+  const connect = async (user) => {
+    const receivedEvents = [];
+    subscribe(({ userId, event, payload }) => {
+      if (userId === user.id) receivedEvents.push([event, payload]);
+    });
+    return { receivedEvents };
+  };
+  return {
+    ...createUserFactory({ adapter }),
+    clock,
+    connect,
+    takeMail: (address) => takeMail(inbox, address),
+  };
+};
+
+const server = await startTestServer();
+const startTime = server.clock.now().toISOString();
+after(server.stop);
+
+/** Registers `run(backend)` twice: against the fake and against the real server. */
+export const testContract = (title, run) => {
+  test(`fake: ${title}`, () => run(createFakeBackend()));
+  test(`server: ${title}`, () => {
+    server.clock.set(startTime);
+    return run(server);
+  });
+};
