@@ -25,6 +25,12 @@ const validateWithCore =
     }
   };
 
+// Many clients send a default Content-Type without a body, which Fastify would reject.
+const dropEmptyBodyContentType = async ({ raw: { headers } }) => {
+  const hasBody = headers['transfer-encoding'] || Number(headers['content-length']) > 0;
+  if (!hasBody) delete headers['content-type'];
+};
+
 /** Builds HTTP, sockets and jobs. They start with `listen` and stop with `close`. */
 export const buildApp = ({ db, mailer, clock, settings }) => {
   const app = Fastify({
@@ -50,6 +56,7 @@ export const buildApp = ({ db, mailer, clock, settings }) => {
   });
   app.register(helmet);
   app.register(etag);
+  app.addHook('onRequest', dropEmptyBodyContentType);
   app.addHook('onRequest', requireSession(context));
   app.addHook('onResponse', logRequest);
 

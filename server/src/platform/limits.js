@@ -14,9 +14,11 @@ const hashKey = (key) => createHash('sha256').update(key).digest('base64url');
 export const createLimits = (db, settings) => {
   // Counted in each process: a shared count would add a write to every request.
   const requests = new RateLimiterMemory({ points: settings.REQUESTS_PER_MINUTE, duration: 60 });
+  const createRequestLimitError = () =>
+    commonErrors.tooManyRequests({ details: { max: settings.REQUESTS_PER_MINUTE } });
   const limiters = new Map();
 
-  const limiterFor = ({ name, times, minutes }) => {
+  const getLimiter = ({ name, times, minutes }) => {
     if (!limiters.has(name)) {
       const limiter = new RateLimiterPostgres({
         storeClient: db.pool,
@@ -32,21 +34,25 @@ export const createLimits = (db, settings) => {
     return limiters.get(name);
   };
 
-  const count = (limit, key) => consume(limiterFor(limit), hashKey(key), limit.createError);
+  const count = (limit, key) => consume(getLimiter(limit), hashKey(key), limit.createError);
+  const refundPoint = (limit, key) => getLimiter(limit).reward(hashKey(key));
 
   return {
-    countRequest: (userId) => consume(requests, userId, commonErrors.tooManyRequests),
+    countRequest: (userId) => consume(requests, userId, createRequestLimitError),
     count,
     /**
-     * Counts a guess that resolves to nothing. It is counted first and given back when right, so
-     * that simultaneous guesses cannot slip past the limit.
+     * Counts an attempt only if `checkGuess` resolves to a falsy value. The point is consumed
+     * first and refunded otherwise, so that concurrent attempts cannot exceed the limit.
      */
-    countIfWrong: async (limit, key, guess) => {
+    countIfWrong: async (limit, key, checkGuess) => {
       await count(limit, key);
-      const result = await guess();
-      if (result) await limiterFor(limit).reward(hashKey(key));
+      const result = await checkGuess().catch(async (error) => {
+        await refundPoint(limit, key);
+        throw error;
+      });
+      if (result) await refundPoint(limit, key);
       return result;
     },
-    forget: (limit, key) => limiterFor(limit).delete(hashKey(key)),
+    forget: (limit, key) => getLimiter(limit).delete(hashKey(key)),
   };
 };

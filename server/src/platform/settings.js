@@ -1,3 +1,4 @@
+import { isIP, isIPv6 } from 'node:net';
 import envSchema from 'env-schema';
 
 const positiveInteger = (fallback) => ({ type: 'integer', minimum: 1, default: fallback });
@@ -20,7 +21,7 @@ const schema = {
   },
 };
 
-const assertZone = (timeZone) => {
+const assertTimeZone = (timeZone) => {
   try {
     Intl.DateTimeFormat('en', { timeZone });
   } catch {
@@ -28,10 +29,28 @@ const assertZone = (timeZone) => {
   }
 };
 
-/** Throws an error whose one-line message names each missing or wrong setting. */
+// The message omits the value, which may contain a password.
+const assertUrl = (name, url) => {
+  if (!URL.canParse(url)) throw new Error(`env/${name} must be a valid URL`);
+};
+
+const assertProxyAddresses = (addresses) => {
+  const isAddressOrRange = (entry) => isIP(entry.trim().replace(/\/\d+$/, ''));
+  if (addresses && !addresses.split(',').every(isAddressOrRange)) {
+    throw new Error(`env/TRUST_PROXY must list IP addresses or CIDR ranges, not "${addresses}"`);
+  }
+};
+
+const getDefaultPublicUrl = ({ HOST, PORT }) =>
+  `http://${isIPv6(HOST) ? `[${HOST}]` : HOST}:${PORT}`;
+
+/** Throws an error whose one-line message names the missing or invalid settings. */
 export const readSettings = (environment) => {
   const settings = envSchema({ schema, data: environment, env: false });
-  assertZone(settings.TIME_ZONE);
-  const publicUrl = settings.PUBLIC_URL ?? `http://${settings.HOST}:${settings.PORT}`;
+  const publicUrl = settings.PUBLIC_URL ?? getDefaultPublicUrl(settings);
+  assertUrl('PUBLIC_URL', publicUrl);
+  assertUrl('SMTP_URL', settings.SMTP_URL);
+  assertTimeZone(settings.TIME_ZONE);
+  assertProxyAddresses(settings.TRUST_PROXY);
   return { ...settings, PUBLIC_URL: publicUrl.replace(/\/$/, '') };
 };

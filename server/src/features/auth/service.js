@@ -16,7 +16,7 @@ const signUpLimit = ({ SIGN_UPS_PER_HOUR }) => ({
   name: 'signUps',
   times: SIGN_UPS_PER_HOUR,
   minutes: 60,
-  createError: authErrors.tooManySignUps,
+  createError: () => authErrors.tooManySignUps({ details: { max: SIGN_UPS_PER_HOUR } }),
 });
 
 const isRightPassword = ({ limits }, email, account, password) =>

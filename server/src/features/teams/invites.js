@@ -29,16 +29,19 @@ export const createInvite = (context, userId, teamId) =>
 export const revokeInvite = (context, userId, teamId) =>
   replaceInvite(context, userId, teamId, { inviteCode: null, inviteExpiresAt: null });
 
+/** Resolves to the joined team, or to null if `code` is not valid for `userId`. */
+const redeemInvite = async (tx, userId, code, now) => {
+  const team = await queries.lockTeamByInviteCode(tx, code, now);
+  // A separate statement sees a removal that committed while the first one waited for the lock.
+  if (!team || (await queries.findBarredInviteCode(tx, userId, team.id)) === code) return null;
+  await admitMember(tx, { teamId: team.id, userId, role: 'member' }, now);
+  return team;
+};
+
 export const joinTeam = async (context, userId, { code }) => {
   const { db, clock, limits } = context;
   const team = await limits.countIfWrong(WRONG_CODES, userId, () =>
-    db.runTransaction(async (tx) => {
-      const inviting = await queries.lockInvitingTeam(tx, userId, code, clock.now());
-      if (inviting) {
-        await admitMember(tx, { teamId: inviting.id, userId, role: 'member' }, clock.now());
-      }
-      return inviting;
-    }),
+    db.runTransaction((tx) => redeemInvite(tx, userId, code, clock.now())),
   );
   if (!team) throw teamErrors.inviteInvalid();
   announceMember(context, userId, team.id);

@@ -43,14 +43,17 @@ export const updateInvite = (db, teamId, { inviteCode, inviteExpiresAt }) =>
     UPDATE teams SET invite_code = ${inviteCode}, invite_expires_at = ${inviteExpiresAt}
     WHERE id = ${teamId}`);
 
-export const lockInvitingTeam = (db, userId, code, now) =>
+export const lockTeamByInviteCode = (db, code, now) =>
   db.queryRow(sql`
-    SELECT id FROM teams t
-    WHERE invite_code = ${code} AND invite_expires_at > ${now}
-      AND NOT EXISTS (
-        SELECT FROM memberships
-        WHERE team_id = t.id AND user_id = ${userId} AND barred_invite_code = t.invite_code)
+    SELECT id FROM teams WHERE invite_code = ${code} AND invite_expires_at > ${now}
     FOR NO KEY UPDATE`);
+
+export const findBarredInviteCode = async (db, userId, teamId) => {
+  const membership = await db.queryRow(sql`
+    SELECT barred_invite_code AS code FROM memberships
+    WHERE team_id = ${teamId} AND user_id = ${userId}`);
+  return membership?.code;
+};
 
 export const findRole = async (db, userId, teamId) => {
   const membership = await db.queryRow(sql`

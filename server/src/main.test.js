@@ -1,0 +1,70 @@
+import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { text } from 'node:stream/consumers';
+import { after, test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { startMailCatcher } from '../../dev/mailCatcher.js';
+import { createThrowawayDatabase } from '../../dev/postgres.js';
+
+const MAIN_PATH = fileURLToPath(new URL('main.js', import.meta.url));
+
+const database = await createThrowawayDatabase();
+const catcher = await startMailCatcher(() => {});
+after(() => Promise.all([database.drop(), catcher.stop()]));
+
+const spawnServer = (t, settings) => {
+  const env = {
+    ...process.env,
+    DATABASE_URL: database.url,
+    SMTP_URL: catcher.url,
+    MAIL_FROM: 'hello@example.com',
+    HOST: '127.0.0.1',
+    PORT: '0',
+    LOG_LEVEL: 'info',
+    ...settings,
+  };
+  const child = spawn(process.execPath, [MAIN_PATH], { env });
+  t.after(() => child.kill('SIGKILL'));
+  return child;
+};
+
+const waitForUrl = async (child) => {
+  for await (const line of createInterface(child.stdout)) {
+    const match = /listening at (http:[^"]+)/.exec(line);
+    if (match) return match[1];
+  }
+  throw new Error(`The server exited before listening: ${await text(child.stderr)}`);
+};
+
+test('two processes migrate an empty database concurrently', async (t) => {
+  const emptyDatabase = await createThrowawayDatabase();
+  const settings = { DATABASE_URL: emptyDatabase.url };
+  const children = [spawnServer(t, settings), spawnServer(t, settings)];
+  t.after(emptyDatabase.drop);
+  for (const url of await Promise.all(children.map(waitForUrl))) {
+    assert.equal((await fetch(`${url}/health`)).status, 204);
+  }
+});
+
+test('SIGTERM stops the process with exit code 0', async (t) => {
+  const child = spawnServer(t);
+  await fetch(`${await waitForUrl(child)}/health`);
+  child.kill('SIGTERM');
+  assert.deepEqual(await once(child, 'exit'), [0, null]);
+});
+
+for (const [description, name, value] of [
+  ['a missing setting', 'MAIL_FROM', undefined],
+  ['a missing database', 'DATABASE_URL', database.url.replace('_test_', '_missing_')],
+  ['a port in use', 'PORT', new URL(catcher.url).port],
+  ['a proxy that is not an address', 'TRUST_PROXY', 'true'],
+]) {
+  test(`${description} exits with one line that names ${name}`, async (t) => {
+    const child = spawnServer(t, { [name]: value });
+    const [stderr, [exitCode]] = await Promise.all([text(child.stderr), once(child, 'exit')]);
+    assert.match(stderr, new RegExp(`^.*${name}.*\n$`));
+    assert.equal(exitCode, 1);
+  });
+}

@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { startTestServer, waitForChange } from '../../../test/support/server.js';
+import { waitUntil } from '../../../test/support/waitUntil.js';
+
+// Requests go to `server` and sockets connect to `otherInstance`.
+const server = await startTestServer();
+const otherInstance = await server.addInstance();
+after(server.stop);
+
+const listChanges = (socket, area) =>
+  socket.receivedEvents.map(([, change]) => change).filter((change) => change.area === area);
+
+/** Sends a marker after all earlier changes and waits until `socket` has received it. */
+const flushChanges = (socket, user) => {
+  server.context.live.notifyUser(user.id, 'marker', user.id);
+  return waitForChange(socket, 'marker', user.id);
+};
+
+test('a change reaches a teammate on another instance, without the data', async () => {
+  const { admin, member } = await server.createClub();
+  const socket = await otherInstance.connect(admin);
+  await member.patch('/me', { displayName: 'Mei Sato' });
+  await waitForChange(socket, 'profile', member.id);
+  assert.deepEqual(listChanges(socket, 'profile').at(-1), { area: 'profile', id: member.id });
+});
+
+test('an open socket receives the changes of a team joined later', async () => {
+  const { team, inviteCode } = await server.createClub();
+  const user = await server.signUp();
+  const socket = await otherInstance.connect(user);
+  await user.post('/teams/join', { code: inviteCode });
+  await assert.doesNotReject(waitForChange(socket, 'teams', team.id));
+});
+
+test("a removed member's socket receives no more team changes", async () => {
+  const { team, admin, member } = await server.createClub();
+  const [adminSocket, memberSocket] = await Promise.all([admin, member].map(otherInstance.connect));
+  await admin.delete(`/teams/${team.id}/members/${member.id}`);
+  server.context.live.notifyTeam(team.id, 'schedule', team.id);
+  await waitForChange(adminSocket, 'schedule', team.id);
+  await flushChanges(memberSocket, member);
+  assert.deepEqual(listChanges(memberSocket, 'schedule'), []);
+});
+
+test('identical changes in one batch are sent once', async () => {
+  const user = await server.signUp();
+  const socket = await otherInstance.connect(user);
+  server.context.live.notifyUser(user.id, 'schedule', user.id);
+  server.context.live.notifyUser(user.id, 'schedule', user.id);
+  await waitForChange(socket, 'schedule', user.id);
+  await flushChanges(socket, user);
+  assert.equal(listChanges(socket, 'schedule').length, 1);
+});
+
+test('sign-out disconnects the socket on another instance', async () => {
+  const user = await server.signUp();
+  const socket = await otherInstance.connect(user);
+  await user.post('/auth/sign-out');
+  await assert.doesNotReject(waitUntil(() => socket.disconnected));
+});

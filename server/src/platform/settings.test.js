@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readSettings } from './settings.js';
+
+const REQUIRED_SETTINGS = {
+  DATABASE_URL: 'postgres://db.example.com/takkyu',
+  SMTP_URL: 'smtps://mail.example.com',
+  MAIL_FROM: 'hello@example.com',
+};
+
+test('optional settings have defaults', () => {
+  assert.deepEqual(readSettings(REQUIRED_SETTINGS), {
+    ...REQUIRED_SETTINGS,
+    HOST: '127.0.0.1',
+    PORT: 4000,
+    PUBLIC_URL: 'http://127.0.0.1:4000',
+    TIME_ZONE: 'Asia/Tokyo',
+    REQUESTS_PER_MINUTE: 600,
+    SIGN_UPS_PER_HOUR: 100,
+    LOG_LEVEL: 'info',
+  });
+});
+
+test('the default PUBLIC_URL brackets an IPv6 HOST', () => {
+  assert.equal(readSettings({ ...REQUIRED_SETTINGS, HOST: '::1' }).PUBLIC_URL, 'http://[::1]:4000');
+});
+
+test('one line names every missing setting', () => {
+  assert.throws(() => readSettings({}), { message: /^.*DATABASE_URL.*SMTP_URL.*MAIL_FROM.*$/ });
+});
+
+for (const [name, value] of [
+  ['DATABASE_URL', 'mysql://db.example.com'],
+  ['SMTP_URL', 'mail.example.com'],
+  ['SMTP_URL', 'smtp://mail.example.com:port'],
+  ['PORT', 'eighty'],
+  ['TIME_ZONE', 'Tokyo'],
+  ['REQUESTS_PER_MINUTE', '0'],
+]) {
+  test(`${name}=${value} is rejected in one line`, () => {
+    const message = new RegExp(`^.*${name}.*$`);
+    assert.throws(() => readSettings({ ...REQUIRED_SETTINGS, [name]: value }), { message });
+  });
+}
