@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { createFakeApi } from '../fakes/api/index.js';
 import { createTestClock } from '../support/clock.js';
@@ -34,5 +35,17 @@ export const testContract = (title, run) => {
   test(`server: ${title}`, () => {
     server.clock.set(startTime);
     return run(server);
+  });
+};
+
+const maskIds = (value) =>
+  JSON.parse(JSON.stringify(value).replace(/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g, '<id>'));
+
+/** Asserts that `getResponse(backend)` resolves to equal values on both backends, ids aside. */
+export const testParity = (title, getResponse) => {
+  test(`fake equals server: ${title}`, async () => {
+    server.clock.set(startTime);
+    const expected = maskIds(await getResponse(server));
+    assert.deepEqual(maskIds(await getResponse(createFakeBackend())), expected);
   });
 };

@@ -3,9 +3,11 @@ import { commonErrors } from '@takkyu/core/common/errors.js';
 import { AxiosError } from 'axios';
 import { createAdapter } from './adapter.js';
 import { authRoutes } from './auth.js';
+import { feesRoutes } from './fees.js';
 import { createLive } from './live.js';
 import { profileRoutes } from './profile.js';
 import { createRouter, validateRequest } from './router.js';
+import { scheduleRoutes } from './schedule.js';
 import { createStore } from './store.js';
 import { teamsRoutes } from './teams.js';
 
@@ -19,6 +21,8 @@ const matchRoute = createRouter({
   ...authRoutes,
   ...profileRoutes,
   ...teamsRoutes,
+  ...feesRoutes,
+  ...scheduleRoutes,
 });
 
 /**

@@ -13,8 +13,12 @@ export const requireTeam = (store, userId, teamId, isAllowed) => {
   return store.teams.get(teamId);
 };
 
-export const listTeams = (store, userId) =>
-  listRows(store.teams).filter((team) => findRole(store, userId, team.id));
+export const listTeams = (store, userId) => {
+  const teams = listRows(store.teams)
+    .filter((team) => findRole(store, userId, team.id))
+    .map((team) => ({ ...team, joinedAt: team.memberships.get(userId).joinedAt }));
+  return sortRows(teams, 'joinedAt', 'name', 'id');
+};
 
 export const listMembers = (store, teamId) => {
   const members = listRows(store.teams.get(teamId).memberships)

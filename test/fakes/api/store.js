@@ -9,6 +9,11 @@ export const createStore = () => ({
   resetCodesByEmail: new Map(),
   calendars: new Map(),
   teams: new Map(),
+  expenses: new Map(),
+  events: new Map(),
+  // The values of these two are Maps keyed by user id.
+  paymentsByExpenseId: new Map(),
+  answersByEventId: new Map(),
 });
 
 export const listRows = (table) => Array.from(table.values());
@@ -27,5 +32,3 @@ export const sortRows = (rows, ...keys) =>
     const key = keys.find((candidate) => left[candidate] !== right[candidate]);
     return key ? left[key].localeCompare(right[key]) : 0;
   });
-
-export const toSinglePage = (items) => ({ items, next: null });

@@ -1,0 +1,70 @@
+/** Expense reads and writes shared by the fees and schedule routes. */
+import { buildExpenseDetail } from '@takkyu/core/fees/expenses.js';
+import {
+  assertDeletionConfirmed,
+  buildPayment,
+  repricePayments,
+} from '@takkyu/core/fees/payments.js';
+import { getEventDate } from '@takkyu/core/schedule/events.js';
+import { findRole, listMembers } from './memberships.js';
+import { listRows, sortRows } from './store.js';
+import { zone } from './zone.js';
+
+export const findEventExpense = (store, eventId) =>
+  listRows(store.expenses).find((expense) => expense.eventId === eventId);
+
+export const listPayments = (store, expenseId) =>
+  listRows(store.paymentsByExpenseId.get(expenseId));
+
+export const savePayment = (store, payment) =>
+  store.paymentsByExpenseId.get(payment.expenseId).set(payment.userId, payment);
+
+export const insertExpense = (store, expense) => {
+  store.expenses.set(expense.id, expense);
+  store.paymentsByExpenseId.set(expense.id, new Map());
+  for (const { userId } of listMembers(store, expense.teamId)) {
+    savePayment(store, buildPayment(expense, userId));
+  }
+};
+
+export const replaceExpense = (store, expense) => {
+  store.expenses.set(expense.id, expense);
+  for (const payment of repricePayments(listPayments(store, expense.id), expense.amount)) {
+    savePayment(store, payment);
+  }
+};
+
+export const removeExpense = (store, expenseId, isConfirmed) => {
+  assertDeletionConfirmed(listPayments(store, expenseId), isConfirmed);
+  store.expenses.delete(expenseId);
+  store.paymentsByExpenseId.delete(expenseId);
+};
+
+export const serializePayment = (store, payment) => {
+  const { displayName, photoUrl } = store.users.get(payment.userId);
+  const markedByName = store.users.get(payment.markedBy)?.displayName ?? null;
+  return { ...payment, displayName, photoUrl, markedByName };
+};
+
+const serializePayments = (store, team, expenseId) => {
+  const rows = listPayments(store, expenseId).map((payment) => ({
+    ...serializePayment(store, payment),
+    joinedAt: team.memberships.get(payment.userId).joinedAt,
+  }));
+  return sortRows(rows, 'joinedAt', 'displayName', 'userId').map(({ joinedAt, ...row }) => row);
+};
+
+export const serializeExpenseDetail = (store, userId, stored) => {
+  const team = store.teams.get(stored.teamId);
+  const event = store.events.get(stored.eventId);
+  const expense = {
+    ...stored,
+    role: findRole(store, userId, team.id),
+    teamName: team.name,
+    teamColor: store.calendars.get(team.calendarId).color,
+    eventTitle: event ? event.title : null,
+    eventDate: event ? getEventDate(event, zone) : null,
+  };
+  const payments = serializePayments(store, team, stored.id);
+  return buildExpenseDetail({ expense, payments, members: listMembers(store, team.id) }, userId);
+};
