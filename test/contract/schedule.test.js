@@ -1,22 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { createClubWithPractice, GYM_FEE, PRACTICE } from '../support/practices.js';
 import { waitForChange } from '../support/server.js';
 import { testContract, testParity } from './testContract.js';
 
-const PRACTICE = {
-  title: 'Practice',
-  start: '2027-01-09T08:00:00+09:00',
-  end: '2027-01-09T10:00:00+09:00',
-  attendanceEnabled: true,
-  expense: { label: 'Court fee', amount: 500 },
-};
-
-const createPractice = async ({ createClub }, overrides) => {
-  const club = await createClub();
-  const { calendarId } = club.team;
-  const event = await club.admin.post('/events', { ...PRACTICE, calendarId, ...overrides });
-  const path = `/events/${event.id}`;
-  return { ...club, event, path, answerPath: `${path}/attendance/${club.member.id}` };
+const createPractice = async (backend, overrides) => {
+  const club = await createClubWithPractice(backend, { expense: GYM_FEE, ...overrides });
+  return { ...club, answerPath: club.getAnswerPath(club.member) };
 };
 
 const getPersonalCalendarId = async (user) => (await user.get('/calendars')).items[0].id;
@@ -42,26 +32,26 @@ testParity('GET /events', async (backend) => {
 });
 
 testParity('GET /events/:id after an admin answered for the member', async (backend) => {
-  const { admin, member, path, answerPath } = await createPractice(backend);
+  const { admin, member, eventPath, answerPath } = await createPractice(backend);
   await admin.put(answerPath, { answer: 'no' });
-  return member.get(path);
+  return member.get(eventPath);
 });
 
 for (const [description, changes] of [
   ['a new date', { allDay: true, start: '2027-02-06', end: '2027-02-07' }],
-  ['a new amount', { expense: { label: 'Court fee', amount: 800 } }],
+  ['a new amount', { expense: { ...GYM_FEE, amount: 800 } }],
   ['attendance and expense off', { attendanceEnabled: false, expense: null }],
 ]) {
   testParity(`PATCH /events/:id with ${description}`, async (backend) => {
-    const { admin, path } = await createPractice(backend);
-    return admin.patch(path, changes);
+    const { admin, eventPath } = await createPractice(backend);
+    return admin.patch(eventPath, changes);
   });
 }
 
 testParity('GET /events/:id after a treasurer attached an expense', async (backend) => {
-  const { team, treasurer, event, path } = await createPractice(backend, { expense: null });
-  await treasurer.post('/expenses', { ...PRACTICE.expense, teamId: team.id, eventId: event.id });
-  return treasurer.get(path);
+  const { team, treasurer, event, eventPath } = await createPractice(backend, { expense: null });
+  await treasurer.post('/expenses', { ...GYM_FEE, teamId: team.id, eventId: event.id });
+  return treasurer.get(eventPath);
 });
 
 testParity('PUT /events/:id/attendance/:userId out of order', async (backend) => {
@@ -74,36 +64,36 @@ testParity('PUT /events/:id/attendance/:userId out of order', async (backend) =>
 });
 
 testContract('only admins edit team events', async (backend) => {
-  const { treasurer, path } = await createPractice(backend);
-  await assert.rejects(treasurer.patch(path, { title: 'Match' }), { status: 403 });
+  const { treasurer, eventPath } = await createPractice(backend);
+  await assert.rejects(treasurer.patch(eventPath, { title: 'Match' }), { status: 403 });
 });
 
 testContract('a non-member cannot read an event', async (backend) => {
-  const { path } = await createPractice(backend);
-  await assert.rejects((await backend.signUp()).get(path), { status: 404 });
+  const { eventPath } = await createPractice(backend);
+  await assert.rejects((await backend.signUp()).get(eventPath), { status: 404 });
 });
 
 testContract('a stale event edit is rejected', async (backend) => {
-  const { admin, event, path } = await createPractice(backend);
-  await admin.patch(path, { title: 'Match' });
+  const { admin, event, eventPath } = await createPractice(backend);
+  await admin.patch(eventPath, { title: 'Match' });
   const staleChanges = { title: 'Drills', updatedAt: event.updatedAt };
-  await assert.rejects(admin.patch(path, staleChanges), { status: 409, code: 'staleEdit' });
+  await assert.rejects(admin.patch(eventPath, staleChanges), { status: 409, code: 'staleEdit' });
 });
 
 testContract('an unconfirmed removal of paid lines changes nothing', async (backend) => {
-  const { admin, event, path } = await createPractice(backend);
+  const { admin, event, eventPath } = await createPractice(backend);
   await admin.put(`/expenses/${event.expenseId}/payments/${admin.id}`, { status: 'paid' });
-  const expected = await admin.get(path);
-  await assert.rejects(admin.patch(path, { title: 'Match', expense: null }), {
+  const expected = await admin.get(eventPath);
+  await assert.rejects(admin.patch(eventPath, { title: 'Match', expense: null }), {
     code: 'confirmationNeeded',
   });
-  assert.deepEqual(await admin.get(path), expected);
+  assert.deepEqual(await admin.get(eventPath), expected);
 });
 
 testContract('deleting an event deletes its expense', async (backend) => {
-  const { admin, event, path } = await createPractice(backend);
-  await admin.delete(path);
-  await assert.rejects(admin.get(path), { status: 404 });
+  const { admin, event, eventPath } = await createPractice(backend);
+  await admin.delete(eventPath);
+  await assert.rejects(admin.get(eventPath), { status: 404 });
   await assert.rejects(admin.get(`/expenses/${event.expenseId}`), { status: 404 });
 });
 
@@ -119,9 +109,9 @@ testContract('only admins answer for others', async (backend) => {
 });
 
 testContract('members are notified of an edit', async (backend) => {
-  const { admin, member, event, path } = await createPractice(backend);
+  const { admin, member, event, eventPath } = await createPractice(backend);
   const socket = await backend.connect(member);
-  await admin.patch(path, { title: 'Match' });
+  await admin.patch(eventPath, { title: 'Match' });
   await assert.doesNotReject(waitForChange(socket, 'schedule', event.id));
 });
 

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { createFakeApi } from '../fakes/api/index.js';
 import { createTestClock } from '../support/clock.js';
 import { takeMail } from '../support/mail.js';
-import { startTestServer } from '../support/server.js';
+import { flushChanges, startTestServer } from '../support/server.js';
 import { createUserFactory } from '../support/users.js';
 
 /** Gives the fake the same test interface as `startTestServer`. */
@@ -29,13 +29,22 @@ const server = await startTestServer();
 const startTime = server.clock.now().toISOString();
 after(server.stop);
 
+/** Resets the clock. Its sockets omit changes still batched from a test's setup, as the fake's do. */
+const createServerBackend = () => {
+  server.clock.set(startTime);
+  const connect = async (user) => {
+    const socket = await server.connect(user);
+    await flushChanges(server, socket, user);
+    socket.receivedEvents = [];
+    return socket;
+  };
+  return { ...server, connect };
+};
+
 /** Registers `run(backend)` twice: against the fake and against the real server. */
 export const testContract = (title, run) => {
   test(`fake: ${title}`, () => run(createFakeBackend()));
-  test(`server: ${title}`, () => {
-    server.clock.set(startTime);
-    return run(server);
-  });
+  test(`server: ${title}`, () => run(createServerBackend()));
 };
 
 const maskIds = (value) =>
@@ -44,8 +53,7 @@ const maskIds = (value) =>
 /** Asserts that `getResponse(backend)` resolves to equal values on both backends, ids aside. */
 export const testParity = (title, getResponse) => {
   test(`fake equals server: ${title}`, async () => {
-    server.clock.set(startTime);
-    const expected = maskIds(await getResponse(server));
+    const expected = maskIds(await getResponse(createServerBackend()));
     assert.deepEqual(maskIds(await getResponse(createFakeBackend())), expected);
   });
 };

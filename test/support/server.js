@@ -81,3 +81,9 @@ export const waitForChange = (socket, area, id) =>
       ([event, change]) => event === 'changed' && change.area === area && change.id === id,
     ),
   );
+
+/** Sends a marker after the pending changes of `server`, and waits until `socket` receives it. */
+export const flushChanges = (server, socket, user) => {
+  server.context.live.notifyUser(user.id, 'marker', user.id);
+  return waitForChange(socket, 'marker', user.id);
+};

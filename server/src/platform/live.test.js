@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { startTestServer, waitForChange } from '../../../test/support/server.js';
+import { flushChanges, startTestServer, waitForChange } from '../../../test/support/server.js';
 import { waitUntil } from '../../../test/support/waitUntil.js';
 
 // Requests go to `server` and sockets connect to `otherInstance`.
@@ -10,12 +10,6 @@ after(server.stop);
 
 const listChanges = (socket, area) =>
   socket.receivedEvents.map(([, change]) => change).filter((change) => change.area === area);
-
-/** Sends a marker after all earlier changes and waits until `socket` has received it. */
-const flushChanges = (socket, user) => {
-  server.context.live.notifyUser(user.id, 'marker', user.id);
-  return waitForChange(socket, 'marker', user.id);
-};
 
 test('a change reaches a teammate on another instance, without the data', async () => {
   const { admin, member } = await server.createClub();
@@ -39,7 +33,7 @@ test("a removed member's socket receives no more team changes", async () => {
   await admin.delete(`/teams/${team.id}/members/${member.id}`);
   server.context.live.notifyTeam(team.id, 'schedule', team.id);
   await waitForChange(adminSocket, 'schedule', team.id);
-  await flushChanges(memberSocket, member);
+  await flushChanges(server, memberSocket, member);
   assert.deepEqual(listChanges(memberSocket, 'schedule'), []);
 });
 
@@ -49,7 +43,7 @@ test('identical changes in one batch are sent once', async () => {
   server.context.live.notifyUser(user.id, 'schedule', user.id);
   server.context.live.notifyUser(user.id, 'schedule', user.id);
   await waitForChange(socket, 'schedule', user.id);
-  await flushChanges(socket, user);
+  await flushChanges(server, socket, user);
   assert.equal(listChanges(socket, 'schedule').length, 1);
 });
 
