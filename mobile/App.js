@@ -1,0 +1,43 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { PersistGate } from 'redux-persist/integration/react';
+import FeedbackProvider from './src/components/FeedbackProvider';
+import DisplayProvider from './src/features/auth/components/DisplayProvider';
+import RootNavigator from './src/navigation/RootNavigator';
+import { ServicesContext } from './src/services/context';
+import { createQueryClient } from './src/services/queryClient';
+import { createStore } from './src/store/createStore';
+
+/** `services` is `{api, chat, device, network, storage, tokenStore}`, built by the entry point. */
+const App = ({ services }) => {
+  const [{ store, persistor }] = useState(() => createStore(services.storage));
+  const [queryClient] = useState(() => createQueryClient(services.network));
+
+  return (
+    <GestureHandlerRootView>
+      <ServicesContext value={services}>
+        <StoreProvider store={store}>
+          <PersistGate persistor={persistor} onBeforeLift={services.tokenStore.loadToken}>
+            <QueryClientProvider client={queryClient}>
+              <SafeAreaProvider>
+                <KeyboardProvider>
+                  <DisplayProvider>
+                    <FeedbackProvider>
+                      <RootNavigator />
+                    </FeedbackProvider>
+                  </DisplayProvider>
+                </KeyboardProvider>
+              </SafeAreaProvider>
+            </QueryClientProvider>
+          </PersistGate>
+        </StoreProvider>
+      </ServicesContext>
+    </GestureHandlerRootView>
+  );
+};
+
+export default App;

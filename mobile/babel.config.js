@@ -1,0 +1,14 @@
+const path = require('node:path');
+
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    [
+      'module:react-native-dotenv',
+      { path: path.join(__dirname, '.env'), allowlist: ['SERVER_URL'], quiet: true },
+    ],
+    'react-native-worklets/plugin',
+  ],
+  // Rewrites Paper imports so that unused components stay out of the release bundle.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};

@@ -1,0 +1,16 @@
+import 'react-native-get-random-values';
+import { SERVER_URL } from '@env';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { AppRegistry } from 'react-native';
+import App from './App';
+import appConfig from './app.json';
+import { createPhoneDevice } from './src/device';
+import { createServices } from './src/services/createServices';
+
+const storage = createAsyncStorage('takkyu-biyori');
+const device = createPhoneDevice({ storage });
+const services = createServices({ serverUrl: SERVER_URL, storage, device });
+
+const PhoneApp = () => <App services={services} />;
+
+AppRegistry.registerComponent(appConfig.name, () => PhoneApp);

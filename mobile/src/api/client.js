@@ -1,0 +1,57 @@
+import { ApiError } from '@takkyu/core/common/ApiError.js';
+import { commonErrors } from '@takkyu/core/common/errors.js';
+import axios from 'axios';
+import { createEmitter } from '../utils/createEmitter';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+const toApiError = (error) => {
+  if (!axios.isAxiosError(error)) return error;
+  const { response, code } = error;
+  if (!response) return code === 'ECONNABORTED' ? commonErrors.timeout() : commonErrors.offline();
+  const body = response.data?.error;
+  if (body?.code) return new ApiError({ ...body, status: response.status });
+  // A response without the API's error body comes from a proxy.
+  return response.status === 413 ? commonErrors.tooLarge() : commonErrors.unavailable();
+};
+
+/** Each request method resolves to the response body or rejects with an ApiError. */
+export const createApiClient = ({ serverUrl, tokenStore, network, adapter }) => {
+  const sessionExpiry = createEmitter();
+  const http = axios.create({ baseURL: serverUrl, timeout: REQUEST_TIMEOUT_MS, adapter });
+
+  const addBearerToken = (config) => {
+    const token = tokenStore.getToken();
+    if (token) config.headers.setAuthorization(`Bearer ${token}`);
+    return config;
+  };
+  http.interceptors.request.use(addBearerToken, undefined, { synchronous: true });
+
+  const sendRequest = async (config) => {
+    const token = tokenStore.getToken();
+    const { data, error } = await http
+      .request(config)
+      .catch((cause) => ({ error: toApiError(cause) }));
+    // A response for a previous session must not reach the current account's cache.
+    if (token !== tokenStore.getToken()) throw commonErrors.signedOut();
+    if (!error) return data;
+    if (error.code === 'signedOut') sessionExpiry.emit();
+    if (error.status === 0) network.checkReachability();
+    throw error;
+  };
+
+  const createWriteMethod = (method) => async (url, data, params) => {
+    if (!network.isOnline()) throw commonErrors.offline();
+    return sendRequest({ method, url, data: data ?? {}, params });
+  };
+
+  return {
+    get: (url, params) => sendRequest({ method: 'GET', url, params }),
+    post: createWriteMethod('POST'),
+    put: createWriteMethod('PUT'),
+    patch: createWriteMethod('PATCH'),
+    delete: createWriteMethod('DELETE'),
+    resolveUrl: (path) => http.getUri({ url: path }),
+    onSessionExpired: sessionExpiry.subscribe,
+  };
+};

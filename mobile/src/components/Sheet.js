@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStylesHook } from '../theme/theme';
+import { radii, spacing } from '../theme/tokens';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import Row from './Row';
+
+/**
+ * A bottom sheet, open while mounted. Put a ScrollBody or a list inside. It is a native modal that
+ * covers dialogs and toasts, so close it before showing either.
+ */
+const Sheet = ({ title, onClose, children }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Pressable accessible={false} focusable={false} onPress={onClose} style={styles.backdrop} />
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            { marginTop: insets.top + spacing.xxxl, paddingBottom: insets.bottom },
+          ]}
+        >
+          <View style={styles.handle} />
+          <Row spread style={styles.header}>
+            <AppText role="heading" variant="heading" numberOfLines={2}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Row>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+const useStyles = createStylesHook(({ colors }) => ({
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
+  container: { flexShrink: 1, marginTop: 'auto' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.secondary,
+  },
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: spacing.xs },
+}));
+
+export default Sheet;

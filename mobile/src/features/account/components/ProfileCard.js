@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Avatar from '../../../components/Avatar';
+import Card from '../../../components/Card';
+import IconButton from '../../../components/IconButton';
+import ListRow from '../../../components/ListRow';
+import { useProfileLabels } from '../../profile/useProfileLabels';
+
+const ProfileCard = ({ me }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatProfileSummary } = useProfileLabels();
+  return (
+    <Card>
+      <ListRow
+        leading={<Avatar name={me.displayName} photoUrl={me.photoUrl} size={64} />}
+        title={me.displayName}
+        subtitle={formatProfileSummary(me)}
+        trailing={
+          <IconButton
+            icon="pencil"
+            label={t('profile.edit')}
+            onPress={() => navigation.navigate('ProfileEditor')}
+          />
+        }
+      />
+    </Card>
+  );
+};
+
+export default ProfileCard;

@@ -1,0 +1,8 @@
+import AccountScreen from './screens/AccountScreen';
+import DisplayScreen from './screens/DisplayScreen';
+import MeScreen from './screens/MeScreen';
+
+export const account = {
+  tab: { name: 'Me', component: MeScreen, labelKey: 'account.title', icon: 'account-circle' },
+  screens: { Account: AccountScreen, Display: DisplayScreen },
+};

@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar, useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { useSelector } from 'react-redux';
+import Column from '../../../components/Column';
+import { createI18n } from '../../../i18n/createI18n';
+import { useDevice } from '../../../services/context';
+import { toPaperTheme } from '../../../theme/libraryThemes';
+import { createTheme, ThemeContext } from '../../../theme/theme';
+import { selectDisplay, selectLanguage } from '../displaySlice';
+
+/** Provides the translations and the theme for the selected language and appearance. */
+const DisplayProvider = ({ children }) => {
+  const device = useDevice();
+  const locale = device.getLocale();
+  const language = useSelector((state) => selectLanguage(state, locale));
+  const { appearance } = useSelector(selectDisplay);
+  const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  const colorScheme = appearance === 'system' ? systemScheme : appearance;
+
+  const i18n = useMemo(() => createI18n(language), [language]);
+  const theme = useMemo(() => createTheme(colorScheme, language), [colorScheme, language]);
+  const paperTheme = useMemo(() => toPaperTheme(theme), [theme]);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ThemeContext value={theme}>
+        <PaperProvider theme={paperTheme}>
+          <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
+          <Column fill style={{ backgroundColor: theme.colors.page }}>
+            {children}
+          </Column>
+        </PaperProvider>
+      </ThemeContext>
+    </I18nextProvider>
+  );
+};
+
+export default DisplayProvider;

@@ -1,0 +1,16 @@
+import { displaySlice } from './displaySlice';
+import ChangePasswordScreen from './screens/ChangePasswordScreen';
+import RequestResetScreen from './screens/RequestResetScreen';
+import ResetPasswordScreen from './screens/ResetPasswordScreen';
+import SignInScreen from './screens/SignInScreen';
+import { sessionSlice } from './sessionSlice';
+
+export const auth = {
+  slices: [sessionSlice, displaySlice],
+  signedOutScreens: {
+    SignIn: SignInScreen,
+    RequestReset: RequestResetScreen,
+    ResetPassword: ResetPasswordScreen,
+  },
+  screens: { ChangePassword: ChangePasswordScreen },
+};

@@ -1,0 +1,64 @@
+import { LANGUAGES } from '@takkyu/core/common/languages.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useDispatch, useSelector } from 'react-redux';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Column from '../../../components/Column';
+import ErrorText from '../../../components/ErrorText';
+import Logo from '../../../components/Logo';
+import Screen from '../../../components/Screen';
+import { useScrollProps } from '../../../components/useScrollProps';
+import { sizes, spacing } from '../../../theme/tokens';
+import CredentialsForm from '../components/CredentialsForm';
+import { displayChanged } from '../displaySlice';
+import { selectIsSessionExpired } from '../sessionSlice';
+
+// Keeps the error and the submit button visible under the focused field.
+const KEYBOARD_OFFSET = 2 * sizes.button + spacing.lg;
+
+const SignInScreen = () => {
+  const { t, i18n } = useTranslation();
+  const dispatch = useDispatch();
+  const isSessionExpired = useSelector(selectIsSessionExpired);
+  const otherLanguage = LANGUAGES.find((language) => language !== i18n.language);
+
+  return (
+    <Screen offlineMessage={t('common.offlineForm')}>
+      <KeyboardAwareScrollView {...useScrollProps()} bottomOffset={KEYBOARD_OFFSET}>
+        <Column gap="md" style={styles.content}>
+          <Column gap="xs" centered style={styles.brand}>
+            <Logo />
+            <AppText role="heading" variant="title" compact style={styles.name}>
+              {t('auth.appNameStart')}
+              <AppText variant="title" color="accentText" compact style={styles.name}>
+                {t('auth.appNameEnd')}
+              </AppText>
+            </AppText>
+            <AppText color="secondary" centered>
+              {t('auth.tagline')}
+            </AppText>
+          </Column>
+          <ErrorText message={isSessionExpired && t('errors.signedOut')} />
+          <CredentialsForm />
+          <Button
+            small
+            variant="text"
+            icon="translate"
+            label={t(`auth.languageNames.${otherLanguage}`)}
+            onPress={() => dispatch(displayChanged({ language: otherLanguage }))}
+          />
+        </Column>
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center' },
+  brand: { paddingVertical: spacing.lg },
+  name: { fontSize: 36, lineHeight: 52 },
+});
+
+export default SignInScreen;

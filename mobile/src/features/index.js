@@ -1,0 +1,18 @@
+import { account } from './account';
+import { auth } from './auth';
+import { fees } from './fees';
+import { profile } from './profile';
+import { schedule } from './schedule';
+import { teams } from './teams';
+
+/**
+ * Every property of a feature is optional:
+ * - `screens`, `signedOutScreens`: components by route name.
+ * - `links`: link path patterns by route name.
+ * - `slices`: Redux slices, persisted on the device.
+ * - `createSenders`, `startService`: see `openAccount`.
+ */
+export const features = [auth, profile, teams, fees, schedule, account];
+
+/** A tab is `{name, component, labelKey, icon, useBadgeCount?}`. */
+export const tabs = [schedule, fees, account].flatMap((feature) => feature.tab ?? []);

@@ -1,0 +1,31 @@
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import * as en from './en';
+import * as ja from './ja';
+
+const mergeSection = (areas, section) =>
+  Object.assign({}, ...Object.values(areas).map((area) => area[section]));
+
+// Each area declares the texts of its own error codes, which are looked up by code alone.
+const toResource = (areas) => ({
+  translation: {
+    ...areas,
+    errors: mergeSection(areas, 'errors'),
+    fieldErrors: mergeSection(areas, 'fieldErrors'),
+  },
+});
+
+export const resources = { en: toResource(en), ja: toResource(ja) };
+
+export const createI18n = (language) => {
+  const i18n = createInstance();
+  i18n.init({
+    lng: language,
+    fallbackLng: false,
+    resources,
+    initAsync: false,
+    // React Native renders strings as plain text, so HTML escaping would corrupt them.
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+};

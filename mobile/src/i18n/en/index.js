@@ -1,0 +1,9 @@
+export { default as common } from './common';
+export { default as auth } from './auth';
+export { default as regions } from './regions';
+export { default as profile } from './profile';
+export { default as teams } from './teams';
+export { default as fees } from './fees';
+export { default as schedule } from './schedule';
+export { default as calendar } from './calendar';
+export { default as account } from './account';

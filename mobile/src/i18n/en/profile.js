@@ -1,0 +1,40 @@
+export default {
+  title: 'Profile',
+  edit: 'Edit profile',
+  setup: {
+    title: 'Your profile',
+    prompt: 'Only your name is needed. You can add the rest later.',
+    submit: 'Get started',
+  },
+  displayName: 'Display name',
+  displayNameHint: 'The name that your teammates know you by',
+  playStyle: 'Playing style',
+  playStyles: {
+    shakehand_attack: 'Shakehand attack',
+    shakehand_cut: 'Shakehand cut',
+    penhold_attack: 'Penhold attack',
+    penhold_cut: 'Penhold cut',
+    all_round: 'All-round',
+    other: 'Other style',
+  },
+  racket: 'Racket',
+  rubber: 'Rubber',
+  region: 'Region',
+  regionDetail: 'Activity area',
+  regionDetailHint: 'A city, a station or a gym',
+  discoverable: 'Discoverable',
+  discoverableHint: 'Players outside your teams can find your profile and message you',
+  photo: {
+    choose: 'Choose photo',
+    remove: 'Remove photo',
+    denied: 'Access to your photos is off. You can allow it in your phone’s settings.',
+    failed: 'That photo could not be opened. Try another one.',
+  },
+  errors: {
+    notAPhoto: 'That file is not a JPEG, PNG, WebP or GIF photo.',
+    photoTooLarge: 'Choose a photo of at most {{megabytes}} MB and {{megapixels}} megapixels.',
+  },
+  fieldErrors: {
+    equipmentTooLong: 'Racket and rubber can have {{max}} characters together.',
+  },
+};

@@ -1,0 +1,40 @@
+export default {
+  title: 'プロフィール',
+  edit: 'プロフィールを編集',
+  setup: {
+    title: 'プロフィール',
+    prompt: '必要なのはお名前だけです。ほかの項目はあとから入力できます。',
+    submit: 'はじめる',
+  },
+  displayName: '表示名',
+  displayNameHint: 'チームの仲間に分かる名前にしましょう',
+  playStyle: '戦型',
+  playStyles: {
+    shakehand_attack: 'シェーク攻撃型',
+    shakehand_cut: 'シェークカット型',
+    penhold_attack: 'ペン攻撃型',
+    penhold_cut: 'ペンカット型',
+    all_round: 'オールラウンド型',
+    other: 'その他の戦型',
+  },
+  racket: 'ラケット',
+  rubber: 'ラバー',
+  region: '都道府県',
+  regionDetail: '活動エリア',
+  regionDetailHint: '市区町村、最寄り駅、体育館など',
+  discoverable: 'プレーヤー検索に表示',
+  discoverableHint: 'チーム外の人がプロフィールを見て、メッセージを送れるようになります',
+  photo: {
+    choose: '写真を選ぶ',
+    remove: '写真を削除',
+    denied: '写真へのアクセスが許可されていません。端末の設定から許可できます。',
+    failed: '写真を開けませんでした。別の写真をお試しください。',
+  },
+  errors: {
+    notAPhoto: 'JPEG・PNG・WebP・GIF の写真を選んでください。',
+    photoTooLarge: '{{megabytes}}MB、{{megapixels}}メガピクセル以下の写真を選んでください。',
+  },
+  fieldErrors: {
+    equipmentTooLong: 'ラケットとラバーは合わせて{{max}}文字以内で入力してください。',
+  },
+};

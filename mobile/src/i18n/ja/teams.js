@@ -1,0 +1,78 @@
+export default {
+  team: 'チーム',
+  myTeams: '所属チーム',
+  empty: {
+    title: 'チームはまだありません',
+    message: 'チームを作るか、管理者から届いた招待コードで参加しましょう。',
+  },
+  create: { title: 'チームを作る', hint: '作った人が最初の管理者になります' },
+  edit: 'チームを編集',
+  name: 'チーム名',
+  join: {
+    title: '招待コードで参加',
+    hint: '管理者から届いた8文字のコード',
+    prompt: '管理者から届いたコードを入力してください。招待文をそのまま貼り付けても使えます。',
+    submit: '参加する',
+    done: '{{name}}に参加しました。',
+  },
+  memberCount_other: 'メンバー{{count}}人',
+  you: '自分',
+  role: '役割',
+  roles: { admin: '管理者', treasurer: '会計', member: 'メンバー' },
+  roleHints: {
+    admin: 'チーム・予定・集金をすべて管理できます',
+    treasurer: '集金を作り、支払いを記録できます',
+    member: '出欠の回答と、自分の支払いの確認ができます',
+  },
+  stepDown: {
+    title: '管理者をやめますか？',
+    message: '元に戻せるのは、ほかの管理者だけです。',
+    label: '役割を変更する',
+  },
+  invite: {
+    title: 'メンバーを招待',
+    hint: 'コードを送るか、QRコードを見せます',
+    code: '招待コード',
+    emptyTitle: '仲間を招待しましょう',
+    emptyMessage: '1つのコードで{{days}}日間、何人でも参加できます。',
+    create: '招待コードを作る',
+    expires: '{{date}} まで有効',
+    qrCode: '招待のQRコード',
+    qrHint: 'アプリを入れたスマートフォンのカメラで読み取ると参加できます。',
+    share: '招待を送る',
+    shareText:
+      '卓球日和で「{{name}}」に参加しましょう。\nマイページの「招待コードで参加」に入力してください: {{code}}\n{{link}}\n{{date}} まで有効です。',
+    renew: '新しいコードを作る',
+    revoke: 'コードを無効にする',
+    revokeTitle: '今のコードを無効にしますか？',
+    revokeMessage: '{{code}} では参加できなくなります。参加済みのメンバーはそのままです。',
+  },
+  remove: {
+    label: 'チームから外す',
+    title: '{{name}}さんをチームから外しますか？',
+    message: 'すぐにチームを見られなくなります。支払いと試合の記録はチームに残ります。',
+  },
+  leave: {
+    label: 'チームを退会',
+    title: '{{name}}を退会しますか？',
+    message: '予定や集金を見られなくなります。戻るには招待コードが必要です。',
+  },
+  delete: {
+    title: 'チームを削除',
+    warning:
+      '{{name}}の予定・出欠・集金・試合の記録が、メンバー全員からすべて削除されます。元には戻せません。',
+    hint: '確認のため、チーム名を入力してください',
+  },
+  errors: {
+    wrongTeamName: 'チーム名が違います。',
+    lastAdmin: '管理者は1人以上必要です。先にほかの人を管理者にしてください。',
+    teamFull: '1つのチームに入れるのは{{max}}人までです。',
+    tooManyTeams: '参加できるチームは{{max}}個までです。',
+    inviteInvalid: 'この招待は無効になっています',
+    tooManyInviteTries: 'コードを10回間違えました。15分後にお試しください。',
+  },
+  fieldErrors: {
+    notAnInviteCode: '招待コードは ABCD-2345 のような英数字{{length}}文字です。',
+    severalInviteCodes: 'コードが複数含まれています。使うコードだけを残してください。',
+  },
+};

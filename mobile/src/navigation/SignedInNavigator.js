@@ -1,0 +1,33 @@
+import QueryState from '../components/QueryState';
+import Screen from '../components/Screen';
+import { features } from '../features';
+import { useMe } from '../features/profile/queries';
+import ProfileSetupScreen from '../features/profile/screens/ProfileSetupScreen';
+import { useOpenPendingLink } from './links';
+import ScreenStack from './ScreenStack';
+import TabsNavigator from './TabsNavigator';
+
+const SETUP_SCREENS = { ProfileSetup: ProfileSetupScreen };
+const APP_SCREENS = Object.assign(
+  { Tabs: TabsNavigator },
+  ...features.map((feature) => feature.screens),
+);
+
+const AppStack = () => {
+  useOpenPendingLink();
+  return <ScreenStack screens={APP_SCREENS} />;
+};
+
+const SignedInNavigator = () => {
+  const meQuery = useMe();
+  if (!meQuery.data) {
+    return (
+      <Screen>
+        <QueryState query={meQuery} />
+      </Screen>
+    );
+  }
+  return meQuery.data.displayName ? <AppStack /> : <ScreenStack screens={SETUP_SCREENS} />;
+};
+
+export default SignedInNavigator;

@@ -1,0 +1,20 @@
+import { createApiClient } from '../api/client';
+import { createChatConnection } from './chatConnection';
+import { createNetworkMonitor } from './networkMonitor';
+import { createTokenStore } from './tokenStore';
+
+/** Builds the `services` prop of App for the server at `serverUrl`. */
+export const createServices = ({ serverUrl, storage, device }) => {
+  if (!serverUrl) throw new Error('SERVER_URL is not set. Copy mobile/.env.example to .env.');
+  const baseUrl = serverUrl.replace(/\/$/, '');
+  const tokenStore = createTokenStore(device.keychain);
+  const network = createNetworkMonitor(baseUrl);
+  return {
+    api: createApiClient({ serverUrl: baseUrl, tokenStore, network }),
+    chat: createChatConnection({ serverUrl: baseUrl, tokenStore }),
+    device,
+    network,
+    storage,
+    tokenStore,
+  };
+};

@@ -1,0 +1,54 @@
+import { combineCleanups } from '../utils/combineCleanups';
+import { openOutbox } from './outbox/outbox';
+import { persistQueries, restoreQueries } from './queryPersistence';
+import { scopeStorage } from './scopeStorage';
+import { startSync } from './sync';
+
+/**
+ * Restores one account's cache and outbox, and starts its background work.
+ *
+ * Each feature may have `createSenders(context)`, which returns outbox senders by kind, and
+ * `startService(context)`, which returns a stop function. `context` is the services plus
+ * `userId`, `queryClient`, `store` and, for `startService`, `outbox`.
+ */
+export const openAccount = async (context, features) => {
+  const { userId, storage, queryClient } = context;
+  const cacheStorage = scopeStorage(storage, `account/${userId}/cache/`);
+  const outboxStorage = scopeStorage(storage, `account/${userId}/outbox/`);
+  const senders = Object.assign({}, ...features.map((feature) => feature.createSenders?.(context)));
+
+  // Sign-in puts the profile in the cache before the account opens.
+  const unsavedQueries = queryClient.getQueryCache().getAll();
+  const [outbox] = await Promise.all([
+    openOutbox({ storage: outboxStorage, senders }),
+    // An unreadable cache is only a copy of server data, so it must not block the launch.
+    restoreQueries(queryClient, cacheStorage).catch(cacheStorage.clearEntries),
+  ]);
+
+  const stopPersisting = persistQueries(queryClient, cacheStorage, unsavedQueries);
+  const serviceStarters = features.flatMap((feature) => feature.startService ?? []);
+  const stopServices = combineCleanups(
+    [...serviceStarters, startSync].map((startService) => startService({ ...context, outbox })),
+  );
+
+  let closing;
+  const close = () => {
+    if (!closing) {
+      stopServices();
+      closing = Promise.all([stopPersisting(), outbox.close()]);
+    }
+    return closing;
+  };
+
+  return {
+    userId,
+    outbox,
+    close,
+    /** Closes the account and deletes its data from the device. */
+    eraseData: async ({ keepOutbox }) => {
+      await close();
+      await cacheStorage.clearEntries();
+      if (!keepOutbox) await outboxStorage.clearEntries();
+    },
+  };
+};

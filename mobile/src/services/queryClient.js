@@ -1,0 +1,34 @@
+import { isTransientError } from '@takkyu/core/common/errors.js';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+
+// Change events invalidate queries, so this matters only while the socket is down.
+const STALE_TIME_MS = 60_000;
+const MAX_RETRY_COUNT = 2;
+
+// A deleted resource, or one that the user lost access to, must not stay readable from the cache.
+const dropInaccessibleData = (error, query) => {
+  if (error.code === 'notFound' || error.code === 'forbidden') query.setState({ data: undefined });
+};
+
+export const createQueryClient = (network) => {
+  const shouldRetry = (retryCount, error) =>
+    retryCount < MAX_RETRY_COUNT &&
+    network.isOnline() &&
+    isTransientError(error) &&
+    error.code !== 'timeout';
+
+  return new QueryClient({
+    queryCache: new QueryCache({ onError: dropInaccessibleData }),
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        staleTime: STALE_TIME_MS,
+        // Offline reads need unused data. queryPersistence prunes it at launch.
+        gcTime: Infinity,
+        retry: shouldRetry,
+      },
+      // The default networkMode would pause an offline write and run it later.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+};
