@@ -1,0 +1,87 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
+import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
+
+let server;
+let user;
+
+beforeEach(async () => {
+  server = createFakeServer();
+  user = await server.signUp('Aoi Mori');
+});
+
+const submitSignIn = async ({ email, password }) => {
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
+};
+
+const readStorage = async ({ storage }) =>
+  JSON.stringify(await storage.getMany(await storage.getAllKeys()));
+
+test('the app starts in Japanese on a Japanese phone', async () => {
+  await launchApp(server, null, { locale: 'ja-JP' });
+  expect(screen.getByLabelText('メールアドレス')).toBeOnTheScreen();
+});
+
+test.each([
+  ['offline', /^You are offline/],
+  ['timeout', /^The server did not answer/],
+])('sign-in shows an inline error in %s mode', async (mode, expectedMessage) => {
+  await launchApp(server);
+  server.setMode(mode);
+  await submitSignIn(user);
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('a short password is reported beside its field', async () => {
+  await launchApp(server);
+  await pressRole('radio', 'Sign up');
+  await fillField('Email', 'new@example.com');
+  await fillField('Password', 'short');
+  await pressButton('Create account');
+  expect(await screen.findByText('Use at least 10 characters.')).toBeOnTheScreen();
+});
+
+test('the token is stored in the keychain and nowhere else', async () => {
+  const phone = await launchApp(server);
+  await submitSignIn(user);
+  await screen.findByRole('tab', { name: 'Me' });
+  await phone.restartApp();
+
+  const token = await phone.device.keychain.getToken();
+  expect(token).toEqual(expect.any(String));
+  expect(await readStorage(phone)).not.toContain(token);
+});
+
+test('signing out offline deletes the account’s data from the phone', async () => {
+  const phone = await launchApp(server, user);
+  await pressRole('tab', 'Me');
+  await phone.setOnline(false);
+  await pressButton('Sign out');
+  await pressButton('Sign out');
+  await screen.findByLabelText('Email');
+
+  expect(await phone.device.keychain.getToken()).toBeNull();
+  await waitFor(async () => expect(await readStorage(phone)).not.toContain(user.id));
+});
+
+test('an expired session returns to sign-in with the reason', async () => {
+  const phone = await launchApp(server, user);
+  server.setMode('unauthorized');
+  await phone.restartApp();
+  expect(await screen.findByText(/^You were signed out/)).toBeOnTheScreen();
+});
+
+test('a mistyped current password does not end the session', async () => {
+  const phone = await launchApp(server, user);
+  await pressRole('tab', 'Me');
+  await pressButton(/Account and privacy/);
+  await pressButton(/Change password/);
+  await fillField('Current password', 'not-the-password');
+  await fillField('New password', 'backhand-flick');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Wrong password.')).toBeOnTheScreen();
+  expect(await phone.device.keychain.getToken()).toBe(user.token);
+});

@@ -1,0 +1,20 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+// fireEventAsync would await the handler, which may itself be waiting for a dialog.
+const dispatchEvent = (element, eventName, ...eventArguments) =>
+  act(async () => {
+    fireEvent(element, eventName, ...eventArguments);
+  });
+
+export const pressRole = async (role, name) =>
+  dispatchEvent(await screen.findByRole(role, { name }), 'press');
+
+export const pressButton = (name) => pressRole('button', name);
+
+export const fillField = async (label, text) =>
+  dispatchEvent(await screen.findByLabelText(label), 'changeText', text);
+
+export const pickDateTime = async (label, date) => {
+  await pressButton(new RegExp(`^${label}: `));
+  await dispatchEvent(screen.getByTestId('date-time-picker'), 'change', date);
+};

@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+import { createEmitter } from '../../mobile/src/utils/createEmitter';
+
+/** Pick a value with `fireEvent(screen.getByTestId('date-time-picker'), 'change', date)`. */
+const FakePicker = ({ onChange }) => <View testID="date-time-picker" onChange={onChange} />;
+
+export const createFakeDevice = ({ token = null, locale = 'en-US' }) => {
+  const openedLinks = createEmitter();
+  let storedToken = token;
+  return {
+    keychain: {
+      getToken: async () => storedToken,
+      setToken: async (newToken) => {
+        storedToken = newToken;
+      },
+      clearToken: async () => {
+        storedToken = null;
+      },
+    },
+    pickPhoto: jest.fn(async () => ({ status: 'cancelled' })),
+    dateTimePicker: { presentation: 'dialog', Picker: FakePicker },
+    shareText: jest.fn(async () => {}),
+    getLocale: () => locale,
+    links: {
+      getInitialUrl: async () => null,
+      subscribe: openedLinks.subscribe,
+      emitUrl: openedLinks.emit,
+    },
+  };
+};
