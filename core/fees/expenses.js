@@ -51,3 +51,20 @@ export const buildExpenseDetail = ({ expense, payments, members }, userId) => {
       : [],
   };
 };
+
+/** Returns an expense detail with `changedPayments` replaced or appended, and its totals updated. */
+export const mergePayments = (expense, changedPayments) => {
+  const paymentsByUserId = new Map(
+    [...expense.payments, ...changedPayments].map((payment) => [payment.userId, payment]),
+  );
+  const payments = [...paymentsByUserId.values()];
+  return {
+    ...expense,
+    ...countPayments(payments),
+    ...summarizePayments(payments),
+    payments,
+    membersWithoutLine: expense.membersWithoutLine.filter(
+      ({ userId }) => !paymentsByUserId.has(userId),
+    ),
+  };
+};

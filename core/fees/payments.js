@@ -59,6 +59,13 @@ export const getFeeBadge = ({ unpaid, owes, role }) => {
   return owes || handlesFees(role) ? 'unpaid' : 'collecting';
 };
 
+/** Returns an expense's badge from its visible lines: "unpaid", "settled", "paid" or null. */
+export const getExpenseBadge = ({ unpaid, totalCount, role }) => {
+  if (totalCount === 0) return null;
+  if (unpaid) return 'unpaid';
+  return handlesFees(role) ? 'settled' : 'paid';
+};
+
 /** Throws `confirmationNeeded`, with the paid lines' count and sum, unless `isConfirmed`. */
 export const assertDeletionConfirmed = (payments, isConfirmed) => {
   const paidPayments = payments.filter(isPaid);

@@ -1,0 +1,16 @@
+export const listExpenses = (api, filter) => api.get('/expenses', filter);
+
+export const getExpense = (api, id) => api.get(`/expenses/${id}`);
+
+export const createExpense = (api, expense) => api.post('/expenses', expense);
+
+export const updateExpense = (api, { id, ...changes }) => api.patch(`/expenses/${id}`, changes);
+
+export const deleteExpense = (api, { id, confirm }) =>
+  api.delete(`/expenses/${id}`, undefined, { confirm });
+
+export const addPayment = (api, { expenseId, userId }) =>
+  api.post(`/expenses/${expenseId}/payments`, { userId });
+
+export const updatePayment = (api, { expenseId, userId, ...changes }) =>
+  api.put(`/expenses/${expenseId}/payments/${userId}`, changes);

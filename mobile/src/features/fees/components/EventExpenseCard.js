@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { getExpenseBadge, getFeeBadge } from '@takkyu/core/fees/payments.js';
+import { handlesFees } from '@takkyu/core/teams/roles.js';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import Divider from '../../../components/Divider';
+import ListRow from '../../../components/ListRow';
+import { useFormat } from '../../../i18n/useFormat';
+import { usePaymentMarks } from '../usePaymentMarks';
+import FeeBadge from './FeeBadge';
+import PaymentRow from './PaymentRow';
+
+const PREVIEW_LINE_COUNT = 5;
+
+const ExpensePreview = ({ event, onOpen }) => {
+  const { t } = useTranslation();
+  const { formatDay, formatYen, joinParts } = useFormat();
+  const { expense, markPayment } = usePaymentMarks(event.expense);
+  const { paidCount, totalCount } = expense;
+  const canManage = handlesFees(expense.role);
+
+  const formatSubtitle = () => {
+    if (canManage) return t('fees.paidOfTotal', { paidCount, totalCount });
+    if (totalCount === 0) return t('fees.payment.none');
+    return t('fees.dueOn', { day: formatDay(expense.dueDate) });
+  };
+
+  return (
+    <Card>
+      <ListRow
+        title={joinParts(expense.label, formatYen(expense.amount))}
+        subtitle={formatSubtitle()}
+        trailing={<FeeBadge kind={canManage ? getExpenseBadge(expense) : getFeeBadge(event)} />}
+      />
+      <Divider />
+      {expense.payments.slice(0, PREVIEW_LINE_COUNT).map((payment) => (
+        <PaymentRow
+          key={payment.userId}
+          compact
+          payment={payment}
+          expenseAmount={expense.amount}
+          onMark={canManage ? markPayment : undefined}
+        />
+      ))}
+      <Button
+        small
+        variant="text"
+        label={
+          totalCount > PREVIEW_LINE_COUNT
+            ? t('fees.showAll', { total: totalCount })
+            : t('fees.showDetails')
+        }
+        onPress={onOpen}
+      />
+    </Card>
+  );
+};
+
+/** `event` is an event detail, or the list's copy of an event, which has only `expenseId`. */
+const EventExpenseCard = ({ event }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: eventId, title: eventTitle, teamId, expenseId } = event;
+  const openExpense = () => navigation.navigate('ExpenseDetail', { expenseId });
+
+  if (event.expense) return <ExpensePreview event={event} onOpen={openExpense} />;
+  if (expenseId) {
+    return (
+      <Card onPress={openExpense}>
+        <ListRow title={t('fees.showDetails')} trailing={<FeeBadge kind={getFeeBadge(event)} />} />
+      </Card>
+    );
+  }
+  if (!handlesFees(event.role)) return null;
+  return (
+    <Button
+      variant="secondary"
+      icon="wallet-plus-outline"
+      label={t('fees.editor.attach')}
+      onPress={() => navigation.navigate('ExpenseEditor', { teamId, eventId, eventTitle })}
+    />
+  );
+};
+
+export default EventExpenseCard;

@@ -1,0 +1,83 @@
+import { mergePayments } from '@takkyu/core/fees/expenses.js';
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import * as expensesApi from '../../api/expenses';
+import { useApi } from '../../services/context';
+import { matchAreas } from '../../services/invalidation';
+import { useApiMutation } from '../../services/useApiMutation';
+
+const getExpenseKey = (expenseId) => ['expense', expenseId];
+
+/** Matches the cached event detail, which embeds a copy of its expense. */
+const getEventFilter = (expenseId) => ({
+  predicate: ({ state }) => state.data?.expense?.id === expenseId,
+});
+
+const joinPages = ({ pages }) => ({
+  items: pages.flatMap((page) => page.items),
+  summary: pages[0].summary,
+});
+
+/** `filter` is `{teamId?, from?, to?}`, and `data` is `{items, summary}`. */
+export const useExpenses = (filter) => {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: ['expenses', filter],
+    queryFn: ({ pageParam }) => expensesApi.listExpenses(api, { ...filter, cursor: pageParam }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.next,
+    select: joinPages,
+    meta: { isAffectedBy: matchAreas('fees', 'schedule', 'teams') },
+  });
+};
+
+export const useExpense = (expenseId) => {
+  const api = useApi();
+  const queryCache = useQueryClient().getQueryCache();
+  return useQuery({
+    queryKey: getExpenseKey(expenseId),
+    queryFn: () => expensesApi.getExpense(api, expenseId),
+    initialData: () => queryCache.find(getEventFilter(expenseId))?.state.data.expense,
+    initialDataUpdatedAt: 0,
+    meta: {
+      isAffectedBy: (change, expense) =>
+        matchAreas('teams', 'profile')(change) || [expenseId, expense?.eventId].includes(change.id),
+    },
+  });
+};
+
+const cacheExpense = (queryClient, expense) =>
+  queryClient.setQueryData(getExpenseKey(expense.id), expense);
+
+const cachePayment = (queryClient, payment) => {
+  const updateQueries = (filter, updateData) => {
+    // An in-flight response may predate this write, and would flip the toggle back.
+    queryClient.cancelQueries(filter);
+    queryClient.setQueriesData(filter, (data) => data && updateData(data));
+  };
+  updateQueries({ queryKey: getExpenseKey(payment.expenseId) }, (expense) =>
+    mergePayments(expense, [payment]),
+  );
+  updateQueries(getEventFilter(payment.expenseId), (event) => ({
+    ...event,
+    expense: mergePayments(event.expense, [payment]),
+  }));
+};
+
+const useExpenseMutation = (request, updateCache) =>
+  useApiMutation(request, { updateCache, getChange: (_result, { id }) => ({ area: 'fees', id }) });
+
+const usePaymentMutation = (request) =>
+  useApiMutation(request, {
+    updateCache: cachePayment,
+    getChange: ({ expenseId }) => ({ area: 'fees', id: expenseId }),
+  });
+
+export const useCreateExpense = () => useExpenseMutation(expensesApi.createExpense, cacheExpense);
+
+export const useUpdateExpense = () => useExpenseMutation(expensesApi.updateExpense, cacheExpense);
+
+export const useDeleteExpense = () => useExpenseMutation(expensesApi.deleteExpense);
+
+export const useAddPayment = () => usePaymentMutation(expensesApi.addPayment);
+
+export const useUpdatePayment = () => usePaymentMutation(expensesApi.updatePayment);
