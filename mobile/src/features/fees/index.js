@@ -1,1 +1,8 @@
-export const fees = {};
+import ExpenseDetailScreen from './screens/ExpenseDetailScreen';
+import ExpenseEditorScreen from './screens/ExpenseEditorScreen';
+import FeesScreen from './screens/FeesScreen';
+
+export const fees = {
+  tab: { name: 'Fees', component: FeesScreen, labelKey: 'fees.title', icon: 'wallet' },
+  screens: { ExpenseDetail: ExpenseDetailScreen, ExpenseEditor: ExpenseEditorScreen },
+};

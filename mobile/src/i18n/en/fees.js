@@ -1,6 +1,5 @@
 export default {
   title: 'Fees',
-  expense: 'Expense',
   allTeams: 'All teams',
   label: 'Label',
   amount: 'Amount',
@@ -39,8 +38,7 @@ export default {
     note: 'Note',
     noteFor: 'Note for {{name}}',
     noteHint: '{{name}}, admins and treasurers can read this.',
-    missingHeading: 'Not included yet',
-    missingHint: 'These members joined after this expense was created.',
+    notIncluded: 'Joined later, not included yet',
     add: 'Add',
     addFor: 'Add {{name}}',
   },

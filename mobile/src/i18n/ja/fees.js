@@ -1,6 +1,5 @@
 export default {
   title: '集金',
-  expense: '集金',
   allTeams: 'すべてのチーム',
   label: '集金名',
   amount: '金額',
@@ -39,8 +38,7 @@ export default {
     note: 'メモ',
     noteFor: '{{name}}さんのメモ',
     noteHint: '{{name}}さん本人と、管理者・会計が読めます。',
-    missingHeading: 'まだ対象でないメンバー',
-    missingHint: 'この集金を登録した後に入ったメンバーです。',
+    notIncluded: '後から入会（集金の対象外）',
     add: '追加',
     addFor: '{{name}}さんを追加',
   },

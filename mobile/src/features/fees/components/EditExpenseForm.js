@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { expenseFormSchema } from '@takkyu/core/fees/schemas.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
+import { useFeedback } from '../../../components/FeedbackProvider';
+import DateTimeInput from '../../../components/form/DateTimeInput';
+import Field from '../../../components/form/Field';
+import FormScreen from '../../../components/form/FormScreen';
+import { SUBMIT_CANCELLED, useAppForm } from '../../../components/form/useAppForm';
+import Header from '../../../components/Header';
+import { useExpenseActions } from '../useExpenseActions';
+import AmountInput from './AmountInput';
+import KindInput from './KindInput';
+
+// The editor and the Expense detail screen that opened it.
+const EXPENSE_SCREEN_COUNT = 2;
+
+const pickChangedFields = (input, original) =>
+  Object.fromEntries(Object.entries(input).filter(([field, value]) => value !== original[field]));
+
+const EditExpenseForm = ({ expense }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showError } = useFeedback();
+  const { saveChanges, deleteExpense } = useExpenseActions(expense);
+  const [isDeleting, setIsDeleting] = useState(false);
+  // A refetch must not advance `updatedAt`, or a stale edit would go undetected.
+  const [original] = useState(expense);
+  const { teamId, eventId, label, amount, dueDate, kind } = original;
+
+  const form = useAppForm({
+    schema: expenseFormSchema,
+    defaultValues: { teamId, eventId, label, amount: String(amount), dueDate, kind },
+    onSubmit: (input) => saveChanges(pickChangedFields(input, original), original.updatedAt),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  const handleDelete = async () => {
+    setIsDeleting(true);
+    try {
+      if ((await deleteExpense()) === SUBMIT_CANCELLED) return;
+      form.markFinished();
+      navigation.pop(EXPENSE_SCREEN_COUNT);
+    } catch (error) {
+      showError(error);
+    } finally {
+      setIsDeleting(false);
+    }
+  };
+
+  return (
+    <FormScreen
+      form={form}
+      header={
+        <Header title={t('fees.editor.edit')} subtitle={expense.eventTitle ?? expense.teamName} />
+      }
+    >
+      <Field form={form} name="label" label={t('fees.label')} />
+      <Field form={form} name="amount" as={AmountInput} hint={t('fees.editor.repriceHint')} />
+      <Field
+        form={form}
+        name="dueDate"
+        as={DateTimeInput}
+        label={t('fees.dueDate')}
+        hint={expense.dueDateFollowsEvent && t('fees.editor.followsEvent')}
+      />
+      <Field form={form} name="kind" as={KindInput} />
+      <Button
+        variant="dangerText"
+        icon="trash-can-outline"
+        label={t('fees.delete.label')}
+        busy={isDeleting}
+        onPress={handleDelete}
+      />
+    </FormScreen>
+  );
+};
+
+export default EditExpenseForm;

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { handlesFees } from '@takkyu/core/teams/roles.js';
+import { useTranslation } from 'react-i18next';
+import Column from '../../../components/Column';
+import FloatingButton from '../../../components/FloatingButton';
+import PeriodFilter, { usePeriod } from '../../../components/PeriodFilter';
+import QueryList from '../../../components/QueryList';
+import { useExpenses } from '../queries';
+import ExpenseRow from './ExpenseRow';
+import FeeSummaryCard from './FeeSummaryCard';
+import NoExpensesState from './NoExpensesState';
+
+const SKELETON_HEIGHTS = [180, 100, 100];
+
+/** The expenses of `selectedTeam`, or of all `teams` without one. */
+const ExpenseList = ({ teams, selectedTeam }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { period, setPeriod, range } = usePeriod();
+  const expensesQuery = useExpenses({ teamId: selectedTeam?.id, ...range });
+  const { items, summary } = expensesQuery.data ?? {};
+  const shownTeams = selectedTeam ? [selectedTeam] : teams;
+  const managedTeam = shownTeams.find(({ role }) => handlesFees(role));
+  const canCreate = Boolean(managedTeam);
+  const openEditor = () => navigation.navigate('ExpenseEditor', { teamId: managedTeam.id });
+
+  return (
+    <>
+      <QueryList
+        query={expensesQuery}
+        items={items}
+        renderItem={({ item }) => <ExpenseRow expense={item} showsTeam={shownTeams.length > 1} />}
+        skeletonHeights={SKELETON_HEIGHTS}
+        hasFloatingButton={canCreate}
+        ListHeaderComponent={
+          <Column gap="md">
+            <PeriodFilter period={period} onChange={setPeriod} />
+            {items?.length > 0 && <FeeSummaryCard summary={summary} teams={shownTeams} />}
+          </Column>
+        }
+        emptyState={
+          <NoExpensesState
+            hasPeriod={period.kind !== 'all'}
+            canCreate={canCreate}
+            onClearPeriod={() => setPeriod({ ...period, kind: 'all' })}
+            onCreate={openEditor}
+          />
+        }
+      />
+      {canCreate && <FloatingButton label={t('fees.editor.create')} onPress={openEditor} />}
+    </>
+  );
+};
+
+export default ExpenseList;

@@ -1,0 +1,46 @@
+import { handlesFees } from '@takkyu/core/teams/roles.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
+import QueryList from '../../../components/QueryList';
+import { usePaymentMarks } from '../usePaymentMarks';
+import AddPaymentRow from './AddPaymentRow';
+import ExpenseOverview from './ExpenseOverview';
+import PaymentNoteSheet from './PaymentNoteSheet';
+import PaymentRow from './PaymentRow';
+
+/** The lines of a loaded `expenseQuery`, followed by the members who have none. */
+const PaymentList = ({ expenseQuery }) => {
+  const { t } = useTranslation();
+  const { expense, markPayment } = usePaymentMarks(expenseQuery.data);
+  const [selectedPayment, setSelectedPayment] = useState(null);
+  const editProps = handlesFees(expense.role) && {
+    onMark: markPayment,
+    onEditNote: setSelectedPayment,
+  };
+
+  const renderRow = ({ item }) =>
+    item.status ? (
+      <PaymentRow payment={item} expenseAmount={expense.amount} {...editProps} />
+    ) : (
+      <AddPaymentRow expenseId={expense.id} member={item} />
+    );
+
+  return (
+    <>
+      <QueryList
+        query={expenseQuery}
+        items={[...expense.payments, ...expense.membersWithoutLine]}
+        keyExtractor={({ userId }) => userId}
+        renderItem={renderRow}
+        ListHeaderComponent={<ExpenseOverview expense={expense} />}
+        emptyState={<AppText color="secondary">{t('fees.payment.none')}</AppText>}
+      />
+      {selectedPayment && (
+        <PaymentNoteSheet payment={selectedPayment} onClose={() => setSelectedPayment(null)} />
+      )}
+    </>
+  );
+};
+
+export default PaymentList;

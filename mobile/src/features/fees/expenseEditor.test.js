@@ -1,0 +1,105 @@
+import { act, screen } from '@testing-library/react-native';
+import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
+import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
+import { createClubWithPractice, GYM_FEE } from '../../../../test/support/practices';
+
+let server;
+let club;
+let phone;
+
+beforeEach(async () => {
+  server = createFakeServer();
+  club = await createClubWithPractice(server, { expense: GYM_FEE });
+  await club.admin.put(club.getPaymentPath(club.member), { status: 'paid' });
+  phone = await launchApp(server, club.treasurer);
+  await pressRole('tab', 'Fees');
+});
+
+const submitNewExpense = async (typedAmount) => {
+  await pressButton('New expense');
+  await fillField('Label', 'Dues');
+  await fillField('Amount', typedAmount);
+  await pressButton('Save');
+};
+
+const openEditor = async () => {
+  await pressButton(/Gym fee/);
+  await pressButton('Edit expense');
+};
+
+const submitStaleEdit = async () => {
+  await openEditor();
+  await fillField('Label', 'Hall fee');
+  await act(async () => {
+    await club.admin.patch(club.expensePath, { amount: 1200 });
+    await jest.advanceTimersByTimeAsync(1000);
+  });
+  await pressButton('Save');
+  await screen.findByText(/It now reads: Gym fee · ¥1,200/);
+};
+
+test('￥１，０００ is saved as 1000 yen', async () => {
+  await submitNewExpense('￥１，０００');
+  await screen.findByRole('heading', { name: 'Dues' });
+  const { items } = await club.admin.get('/expenses');
+  expect(items).toContainEqual(expect.objectContaining({ label: 'Dues', amount: 1000 }));
+});
+
+test.each([
+  ['10.5', /^Enter whole yen/],
+  ['-500', /cannot be negative/],
+  ['1e3', /^Enter the amount in digits/],
+  ['0', /from 1 to 1,000,000/],
+])('the amount %s is refused with its cause', async (typedAmount, expectedMessage) => {
+  await submitNewExpense(typedAmount);
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('an offline save fails immediately and keeps the input for a retry', async () => {
+  await screen.findByText('Gym fee');
+  await phone.setOnline(false);
+  await submitNewExpense('2000');
+  expect(await screen.findByText(/^You are offline/)).toBeOnTheScreen();
+
+  await phone.setOnline(true);
+  await pressButton('Save');
+  expect(await screen.findByRole('heading', { name: 'Dues' })).toBeOnTheScreen();
+});
+
+test('a 403 shows the permission message', async () => {
+  server.setMode('forbidden');
+  await submitNewExpense('2000');
+  expect(await screen.findByText(/^You do not have permission/)).toBeOnTheScreen();
+});
+
+test('a confirmed stale edit overwrites only the edited fields', async () => {
+  await submitStaleEdit();
+  await pressButton('Save my changes');
+  await screen.findByRole('heading', { name: 'Hall fee' });
+  expect(await club.admin.get(club.expensePath)).toMatchObject({ label: 'Hall fee', amount: 1200 });
+});
+
+test('a declined stale edit keeps the typed text and saves nothing', async () => {
+  await submitStaleEdit();
+  await pressButton('Keep editing');
+  expect(screen.getByLabelText('Label')).toHaveDisplayValue('Hall fee');
+  expect(await club.admin.get(club.expensePath)).toMatchObject({ label: 'Gym fee' });
+});
+
+test('deleting paid lines asks with their count and sum', async () => {
+  await openEditor();
+  await pressButton('Delete expense');
+  await pressButton('Delete');
+  expect(await screen.findByText(/^1 member has already paid ¥1,000/)).toBeOnTheScreen();
+  await pressButton('Delete anyway');
+  expect(await screen.findByText('No fees yet')).toBeOnTheScreen();
+});
+
+test('declining the paid-lines confirmation keeps the expense', async () => {
+  await openEditor();
+  await pressButton('Delete expense');
+  await pressButton('Delete');
+  await screen.findByText(/already paid/);
+  await pressButton('Cancel');
+  expect(await club.admin.get(club.expensePath)).toMatchObject({ paidCount: 1 });
+});

@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+import { pressButton, pressRole } from '../../../../test/screens/actions';
+import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
+import { createClubWithPractice, GYM_FEE } from '../../../../test/support/practices';
+
+let server;
+let club;
+
+beforeEach(async () => {
+  server = createFakeServer();
+  club = await createClubWithPractice(server, { expense: GYM_FEE });
+});
+
+const launchOnFeesTab = async (user) => {
+  const phone = await launchApp(server, user);
+  await pressRole('tab', 'Fees');
+  return phone;
+};
+
+test('a player without a team is led to create or join one', async () => {
+  await launchOnFeesTab(await server.signUp('Haru Sano'));
+  expect(await screen.findByRole('button', { name: 'Create team' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Join with code' })).toBeOnTheScreen();
+});
+
+test('a plain member’s row shows the amount they paid, not a later price', async () => {
+  await club.admin.put(club.getPaymentPath(club.member), { status: 'paid' });
+  await club.admin.patch(club.expensePath, { amount: 1500 });
+  await launchOnFeesTab(club.member);
+  expect(await screen.findByRole('button', { name: /Gym fee/ })).toHaveTextContent(/¥1,000.*Paid/);
+});
+
+test('the team selector limits the list to one team', async () => {
+  await club.member.post('/teams', { name: 'Morning Club' });
+  await launchOnFeesTab(club.member);
+  await screen.findByText('Gym fee');
+  await pressButton('Team: All teams');
+  await pressRole('radio', 'Morning Club');
+  expect(await screen.findByText('No fees yet')).toBeOnTheScreen();
+});
+
+test('cached fees are readable after an offline restart', async () => {
+  const phone = await launchOnFeesTab(club.member);
+  await screen.findByText('Gym fee');
+  await phone.setOnline(false);
+  await phone.restartApp();
+  await pressRole('tab', 'Fees');
+  expect(await screen.findByText('Gym fee')).toBeOnTheScreen();
+});

@@ -1,0 +1,115 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
+import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
+import { createClubWithPractice, GYM_FEE } from '../../../../test/support/practices';
+
+let server;
+let club;
+
+beforeEach(async () => {
+  server = createFakeServer();
+  club = await createClubWithPractice(server, { expense: GYM_FEE });
+});
+
+const getToggle = (name) => screen.getByRole('switch', { name: `${name} paid` });
+
+const pressToggle = (name) => pressRole('switch', `${name} paid`);
+
+const openExpense = async (adapter = server.adapter) => {
+  const phone = await launchApp({ ...server, adapter }, club.treasurer);
+  await pressRole('tab', 'Fees');
+  await pressButton(/Gym fee/);
+  await screen.findByText('Mei Kudo');
+  return phone;
+};
+
+/** An adapter that holds the response to each request matching `shouldHold` until released. */
+const createHoldingAdapter = (shouldHold) => {
+  const resolvers = [];
+  return {
+    adapter: async (config) => {
+      const response = await server.adapter(config);
+      if (shouldHold(config)) await new Promise((resolve) => resolvers.push(resolve));
+      return response;
+    },
+    releaseResponses: () =>
+      act(async () => {
+        resolvers.splice(0).forEach((resolve) => resolve());
+        await jest.advanceTimersByTimeAsync(10);
+      }),
+  };
+};
+
+test('several toggles show their requested status while they save', async () => {
+  const { adapter, releaseResponses } = createHoldingAdapter(({ method }) => method === 'put');
+  await openExpense(adapter);
+  await pressToggle('Mei Kudo');
+  await pressToggle('Aoi Mori');
+
+  await waitFor(() => expect(screen.getAllByText('Saving…')).toHaveLength(2));
+  expect(screen.getAllByRole('switch', { checked: true })).toHaveLength(2);
+  expect(screen.getByText('2/3')).toBeOnTheScreen();
+  await releaseResponses();
+  expect(screen.getAllByText(/Marked by Kenji Ono/)).toHaveLength(2);
+});
+
+test('a refetch that predates a saved mark does not revert it', async () => {
+  let isHolding = false;
+  const { adapter, releaseResponses } = createHoldingAdapter(
+    ({ method }) => isHolding && method === 'get',
+  );
+  await openExpense(adapter);
+  isHolding = true;
+  await pressToggle('Mei Kudo');
+  await screen.findByText(/Marked by/);
+  await pressToggle('Aoi Mori');
+  await screen.findByText('2/3');
+  await releaseResponses();
+  expect(getToggle('Aoi Mori')).toBeChecked();
+});
+
+test.each([
+  ['forbidden', /Mei Kudo\. You do not have permission/],
+  ['timeout', /Mei Kudo\. The server did not answer/],
+])('a toggle that fails with %s is reverted with the reason', async (mode, expectedMessage) => {
+  await openExpense();
+  server.setMode(mode);
+  await pressToggle('Mei Kudo');
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  await waitFor(() => expect(getToggle('Mei Kudo')).not.toBeChecked());
+});
+
+test('an offline toggle fails immediately and is not sent on reconnect', async () => {
+  const phone = await openExpense();
+  await phone.setOnline(false);
+  await pressToggle('Mei Kudo');
+  expect(await screen.findByText(/Mei Kudo\. You are offline/)).toBeOnTheScreen();
+
+  await phone.setOnline(true);
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  expect(server.requests.filter(({ method }) => method === 'PUT')).toEqual([]);
+  expect(getToggle('Mei Kudo')).not.toBeChecked();
+});
+
+test('a note is saved without changing the status', async () => {
+  await openExpense();
+  await pressButton('Note for Mei Kudo');
+  await fillField('Note', 'Pays next week');
+  await pressButton('Save');
+  expect(await screen.findByText(/Pays next week/)).toBeOnTheScreen();
+  expect(getToggle('Mei Kudo')).not.toBeChecked();
+});
+
+test('a late joiner is added with an unpaid line', async () => {
+  await club.join('Haru Sano');
+  await openExpense();
+  await pressButton('Add Haru Sano');
+  expect(await screen.findByText('0/4')).toBeOnTheScreen();
+  expect(getToggle('Haru Sano')).not.toBeChecked();
+});
+
+test('another treasurer’s mark appears without a refresh', async () => {
+  await openExpense();
+  await act(() => club.admin.put(club.getPaymentPath(club.member), { status: 'paid' }));
+  expect(await screen.findByText(/Marked by Aoi Mori/)).toBeOnTheScreen();
+});

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import Header from '../../../components/Header';
+import QueryState from '../../../components/QueryState';
+import Screen from '../../../components/Screen';
+import EditExpenseForm from '../components/EditExpenseForm';
+import NewExpenseForm from '../components/NewExpenseForm';
+import { useExpense } from '../queries';
+
+const ExistingExpenseEditor = ({ expenseId }) => {
+  const { t } = useTranslation();
+  const expenseQuery = useExpense(expenseId);
+  if (expenseQuery.data) return <EditExpenseForm expense={expenseQuery.data} />;
+  return (
+    <Screen>
+      <Header title={t('fees.editor.edit')} />
+      <QueryState query={expenseQuery} />
+    </Screen>
+  );
+};
+
+/** `route.params` is `{expenseId}` to edit, or `{teamId, eventId?, eventTitle?}` to create. */
+const ExpenseEditorScreen = ({ route: { params } }) =>
+  params.expenseId ? <ExistingExpenseEditor {...params} /> : <NewExpenseForm {...params} />;
+
+export default ExpenseEditorScreen;

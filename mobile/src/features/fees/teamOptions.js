@@ -1,0 +1,1 @@
+export const toTeamOption = ({ id, name, color }) => ({ value: id, label: name, dotColor: color });

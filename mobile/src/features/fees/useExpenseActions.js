@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../../components/FeedbackProvider';
+import { SUBMIT_CANCELLED } from '../../components/form/useAppForm';
+import { useFormat } from '../../i18n/useFormat';
+import { useDeleteExpense, useExpense, useUpdateExpense } from './queries';
+import { usePaidLinesConfirmation } from './usePaidLinesConfirmation';
+
+/** The writes to one expense. Each resolves to `SUBMIT_CANCELLED` if the user declines a dialog. */
+export const useExpenseActions = ({ id, label }) => {
+  const { t } = useTranslation();
+  const { formatDay, formatYen, joinParts } = useFormat();
+  const { confirmAction } = useFeedback();
+  const runWithConfirmation = usePaidLinesConfirmation();
+  const { refetch: refetchExpense } = useExpense(id);
+  const updateMutation = useUpdateExpense();
+  const deleteMutation = useDeleteExpense();
+
+  const confirmOverwrite = (expense) => {
+    const latest = joinParts(
+      expense.label,
+      formatYen(expense.amount),
+      t(`fees.kinds.${expense.kind}`),
+      t('fees.dueOn', { day: formatDay(expense.dueDate) }),
+    );
+    return confirmAction({
+      title: t('fees.conflict.title'),
+      message: t('fees.conflict.message', { latest }),
+      confirmLabel: t('fees.conflict.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+    });
+  };
+
+  const saveChanges = async (changes, updatedAt) => {
+    try {
+      return await updateMutation.mutateAsync({ ...changes, id, updatedAt });
+    } catch (error) {
+      if (error.code !== 'staleEdit') throw error;
+      const { data: latest } = await refetchExpense({ throwOnError: true });
+      const isConfirmed = await confirmOverwrite(latest);
+      return isConfirmed ? saveChanges(changes, latest.updatedAt) : SUBMIT_CANCELLED;
+    }
+  };
+
+  const deleteExpense = async () => {
+    const isConfirmed = await confirmAction({
+      title: t('fees.delete.title', { label }),
+      message: t('fees.delete.message'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (!isConfirmed) return SUBMIT_CANCELLED;
+    return runWithConfirmation(({ confirm }) => deleteMutation.mutateAsync({ id, confirm }));
+  };
+
+  return { saveChanges, deleteExpense };
+};
