@@ -1,18 +1,45 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { parseArgs } from 'node:util';
 import { serve } from '../server/src/serve.js';
 import { startMailCatcher } from './mailCatcher.js';
-import { dropDatabase, ensureDatabase } from './postgres.js';
+import { dropDatabase, getDatabaseUrl, hasDatabase } from './postgres.js';
 import { startDevPreview } from './preview/server.js';
+import { createSampleDatabase } from './sample/database.js';
+import { getEmail, PASSWORD, PROFILES } from './sample/people.js';
 
 const DATABASE_NAME = 'takkyu_biyori_dev';
-const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 5173);
+const PORT = Number(process.env.PORT || 4000);
+const PREVIEW_PORT = Number(process.env.PREVIEW_PORT || 5173);
+const PRINTED_LOGINS = ['organiser', 'treasurer', 'member', 'solo'];
 
 const printMail = ({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}`);
 
-const waitForSignal = () =>
-  new Promise((resolve) => {
-    process.on('SIGINT', resolve).on('SIGTERM', resolve);
-  });
+const formatLogin = (login) => `  ${getEmail(login).padEnd(24)}${PROFILES[login].displayName}`;
+
+const printInstructions = (previewUrl) =>
+  console.log(`
+Takkyu Biyori is running at ${previewUrl}
+A second phone, with its own storage: ${previewUrl}?phone=2
+
+Sample logins (password: ${PASSWORD})
+${PRINTED_LOGINS.map(formatLogin).join('\n')}
+
+Mail is printed here. Ctrl-C stops everything.`);
+
+const assertPortAvailable = async (settingName, port) => {
+  const probe = createServer();
+  try {
+    await once(probe.listen(port, '127.0.0.1'), 'listening');
+  } catch (cause) {
+    const reason = cause.code === 'EADDRINUSE' ? 'in use' : `unavailable (${cause.code})`;
+    throw new Error(`Port ${port} is ${reason}. Set ${settingName} to a free port.`, { cause });
+  }
+  await once(probe.close(), 'close');
+};
+
+const shutdown = new AbortController();
+process.on('SIGINT', () => shutdown.abort()).on('SIGTERM', () => shutdown.abort());
 
 const runningServices = [];
 
@@ -23,26 +50,37 @@ const trackService = (service) => {
 
 try {
   const { values } = parseArgs({ options: { reset: { type: 'boolean' } } });
-  if (values.reset) await dropDatabase(DATABASE_NAME);
-  const database = await ensureDatabase(DATABASE_NAME);
+  // Checked first, so that --reset does not drop the database of an instance on the same ports.
+  await assertPortAvailable('PORT', PORT);
+  await assertPortAvailable('PREVIEW_PORT', PREVIEW_PORT);
+
   const mailCatcher = trackService(await startMailCatcher(printMail));
+  const environment = {
+    SMTP_URL: mailCatcher.url,
+    MAIL_FROM: 'Takkyu Biyori <hello@example.com>',
+    LOG_LEVEL: 'warn',
+  };
+
+  if (values.reset) await dropDatabase(DATABASE_NAME);
+  if (!(await hasDatabase(DATABASE_NAME))) {
+    console.log(`Seeding the sample club in ${DATABASE_NAME}…`);
+    await createSampleDatabase(DATABASE_NAME, { environment, signal: shutdown.signal });
+  }
+
   const server = trackService(
-    await serve({
-      DATABASE_URL: database.url,
-      SMTP_URL: mailCatcher.url,
-      MAIL_FROM: 'Takkyu Biyori <hello@example.com>',
-      PORT: process.env.PORT,
-      LOG_LEVEL: 'warn',
-    }),
+    await serve({ ...environment, DATABASE_URL: getDatabaseUrl(DATABASE_NAME), PORT }),
   );
   const preview = trackService(
     await startDevPreview({ port: PREVIEW_PORT, serverUrl: server.url }),
   );
-  console.log(`Takkyu Biyori is running at ${preview.url}`);
-  await waitForSignal();
+  shutdown.signal.throwIfAborted();
+  printInstructions(preview.url);
+  await once(shutdown.signal, 'abort');
 } catch (error) {
-  console.error(error.message);
-  process.exitCode = 1;
+  if (error !== shutdown.signal.reason) {
+    console.error(error.message);
+    process.exitCode = 1;
+  }
 } finally {
   for (const service of runningServices) await service.stop();
 }

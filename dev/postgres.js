@@ -7,16 +7,16 @@ import pg from 'pg';
 // Debian lets the current user in without a password on its socket alone.
 const DEBIAN_SOCKETS = '/var/run/postgresql';
 
-const localServerUrl = () => {
+const getLocalServerUrl = () => {
   const host = existsSync(DEBIAN_SOCKETS) ? encodeURIComponent(DEBIAN_SOCKETS) : 'localhost';
   return `postgres://${encodeURIComponent(userInfo().username)}@${host}/postgres`;
 };
 
-const serverUrl = process.env.DATABASE_URL || localServerUrl();
+const serverUrl = process.env.DATABASE_URL || getLocalServerUrl();
 
-const urlOf = (name) => serverUrl.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
+export const getDatabaseUrl = (name) => serverUrl.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 
-const ask = async (statement, values) => {
+const runStatement = async (statement, values) => {
   const client = new pg.Client({ connectionString: serverUrl, connectionTimeoutMillis: 5000 });
   await client.connect().catch((cause) => {
     const reason = cause.message || cause.code;
@@ -26,16 +26,24 @@ const ask = async (statement, values) => {
 };
 
 export const dropDatabase = (name) =>
-  ask(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`);
+  runStatement(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`);
 
-export const ensureDatabase = async (name) => {
-  const { rowCount } = await ask('SELECT FROM pg_database WHERE datname = $1', [name]);
-  const isNew = rowCount === 0;
-  if (isNew) {
-    await ask(`CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`);
-  }
-  return { url: urlOf(name), isNew, drop: () => dropDatabase(name) };
+export const hasDatabase = async (name) => {
+  const { rowCount } = await runStatement('SELECT FROM pg_database WHERE datname = $1', [name]);
+  return rowCount > 0;
 };
 
+export const createDatabase = async (name) => {
+  await runStatement(
+    `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
+  );
+  return { url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
+};
+
+export const renameDatabase = (name, newName) =>
+  runStatement(
+    `ALTER DATABASE ${pg.escapeIdentifier(name)} RENAME TO ${pg.escapeIdentifier(newName)}`,
+  );
+
 export const createThrowawayDatabase = () =>
-  ensureDatabase(`takkyu_biyori_test_${randomBytes(6).toString('hex')}`);
+  createDatabase(`takkyu_biyori_test_${randomBytes(6).toString('hex')}`);

@@ -34,6 +34,8 @@
 html {
   display: flex;
   height: 100%;
+  /* Otherwise the body's overflow propagates to the viewport, and its corners do not clip. */
+  overflow: hidden;
   background: #3a3d44;
 }
 body {
