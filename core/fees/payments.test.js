@@ -1,6 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { applyPaymentChanges, buildPayment, getFeeBadge, repricePayments } from './payments.js';
+import {
+  applyPaymentChanges,
+  buildPayment,
+  getExpenseBadge,
+  getFeeBadge,
+  repricePayments,
+} from './payments.js';
 
 const ACTOR = { userId: 'aoi', now: new Date('2027-01-07T03:00:00Z') };
 const UNPAID = buildPayment({ id: 'expense', amount: 1000 }, 'mei');
@@ -32,5 +38,16 @@ for (const [event, expected] of [
 ]) {
   test(`the badge for ${JSON.stringify(event)} is ${expected}`, () => {
     assert.equal(getFeeBadge(event), expected);
+  });
+}
+
+for (const [expense, expected] of [
+  [{ role: 'member', totalCount: 0, unpaid: false }, null],
+  [{ role: 'member', totalCount: 1, unpaid: true }, 'unpaid'],
+  [{ role: 'member', totalCount: 1, unpaid: false }, 'paid'],
+  [{ role: 'treasurer', totalCount: 3, unpaid: false }, 'settled'],
+]) {
+  test(`the badge of the expense ${JSON.stringify(expense)} is ${expected}`, () => {
+    assert.equal(getExpenseBadge(expense), expected);
   });
 }

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
 import { createClubWithPractice, GYM_FEE } from '../../../../test/support/practices';
@@ -46,4 +47,17 @@ test('cached fees are readable after an offline restart', async () => {
   await phone.restartApp();
   await pressRole('tab', 'Fees');
   expect(await screen.findByText('Gym fee')).toBeOnTheScreen();
+});
+
+test('reaching the end of the list loads the next page', async () => {
+  const dues = { teamId: club.team.id, label: 'Dues', amount: 100, dueDate: '2026-12-31' };
+  await Promise.all(Array.from({ length: 50 }, () => club.admin.post('/expenses', dues)));
+  await launchOnFeesTab(club.member);
+  const firstRow = await screen.findByText('Gym fee');
+  const countItems = () => screen.UNSAFE_getAllByType(FlatList).at(-1).props.data.length;
+  expect(countItems()).toBe(50);
+
+  fireEvent(firstRow, 'endReached');
+  await act(() => jest.advanceTimersByTimeAsync(10));
+  expect(countItems()).toBe(51);
 });

@@ -23,7 +23,7 @@ export default {
     own: 'チームから集金があると、ここに表示されます。',
     noTeam: '集金はチームごとに管理します。チームを作るか、招待コードで参加してください。',
     periodTitle: '該当する集金なし',
-    periodMessage: 'この期間に支払期限がある集金はありません。',
+    periodMessage: '支払期限で絞り込んでいます。',
     showAllPeriods: '全期間を見る',
   },
   payment: {
@@ -38,7 +38,7 @@ export default {
     note: 'メモ',
     noteFor: '{{name}}さんのメモ',
     noteHint: '{{name}}さん本人と、管理者・会計が読めます。',
-    notIncluded: '後から入会（集金の対象外）',
+    notIncluded: '途中入会・未登録',
     add: '追加',
     addFor: '{{name}}さんを追加',
   },

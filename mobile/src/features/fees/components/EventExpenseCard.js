@@ -62,7 +62,7 @@ const EventExpenseCard = ({ event }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: eventId, title: eventTitle, teamId, expenseId } = event;
-  const openExpense = () => navigation.navigate('ExpenseDetail', { expenseId });
+  const openExpense = () => navigation.navigate('ExpenseDetail', { expenseId }, { pop: true });
 
   if (event.expense) return <ExpensePreview event={event} onOpen={openExpense} />;
   if (expenseId) {

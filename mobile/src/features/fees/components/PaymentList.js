@@ -9,6 +9,9 @@ import ExpenseOverview from './ExpenseOverview';
 import PaymentNoteSheet from './PaymentNoteSheet';
 import PaymentRow from './PaymentRow';
 
+// Each row has an animated toggle, and FlatList's default of 21 screens would mount hundreds.
+const MOUNTED_SCREEN_COUNT = 7;
+
 /** The lines of a loaded `expenseQuery`, followed by the members who have none. */
 const PaymentList = ({ expenseQuery }) => {
   const { t } = useTranslation();
@@ -33,6 +36,7 @@ const PaymentList = ({ expenseQuery }) => {
         items={[...expense.payments, ...expense.membersWithoutLine]}
         keyExtractor={({ userId }) => userId}
         renderItem={renderRow}
+        windowSize={MOUNTED_SCREEN_COUNT}
         ListHeaderComponent={<ExpenseOverview expense={expense} />}
         emptyState={<AppText color="secondary">{t('fees.payment.none')}</AppText>}
       />

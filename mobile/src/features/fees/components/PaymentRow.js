@@ -1,11 +1,16 @@
 import { toLocalDay } from '@takkyu/core/common/dates.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import Column from '../../../components/Column';
 import IconButton from '../../../components/IconButton';
 import PersonRow from '../../../components/PersonRow';
 import Row from '../../../components/Row';
 import Toggle from '../../../components/Toggle';
 import { useFormat } from '../../../i18n/useFormat';
+import { spacing } from '../../../theme/tokens';
 
 /** One member's line. It is read-only without `onMark`. `compact` omits the marker and the note. */
 const PaymentRow = ({ payment, expenseAmount, compact, onMark, onEditNote }) => {
@@ -20,7 +25,7 @@ const PaymentRow = ({ payment, expenseAmount, compact, onMark, onEditNote }) => 
   };
   const statusText = joinParts(formatStatus(), amount !== expenseAmount && formatYen(amount));
   const markerText = markedByName && t('fees.payment.markedBy', { name: markedByName });
-  const subtitle = compact ? statusText : [statusText, markerText, note].filter(Boolean).join('\n');
+  const subtitle = markerText && !compact ? `${statusText}\n${markerText}` : statusText;
 
   const controls = onMark && (
     <Row gap="xs">
@@ -43,7 +48,27 @@ const PaymentRow = ({ payment, expenseAmount, compact, onMark, onEditNote }) => 
     </Row>
   );
 
-  return <PersonRow person={payment} subtitle={subtitle} trailing={controls} />;
+  return (
+    <Column>
+      <PersonRow
+        person={payment}
+        subtitle={subtitle}
+        trailing={controls}
+        style={!compact && styles.row}
+      />
+      {note && !compact ? (
+        <Card style={styles.note}>
+          <AppText variant="detail">{note}</AppText>
+        </Card>
+      ) : null}
+    </Column>
+  );
 };
+
+const styles = StyleSheet.create({
+  // Reserves the marker's line, so that a saved mark does not move the toggles below it.
+  row: { minHeight: 70 },
+  note: { marginLeft: 52, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+});
 
 export default memo(PaymentRow);
