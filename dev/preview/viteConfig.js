@@ -1,6 +1,6 @@
 import path from 'node:path';
 import babel from '@babel/core';
-import { createLogger, transformWithOxc } from 'vite';
+import { transformWithOxc } from 'vite';
 
 const REPOSITORY_ROOT = path.resolve(import.meta.dirname, '../..');
 const CLIENT_DIRECTORY = path.join(import.meta.dirname, 'client');
@@ -32,17 +32,6 @@ const reactNativeSourcePlugin = {
   },
 };
 
-/** Logs errors, except the ECONNRESET that the proxy reports when a browser tab closes. */
-const createErrorLogger = () => {
-  const logger = createLogger('error', { allowClearScreen: false });
-  return {
-    ...logger,
-    error: (message, options) => {
-      if (options?.error?.code !== 'ECONNRESET') logger.error(message, options);
-    },
-  };
-};
-
 /** `mode` is "development" or "production". Requests to /api are proxied to `serverUrl`. */
 export const createViteConfig = ({ mode, port, serverUrl }) => {
   const server = {
@@ -59,7 +48,6 @@ export const createViteConfig = ({ mode, port, serverUrl }) => {
     root: CLIENT_DIRECTORY,
     cacheDir: path.join(REPOSITORY_ROOT, '.cache/vite'),
     logLevel: 'error',
-    customLogger: createErrorLogger(),
     plugins: [reactNativeSourcePlugin],
     define: { __DEV__: String(mode === 'development'), global: 'globalThis' },
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
