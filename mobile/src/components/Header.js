@@ -7,8 +7,8 @@ import Column from './Column';
 import IconButton from './IconButton';
 import Row from './Row';
 
-/** `root` gives the large title without a back button. `children` are the trailing actions. */
-const Header = ({ title, subtitle, root, leading, children }) => {
+/** `root` omits the back button. `children` are the trailing actions. */
+const Header = ({ title, subtitle, root, largeTitle = root, leading, children }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -22,7 +22,12 @@ const Header = ({ title, subtitle, root, leading, children }) => {
       )}
       {leading}
       <Column style={styles.titles}>
-        <AppText role="heading" variant={root ? 'title' : 'heading'} compact numberOfLines={2}>
+        <AppText
+          role="heading"
+          variant={largeTitle ? 'title' : 'heading'}
+          compact
+          numberOfLines={2}
+        >
           {title}
         </AppText>
         {subtitle ? (

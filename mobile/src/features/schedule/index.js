@@ -1,1 +1,17 @@
-export const schedule = {};
+import { createAnswerSender } from './answers';
+import { scheduleSlice } from './scheduleSlice';
+import EventDetailScreen from './screens/EventDetailScreen';
+import EventEditorScreen from './screens/EventEditorScreen';
+import ScheduleScreen from './screens/ScheduleScreen';
+
+export const schedule = {
+  tab: {
+    name: 'Schedule',
+    component: ScheduleScreen,
+    labelKey: 'schedule.title',
+    icon: 'calendar-month',
+  },
+  screens: { EventDetail: EventDetailScreen, EventEditor: EventEditorScreen },
+  slices: [scheduleSlice],
+  createSenders: (context) => ({ answer: createAnswerSender(context) }),
+};

@@ -1,1 +1,74 @@
-export default {};
+export default {
+  title: 'Schedule',
+  event: 'Event',
+  allDay: 'All day',
+  answers: { yes: 'Yes', no: 'No', maybe: 'Maybe', noReply: 'No reply' },
+  tally: {
+    yes: '{{total}} yes',
+    no: '{{total}} no',
+    maybe: '{{total}} maybe',
+    noReply: '{{total}} no reply',
+  },
+  yourAnswer: 'Your answer',
+  finalAnswer: 'Only an admin can change your answer now.',
+  answerFor: 'Answer for {{name}}',
+  answerBy: 'Answer by {{time}}',
+  answersClosed: 'Answers closed',
+  detailUnavailable: 'Members’ answers and payments could not be loaded. Check your connection.',
+  roster: {
+    answeredBy: 'Answered by {{name}}',
+    editHint: 'Tap a member to answer for them.',
+    showAll: 'Show all {{total}}',
+    showFewer: 'Show fewer',
+  },
+  refused: {
+    own: 'Your “{{answer}}” for {{eventTitle}} was not saved. {{reason}}',
+    member: '{{memberName}}’s “{{answer}}” for {{eventTitle}} was not saved. {{reason}}',
+    dismiss: 'Dismiss',
+  },
+  editor: {
+    newTitle: 'New event',
+    editTitle: 'Edit event',
+    calendar: 'Calendar',
+    personalHint: 'Only you see this event. Choose a team to ask for answers or collect a fee.',
+    title: 'Title',
+    start: { label: 'Starts', date: 'Start date', time: 'Start time' },
+    end: { label: 'Ends', date: 'End date', time: 'End time' },
+    place: 'Place',
+    note: 'Note',
+    attendance: 'Attendance confirmation',
+    attendanceHint: 'Members answer with one tap',
+    deadline: {
+      label: 'Response deadline',
+      date: 'Deadline date',
+      time: 'Deadline time',
+      hint: 'Without one, answers close at the start',
+    },
+    expense: 'Expense',
+    expenseHint: 'One line for each member',
+    expenseLabel: 'Label',
+    defaultExpenseLabel: 'Participation fee',
+  },
+  staleEdit: {
+    title: 'Someone else changed this event',
+    message:
+      'Your changes are not saved yet. Saving replaces only the fields that you edited, and keeps their other changes.',
+    confirm: 'Save my changes',
+  },
+  delete: {
+    action: 'Delete event',
+    title: 'Delete {{title}}?',
+    message: 'This cannot be undone.',
+    teamMessage:
+      'It is deleted for every member, with its answers and expense. This cannot be undone.',
+  },
+  errors: {
+    monthFull: 'A calendar can have at most {{max}} events in a month.',
+    answersClosed: 'Answers have closed. Ask an admin to change yours.',
+    attendanceDisabled: 'This event no longer asks for answers.',
+  },
+  fieldErrors: {
+    endNotAfterStart: 'The end must be after the start.',
+    deadlineAfterStart: 'The deadline cannot be after the start.',
+  },
+};

@@ -1,1 +1,74 @@
-export default {};
+export default {
+  title: '予定',
+  event: '予定',
+  allDay: '終日',
+  answers: { yes: '参加', no: '不参加', maybe: '未定', noReply: '未回答' },
+  tally: {
+    yes: '参加{{total}}',
+    no: '不参加{{total}}',
+    maybe: '未定{{total}}',
+    noReply: '未回答{{total}}',
+  },
+  yourAnswer: 'あなたの出欠',
+  finalAnswer: '出欠の変更は管理者にご連絡ください。',
+  answerFor: '{{name}}の出欠',
+  answerBy: '{{time}} 締切',
+  answersClosed: '受付終了',
+  detailUnavailable: 'メンバーの出欠と集金状況を読み込めませんでした。通信状況をご確認ください。',
+  roster: {
+    answeredBy: '{{name}}さんが代理で回答',
+    editHint: '名前をタップすると代理で回答できます。',
+    showAll: '{{total}}人全員を表示',
+    showFewer: '一部だけ表示',
+  },
+  refused: {
+    own: '「{{eventTitle}}」への回答（{{answer}}）は登録できませんでした。{{reason}}',
+    member:
+      '「{{eventTitle}}」への{{memberName}}さんの回答（{{answer}}）は登録できませんでした。{{reason}}',
+    dismiss: 'お知らせを閉じる',
+  },
+  editor: {
+    newTitle: '新しい予定',
+    editTitle: '予定を編集',
+    calendar: 'カレンダー',
+    personalHint: '自分だけに表示されます。出欠確認や集金をするときはチームを選んでください。',
+    title: 'タイトル',
+    start: { label: '開始', date: '開始日', time: '開始時刻' },
+    end: { label: '終了', date: '終了日', time: '終了時刻' },
+    place: '場所',
+    note: 'メモ',
+    attendance: '出欠確認',
+    attendanceHint: 'メンバーはワンタップで回答できます',
+    deadline: {
+      label: '回答の締切',
+      date: '締切日',
+      time: '締切時刻',
+      hint: '設定しない場合は開始時刻で締め切ります',
+    },
+    expense: '集金',
+    expenseHint: 'メンバー全員が対象になります',
+    expenseLabel: '集金名',
+    defaultExpenseLabel: '参加費',
+  },
+  staleEdit: {
+    title: 'ほかの人がこの予定を変更しました',
+    message:
+      '入力した内容はまだ保存されていません。保存すると、あなたが編集した項目だけを上書きし、それ以外の変更は残します。',
+    confirm: '自分の変更を保存',
+  },
+  delete: {
+    action: '予定を削除',
+    title: '「{{title}}」を削除しますか？',
+    message: '削除すると元に戻せません。',
+    teamMessage: 'メンバー全員の予定から消え、出欠と集金も削除されます。元に戻せません。',
+  },
+  errors: {
+    monthFull: '1つのカレンダーに登録できる予定は、1か月に{{max}}件までです。',
+    answersClosed: '回答は締め切られました。変更は管理者にご連絡ください。',
+    attendanceDisabled: 'この予定の出欠確認は取りやめになりました。',
+  },
+  fieldErrors: {
+    endNotAfterStart: '終了は開始より後にしてください。',
+    deadlineAfterStart: '締切は開始より後にできません。',
+  },
+};

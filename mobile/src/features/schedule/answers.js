@@ -1,0 +1,70 @@
+import { isTransientError } from '@takkyu/core/common/errors.js';
+import { applyPendingAnswer } from '@takkyu/core/schedule/tally.js';
+import { notifyManager } from '@tanstack/react-query';
+import { putAnswer } from '../../api/events';
+import { useFeedback } from '../../components/FeedbackProvider';
+import { useAccount, useOutboxItem, useOutboxItems } from '../../services/context';
+import { invalidateAffectedQueries } from '../../services/invalidation';
+import { updateCachedEvent } from './eventCache';
+
+const getAnswerKey = ({ eventId, userId }) => `${eventId}/${userId}`;
+
+/** The outbox sender of `{eventId, userId, answer, eventTitle, memberName?}`. */
+export const createAnswerSender = ({ api, queryClient, userId: callerId }) => {
+  const refetchEvent = (id) => invalidateAffectedQueries(queryClient, [{ area: 'attendance', id }]);
+
+  const send = async (payload, stamp) => {
+    const stored = await putAnswer(api, payload, stamp).catch((error) => {
+      // A refusal means that the cached event is outdated.
+      if (!isTransientError(error)) refetchEvent(payload.eventId);
+      throw error;
+    });
+    updateCachedEvent(queryClient, stored.eventId, (event) => ({
+      ...applyPendingAnswer(event, stored, callerId),
+      tally: stored.tally,
+    }));
+    // Another user's newer answer won, and only the event's roster has that user's name.
+    if (stored.answeredBy !== callerId) refetchEvent(stored.eventId);
+    // Observers must get the stored answer before the pending one is removed, or the row flickers.
+    await new Promise((resolve) => notifyManager.schedule(resolve));
+  };
+
+  return { getKey: getAnswerKey, getGroupKey: ({ eventId }) => eventId, send };
+};
+
+/** Returns `submitAnswer(answer, member?)`, which queues the user's own answer or a member's. */
+export const useSubmitAnswer = (event) => {
+  const { outbox, userId } = useAccount();
+  const { showError } = useFeedback();
+  return (answer, member) =>
+    outbox
+      .enqueueItem('answer', {
+        eventId: event.id,
+        userId: member?.userId ?? userId,
+        answer,
+        // A refusal must be explained even after the event is deleted.
+        eventTitle: event.title,
+        memberName: member?.displayName,
+      })
+      .catch(showError);
+};
+
+/** Applies the user's own queued answer to `row`. Other queued answers cause no re-render. */
+export const useOwnPendingAnswer = (row) => {
+  const { userId } = useAccount();
+  const item = useOutboxItem('answer', getAnswerKey({ eventId: row.id, userId }));
+  const isPending = item?.status === 'pending';
+  return { event: isPending ? applyPendingAnswer(row, item.payload, userId) : row, isPending };
+};
+
+/** Applies every queued answer for `detail`, including an admin's edits of other members. */
+export const usePendingAnswers = (detail) => {
+  const { userId } = useAccount();
+  const answers = useOutboxItems('answer')
+    .filter(({ status, payload }) => status === 'pending' && payload.eventId === detail.id)
+    .map(({ payload }) => payload);
+  return {
+    event: answers.reduce((event, answer) => applyPendingAnswer(event, answer, userId), detail),
+    pendingUserIds: answers.map((answer) => answer.userId),
+  };
+};

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import ColorDot from '../../../components/ColorDot';
+import DayButton from './DayButton';
+
+const MAX_DOT_COUNT = 4;
+
+/** A `dayComponent` with a dot for each event. */
+const DotCell = ({ date, state, marking, onPress, style }) => (
+  <DayButton
+    marking={marking}
+    isOutsideMonth={state === 'disabled'}
+    onPress={() => onPress(date)}
+    style={[styles.cell, style]}
+  >
+    <View style={styles.dots}>
+      {marking.events.slice(0, MAX_DOT_COUNT).map(({ id, calendarColor }) => (
+        <ColorDot key={id} color={calendarColor} size={6} />
+      ))}
+    </View>
+  </DayButton>
+);
+
+const styles = StyleSheet.create({
+  cell: { minHeight: 36 },
+  dots: { flexDirection: 'row', justifyContent: 'center', gap: 2, marginTop: 1 },
+});
+
+export default DotCell;

@@ -1,0 +1,109 @@
+/** Converts between events and the editor's values, whose times are local YYYY-MM-DDTHH:MM. */
+import {
+  addDays,
+  HOUR_MS,
+  toLocalDate,
+  toLocalDay,
+  toLocalTime,
+} from '@takkyu/core/common/dates.js';
+import { getEventDays } from '@takkyu/core/schedule/layout.js';
+
+const DEFAULT_START_TIME = '19:00';
+const DEFAULT_END_TIME = '21:00';
+const DEFAULT_DEADLINE_TIME = '21:00';
+
+// The fields of a group are valid only together, so a change to one sends them all.
+const FIELD_GROUPS = [
+  ['title'],
+  ['allDay', 'start', 'end'],
+  ['place'],
+  ['note'],
+  ['attendanceEnabled'],
+  ['responseDeadline'],
+  ['expense'],
+];
+
+export const joinDateTime = (day, time) => `${day}T${time}`;
+
+export const splitDateTime = (dateTime) => dateTime.split('T');
+
+const getDay = (dateTime) => splitDateTime(dateTime)[0];
+const toDate = (dateTime) => toLocalDate(...splitDateTime(dateTime));
+const toInstant = (dateTime) => toDate(dateTime).toISOString();
+const toDateTime = (instant) => joinDateTime(toLocalDay(instant), toLocalTime(instant));
+
+/** Returns the times after the start moves to `start`. The end and the deadline move with it. */
+export const moveStart = (values, start) => {
+  const offsetMs = toDate(start) - toDate(values.start);
+  const shiftDateTime = (dateTime) => toDateTime(toDate(dateTime).getTime() + offsetMs);
+  return {
+    start,
+    end: shiftDateTime(values.end),
+    responseDeadline: values.responseDeadline && shiftDateTime(values.responseDeadline),
+  };
+};
+
+/** Returns the evening before the event, or its start if that evening is before `now`. */
+export const getDefaultDeadline = ({ allDay, start }, now) => {
+  const eveningBefore = joinDateTime(addDays(getDay(start), -1), DEFAULT_DEADLINE_TIME);
+  if (toDate(eveningBefore) > now) return eveningBefore;
+  return allDay ? joinDateTime(getDay(start), '00:00') : start;
+};
+
+export const getNewEventValues = ({ id, calendarId, day, now }) => {
+  const values = {
+    id,
+    calendarId,
+    title: '',
+    allDay: false,
+    start: joinDateTime(day, DEFAULT_START_TIME),
+    end: joinDateTime(day, DEFAULT_END_TIME),
+    place: '',
+    note: '',
+    attendanceEnabled: false,
+    responseDeadline: null,
+    hasExpense: false,
+    expense: { label: '', amount: '' },
+  };
+  // Answers close at the start, so today's default must not be in the past.
+  const hasStarted = day === toLocalDay(now) && toDate(values.start) <= now;
+  const nextHour = toDateTime(new Date(now).setMinutes(0) + HOUR_MS);
+  return hasStarted ? { ...values, ...moveStart(values, nextHour) } : values;
+};
+
+export const toFormValues = (event) => {
+  const { id, calendarId, title, allDay, place, note, attendanceEnabled, expense } = event;
+  const { firstDay, lastDay } = getEventDays(event);
+  return {
+    id,
+    calendarId,
+    title,
+    allDay,
+    start: allDay ? joinDateTime(firstDay, DEFAULT_START_TIME) : toDateTime(event.start),
+    end: allDay ? joinDateTime(lastDay, DEFAULT_END_TIME) : toDateTime(event.end),
+    place,
+    note,
+    attendanceEnabled,
+    responseDeadline: event.responseDeadline && toDateTime(event.responseDeadline),
+    hasExpense: Boolean(expense),
+    expense: { label: expense?.label ?? '', amount: String(expense?.amount ?? '') },
+  };
+};
+
+/** Returns the input of `eventFormSchema`. The form shows the last day, and `end` is exclusive. */
+export const toEventInput = ({ hasExpense, ...values }, isTeamEvent) => ({
+  ...values,
+  start: values.allDay ? getDay(values.start) : toInstant(values.start),
+  end: values.allDay ? addDays(getDay(values.end), 1) : toInstant(values.end),
+  attendanceEnabled: isTeamEvent && values.attendanceEnabled,
+  responseDeadline:
+    isTeamEvent && values.responseDeadline ? toInstant(values.responseDeadline) : null,
+  expense: isTeamEvent && hasExpense ? values.expense : null,
+});
+
+/** Returns the edited fields of `input`, so that a save keeps other users' edits to the rest. */
+export const pickChangedFields = (initialInput, input) => {
+  const hasChanged = (name) => JSON.stringify(input[name]) !== JSON.stringify(initialInput[name]);
+  const names = FIELD_GROUPS.filter((group) => group.some(hasChanged)).flat();
+  return Object.fromEntries(names.map((name) => [name, input[name]]));
+};

@@ -1,0 +1,108 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import FloatingButton from '../../../components/FloatingButton';
+import IconButton from '../../../components/IconButton';
+import Screen from '../../../components/Screen';
+import SegmentedControl from '../../../components/SegmentedControl';
+import { spacing } from '../../../theme/tokens';
+import { useToday } from '../../../utils/useClock';
+import CalendarChips from '../calendar/CalendarChips';
+import DaySheet from '../calendar/DaySheet';
+import DayView from '../calendar/DayView';
+import ListView from '../calendar/ListView';
+import MonthView from '../calendar/MonthView';
+import PeriodHeader from '../calendar/PeriodHeader';
+import { shiftPeriod } from '../calendar/periods';
+import { useSwipe } from '../calendar/SwipeArea';
+import WeekView from '../calendar/WeekView';
+import RefusedAnswerNotice from '../components/RefusedAnswerNotice';
+import { useMonthEvents } from '../queries';
+import { gridExpansionChanged, selectScheduleSettings, viewChanged } from '../scheduleSlice';
+
+const VIEWS = { month: MonthView, week: WeekView, day: DayView, list: ListView };
+// In a shorter window, a whole month would push the first event's answer buttons off the screen.
+const EXPANDED_GRID_MIN_HEIGHT = 740;
+
+/** `route.params.day` is the selected day. Without it, the selection follows today. */
+const ScheduleScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { height, fontScale } = useWindowDimensions();
+  const { view, hiddenCalendarIds, isGridExpanded } = useSelector(selectScheduleSettings);
+  const [openDay, setOpenDay] = useState(null);
+  const today = useToday();
+  const day = route.params?.day ?? today;
+  const query = useMonthEvents(day);
+  const events = (query.data ?? []).filter(
+    ({ calendarId }) => !hiddenCalendarIds.includes(calendarId),
+  );
+
+  const isExpanded = isGridExpanded ?? height / fontScale >= EXPANDED_GRID_MIN_HEIGHT;
+  const listUnit = isExpanded ? 'month' : 'week';
+  const period = { day, today, unit: view === 'list' ? listUnit : view };
+  const selectDay = useCallback(
+    (selectedDay) => navigation.setParams({ day: selectedDay === today ? undefined : selectedDay }),
+    [navigation, today],
+  );
+  const swipe = useSwipe((offset) => selectDay(shiftPeriod(period, offset)));
+  const CalendarView = VIEWS[view];
+
+  return (
+    <Screen>
+      <PeriodHeader {...period} view={view} onShift={swipe.slidePeriod} onSelectDay={selectDay} />
+      <View style={styles.views}>
+        <SegmentedControl
+          label={t('calendar.view')}
+          options={Object.keys(VIEWS).map((value) => ({
+            value,
+            label: t(`calendar.views.${value}`),
+          }))}
+          value={view}
+          onChange={(value) => dispatch(viewChanged(value))}
+        />
+      </View>
+      <View style={styles.filters}>
+        <CalendarChips />
+        {view === 'list' && (
+          <View style={styles.gridToggle}>
+            <IconButton
+              icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+              size={36}
+              label={isExpanded ? t('calendar.collapseGrid') : t('calendar.expandGrid')}
+              onPress={() => dispatch(gridExpansionChanged(!isExpanded))}
+            />
+          </View>
+        )}
+      </View>
+      {!openDay && <RefusedAnswerNotice />}
+      <View style={styles.body}>
+        <CalendarView
+          {...period}
+          query={query}
+          events={events}
+          swipe={swipe}
+          onSelectDay={selectDay}
+          onOpenDay={setOpenDay}
+        />
+      </View>
+      <FloatingButton
+        label={t('schedule.editor.newTitle')}
+        onPress={() => navigation.navigate('EventEditor', { day })}
+      />
+      {openDay && (
+        <DaySheet day={openDay} today={today} events={events} onClose={() => setOpenDay(null)} />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  views: { paddingHorizontal: spacing.lg },
+  filters: { flexDirection: 'row', paddingVertical: spacing.xs },
+  gridToggle: { paddingRight: spacing.md },
+  body: { flex: 1, overflow: 'hidden' },
+});
+
+export default ScheduleScreen;
