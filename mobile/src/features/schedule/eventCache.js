@@ -12,11 +12,13 @@ const listMonthQueries = (queryClient) =>
     .getQueryCache()
     .findAll({ queryKey: MONTHS_QUERY_KEY, predicate: ({ state }) => state.data !== undefined });
 
-const writeQueryData = (queryClient, queryKey, updateData) => {
-  const wasFetching = queryClient.isFetching({ queryKey }) > 0;
+/** Without `updatedAt`, the query keeps the time of its last response, which orders the copies. */
+const writeQueryData = (queryClient, queryKey, updateData, updatedAt) => {
+  const state = queryClient.getQueryState(queryKey);
+  const wasFetching = state?.fetchStatus === 'fetching';
   // An in-flight response may predate this write and would revert it.
   queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, updateData);
+  queryClient.setQueryData(queryKey, updateData, { updatedAt: updatedAt ?? state?.dataUpdatedAt });
   // setQueryData marks the query fresh, though the rest of its data may be outdated.
   queryClient.invalidateQueries({ queryKey, refetchType: wasFetching ? 'active' : 'none' });
 };
@@ -65,5 +67,5 @@ export const storeEvent = (queryClient, detail) => {
     if (overlapsRange(row, getRequestRange(month)))
       writeQueryData(queryClient, queryKey, (rows) => [...rows, row]);
   }
-  writeQueryData(queryClient, getEventQueryKey(row.id), detail);
+  writeQueryData(queryClient, getEventQueryKey(row.id), detail, Date.now());
 };

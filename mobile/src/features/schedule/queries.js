@@ -23,8 +23,7 @@ const areCalendarsAffectedBy = ({ area, id }, calendars) =>
 const isMonthAffectedBy = ({ area, id }, events) => {
   // Without `events`, the first response is still in flight and may predate the change.
   if (area === 'attendance') return !events || events.some((event) => event.id === id);
-  if (area === 'fees') return !events || events.some((event) => event.expenseId === id);
-  return area === 'schedule' || area === 'teams';
+  return ['schedule', 'fees', 'teams'].includes(area);
 };
 
 const getMonthQuery = (api, month) => ({
@@ -38,8 +37,7 @@ const getEventQuery = (api, eventId) => ({
   queryFn: () => eventsApi.getEvent(api, eventId),
   meta: {
     isAffectedBy: ({ area, id }, event) =>
-      ['teams', 'profile'].includes(area) ||
-      [eventId, event?.calendarId, event?.expenseId].includes(id),
+      ['teams', 'profile', 'fees'].includes(area) || [eventId, event?.calendarId].includes(id),
   },
 });
 

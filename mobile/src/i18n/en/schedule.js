@@ -46,7 +46,6 @@ export default {
     },
     expense: 'Expense',
     expenseHint: 'One line for each member',
-    expenseLabel: 'Label',
     defaultExpenseLabel: 'Participation fee',
   },
   staleEdit: {

@@ -47,7 +47,6 @@ export default {
     },
     expense: '集金',
     expenseHint: 'メンバー全員が対象になります',
-    expenseLabel: '集金名',
     defaultExpenseLabel: '参加費',
   },
   staleEdit: {

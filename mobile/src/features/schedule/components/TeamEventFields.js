@@ -79,7 +79,7 @@ const TeamEventFields = ({ form }) => {
         />
         {hasExpense && (
           <>
-            <Field form={form} name="expense.label" label={t('schedule.editor.expenseLabel')} />
+            <Field form={form} name="expense.label" label={t('fees.label')} />
             <Field form={form} name="expense.amount" as={AmountInput} />
           </>
         )}

@@ -1,0 +1,82 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { pressButton, pressRole } from '../../../../test/screens/actions';
+import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
+import { createTestClock } from '../../../../test/support/clock.js';
+import { createClubWithPractice, GYM_FEE, PRACTICE } from '../../../../test/support/practices.js';
+
+let server;
+let club;
+
+beforeEach(async () => {
+  jest.setSystemTime(createTestClock().now());
+  server = createFakeServer();
+  club = await createClubWithPractice(server, { expense: GYM_FEE });
+});
+
+test('the view and hidden calendars are restored at launch', async () => {
+  const phone = await launchApp(server, club.member);
+  await pressRole('checkbox', 'Urawa TTC');
+  await pressRole('radio', 'Month');
+  await phone.restartApp();
+
+  expect(await screen.findByRole('radio', { name: 'Month' })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: 'Urawa TTC' })).not.toBeChecked();
+  expect(screen.queryByText('Practice')).toBeNull();
+});
+
+test('a list emptied by a hidden calendar offers to show it', async () => {
+  await launchApp(server, club.member);
+  await pressRole('checkbox', 'Urawa TTC');
+  await pressButton('Show all calendars');
+  expect(screen.getByText('Practice')).toBeOnTheScreen();
+});
+
+test('the next month is loaded before it is opened', async () => {
+  await club.admin.patch(club.eventPath, { allDay: true, start: '2027-02-25', end: '2027-02-26' });
+  const phone = await launchApp(server, club.member);
+  await waitFor(() =>
+    expect(server.requests.filter(({ query }) => query.from)).toContainEqual(
+      expect.objectContaining({
+        query: expect.objectContaining({ to: expect.stringMatching(/^2027-03/) }),
+      }),
+    ),
+  );
+  await phone.setOnline(false);
+  await pressButton('Show the whole month');
+  await pressButton('Next month');
+  expect(screen.getByText('Practice')).toBeOnTheScreen();
+});
+
+test('a full month cell counts the events that its day sheet lists', async () => {
+  for (const title of ['Party', 'Meeting']) {
+    await club.admin.post('/events', { ...PRACTICE, title, calendarId: club.team.calendarId });
+  }
+  await launchApp(server, club.member);
+  await pressRole('radio', 'Month');
+  await screen.findByText('+2');
+  await pressButton(/Jan \d+ · .*Party/);
+  expect(screen.getAllByRole('button', { name: /\d\d:\d\d–/ })).toHaveLength(3);
+});
+
+test('a holiday is named on its day', async () => {
+  await launchApp(server, club.member);
+  await pressRole('radio', 'Month');
+  expect(
+    await screen.findByRole('button', { name: 'Mon, Jan 11 · Coming of Age Day' }),
+  ).toBeOnTheScreen();
+});
+
+test('the personal calendar takes the chosen colour', async () => {
+  await launchApp(server, club.member);
+  await pressButton('Personal calendar colour');
+  await pressRole('radio', 'Pink');
+  await waitFor(() => expect(screen.queryAllByRole('radio', { name: 'Pink' }).length).toBe(0));
+  const { items } = await club.member.get('/calendars');
+  expect(items[0].color).toBe('#FF7EB0');
+});
+
+test('an empty schedule leads a new player to a team', async () => {
+  await launchApp(server, await server.signUp('Haru Sano'));
+  await pressButton('Join with code');
+  expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
+});
