@@ -80,3 +80,13 @@ test('an empty schedule leads a new player to a team', async () => {
   await pressButton('Join with code');
   expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
 });
+
+test('a day that is not cached is not shown as empty while offline', async () => {
+  const phone = await launchApp(server, club.member);
+  await pressRole('radio', 'Month');
+  await phone.setOnline(false);
+  await pressButton('Next month');
+  await pressButton('Next month');
+  await pressButton('Wed, Mar 10');
+  expect(await screen.findByText(/not saved on your phone yet/)).toBeOnTheScreen();
+});

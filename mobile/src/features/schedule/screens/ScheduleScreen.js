@@ -92,7 +92,13 @@ const ScheduleScreen = ({ navigation, route }) => {
         onPress={() => navigation.navigate('EventEditor', { day })}
       />
       {openDay && (
-        <DaySheet day={openDay} today={today} events={events} onClose={() => setOpenDay(null)} />
+        <DaySheet
+          query={query}
+          day={openDay}
+          today={today}
+          events={events}
+          onClose={() => setOpenDay(null)}
+        />
       )}
     </Screen>
   );
