@@ -64,7 +64,7 @@ const EventExpenseCard = ({ event }) => {
   const { id: eventId, title: eventTitle, teamId, expenseId } = event;
   const openExpense = () => navigation.navigate('ExpenseDetail', { expenseId }, { pop: true });
 
-  if (event.expense) return <ExpensePreview event={event} onOpen={openExpense} />;
+  if (expenseId && event.expense) return <ExpensePreview event={event} onOpen={openExpense} />;
   if (expenseId) {
     return (
       <Card onPress={openExpense}>
