@@ -43,6 +43,8 @@ const WEEKLY_PRACTICES = [
 ];
 
 const POSTING_LEAD_DAYS = 28;
+// Later practices have no fee yet, so that lines not yet due do not dominate the fees list.
+const FEE_HORIZON_DAYS = 7;
 // null is a member who never answers.
 const ANSWERS = ['yes', 'yes', 'yes', 'yes', 'yes', 'yes', 'no', 'no', 'maybe', null];
 const ANSWER_LEAD_DAYS = [1, 2, 4, 6, 8, 10, 13, 16, 18, 20];
@@ -96,10 +98,12 @@ const planTeamEvent = (sample, team, day, { deadlineDay, ...fields }) => {
 const planPractices = (sample) => {
   const firstDay = getMonthStart(sample.timeline.today, -1);
   const endDay = getMonthStart(sample.timeline.today, 3);
+  const lastFeeDay = addDays(sample.timeline.today, FEE_HORIZON_DAYS);
   const days = listDays(firstDay, countDaysBetween(firstDay, endDay));
   for (const { team, weekday, times, fields } of WEEKLY_PRACTICES) {
     for (const day of days.filter((candidate) => getWeekday(candidate) === weekday)) {
-      planTeamEvent(sample, team, day, { ...fields, ...buildTimeRange(day, ...times) });
+      const expense = day <= lastFeeDay ? fields.expense : undefined;
+      planTeamEvent(sample, team, day, { ...fields, ...buildTimeRange(day, ...times), expense });
     }
   }
 };
