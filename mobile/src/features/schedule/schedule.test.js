@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
 import { createTestClock } from '../../../../test/support/clock.js';
-import { createClubWithPractice, GYM_FEE, PRACTICE } from '../../../../test/support/practices.js';
+import { createClubWithPractice, GYM_FEE } from '../../../../test/support/practices.js';
 
 let server;
 let club;
@@ -48,14 +48,15 @@ test('the next month is loaded before it is opened', async () => {
 });
 
 test('a full month cell counts the events that its day sheet lists', async () => {
-  for (const title of ['Party', 'Meeting']) {
-    await club.admin.post('/events', { ...PRACTICE, title, calendarId: club.team.calendarId });
+  const dates = { allDay: true, start: '2027-01-20', end: '2027-01-21' };
+  for (const title of ['Party', 'Meeting', 'City cup']) {
+    await club.admin.post('/events', { ...dates, title, calendarId: club.team.calendarId });
   }
   await launchApp(server, club.member);
   await pressRole('radio', 'Month');
   await screen.findByText('+2');
-  await pressButton(/Jan \d+ · .*Party/);
-  expect(screen.getAllByRole('button', { name: /\d\d:\d\d–/ })).toHaveLength(3);
+  await pressButton(/^Wed, Jan 20/);
+  expect(screen.getAllByRole('button', { name: 'All day' })).toHaveLength(3);
 });
 
 test('a holiday is named on its day', async () => {
