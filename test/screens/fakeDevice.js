@@ -21,6 +21,7 @@ export const createFakeDevice = ({ token = null, locale = 'en-US' }) => {
     dateTimePicker: { presentation: 'dialog', Picker: FakePicker },
     shareText: jest.fn(async () => {}),
     getLocale: () => locale,
+    setAppearance: jest.fn(),
     links: {
       getInitialUrl: async () => null,
       subscribe: openedLinks.subscribe,

@@ -1,3 +1,4 @@
+import { setAppearance } from './appearance';
 import { getDateTimePicker } from './dateTimePicker';
 import { createKeychain } from './keychain';
 import { links } from './links';
@@ -12,5 +13,6 @@ export const createPhoneDevice = ({ storage }) => ({
   dateTimePicker: getDateTimePicker(),
   shareText,
   getLocale,
+  setAppearance,
   links,
 });

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
@@ -22,6 +22,10 @@ const DisplayProvider = ({ children }) => {
   const i18n = useMemo(() => createI18n(language), [language]);
   const theme = useMemo(() => createTheme(colorScheme, language), [colorScheme, language]);
   const paperTheme = useMemo(() => toPaperTheme(theme), [theme]);
+
+  useEffect(() => {
+    device.setAppearance(appearance);
+  }, [appearance, device]);
 
   return (
     <I18nextProvider i18n={i18n}>
