@@ -27,5 +27,8 @@ export const createBrowserDevice = ({ phoneName, initialUrl }) => ({
   dateTimePicker: { presentation: 'inline', Picker: BrowserDateTimePicker },
   shareText: async (text) => showSystemBanner(text),
   getLocale: () => navigator.language,
+  setAppearance: (appearance) => {
+    document.body.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+  },
   links: { getInitialUrl: async () => initialUrl, subscribe: () => () => {} },
 });

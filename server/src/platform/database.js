@@ -3,6 +3,8 @@ import { raw } from 'sql-template-tag';
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 5000;
+// JIT compilation takes many times longer than these short queries take to run.
+const SESSION_OPTIONS = '-c jit=off';
 
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 const types = new pg.TypeOverrides();
@@ -38,7 +40,13 @@ const createQueryMethods = (connection) => {
 const ignoreError = () => {};
 
 const createPool = (connectionString, max) =>
-  new pg.Pool({ connectionString, max, types, connectionTimeoutMillis: CONNECT_TIMEOUT_MS })
+  new pg.Pool({
+    connectionString,
+    max,
+    types,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    options: SESSION_OPTIONS,
+  })
     .on('error', ignoreError)
     .on('connect', (client) => client.on('error', ignoreError));
 
