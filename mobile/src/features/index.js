@@ -1,6 +1,8 @@
 import { account } from './account';
 import { auth } from './auth';
 import { fees } from './fees';
+import { matches } from './matches';
+import { messages } from './messages';
 import { profile } from './profile';
 import { schedule } from './schedule';
 import { teams } from './teams';
@@ -12,7 +14,9 @@ import { teams } from './teams';
  * - `slices`: Redux slices, persisted on the device.
  * - `createSenders`, `startService`: see `openAccount`.
  */
-export const features = [auth, profile, teams, fees, schedule, account];
+export const features = [auth, profile, teams, messages, fees, schedule, matches, account];
 
 /** A tab is `{name, component, labelKey, icon, useBadgeCount?}`. */
-export const tabs = [schedule, fees, account].flatMap((feature) => feature.tab ?? []);
+export const tabs = [schedule, fees, messages, matches, account].flatMap(
+  (feature) => feature.tab ?? [],
+);

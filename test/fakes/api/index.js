@@ -5,6 +5,8 @@ import { createAdapter } from './adapter.js';
 import { authRoutes } from './auth.js';
 import { feesRoutes } from './fees.js';
 import { createLive } from './live.js';
+import { matchesRoutes } from './matches.js';
+import { messagesRoutes } from './messages.js';
 import { profileRoutes } from './profile.js';
 import { createRouter, validateRequest } from './router.js';
 import { scheduleRoutes } from './schedule.js';
@@ -21,8 +23,10 @@ const matchRoute = createRouter({
   ...authRoutes,
   ...profileRoutes,
   ...teamsRoutes,
+  ...messagesRoutes,
   ...feesRoutes,
   ...scheduleRoutes,
+  ...matchesRoutes,
 });
 
 /**

@@ -11,6 +11,7 @@ export const createStore = () => ({
   teams: new Map(),
   expenses: new Map(),
   events: new Map(),
+  matches: new Map(),
   // The values of these two are Maps keyed by user id.
   paymentsByExpenseId: new Map(),
   answersByEventId: new Map(),

@@ -7,3 +7,6 @@ export { default as fees } from './fees';
 export { default as schedule } from './schedule';
 export { default as calendar } from './calendar';
 export { default as account } from './account';
+export { default as messages } from './messages';
+export { default as matches } from './matches';
+export { default as records } from './records';
