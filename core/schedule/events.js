@@ -52,7 +52,8 @@ const assertValidEvent = (event, calendar, zone) => {
 export const buildEvent = (input, { calendar, zone, actor }) => {
   assertValidEvent(input, calendar, zone);
   const { expense, ...values } = input;
-  return { ...values, createdBy: actor.userId, updatedAt: actor.now.toISOString() };
+  const isPractice = input.isPractice ?? Boolean(calendar.teamId);
+  return { ...values, isPractice, createdBy: actor.userId, updatedAt: actor.now.toISOString() };
 };
 
 /** Returns `event` after a PATCH, validated as a whole. The caller applies `changes.expense`. */

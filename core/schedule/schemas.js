@@ -40,6 +40,7 @@ export const eventValuesSchema = record({
   end: instant().when('allDay', ([allDay]) => afterStart(dayOrInstant(allDay))),
   place: place().default(''),
   note: note().default(''),
+  isPractice: boolean(),
   attendanceEnabled: boolean().default(false),
   responseDeadline: instant().nullable().default(null),
 });
@@ -61,6 +62,7 @@ export const eventChangesSchema = record({
   end: text(40),
   place: place(),
   note: note(),
+  isPractice: boolean(),
   attendanceEnabled: boolean(),
   responseDeadline: instant().nullable(),
   expense: eventExpenseSchema.nullable(),

@@ -10,6 +10,7 @@ CREATE TABLE events (
   end_date date,
   place text NOT NULL DEFAULT '',
   note text NOT NULL DEFAULT '',
+  is_practice boolean NOT NULL DEFAULT false,
   attendance_enabled boolean NOT NULL DEFAULT false,
   response_deadline timestamptz(3),
   -- response_deadline, or else starts_at. Null while attendance is off.

@@ -113,6 +113,7 @@ const planSpecialEvents = (sample) => {
   const tournamentDay = addDays(weekStart, 14);
   planTeamEvent(sample, MAIN_TEAM, tournamentDay, {
     title: '市民卓球大会（団体戦）',
+    isPractice: false,
     ...buildTimeRange(tournamentDay, '08:30', '17:00'),
     place: '記念総合体育館 メインアリーナ',
     note: '8:15に正面入口へ集合してください。ゼッケンと昼食をお忘れなく。',
@@ -143,13 +144,18 @@ const planPersonalEvent = ({ context, timeline, userIds }, login, dayOffset, tim
 
 const planPersonalEvents = (sample) => {
   const rubberChange = { title: 'ラバー貼り替え', place: '駅前の卓球ショップ' };
-  const lesson = { title: '個人レッスン', place: '卓球スタジオ', note: '課題はバックドライブ' };
+  const lesson = {
+    title: '個人レッスン',
+    place: '卓球スタジオ',
+    note: '課題はバックドライブ',
+    isPractice: true,
+  };
   planPersonalEvent(sample, 'organiser', 0, ['17:30', '18:30'], rubberChange);
   planPersonalEvent(sample, 'organiser', 6, ['09:00', '09:30'], { title: '体育館の抽選申込' });
   planPersonalEvent(sample, 'treasurer', 4, ['10:00', '10:30'], { title: '会費の入金' });
   planPersonalEvent(sample, 'member', 3, ['17:30', '18:30'], lesson);
   planPersonalEvent(sample, 'solo', 2, ['12:00', '13:00'], rubberChange);
-  for (const dayOffset of [-14, -7, 0, 7, 14, 21]) {
+  for (const dayOffset of [-56, -42, -35, -28, -21, -14, -7, 0, 7, 14, 21]) {
     planPersonalEvent(sample, 'solo', dayOffset, ['20:00', '21:00'], lesson);
   }
 };

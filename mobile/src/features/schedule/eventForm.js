@@ -18,6 +18,7 @@ const FIELD_GROUPS = [
   ['allDay', 'start', 'end'],
   ['place'],
   ['note'],
+  ['isPractice'],
   ['attendanceEnabled'],
   ['responseDeadline'],
   ['expense'],
@@ -60,6 +61,8 @@ export const getNewEventValues = ({ id, calendarId, day, now }) => {
     end: joinDateTime(day, DEFAULT_END_TIME),
     place: '',
     note: '',
+    // Null follows the calendar: on for a team's, off for the personal one.
+    isPractice: null,
     attendanceEnabled: false,
     responseDeadline: null,
     hasExpense: false,
@@ -83,6 +86,7 @@ export const toFormValues = (event) => {
     end: allDay ? joinDateTime(lastDay, DEFAULT_END_TIME) : toDateTime(event.end),
     place,
     note,
+    isPractice: event.isPractice,
     attendanceEnabled,
     responseDeadline: event.responseDeadline && toDateTime(event.responseDeadline),
     hasExpense: Boolean(expense),
@@ -95,6 +99,7 @@ export const toEventInput = ({ hasExpense, ...values }, isTeamEvent) => ({
   ...values,
   start: values.allDay ? getDay(values.start) : toInstant(values.start),
   end: values.allDay ? addDays(getDay(values.end), 1) : toInstant(values.end),
+  isPractice: values.isPractice ?? isTeamEvent,
   attendanceEnabled: isTeamEvent && values.attendanceEnabled,
   responseDeadline:
     isTeamEvent && values.responseDeadline ? toInstant(values.responseDeadline) : null,

@@ -67,7 +67,8 @@ export const useMonthEvents = (day) => {
   return query;
 };
 
-export const useEvent = (eventId) => useQuery(getEventQuery(useApi(), eventId));
+export const useEvent = (eventId) =>
+  useQuery({ ...getEventQuery(useApi(), eventId), enabled: Boolean(eventId) });
 
 /**
  * Like `useEvent`, with the list's row laid over the detail if the row is newer. Until the detail

@@ -15,6 +15,7 @@ export default {
   answerBy: 'Answer by {{time}}',
   answersClosed: 'Answers closed',
   detailUnavailable: 'Members’ answers and payments could not be loaded. Check your connection.',
+  recordMatch: 'Record match for this day',
   roster: {
     answeredBy: 'Answered by {{name}}',
     editHint: 'Tap a member to answer for them.',
@@ -36,6 +37,9 @@ export default {
     end: { label: 'Ends', date: 'End date', time: 'End time' },
     place: 'Place',
     note: 'Note',
+    practice: 'Count as practice',
+    practiceHint: 'Its hours are added to your record',
+    teamPracticeHint: 'Its hours are added for those who answer Yes',
     attendance: 'Attendance confirmation',
     attendanceHint: 'Members answer with one tap',
     deadline: {

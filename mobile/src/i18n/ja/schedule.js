@@ -15,6 +15,7 @@ export default {
   answerBy: '{{time}} 締切',
   answersClosed: '受付終了',
   detailUnavailable: 'メンバーの出欠と集金状況を読み込めませんでした。通信状況をご確認ください。',
+  recordMatch: 'この日の試合を記録',
   roster: {
     answeredBy: '{{name}}さんが代理で回答',
     editHint: '名前をタップすると代理で回答できます。',
@@ -37,6 +38,9 @@ export default {
     end: { label: '終了', date: '終了日', time: '終了時刻' },
     place: '場所',
     note: 'メモ',
+    practice: '練習として記録',
+    practiceHint: '成績の練習時間に加算されます',
+    teamPracticeHint: '参加と回答した人の練習時間に加算されます',
     attendance: '出欠確認',
     attendanceHint: 'メンバーはワンタップで回答できます',
     deadline: {

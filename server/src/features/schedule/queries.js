@@ -10,7 +10,7 @@ const EVENT_COLUMNS = sql`
   e.id, e.calendar_id AS "calendarId", e.title, e.start_date IS NOT NULL AS "allDay",
   coalesce(e.start_date::text, ${selectIsoInstant('e.starts_at')}) AS start,
   coalesce(e.end_date::text, ${selectIsoInstant('e.ends_at')}) AS "end",
-  e.place, e.note, e.attendance_enabled AS "attendanceEnabled",
+  e.place, e.note, e.is_practice AS "isPractice", e.attendance_enabled AS "attendanceEnabled",
   ${selectIsoInstant('e.response_deadline')} AS "responseDeadline",
   ${selectIsoInstant('e.answers_close_at')} AS "answersCloseAt",
   e.created_by AS "createdBy", ${selectIsoInstant('e.updated_at')} AS "updatedAt",
@@ -67,17 +67,18 @@ export const countEventsStartingIn = async (db, calendarId, { from, to }) => {
 export const upsertEvent = (db, event) =>
   db.execute(sql`
     INSERT INTO events (id, calendar_id, title, starts_at, ends_at, start_date, end_date, place,
-      note, attendance_enabled, response_deadline, answers_close_at, created_by, updated_at)
+      note, is_practice, attendance_enabled, response_deadline, answers_close_at, created_by,
+      updated_at)
     VALUES (${event.id}, ${event.calendarId}, ${event.title}, ${event.startsAt}, ${event.endsAt},
       ${event.allDay ? event.start : null}, ${event.allDay ? event.end : null}, ${event.place},
-      ${event.note}, ${event.attendanceEnabled}, ${event.responseDeadline},
+      ${event.note}, ${event.isPractice}, ${event.attendanceEnabled}, ${event.responseDeadline},
       ${event.answersCloseAt}, ${event.createdBy}, ${event.updatedAt})
     ON CONFLICT (id) DO UPDATE
     SET title = excluded.title, starts_at = excluded.starts_at, ends_at = excluded.ends_at,
       start_date = excluded.start_date, end_date = excluded.end_date, place = excluded.place,
       note = excluded.note, attendance_enabled = excluded.attendance_enabled,
       response_deadline = excluded.response_deadline, answers_close_at = excluded.answers_close_at,
-      updated_at = excluded.updated_at`);
+      is_practice = excluded.is_practice, updated_at = excluded.updated_at`);
 
 export const deleteEvent = (db, eventId) =>
   db.execute(sql`DELETE FROM events WHERE id = ${eventId}`);

@@ -34,7 +34,10 @@ const EventForm = ({
     onSubmit,
     onSuccess,
   });
-  const [calendarId, allDay] = useWatch({ control: form.control, name: ['calendarId', 'allDay'] });
+  const [calendarId, allDay, isPractice] = useWatch({
+    control: form.control,
+    name: ['calendarId', 'allDay', 'isPractice'],
+  });
   const hasCalendarChoice = calendars.some(({ id }) => id !== calendarId);
 
   const changeStart = (start) => {
@@ -85,6 +88,20 @@ const EventForm = ({
       />
       <Field form={form} name="place" label={t('schedule.editor.place')} />
       {isTeamCalendar(calendarId) && <TeamEventFields form={form} />}
+      {!allDay && (
+        <Field
+          form={form}
+          name="isPractice"
+          as={ToggleRow}
+          label={t('schedule.editor.practice')}
+          hint={t(
+            isTeamCalendar(calendarId)
+              ? 'schedule.editor.teamPracticeHint'
+              : 'schedule.editor.practiceHint',
+          )}
+          value={isPractice ?? isTeamCalendar(calendarId)}
+        />
+      )}
       <Field form={form} name="note" label={t('schedule.editor.note')} multiline />
       {onDelete && (
         <Button

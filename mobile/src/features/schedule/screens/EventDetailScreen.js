@@ -9,6 +9,7 @@ import EventExpenseCard from '../../fees/components/EventExpenseCard';
 import AttendanceSection from '../components/AttendanceSection';
 import DetailPlaceholder from '../components/DetailPlaceholder';
 import EventSummaryCard from '../components/EventSummaryCard';
+import RecordMatchButton from '../components/RecordMatchButton';
 import RefusedAnswerNotice from '../components/RefusedAnswerNotice';
 import { useEventOrCachedRow } from '../queries';
 import { useScheduleLabels } from '../useScheduleLabels';
@@ -41,6 +42,7 @@ const EventDetailScreen = ({ navigation, route }) => {
             <>
               <EventSummaryCard event={event} />
               {event.attendanceEnabled && <AttendanceSection event={event} />}
+              <RecordMatchButton event={event} />
               {event.roster ? (
                 <EventExpenseCard event={event} />
               ) : (
