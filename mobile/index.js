@@ -5,7 +5,10 @@ import { AppRegistry } from 'react-native';
 import App from './App';
 import appConfig from './app.json';
 import { createPhoneDevice } from './src/device';
+import { startCrashReporting } from './src/device/crashReporting';
 import { createServices } from './src/services/createServices';
+
+startCrashReporting();
 
 const storage = createAsyncStorage('takkyu-biyori');
 const device = createPhoneDevice({ storage });

@@ -5,6 +5,7 @@ const TRANSFORMED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
+  '@notifee',
   '@reduxjs',
   'react-redux',
   'immer',

@@ -1,4 +1,5 @@
 import BrowserDateTimePicker from './BrowserDateTimePicker';
+import { createBrowserPushGateway } from './browserPushGateway';
 import { showSystemBanner } from './systemBanner';
 
 const createKeychain = (storageKey) => ({
@@ -20,12 +21,23 @@ const pickPhoto = () =>
     input.click();
   });
 
+const shareFile = async ({ fileName, mimeType, text }) => {
+  const link = document.createElement('a');
+  link.download = fileName;
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.click();
+  URL.revokeObjectURL(link.href);
+};
+
 /** The browser's implementation of the interface in mobile/src/device. */
-export const createBrowserDevice = ({ phoneName, initialUrl }) => ({
+export const createBrowserDevice = ({ phoneName, initialUrl, notificationPermission }) => ({
   keychain: createKeychain(`${phoneName}/token`),
   pickPhoto,
   dateTimePicker: { presentation: 'inline', Picker: BrowserDateTimePicker },
   shareText: async (text) => showSystemBanner(text),
+  shareFile,
+  pushGateway: createBrowserPushGateway(notificationPermission),
+  reportError: (error) => window.reportError(error),
   getLocale: () => navigator.language,
   setAppearance: (appearance) => {
     document.body.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;

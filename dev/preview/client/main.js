@@ -10,7 +10,11 @@ const phoneName = `phone-${parameters.get('phone') ?? 1}`;
 const services = createServices({
   serverUrl: `${location.origin}/api`,
   storage: createAsyncStorage(phoneName),
-  device: createBrowserDevice({ phoneName, initialUrl: parameters.get('link') }),
+  device: createBrowserDevice({
+    phoneName,
+    initialUrl: parameters.get('link'),
+    notificationPermission: parameters.get('notifications') === 'denied' ? 'denied' : 'granted',
+  }),
 });
 
 createRoot(document.getElementById('root')).render(<App services={services} />);

@@ -33,6 +33,7 @@
 
 html {
   display: flex;
+  flex-direction: column-reverse;
   height: 100%;
   /* Otherwise the body's overflow propagates to the viewport, and its corners do not clip. */
   overflow: hidden;
@@ -44,6 +45,8 @@ body {
   margin: auto;
   overflow: hidden;
   background: #000;
+  /* A transform makes the body the containing block of fixed elements such as modals. */
+  transform: translateZ(0);
 }
 #root {
   display: flex;
@@ -62,21 +65,33 @@ textarea {
     width: 390px;
     height: min(844px, 100%);
     border-radius: 24px;
-    /* A transform makes the body the containing block of fixed elements such as modals. */
-    transform: translateZ(0);
+  }
+}
+
+.system-banners {
+  display: grid;
+  flex: none;
+  align-self: center;
+  width: min(390px, 100%);
+  max-height: 20%;
+  overflow-y: auto;
+}
+@media (min-width: 1000px) {
+  .system-banners {
+    position: fixed;
+    inset: 0 0 auto auto;
+    width: 300px;
+    max-height: 100%;
   }
 }
 
 .system-banner {
-  position: fixed;
-  inset: 8px 8px auto;
-  z-index: 10000;
+  margin: 4px 8px;
   padding: 12px 16px;
   border: 0;
   border-radius: 16px;
   background: #e9ebef;
   color: #111418;
-  box-shadow: 0 4px 16px #0008;
   font:
     14px/1.4 system-ui,
     sans-serif;

@@ -1,10 +1,12 @@
 import { setAppearance } from './appearance';
+import { reportError } from './crashReporting';
 import { getDateTimePicker } from './dateTimePicker';
 import { createKeychain } from './keychain';
 import { links } from './links';
 import { getLocale } from './locale';
 import { pickPhoto } from './photoPicker';
-import { shareText } from './share';
+import { createPushGateway } from './pushGateway';
+import { shareFile, shareText } from './share';
 
 /** Builds the adapters over the phone's native modules. `storage` is an AsyncStorage instance. */
 export const createPhoneDevice = ({ storage }) => ({
@@ -12,6 +14,9 @@ export const createPhoneDevice = ({ storage }) => ({
   pickPhoto,
   dateTimePicker: getDateTimePicker(),
   shareText,
+  shareFile,
+  pushGateway: createPushGateway({ storage, reportError }),
+  reportError,
   getLocale,
   setAppearance,
   links,

@@ -1,0 +1,11 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+
+const hasIosFirebaseConfig = existsSync(path.join(__dirname, 'ios/GoogleService-Info.plist'));
+
+module.exports = {
+  // Crashlytics' symbol upload phase fails the build without GoogleService-Info.plist.
+  dependencies: hasIosFirebaseConfig
+    ? {}
+    : { '@react-native-firebase/crashlytics': { platforms: { ios: { scriptPhases: [] } } } },
+};
