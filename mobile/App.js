@@ -5,17 +5,26 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
+import ErrorBoundary from './src/components/ErrorBoundary';
 import FeedbackProvider from './src/components/FeedbackProvider';
 import DisplayProvider from './src/features/auth/components/DisplayProvider';
+import { selectActiveUserId } from './src/features/auth/sessionSlice';
 import RootNavigator from './src/navigation/RootNavigator';
 import { ServicesContext } from './src/services/context';
 import { createQueryClient } from './src/services/queryClient';
+import { scopeStorage } from './src/services/scopeStorage';
 import { createStore } from './src/store/createStore';
 
 /** `services` is `{api, chat, device, network, storage, tokenStore}`, built by the entry point. */
 const App = ({ services }) => {
   const [{ store, persistor }] = useState(() => createStore(services.storage));
   const [queryClient] = useState(() => createQueryClient(services.network));
+
+  const clearQueryCache = async () => {
+    const userId = selectActiveUserId(store.getState());
+    await scopeStorage(services.storage, `account/${userId}/cache/`).clearEntries();
+    queryClient.removeQueries();
+  };
 
   return (
     <GestureHandlerRootView>
@@ -26,9 +35,11 @@ const App = ({ services }) => {
               <SafeAreaProvider>
                 <KeyboardProvider>
                   <DisplayProvider>
-                    <FeedbackProvider>
-                      <RootNavigator />
-                    </FeedbackProvider>
+                    <ErrorBoundary services={services} onClearCache={clearQueryCache}>
+                      <FeedbackProvider>
+                        <RootNavigator />
+                      </FeedbackProvider>
+                    </ErrorBoundary>
                   </DisplayProvider>
                 </KeyboardProvider>
               </SafeAreaProvider>

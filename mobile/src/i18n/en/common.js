@@ -51,6 +51,13 @@ export default {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  recovery: {
+    title: 'This screen could not be shown',
+    message:
+      'Anything waiting to be sent is safe. If this happens again, reload the data while you have a connection.',
+    restart: 'Back to start',
+    reload: 'Reload data',
+  },
   errors: {
     unknown: 'Something went wrong. Please try again.',
     invalidInput: 'Check what you entered.',

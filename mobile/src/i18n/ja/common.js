@@ -51,6 +51,13 @@ export default {
     confirm: '破棄する',
     cancel: '入力を続ける',
   },
+  recovery: {
+    title: '画面を表示できません',
+    message:
+      '送信待ちの内容は残っています。何度も起きるときは、電波の届く場所でデータを読み込み直してください。',
+    restart: '最初の画面に戻る',
+    reload: 'データを読み込み直す',
+  },
   errors: {
     unknown: '問題が起きました。もう一度お試しください。',
     invalidInput: '入力内容を確認してください。',
