@@ -8,6 +8,8 @@ CREATE TABLE users (
   rubber text NOT NULL DEFAULT '',
   region text,
   region_detail text NOT NULL DEFAULT '',
+  -- Written with the profile, from buildSearchText in core/profile/search.js.
+  search_text text NOT NULL DEFAULT '',
   discoverable boolean NOT NULL DEFAULT false,
   -- The secret in the photo's address. A new photo gets a new one.
   photo_id uuid UNIQUE,

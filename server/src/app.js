@@ -11,7 +11,7 @@ import { createLimits } from './platform/limits.js';
 import { createLive } from './platform/live.js';
 import { loggerOptions, logRequest } from './platform/logging.js';
 import { requireSession } from './platform/sessions.js';
-import { authenticateSockets, openSockets } from './platform/sockets.js';
+import { authenticateSockets, handleSocketEvents, openSockets } from './platform/sockets.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
 
@@ -45,6 +45,7 @@ export const buildApp = ({ db, mailer, clock, settings }) => {
   const limits = createLimits(db, settings);
   const context = { db, mailer, clock, settings, limits, live: createLive(io), log: app.log };
   authenticateSockets(io, context, features);
+  handleSocketEvents(io, context, features);
 
   app.decorate('context', context);
   app.decorateRequest('userId', '');
@@ -70,7 +71,11 @@ export const buildApp = ({ db, mailer, clock, settings }) => {
   app.addHook('onReady', async () => {
     stopJobs = await startJobs(context, features);
   });
-  app.addHook('onClose', async () => stopJobs?.());
+  // onClose hooks run in reverse order, so the fan-out is still open for the flush.
+  app.addHook('onClose', async () => {
+    await stopJobs?.();
+    context.live.flushChanges();
+  });
 
   return app;
 };

@@ -9,14 +9,7 @@ import { createUserFactory } from '../support/users.js';
 /** Gives the fake the same test interface as `startTestServer`. */
 const createFakeBackend = () => {
   const clock = createTestClock();
-  const { adapter, subscribe, inbox } = createFakeApi({ clock });
-  const connect = async (user) => {
-    const receivedEvents = [];
-    subscribe(({ userId, event, payload }) => {
-      if (userId === user.id) receivedEvents.push([event, payload]);
-    });
-    return { receivedEvents };
-  };
+  const { adapter, connect, inbox } = createFakeApi({ clock });
   return {
     ...createUserFactory({ adapter }),
     clock,

@@ -1,9 +1,17 @@
 import { EventEmitter } from 'node:events';
+import { ApiError } from '@takkyu/core/common/ApiError.js';
+import { commonErrors } from '@takkyu/core/common/errors.js';
 
-/** An in-process chat connection that forwards the events of `fakeApi` for `getUserId()`. */
+const ACK_TIMEOUT_MS = 10_000;
+
+/**
+ * An in-process chat connection to `fakeApi` for `getUserId()`. After `setReceiving(false)`, events
+ * still reach the server, but its acknowledgements and broadcasts are lost.
+ */
 export const createFakeChat = ({ fakeApi, network, getUserId }) => {
   const events = new EventEmitter();
   let isConnected = false;
+  let isReceiving = true;
 
   const subscribe = (event, listener) => {
     events.on(event, listener);
@@ -13,7 +21,7 @@ export const createFakeChat = ({ fakeApi, network, getUserId }) => {
   };
 
   fakeApi.subscribe(({ userId, event, payload }) => {
-    if (isConnected && userId === getUserId()) events.emit(event, payload);
+    if (isConnected && isReceiving && userId === getUserId()) events.emit(event, payload);
   });
 
   return {
@@ -23,6 +31,19 @@ export const createFakeChat = ({ fakeApi, network, getUserId }) => {
       if (isConnected || !network.isOnline()) return;
       isConnected = true;
       events.emit('connect');
+    },
+    emitWithAck: async (event, payload) => {
+      if (!isConnected) throw commonErrors.offline();
+      const acknowledgement = fakeApi.handleSocketEvent(getUserId(), event, payload);
+      if (!isReceiving) {
+        await new Promise((resolve) => setTimeout(resolve, ACK_TIMEOUT_MS));
+        throw commonErrors.timeout();
+      }
+      if (acknowledgement.error) throw new ApiError(acknowledgement.error);
+      return acknowledgement;
+    },
+    setReceiving: (value) => {
+      isReceiving = value;
     },
     disconnect: () => {
       isConnected = false;

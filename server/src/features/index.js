@@ -6,5 +6,5 @@ import { profile } from './profile/index.js';
 import { schedule } from './schedule/index.js';
 import { teams } from './teams/index.js';
 
-/** Each feature has `routes`, and optionally `tasks`, `cron` and `listRooms`. */
+/** Each feature has `routes`, and optionally `tasks`, `cron`, `listRooms` and `socketHandlers`. */
 export const features = [auth, profile, teams, messages, fees, schedule, matches];

@@ -13,6 +13,13 @@ export const createFanOut = ({ db, log, onGap }) => {
   let hasListened = false;
   let releaseListener = () => {};
 
+  const runningQueries = new Set();
+  const runQuery = (...queryArguments) => {
+    const query = pool.query(...queryArguments).finally(() => runningQueries.delete(query));
+    runningQueries.add(query);
+    return query;
+  };
+
   // The adapter never releases a listener whose connection dropped, which would drain the pool.
   const connectListener = async () => {
     const client = await pool.connect();
@@ -32,11 +39,13 @@ export const createFanOut = ({ db, log, onGap }) => {
 
   return {
     adapter: createAdapter(
-      { query: (...args) => pool.query(...args), connect: connectListener },
+      { query: runQuery, connect: connectListener },
       { payloadThreshold: PAYLOAD_THRESHOLD, errorHandler: (err) => log.warn({ err }) },
     ),
-    close: () => {
+    close: async () => {
       releaseListener();
+      // pool.end() would drop the broadcasts that are still waiting for a connection.
+      await Promise.allSettled(runningQueries);
       return pool.end();
     },
   };

@@ -8,22 +8,30 @@ export const rooms = {
 
 /** Broadcasts to connected clients on every process. Call these only after the commit. */
 export const createLive = (io) => {
-  const pendingKeys = new Set();
+  const pendingChanges = new Map();
+
+  const emitChange = (key) => {
+    const { room, change, timer } = pendingChanges.get(key);
+    clearTimeout(timer);
+    pendingChanges.delete(key);
+    io.to(room).emit('changed', change);
+  };
 
   // Identical changes within CHANGE_BATCH_MS are coalesced into one "changed" event.
   const notifyRoom = (room, area, id) => {
     const key = `${room} ${area} ${id}`;
-    if (pendingKeys.has(key)) return;
-    pendingKeys.add(key);
-    setTimeout(() => {
-      pendingKeys.delete(key);
-      io.to(room).emit('changed', { area, id });
-    }, CHANGE_BATCH_MS).unref();
+    if (pendingChanges.has(key)) return;
+    const timer = setTimeout(() => emitChange(key), CHANGE_BATCH_MS).unref();
+    pendingChanges.set(key, { room, change: { area, id }, timer });
   };
 
   return {
     notifyTeam: (teamId, area, id) => notifyRoom(rooms.team(teamId), area, id),
     notifyUser: (userId, area, id) => notifyRoom(rooms.user(userId), area, id),
+    /** Emits the batched changes now. */
+    flushChanges: () => {
+      for (const key of pendingChanges.keys()) emitChange(key);
+    },
     emitToUser: (userId, event, payload) => io.to(rooms.user(userId)).emit(event, payload),
     joinTeam: (userId, teamId) => io.in(rooms.user(userId)).socketsJoin(rooms.team(teamId)),
     leaveTeam: (userId, teamId) => io.in(rooms.user(userId)).socketsLeave(rooms.team(teamId)),

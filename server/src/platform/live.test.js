@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { flushChanges, startTestServer, waitForChange } from '../../../test/support/server.js';
 import { waitUntil } from '../../../test/support/waitUntil.js';
+import { serve } from '../serve.js';
 
 // Requests go to `server` and sockets connect to `otherInstance`.
 const server = await startTestServer();
@@ -45,6 +46,19 @@ test('identical changes in one batch are sent once', async () => {
   await waitForChange(socket, 'schedule', user.id);
   await flushChanges(server, socket, user);
   assert.equal(listChanges(socket, 'schedule').length, 1);
+});
+
+test('an instance that stops sends its batched changes first', async () => {
+  const user = await server.signUp();
+  const socket = await server.connect(user);
+  const stoppingInstance = await serve(server.environment, server.clock);
+  const changeCount = 10;
+  for (let index = 0; index < changeCount; index += 1) {
+    stoppingInstance.context.live.notifyUser(user.id, 'schedule', index);
+  }
+  await stoppingInstance.stop();
+  await flushChanges(server, socket, user);
+  assert.equal(listChanges(socket, 'schedule').length, changeCount);
 });
 
 test('sign-out disconnects the socket on another instance', async () => {

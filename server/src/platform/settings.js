@@ -10,6 +10,7 @@ const schema = {
     DATABASE_URL: { type: 'string', pattern: '^postgres(ql)?://' },
     SMTP_URL: { type: 'string', pattern: '^smtps?://' },
     MAIL_FROM: { type: 'string', pattern: '.@.' },
+    REPORT_MAIL_TO: { type: 'string', pattern: '.@.' },
     HOST: { type: 'string', default: '127.0.0.1' },
     PORT: { type: 'integer', minimum: 0, maximum: 65535, default: 4000 },
     PUBLIC_URL: { type: 'string', pattern: '^https?://' },
@@ -52,5 +53,9 @@ export const readSettings = (environment) => {
   assertUrl('SMTP_URL', settings.SMTP_URL);
   assertTimeZone(settings.TIME_ZONE);
   assertProxyAddresses(settings.TRUST_PROXY);
-  return { ...settings, PUBLIC_URL: publicUrl.replace(/\/$/, '') };
+  return {
+    ...settings,
+    REPORT_MAIL_TO: settings.REPORT_MAIL_TO ?? settings.MAIL_FROM,
+    PUBLIC_URL: publicUrl.replace(/\/$/, ''),
+  };
 };

@@ -11,6 +11,7 @@ const REQUIRED_SETTINGS = {
 test('optional settings have defaults', () => {
   assert.deepEqual(readSettings(REQUIRED_SETTINGS), {
     ...REQUIRED_SETTINGS,
+    REPORT_MAIL_TO: 'hello@example.com',
     HOST: '127.0.0.1',
     PORT: 4000,
     PUBLIC_URL: 'http://127.0.0.1:4000',

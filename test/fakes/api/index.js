@@ -1,5 +1,6 @@
 import { ApiError } from '@takkyu/core/common/ApiError.js';
 import { commonErrors } from '@takkyu/core/common/errors.js';
+import { validateInput } from '@takkyu/core/common/validation.js';
 import { AxiosError } from 'axios';
 import { createAdapter } from './adapter.js';
 import { authRoutes } from './auth.js';
@@ -7,6 +8,7 @@ import { feesRoutes } from './fees.js';
 import { createLive } from './live.js';
 import { matchesRoutes } from './matches.js';
 import { messagesRoutes } from './messages.js';
+import { socketHandlers } from './messageSending.js';
 import { profileRoutes } from './profile.js';
 import { createRouter, validateRequest } from './router.js';
 import { scheduleRoutes } from './schedule.js';
@@ -34,6 +36,8 @@ const matchRoute = createRouter({
  * - `adapter`: an axios adapter.
  * - `setMode(mode)`: one of MODES. "unauthorized" and "forbidden" do not affect public routes.
  * - `subscribe(listener)`: reports `{userId, event, payload}`, and returns its unsubscribe function.
+ * - `connect(user)`: a socket with `emitWithAck` and `receivedEvents`, as the test server gives.
+ * - `handleSocketEvent(userId, event, payload)`: returns the acknowledgement.
  * - `requests`: `{method, url, query, body}` of each call. `url` is the path without the query.
  * - `inbox`: `{to, text}` of each mail. `text` is the mailed code.
  */
@@ -80,5 +84,32 @@ export const createFakeApi = ({ clock = { now: () => new Date() } } = {}) => {
     }
   });
 
-  return { adapter, setMode, subscribe: context.live.subscribe, requests, inbox: context.inbox };
+  const handleSocketEvent = (userId, event, payload) => {
+    const { schema, handle } = socketHandlers[event];
+    try {
+      return handle(context, userId, validateInput(schema, payload));
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      return { error: error.toJSON() };
+    }
+  };
+
+  const connect = (user) => {
+    const receivedEvents = [];
+    context.live.subscribe(({ userId, event, payload }) => {
+      if (userId === user.id) receivedEvents.push([event, payload]);
+    });
+    const emitWithAck = async (event, payload) => handleSocketEvent(user.id, event, payload);
+    return { receivedEvents, emitWithAck };
+  };
+
+  return {
+    adapter,
+    setMode,
+    connect,
+    handleSocketEvent,
+    subscribe: context.live.subscribe,
+    requests,
+    inbox: context.inbox,
+  };
 };

@@ -9,6 +9,9 @@ export const createStore = () => ({
   resetCodesByEmail: new Map(),
   calendars: new Map(),
   teams: new Map(),
+  conversations: new Map(),
+  blockKeys: new Set(),
+  reports: new Map(),
   expenses: new Map(),
   events: new Map(),
   matches: new Map(),
@@ -18,6 +21,16 @@ export const createStore = () => ({
 });
 
 export const listRows = (table) => Array.from(table.values());
+
+/** Returns one page of `rows`. The fake's cursor is an offset. */
+export const paginateRows = (rows, { cursor, limit }) => {
+  const startIndex = Number(cursor ?? 0);
+  const endIndex = startIndex + limit;
+  return {
+    items: rows.slice(startIndex, endIndex),
+    next: endIndex < rows.length ? String(endIndex) : null,
+  };
+};
 
 /** Runs `create(id)` unless `id` was used by an earlier create, and returns `id`. */
 export const createOnce = (store, givenId, create) => {

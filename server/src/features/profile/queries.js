@@ -1,3 +1,4 @@
+import { buildSearchText } from '@takkyu/core/profile/search.js';
 import sql from 'sql-template-tag';
 
 export const lockUser = (db, userId) =>
@@ -9,7 +10,7 @@ export const updateProfile = (db, profile) =>
     SET display_name = ${profile.displayName}, play_style = ${profile.playStyle},
       racket = ${profile.racket}, rubber = ${profile.rubber}, region = ${profile.region},
       region_detail = ${profile.regionDetail}, discoverable = ${profile.discoverable},
-      language = ${profile.language}
+      language = ${profile.language}, search_text = ${buildSearchText(profile)}
     WHERE id = ${profile.id}`);
 
 export const listTeamIds = async (db, userId) => {
