@@ -40,7 +40,7 @@ export const useSignOut = () => {
   const clearSession = useClearSession();
 
   return async () => {
-    const count = outbox.listItems().length;
+    const count = outbox.countUserItems();
     const isConfirmed = await confirmAction({
       title: t('auth.signOut.title'),
       message: count > 0 ? t('auth.signOut.unsent', { count }) : t('auth.signOut.message'),

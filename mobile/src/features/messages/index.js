@@ -1,1 +1,34 @@
-export const messages = {};
+import { messagesSlice } from './messagesSlice';
+import { createMessageSender, createReadMarkerSender, startMessageSync } from './messageSync';
+import BlockedPlayersScreen from './screens/BlockedPlayersScreen';
+import ConversationScreen from './screens/ConversationScreen';
+import MessagesScreen from './screens/MessagesScreen';
+import NewMessageScreen from './screens/NewMessageScreen';
+import PlayerProfileScreen from './screens/PlayerProfileScreen';
+import PlayerSearchScreen from './screens/PlayerSearchScreen';
+import ReportScreen from './screens/ReportScreen';
+import { useUnreadTotal } from './useConversationRows';
+
+export const messages = {
+  tab: {
+    name: 'Messages',
+    component: MessagesScreen,
+    labelKey: 'messages.title',
+    icon: 'message-text',
+    useBadgeCount: useUnreadTotal,
+  },
+  screens: {
+    Conversation: ConversationScreen,
+    NewMessage: NewMessageScreen,
+    PlayerSearch: PlayerSearchScreen,
+    PlayerProfile: PlayerProfileScreen,
+    BlockedPlayers: BlockedPlayersScreen,
+    Report: ReportScreen,
+  },
+  slices: [messagesSlice],
+  createSenders: (context) => ({
+    message: createMessageSender(context),
+    readMarker: createReadMarkerSender(context),
+  }),
+  startService: startMessageSync,
+};

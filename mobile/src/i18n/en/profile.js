@@ -1,6 +1,7 @@
 export default {
   title: 'Profile',
   edit: 'Edit profile',
+  view: 'View profile',
   setup: {
     title: 'Your profile',
     prompt: 'Only your name is needed. You can add the rest later.',

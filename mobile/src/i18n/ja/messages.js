@@ -1,1 +1,80 @@
-export default {};
+export default {
+  title: 'メッセージ',
+  new: '新規',
+  message: 'メッセージ',
+  sendTo: 'メッセージを送る',
+  send: '送信',
+  retry: '再送',
+  menu: 'メニュー',
+  today: '今日',
+  yesterday: '昨日',
+  ownPrefix: '自分：',
+  unknownPlayer: 'プレーヤー',
+  loadOlder: '以前のメッセージを表示',
+  offline: 'オフラインです。つながり次第、送信します。',
+  unavailable: 'この相手はメッセージを受け取れません。',
+  statuses: { pending: '送信待ち', sent: '送信済み', failed: '送信失敗' },
+  empty: {
+    title: 'メッセージはありません',
+    message: 'チームの仲間に連絡したり、近くの練習相手を探したりできます。',
+  },
+  emptyThread: { title: 'まずはごあいさつから', message: '下の欄からメッセージを送れます。' },
+  discard: {
+    title: '未送信のメッセージを削除しますか？',
+    message: '入力した文章は元に戻せません。',
+  },
+  picker: {
+    title: '新しいメッセージ',
+    teammates: 'メンバー',
+    team: 'チーム',
+    filter: '名前で絞り込む',
+    empty: '該当するメンバーがいません。',
+  },
+  search: {
+    title: 'プレーヤーを探す',
+    hint: '地域・戦型・名前で検索',
+    text: '名前・活動エリア',
+    allRegions: 'すべての地域',
+    allStyles: 'すべての戦型',
+    emptyTitle: '見つかりませんでした',
+    emptyMessage: '条件を減らしてみてください。検索への表示をオンにしている人だけが表示されます。',
+  },
+  block: {
+    label: 'ブロック',
+    undo: 'ブロック解除',
+    title: '{{name}}さんをブロックしますか？',
+    message:
+      'お互いにメッセージを送れなくなり、検索にも表示されなくなります。チームの予定や集金はそのままです。',
+    notice: 'この相手をブロックしています。',
+  },
+  blocked: {
+    title: 'ブロックリスト',
+    hint: 'ブロックした相手の確認と解除',
+    emptyTitle: 'ブロック中の人はいません',
+    emptyMessage: '相手のプロフィールやメッセージの画面からブロックできます。',
+  },
+  report: {
+    title: '通報',
+    prompt:
+      'この相手との最近のメッセージ（最大{{max}}件）を添えて、運営に通報します。相手には通知されません。',
+    reason: '理由',
+    reasons: {
+      harassment: '嫌がらせ・脅迫',
+      spam: '迷惑メッセージ・勧誘',
+      inappropriate: '不適切な内容',
+      other: 'その他',
+    },
+    note: '詳しい内容（任意）',
+    submit: '通報する',
+    done: '通報を受け付けました。',
+  },
+  errors: {
+    targetIsSelf: '自分以外の相手を選んでください。',
+    messagingBlocked: 'この相手にはメッセージを送れません。',
+    recipientHasNoAccount: 'このメンバーはアプリを使っていません。',
+    tooManyUnanswered: '返信があるまで、送れるのは24時間に{{max}}通までです。',
+    tooManyNewContacts:
+      '初めての相手に送れるのは、24時間に{{max}}人までです。時間をおいてお試しください。',
+    tooManyReports: '通報の回数が上限に達しました。明日もう一度お試しください。',
+  },
+};

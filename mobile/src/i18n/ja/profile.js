@@ -1,6 +1,7 @@
 export default {
   title: 'プロフィール',
   edit: 'プロフィールを編集',
+  view: 'プロフィールを見る',
   setup: {
     title: 'プロフィール',
     prompt: '必要なのはお名前だけです。ほかの項目はあとから入力できます。',

@@ -13,6 +13,7 @@ const MAX_RETRY_DELAY_MS = 60_000;
  * - `getGroupKey(payload)`: the items of a group are sent one at a time, in order.
  * - `send(payload, stamp)`: must be idempotent, since an item is resent until acknowledged.
  * - `isRetryable(error)`, optional: other errors mark the item failed. Default `isTransientError`.
+ * - `isAutomatic`, optional: the user did not enter these items, so `countUserItems` omits them.
  */
 export const openOutbox = async ({ storage, senders }) => {
   const store = await openOutboxStore(storage);
@@ -79,6 +80,7 @@ export const openOutbox = async ({ storage, senders }) => {
     subscribe: store.subscribe,
     listItems: store.listItems,
     findItem: store.findItem,
+    countUserItems: () => store.listItems().filter(({ kind }) => !senders[kind].isAutomatic).length,
     flush,
     /** Resolves once the item is stored, and rejects if storage fails. */
     enqueueItem: async (kind, payload) => {

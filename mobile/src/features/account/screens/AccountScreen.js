@@ -27,6 +27,12 @@ const AccountScreen = ({ navigation }) => {
             subtitle={t('auth.changePassword.hint')}
             onPress={() => navigation.navigate('ChangePassword')}
           />
+          <SettingsRow
+            icon="cancel"
+            title={t('messages.blocked.title')}
+            subtitle={t('messages.blocked.hint')}
+            onPress={() => navigation.navigate('BlockedPlayers')}
+          />
         </Column>
       </ScrollBody>
     </Screen>

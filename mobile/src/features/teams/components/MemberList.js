@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { isAdmin } from '@takkyu/core/teams/roles.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,9 @@ const MemberList = ({ team, actions, header, footer }) => {
   const { userId } = useAccount();
   const membersQuery = useMembers(team.id);
   const [selectedMember, setSelectedMember] = useState(null);
-  const canManage = isAdmin(team.role);
+  const navigation = useNavigation();
+  const openProfile = (member) => navigation.navigate('PlayerProfile', { userId: member.userId });
+  const selectMember = isAdmin(team.role) ? setSelectedMember : openProfile;
 
   const renderMember = ({ item: member }) => (
     <PersonRow
@@ -30,10 +33,10 @@ const MemberList = ({ team, actions, header, footer }) => {
       trailing={
         <>
           <RoleBadge role={member.role} />
-          {canManage && <Icon name="chevron-right" size={20} color="secondary" />}
+          <Icon name="chevron-right" size={20} color="secondary" />
         </>
       }
-      onPress={canManage ? () => setSelectedMember(member) : undefined}
+      onPress={() => selectMember(member)}
     />
   );
 
@@ -51,6 +54,7 @@ const MemberList = ({ team, actions, header, footer }) => {
         <MemberSheet
           member={selectedMember}
           actions={actions}
+          onOpenProfile={openProfile}
           onClose={() => setSelectedMember(null)}
         />
       )}

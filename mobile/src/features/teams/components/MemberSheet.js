@@ -8,7 +8,7 @@ import Sheet from '../../../components/Sheet';
 import { useAccount } from '../../../services/context';
 
 /** `actions` comes from `useMemberActions` in the screen, which outlives this sheet. */
-const MemberSheet = ({ member, actions, onClose }) => {
+const MemberSheet = ({ member, actions, onOpenProfile, onClose }) => {
   const { t } = useTranslation();
   const { userId } = useAccount();
   const options = ROLES.map((value) => ({
@@ -22,6 +22,11 @@ const MemberSheet = ({ member, actions, onClose }) => {
     if (role !== member.role) actions.changeRole(member, role);
   };
 
+  const openProfile = () => {
+    onClose();
+    onOpenProfile(member);
+  };
+
   const removeMember = () => {
     onClose();
     actions.removeMember(member);
@@ -30,6 +35,12 @@ const MemberSheet = ({ member, actions, onClose }) => {
   return (
     <Sheet title={member.displayName} onClose={onClose}>
       <ScrollBody>
+        <Button
+          variant="secondary"
+          icon="account-outline"
+          label={t('profile.view')}
+          onPress={openProfile}
+        />
         <SectionLabel>{t('teams.role')}</SectionLabel>
         <RadioGroup
           label={t('teams.role')}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Avatar from '../../../components/Avatar';
+import Column from '../../../components/Column';
+import Header from '../../../components/Header';
+import IconButton from '../../../components/IconButton';
+import ScrollBody from '../../../components/ScrollBody';
+import SettingsRow from '../../../components/SettingsRow';
+import Sheet from '../../../components/Sheet';
+import { spacing } from '../../../theme/tokens';
+import { useProfileLabels } from '../../profile/useProfileLabels';
+import SafetyRows from './SafetyRows';
+
+const ConversationHeader = ({ player }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatProfileSummary } = useProfileLabels();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  if (!player) return <Header title={t('messages.title')} />;
+
+  const closeMenu = () => setIsMenuOpen(false);
+  const openProfile = () => {
+    closeMenu();
+    navigation.navigate('PlayerProfile', { userId: player.id, isFromConversation: true });
+  };
+  const avatar = (
+    <View style={styles.avatar}>
+      <Avatar name={player.displayName} photoUrl={player.photoUrl} />
+    </View>
+  );
+
+  return (
+    <Header title={player.displayName} subtitle={formatProfileSummary(player)} leading={avatar}>
+      <IconButton
+        icon="dots-vertical"
+        label={t('messages.menu')}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      {isMenuOpen && (
+        <Sheet title={player.displayName} onClose={closeMenu}>
+          <ScrollBody>
+            <Column>
+              <SettingsRow icon="account-outline" title={t('profile.view')} onPress={openProfile} />
+              <SafetyRows player={player} onSelect={closeMenu} />
+            </Column>
+          </ScrollBody>
+        </Sheet>
+      )}
+    </Header>
+  );
+};
+
+const styles = StyleSheet.create({ avatar: { marginHorizontal: spacing.xs } });
+
+export default ConversationHeader;

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Button from '../../../components/Button';
+import { spacing } from '../../../theme/tokens';
+import { useOlderMessages } from '../queries';
+import MessageBubble from './MessageBubble';
+
+// A new message scrolls into view only if the user is not reading older ones.
+const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+
+const ChatScrollView = (props) => (
+  <KeyboardChatScrollView {...props} inverted offset={useSafeAreaInsets().bottom} />
+);
+
+const renderScrollView = (props) => <ChatScrollView {...props} />;
+
+const renderMessage = ({ item }) => <MessageBubble {...item} />;
+
+const MessageList = ({ listRef, playerId, thread, rows }) => {
+  const { t } = useTranslation();
+  const { loadOlderPage, isPending } = useOlderMessages(playerId, thread);
+  return (
+    <FlatList
+      ref={listRef}
+      inverted
+      data={rows}
+      renderItem={renderMessage}
+      renderScrollComponent={renderScrollView}
+      initialNumToRender={15}
+      onEndReached={loadOlderPage}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      // Android cannot select text in a clipped subview.
+      removeClippedSubviews={false}
+      contentContainerStyle={styles.content}
+      ListFooterComponent={
+        thread.hasOlder ? (
+          <Button
+            small
+            variant="text"
+            label={t('messages.loadOlder')}
+            busy={isPending}
+            onPress={loadOlderPage}
+          />
+        ) : null
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});
+
+export default MessageList;

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import SettingsRow from '../../../components/SettingsRow';
+import { useBlockActions } from '../useBlockActions';
+
+/** Block or Unblock, and Report. `onSelect` runs before either action. */
+const SafetyRows = ({ player, onSelect }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { blockPlayer, unblockPlayer } = useBlockActions();
+
+  const toggleBlock = () => {
+    onSelect?.();
+    return player.blocked ? unblockPlayer(player) : blockPlayer(player);
+  };
+
+  const openReport = () => {
+    onSelect?.();
+    navigation.navigate('Report', { userId: player.id, displayName: player.displayName });
+  };
+
+  return (
+    <>
+      <SettingsRow
+        icon="cancel"
+        destructive={!player.blocked}
+        title={player.blocked ? t('messages.block.undo') : t('messages.block.label')}
+        onPress={toggleBlock}
+      />
+      <SettingsRow
+        icon="flag-outline"
+        destructive
+        title={t('messages.report.title')}
+        onPress={openReport}
+      />
+    </>
+  );
+};
+
+export default SafetyRows;

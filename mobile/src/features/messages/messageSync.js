@@ -1,0 +1,51 @@
+import { isTransientError } from '@takkyu/core/common/errors.js';
+import { notifyManager } from '@tanstack/react-query';
+import { putReadMarker } from '../../api/conversations';
+import { invalidateAffectedQueries } from '../../services/invalidation';
+import { combineCleanups } from '../../utils/combineCleanups';
+import { updateThread } from './queries';
+import { addMessage, hasGap } from './thread';
+
+const refetchConversations = (queryClient) =>
+  invalidateAffectedQueries(queryClient, [{ area: 'conversations' }]);
+
+const cacheMessage = ({ queryClient, userId }, message) => {
+  const playerId = message.senderId === userId ? message.recipientId : message.senderId;
+  const thread = updateThread(queryClient, playerId, (cached) => addMessage(cached, message));
+  if (hasGap(thread)) invalidateAffectedQueries(queryClient, [{ area: 'thread', id: playerId }]);
+  refetchConversations(queryClient);
+};
+
+/** The outbox sender of `{id, to, text, recipientName}`. */
+export const createMessageSender = (context) => ({
+  getKey: ({ id }) => id,
+  getGroupKey: ({ to }) => to,
+  // A missing acknowledgement fails the message, so that the user sees it and can retry.
+  isRetryable: (error) => isTransientError(error) && error.code !== 'timeout',
+  send: async ({ id, to, text }) => {
+    const { message } = await context.chat.emitWithAck('message:send', { id, to, text });
+    cacheMessage(context, message);
+    // Observers must get the stored message before the pending one is removed, or it flickers.
+    await new Promise((resolve) => notifyManager.schedule(resolve));
+  },
+});
+
+/** The outbox sender of `{conversationId, playerId, seq}`. */
+export const createReadMarkerSender = ({ api, queryClient }) => ({
+  getKey: ({ conversationId }) => conversationId,
+  getGroupKey: ({ conversationId }) => conversationId,
+  isAutomatic: true,
+  send: async (marker) => {
+    const { seq } = await putReadMarker(api, marker);
+    updateThread(queryClient, marker.playerId, (thread) => ({ ...thread, readSeq: seq }));
+    // The queued marker hides the badge until the server's counts have replaced the cached ones.
+    await refetchConversations(queryClient);
+  },
+});
+
+/** Applies socket events to the cache. Returns a stop function. */
+export const startMessageSync = (context) =>
+  combineCleanups([
+    context.chat.subscribe('message:new', (message) => cacheMessage(context, message)),
+    context.chat.subscribe('read:update', () => refetchConversations(context.queryClient)),
+  ]);

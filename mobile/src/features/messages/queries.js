@@ -1,0 +1,70 @@
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { getThread, listConversations, listOlderMessages } from '../../api/conversations';
+import { useApi } from '../../services/context';
+import { matchAreas } from '../../services/invalidation';
+import { useApiMutation } from '../../services/useApiMutation';
+import { EMPTY_THREAD, mergeNewestPage, prependOlderPage, trimThread } from './thread';
+
+export const CONVERSATIONS_QUERY_KEY = ['conversations'];
+
+export const CURSOR_PAGINATION = { initialPageParam: null, getNextPageParam: (page) => page.next };
+
+export const listPageItems = (data) => data?.pages.flatMap((page) => page.items) ?? [];
+
+export const getThreadQueryKey = (playerId) => ['thread', playerId];
+
+/** Returns the updated thread. */
+export const updateThread = (queryClient, playerId, update) =>
+  queryClient.setQueryData(getThreadQueryKey(playerId), (thread) => update(thread ?? EMPTY_THREAD));
+
+export const useConversations = () => {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: CONVERSATIONS_QUERY_KEY,
+    queryFn: ({ pageParam }) => listConversations(api, pageParam),
+    meta: { isAffectedBy: matchAreas('conversations', 'profile') },
+  });
+};
+
+export const useThread = (playerId) => {
+  const api = useApi();
+  const queryClient = useQueryClient();
+
+  // Trimming when the screen closes keeps the thread small enough to persist.
+  useEffect(
+    () => () => {
+      queryClient.setQueryData(
+        getThreadQueryKey(playerId),
+        (thread) => thread && trimThread(thread),
+      );
+    },
+    [playerId, queryClient],
+  );
+
+  return useQuery({
+    queryKey: getThreadQueryKey(playerId),
+    queryFn: async ({ queryKey }) => {
+      const response = await getThread(api, playerId);
+      return mergeNewestPage(queryClient.getQueryData(queryKey) ?? EMPTY_THREAD, response);
+    },
+    // Socket events write to this query too, so its age does not show that it is complete.
+    staleTime: 0,
+    meta: {
+      isAffectedBy: ({ area, id }) =>
+        ['thread', 'blocks', 'profile'].includes(area) && id === playerId,
+    },
+  });
+};
+
+export const useOlderMessages = (playerId, { conversationId, revision, hasOlder, messages }) => {
+  const { mutate, isPending } = useApiMutation(listOlderMessages, {
+    updateCache: (queryClient, page, request) =>
+      updateThread(queryClient, playerId, (thread) => prependOlderPage(thread, page, request)),
+  });
+  const loadOlderPage = () => {
+    if (hasOlder && !isPending) mutate({ conversationId, revision, before: messages[0].seq });
+  };
+  return { loadOlderPage, isPending };
+};

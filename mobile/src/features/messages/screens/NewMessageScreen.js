@@ -1,0 +1,99 @@
+import { foldSearchText } from '@takkyu/core/profile/search.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
+import Column from '../../../components/Column';
+import Header from '../../../components/Header';
+import PersonRow from '../../../components/PersonRow';
+import QueryList from '../../../components/QueryList';
+import Row from '../../../components/Row';
+import Screen from '../../../components/Screen';
+import SectionLabel from '../../../components/SectionLabel';
+import SelectChip from '../../../components/SelectChip';
+import SettingsRow from '../../../components/SettingsRow';
+import { useAccount } from '../../../services/context';
+import { useProfileLabels } from '../../profile/useProfileLabels';
+import NoTeamState from '../../teams/components/NoTeamState';
+import { useMembers, useTeams } from '../../teams/queries';
+import SearchBox from '../components/SearchBox';
+
+const NewMessageScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const { userId } = useAccount();
+  const { formatPlayStyle } = useProfileLabels();
+  const [selectedTeamId, setSelectedTeamId] = useState(null);
+  const [nameFilter, setNameFilter] = useState('');
+  const teamsQuery = useTeams();
+  const teams = teamsQuery.data ?? [];
+  const team = teams.find(({ id }) => id === selectedTeamId) ?? teams[0];
+  const membersQuery = useMembers(team?.id);
+  const teammates = membersQuery.data
+    ?.filter((member) => member.userId !== userId)
+    .filter((member) => foldSearchText(member.displayName).includes(foldSearchText(nameFilter)));
+
+  const header = (
+    <Column gap="md">
+      <SettingsRow
+        icon="account-search-outline"
+        title={t('messages.search.title')}
+        subtitle={t('messages.search.hint')}
+        onPress={() => navigation.navigate('PlayerSearch')}
+      />
+      {team && (
+        <>
+          <Row spread>
+            <SectionLabel>{t('messages.picker.teammates')}</SectionLabel>
+            {teams.length > 1 && (
+              <SelectChip
+                label={t('messages.picker.team')}
+                options={teams.map(({ id, name, color }) => ({
+                  value: id,
+                  label: name,
+                  dotColor: color,
+                }))}
+                value={team.id}
+                onChange={setSelectedTeamId}
+              />
+            )}
+          </Row>
+          <SearchBox
+            label={t('messages.picker.filter')}
+            value={nameFilter}
+            onChange={setNameFilter}
+          />
+        </>
+      )}
+    </Column>
+  );
+
+  return (
+    <Screen>
+      <Header title={t('messages.picker.title')} />
+      <QueryList
+        query={team ? membersQuery : teamsQuery}
+        items={teammates}
+        automaticallyAdjustKeyboardInsets
+        keyExtractor={(member) => member.userId}
+        renderItem={({ item }) => (
+          <PersonRow
+            person={item}
+            subtitle={formatPlayStyle(item.playStyle)}
+            onPress={() => navigation.replace('Conversation', { userId: item.userId })}
+          />
+        )}
+        ListHeaderComponent={header}
+        emptyState={
+          team ? (
+            <AppText color="secondary" centered>
+              {t('messages.picker.empty')}
+            </AppText>
+          ) : (
+            <NoTeamState />
+          )
+        }
+      />
+    </Screen>
+  );
+};
+
+export default NewMessageScreen;

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../../components/FeedbackProvider';
+import { useSetBlocked } from './playerQueries';
+
+export const useBlockActions = () => {
+  const { t } = useTranslation();
+  const { confirmAction, showError } = useFeedback();
+  const { mutateAsync } = useSetBlocked();
+  const setBlocked = (playerId, blocked) => mutateAsync({ playerId, blocked }).catch(showError);
+
+  return {
+    blockPlayer: async ({ id, displayName }) => {
+      const isConfirmed = await confirmAction({
+        title: t('messages.block.title', { name: displayName }),
+        message: t('messages.block.message'),
+        confirmLabel: t('messages.block.label'),
+        destructive: true,
+      });
+      if (isConfirmed) await setBlocked(id, true);
+    },
+    unblockPlayer: ({ id }) => setBlocked(id, false),
+  };
+};
