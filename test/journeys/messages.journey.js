@@ -24,14 +24,23 @@ const openConversation = async (page, name) => {
   await tapButton(page, new RegExp(`^${name}`));
 };
 
-/** An installed app has its code on the device, so only the app's own files bypass offline mode. */
-const reloadOffline = async (page) => {
-  await page.route('**/*', async (route) => {
-    const isApiRequest = ['xhr', 'fetch'].includes(route.request().resourceType());
-    if (isApiRequest) await route.continue();
-    else await route.fulfill({ response: await route.fetch() });
-  });
-  await page.reload();
+/**
+ * Reloads an offline page, and resolves to a function that reconnects it. The browser must download
+ * the app again, unlike a phone, so only the API stays unreachable.
+ */
+const reloadWithoutServer = async (page) => {
+  let isReachable = false;
+  await page.route('**/api/**', (route) => (isReachable ? route.continue() : route.abort()));
+  await page.routeWebSocket(/socket\.io/, (socket) =>
+    isReachable ? socket.connectToServer() : socket.close(),
+  );
+  const url = page.url();
+  await page.goto('about:blank');
+  await page.context().setOffline(false);
+  await page.goto(url);
+  return () => {
+    isReachable = true;
+  };
 };
 
 test('acceptance check 9: a message to a found player shows a badge until it is read', async ({
@@ -65,33 +74,45 @@ test('acceptance check 9: a message to a found player shows a badge until it is 
   await expect.poll(async () => (await mei.get('/conversations')).unreadTotal).toBe(0);
 });
 
-for (const isReloaded of [false, true]) {
-  const suffix = isReloaded ? ', across a reload' : '';
-  test(`acceptance check 10: an offline message is pending, then sent${suffix}`, async ({
-    server,
-    openPhone,
-  }) => {
-    const { admin, member } = await server.createClub();
-    await sendMessage(await server.connect(member), admin, 'What should I bring tonight?');
-    const page = await openPhone(admin);
-    await openConversation(page, 'Mei Kudo');
-
-    await page.context().setOffline(true);
-    await typeAndSend(page, 'Indoor shoes and ¥500.');
-    await expect(getText(page, 'Pending')).toBeVisible();
-    if (isReloaded) {
-      await reloadOffline(page);
-      await openConversation(page, 'Mei Kudo');
-      await expect(getText(page, 'Pending')).toBeVisible();
-    }
-    await checkScreen(page, 'conversation-offline');
-    await page.context().setOffline(false);
-
-    await expect(getText(page, /· Sent$/)).toBeVisible();
+const queueReplyOffline = async (server, openPhone) => {
+  const { admin, member } = await server.createClub();
+  await sendMessage(await server.connect(member), admin, 'What should I bring tonight?');
+  const page = await openPhone(admin);
+  await openConversation(page, 'Mei Kudo');
+  await page.context().setOffline(true);
+  await typeAndSend(page, 'Indoor shoes and ¥500.');
+  await expect(getText(page, 'Pending')).toBeVisible();
+  const listReplies = async () => {
     const { messages } = await member.get(`/players/${admin.id}/thread`);
-    expect(messages.items.slice(1).map(({ text }) => text)).toEqual(['Indoor shoes and ¥500.']);
-  });
-}
+    return messages.items.slice(1).map(({ text }) => text);
+  };
+  return { page, listReplies };
+};
+
+test('acceptance check 10: an offline message is pending, then sent', async ({
+  server,
+  openPhone,
+}) => {
+  const { page, listReplies } = await queueReplyOffline(server, openPhone);
+  await checkScreen(page, 'conversation-offline');
+
+  await page.context().setOffline(false);
+
+  await expect(getText(page, /· Sent$/)).toBeVisible();
+  expect(await listReplies()).toEqual(['Indoor shoes and ¥500.']);
+});
+
+test('acceptance check 10: a pending message survives a reload', async ({ server, openPhone }) => {
+  const { page, listReplies } = await queueReplyOffline(server, openPhone);
+  const reconnect = await reloadWithoutServer(page);
+  await openConversation(page, 'Mei Kudo');
+  await expect(getText(page, 'Pending')).toBeVisible();
+
+  reconnect();
+
+  await expect(getText(page, /· Sent$/)).toBeVisible();
+  expect(await listReplies()).toEqual(['Indoor shoes and ¥500.']);
+});
 
 test('scrolling up loads older messages', async ({ server, openPhone }) => {
   const { admin, member } = await server.createClub();

@@ -1,11 +1,13 @@
 /** @jest-environment node */
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { Server } from 'socket.io';
-import { createChatConnection } from './chatConnection';
 
 // Real sockets need real I/O scheduling, while the tests advance the timeouts themselves.
 jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
+
+// Socket.IO captures process.nextTick when it loads, so an import would keep the fake one.
+const { Server } = require('socket.io');
+const { createChatConnection } = require('./chatConnection');
 
 const TOKEN = 'session-token';
 

@@ -29,27 +29,28 @@ export const openSockets = (app, db) => {
   return io;
 };
 
-/** Resolves to the rooms that `socket` belongs in. Rejects if its session has ended. */
-const listSocketRooms = async (socket, context, features) => {
+/** Resolves to the user of `socket` and the rooms that it belongs in. Rejects if its session has ended. */
+const loadSocketAccess = async (socket, context, features) => {
   const { id, userId } = await resumeSession(context, socket.handshake.auth.token);
   const featureRooms = await Promise.all(
     features.map((feature) => feature.listRooms?.(context, userId) ?? []),
   );
-  return [rooms.session(id), rooms.user(userId), ...featureRooms.flat()];
+  return { userId, roomNames: [rooms.session(id), rooms.user(userId), ...featureRooms.flat()] };
 };
 
 /** Accepts sockets with a valid session token and joins them to the rooms from `listRooms`. */
 export const authenticateSockets = (io, context, features) => {
   const authenticateSocket = async (socket) => {
-    socket.data.handshakeRooms = await listSocketRooms(socket, context, features);
-    socket.join(socket.data.handshakeRooms);
+    const { userId, roomNames } = await loadSocketAccess(socket, context, features);
+    socket.data = { userId, handshakeRooms: roomNames };
+    socket.join(roomNames);
   };
 
   // Broadcast operations reach only connected sockets, so a sign-out or a membership change
   // during the handshake is missed.
   const reauthenticateSocket = async (socket) => {
     const { handshakeRooms } = socket.data;
-    const currentRooms = await listSocketRooms(socket, context, features);
+    const { roomNames: currentRooms } = await loadSocketAccess(socket, context, features);
     for (const room of handshakeRooms) {
       if (!currentRooms.includes(room)) socket.leave(room);
     }
@@ -62,10 +63,8 @@ export const authenticateSockets = (io, context, features) => {
       next(Object.assign(new Error(apiError.message), { data: apiError.toJSON() }));
     }),
   );
-  // The client reconnects after this disconnect, and that handshake reports the error.
-  io.on('connection', (socket) =>
-    reauthenticateSocket(socket).catch(() => socket.disconnect(true)),
-  );
+  // A client reconnects after its transport closes, and that handshake reports the error.
+  io.on('connection', (socket) => reauthenticateSocket(socket).catch(() => socket.conn.close()));
 };
 
 /**
@@ -75,28 +74,30 @@ export const authenticateSockets = (io, context, features) => {
 export const handleSocketEvents = (io, context, features) => {
   const handlers = features.flatMap((feature) => Object.entries(feature.socketHandlers ?? {}));
 
-  const runHandler = async (socket, { schema, handle }, payload) => {
-    try {
-      const { userId } = await resumeSession(context, socket.handshake.auth.token);
-      await context.limits.countRequest(userId);
-      return await handle(context, userId, validateInput(schema, payload));
-    } catch (error) {
-      return { error: toApiError(error, context.log).toJSON() };
-    }
-  };
-
   io.on('connection', (socket) => {
-    // The events of one socket run one at a time, so they commit in the order sent.
+    const { userId } = socket.data;
     let lastEvent = Promise.resolve();
+
+    // The events of one socket run one at a time, so they commit in the order sent. The request
+    // limit is checked first, which bounds the queue.
+    const runHandler = async ({ schema, handle }, payload) => {
+      await context.limits.countRequest(userId);
+      const result = lastEvent.then(async () => {
+        await resumeSession(context, socket.handshake.auth.token);
+        return handle(context, userId, validateInput(schema, payload));
+      });
+      lastEvent = Promise.allSettled([result]);
+      return result;
+    };
+
     for (const [event, handler] of handlers) {
-      socket.on(event, (...eventArguments) => {
+      socket.on(event, async (...eventArguments) => {
         const hasCallback = typeof eventArguments.at(-1) === 'function';
         const acknowledge = hasCallback ? eventArguments.pop() : undefined;
-        lastEvent = lastEvent.then(async () => {
-          if (socket.disconnected) return;
-          const result = await runHandler(socket, handler, eventArguments[0]);
-          acknowledge?.(result);
-        });
+        const result = await runHandler(handler, eventArguments[0]).catch((error) => ({
+          error: toApiError(error, context.log).toJSON(),
+        }));
+        acknowledge?.(result);
       });
     }
   });

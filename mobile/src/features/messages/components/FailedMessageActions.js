@@ -14,6 +14,9 @@ const FailedMessageActions = ({ item }) => {
   const { confirmAction, showError } = useFeedback();
   const { restoreText } = useDraft(item.payload.to);
 
+  // Such a conversation has no input to edit the text in.
+  const isUnavailable = ['notFound', 'recipientHasNoAccount'].includes(item.error.code);
+
   const editMessage = () => {
     restoreText(item.payload.text);
     outbox.discardItem(item).catch(showError);
@@ -32,11 +35,13 @@ const FailedMessageActions = ({ item }) => {
   return (
     <>
       <AppText variant="caption" color="secondary">
-        {item.error.code === 'notFound' ? t('messages.unavailable') : formatError(item.error)}
+        {isUnavailable ? t('messages.unavailable') : formatError(item.error)}
       </AppText>
       <Row gap="xs" wrap>
         <Button small variant="dangerText" label={t('common.delete')} onPress={discardMessage} />
-        <Button small variant="text" label={t('common.edit')} onPress={editMessage} />
+        {!isUnavailable && (
+          <Button small variant="text" label={t('common.edit')} onPress={editMessage} />
+        )}
         <Button
           small
           variant="secondary"

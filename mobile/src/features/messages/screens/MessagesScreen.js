@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import Header from '../../../components/Header';
 import QueryList from '../../../components/QueryList';
 import Screen from '../../../components/Screen';
+import { radii, spacing } from '../../../theme/tokens';
 import ConversationRow from '../components/ConversationRow';
 import { useConversations } from '../queries';
 import { useConversationRows } from '../useConversationRows';
@@ -19,7 +21,13 @@ const MessagesScreen = ({ navigation }) => {
   return (
     <Screen offlineMessage={t('messages.offline')}>
       <Header root title={t('messages.title')}>
-        <Button small icon="plus" label={t('messages.new')} onPress={openNewMessage} />
+        <Button
+          small
+          icon="plus"
+          label={t('messages.new')}
+          onPress={openNewMessage}
+          style={styles.newButton}
+        />
       </Header>
       <QueryList
         query={conversationsQuery}
@@ -45,5 +53,9 @@ const MessagesScreen = ({ navigation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  newButton: { marginRight: spacing.xs, paddingHorizontal: spacing.lg, borderRadius: radii.full },
+});
 
 export default MessagesScreen;
