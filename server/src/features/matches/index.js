@@ -1,1 +1,3 @@
-export const matches = { routes: () => {} };
+import { routes } from './routes.js';
+
+export const matches = { routes };

@@ -1,0 +1,33 @@
+/** Reads of matches, as the API serializes them for one user. */
+import { findRole } from './memberships.js';
+import { listRows } from './store.js';
+
+const serializePlayer = (store, { userId, guestName, playStyle }) => {
+  if (!userId) return { userId, guestName, displayName: guestName, photoUrl: null, playStyle };
+  const user = store.users.get(userId);
+  const { displayName, photoUrl } = user;
+  return { userId, guestName, displayName, photoUrl, playStyle: user.playStyle };
+};
+
+const toMatchRow = (store, userId, match) => {
+  const event = store.events.get(match.eventId);
+  return {
+    ...match,
+    role: findRole(store, userId, match.teamId) ?? null,
+    teamName: store.teams.get(match.teamId)?.name ?? null,
+    eventId: event?.id ?? null,
+    eventTitle: event?.title ?? null,
+    recordedByName: store.users.get(match.recordedBy).displayName,
+    sideA: match.sideA.map((player) => serializePlayer(store, player)),
+    sideB: match.sideB.map((player) => serializePlayer(store, player)),
+  };
+};
+
+/** Returns the matches that `userId` may see, newest first. */
+export const listVisibleMatches = (store, userId) =>
+  listRows(store.matches)
+    .filter(({ teamId, recordedBy }) =>
+      teamId ? findRole(store, userId, teamId) : recordedBy === userId,
+    )
+    .sort((left, right) => right.date.localeCompare(left.date) || right.seq - left.seq)
+    .map((match) => toMatchRow(store, userId, match));
