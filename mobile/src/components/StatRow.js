@@ -5,10 +5,10 @@ import Row from './Row';
 
 /** Figures side by side. `stats` is a list of `{label, value, color?}`. */
 const StatRow = ({ stats, style }) => (
-  <Row gap="xs" style={[styles.row, style]}>
+  <Row wrap style={[styles.row, style]}>
     {stats.map(({ label, value, color }) => (
-      <Column key={label} fill centered accessible>
-        <AppText variant="figure" color={color} compact numberOfLines={1} adjustsFontSizeToFit>
+      <Column key={label} centered accessible style={styles.stat}>
+        <AppText variant="figure" color={color} compact>
           {value}
         </AppText>
         <AppText variant="caption" color="secondary" centered>
@@ -21,6 +21,8 @@ const StatRow = ({ stats, style }) => (
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
+  // Sized by content, so that a long figure takes width from the others or wraps, and is never cut.
+  stat: { flexGrow: 1, minWidth: '25%', maxWidth: '100%' },
 });
 
 export default StatRow;

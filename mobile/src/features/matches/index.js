@@ -1,1 +1,26 @@
-export const matches = {};
+import { matchesSlice } from './matchesSlice';
+import { createMatchSender } from './queuedMatches';
+import MatchDetailScreen from './screens/MatchDetailScreen';
+import MatchEditorScreen from './screens/MatchEditorScreen';
+import MatchesScreen from './screens/MatchesScreen';
+import PlayerRecordScreen from './screens/PlayerRecordScreen';
+import RankingsScreen from './screens/RankingsScreen';
+import TeamAnalysisScreen from './screens/TeamAnalysisScreen';
+
+export const matches = {
+  tab: {
+    name: 'Matches',
+    component: MatchesScreen,
+    labelKey: 'matches.title',
+    icon: 'table-tennis',
+  },
+  screens: {
+    MatchDetail: MatchDetailScreen,
+    MatchEditor: MatchEditorScreen,
+    PlayerRecord: PlayerRecordScreen,
+    Rankings: RankingsScreen,
+    TeamAnalysis: TeamAnalysisScreen,
+  },
+  slices: [matchesSlice],
+  createSenders: (context) => ({ match: createMatchSender(context) }),
+};

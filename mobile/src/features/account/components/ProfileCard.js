@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';
+import Divider from '../../../components/Divider';
 import IconButton from '../../../components/IconButton';
 import ListRow from '../../../components/ListRow';
+import OwnRecordLink from '../../matches/statistics/OwnRecordLink';
 import { useProfileLabels } from '../../profile/useProfileLabels';
 
-const ProfileCard = ({ me }) => {
+const ProfileCard = ({ me, record }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatProfileSummary } = useProfileLabels();
@@ -24,6 +26,8 @@ const ProfileCard = ({ me }) => {
           />
         }
       />
+      <Divider />
+      <OwnRecordLink record={record} />
     </Card>
   );
 };

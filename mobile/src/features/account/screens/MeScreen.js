@@ -9,6 +9,7 @@ import SettingsRow from '../../../components/SettingsRow';
 import { useFormat } from '../../../i18n/useFormat';
 import { selectDisplay } from '../../auth/displaySlice';
 import { useSignOut } from '../../auth/session';
+import { useRecord } from '../../matches/queries';
 import { useMe } from '../../profile/queries';
 import { useTeams } from '../../teams/queries';
 import ProfileCard from '../components/ProfileCard';
@@ -19,14 +20,17 @@ const MeScreen = ({ navigation }) => {
   const { appearance } = useSelector(selectDisplay);
   const meQuery = useMe();
   const teamsQuery = useTeams();
+  const recordQuery = useRecord(meQuery.data.id);
+  const refetchAll = () =>
+    Promise.all([meQuery, teamsQuery, recordQuery].map((query) => query.refetch()));
   const signOut = useSignOut();
   const teamNames = teamsQuery.data?.map(({ name }) => name).join(t('common.listSeparator'));
 
   return (
     <Screen>
       <Header root title={t('account.title')} />
-      <ScrollBody onRefresh={() => Promise.all([meQuery.refetch(), teamsQuery.refetch()])}>
-        <ProfileCard me={meQuery.data} />
+      <ScrollBody onRefresh={refetchAll}>
+        <ProfileCard me={meQuery.data} record={recordQuery.data} />
         <Column>
           <SectionLabel>{t('account.teams')}</SectionLabel>
           <SettingsRow

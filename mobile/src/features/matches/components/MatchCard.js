@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import Column from '../../../components/Column';
+import ErrorText from '../../../components/ErrorText';
+import Row from '../../../components/Row';
+import { useFormat } from '../../../i18n/useFormat';
+import { useMatchActions } from '../useMatchActions';
+import MatchScore from './MatchScore';
+
+const RefusalActions = ({ match }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatError, formatFieldError } = useFormat();
+  const { discardQueuedMatch } = useMatchActions(match);
+  const { error, payload } = match.outboxItem;
+  const [fieldError] = Object.values(error.fields ?? {});
+  return (
+    <>
+      <ErrorText message={fieldError ? formatFieldError(fieldError) : formatError(error)} />
+      <Row>
+        <Column fill>
+          <Button
+            small
+            variant="secondary"
+            icon="pencil"
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('MatchEditor', { draft: payload })}
+          />
+        </Column>
+        <Column fill>
+          <Button
+            small
+            variant="dangerText"
+            label={t('common.delete')}
+            onPress={discardQueuedMatch}
+          />
+        </Column>
+      </Row>
+    </>
+  );
+};
+
+/** A stored match, which opens its detail, or a queued one from `useWithQueuedMatches`. */
+const MatchCard = ({ match }) => {
+  const navigation = useNavigation();
+  const openDetail = () => navigation.navigate('MatchDetail', { matchId: match.id });
+  return (
+    <Card onPress={match.outboxItem ? undefined : openDetail}>
+      <MatchScore match={match} />
+      {match.outboxItem?.status === 'failed' && <RefusalActions match={match} />}
+    </Card>
+  );
+};
+
+export default memo(MatchCard);

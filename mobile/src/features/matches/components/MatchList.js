@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
+import Column from '../../../components/Column';
+import EmptyState from '../../../components/EmptyState';
+import FloatingButton from '../../../components/FloatingButton';
+import QueryList from '../../../components/QueryList';
+import Row from '../../../components/Row';
+import { useAccount } from '../../../services/context';
+import { usePlayerOptions } from '../editor/usePlayerOptions';
+import { useMatches } from '../queries';
+import { useWithQueuedMatches } from '../queuedMatches';
+import MatchCard from './MatchCard';
+
+const SKELETON_HEIGHTS = [150, 150, 150];
+
+const renderMatch = ({ item }) => <MatchCard match={item} />;
+
+/** The matches of `teamId`, or the personal ones if it is null. */
+const MatchList = ({ teamId }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { userId } = useAccount();
+  const query = useMatches(teamId);
+  const matches = useWithQueuedMatches(teamId, query.data);
+  // Caches the editor's players, so that it can offer them offline.
+  usePlayerOptions(teamId, null);
+  const isEmpty = query.data !== undefined && matches.length === 0;
+  const openEditor = () => navigation.navigate('MatchEditor', { preset: { teamId } });
+
+  return (
+    <>
+      <QueryList
+        query={query}
+        items={matches}
+        renderItem={renderMatch}
+        skeletonHeights={SKELETON_HEIGHTS}
+        hasFloatingButton
+        ListHeaderComponent={
+          <Row>
+            {teamId && (
+              <Column fill>
+                <Button
+                  small
+                  variant="secondary"
+                  icon="podium"
+                  label={t('records.rankings.link')}
+                  onPress={() => navigation.navigate('Rankings', { teamId })}
+                />
+              </Column>
+            )}
+            <Column fill>
+              <Button
+                small
+                variant="secondary"
+                icon="chart-bar"
+                label={t('records.own')}
+                onPress={() => navigation.navigate('PlayerRecord', { userId })}
+              />
+            </Column>
+          </Row>
+        }
+        emptyState={
+          <EmptyState
+            icon="table-tennis"
+            title={t('matches.empty.title')}
+            message={t('matches.empty.message')}
+          >
+            <Button icon="plus" label={t('matches.record')} onPress={openEditor} />
+          </EmptyState>
+        }
+      />
+      {!isEmpty && <FloatingButton label={t('matches.record')} onPress={openEditor} />}
+    </>
+  );
+};
+
+export default MatchList;

@@ -1,0 +1,79 @@
+import { groupEventsByDay } from '@takkyu/core/schedule/layout.js';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Column from '../../../components/Column';
+import ErrorText from '../../../components/ErrorText';
+import DateTimeInput from '../../../components/form/DateTimeInput';
+import SelectInput from '../../../components/form/SelectInput';
+import Row from '../../../components/Row';
+import { useMonthEvents } from '../../schedule/queries';
+import { useScheduleLabels } from '../../schedule/useScheduleLabels';
+
+/** Returns the latest of one day's `events` that has started by `now`, or else the first. */
+const findDefaultEvent = (events, now) =>
+  events.findLast(({ start }) => Date.parse(start) <= now) ?? events[0];
+
+/** Until the user selects an event, it follows the date and the team. */
+const DateAndEventInput = ({ form, values, onChange }) => {
+  const { t } = useTranslation();
+  const { formatEventTime } = useScheduleLabels();
+  const { setValue } = form;
+  const { teamId, date, eventId, eventTitle, isEventAutomatic } = values;
+  const [now] = useState(Date.now);
+  const monthEvents = useMonthEvents(date).data ?? [];
+  const [{ events }] = groupEventsByDay(
+    monthEvents.filter((event) => event.teamId === teamId),
+    [date],
+  );
+  const defaultEvent = findDefaultEvent(events, now);
+
+  useEffect(() => {
+    if (!isEventAutomatic) return;
+    setValue('eventId', defaultEvent?.id ?? null);
+    setValue('eventTitle', defaultEvent?.title ?? null);
+  }, [isEventAutomatic, defaultEvent, setValue]);
+
+  const options = [
+    { value: null, label: t('matches.editor.noEvent') },
+    ...events.map((event) => ({
+      value: event.id,
+      label: event.title,
+      hint: formatEventTime(event),
+    })),
+  ];
+  // The linked event may have moved to another day, or its month may not be cached.
+  if (!options.some(({ value }) => value === eventId))
+    options.push({ value: eventId, label: eventTitle });
+
+  const selectEvent = (selectedId) => {
+    const { label } = options.find(({ value }) => value === selectedId);
+    onChange({ isEventAutomatic: false, eventId: selectedId, eventTitle: selectedId && label });
+  };
+
+  return (
+    <Column gap="xs">
+      <Row>
+        <Column fill>
+          <DateTimeInput
+            label={t('matches.editor.date')}
+            value={date}
+            onChange={(day) =>
+              onChange({ date: day, isEventAutomatic: isEventAutomatic || day !== date })
+            }
+          />
+        </Column>
+        <Column fill>
+          <SelectInput
+            label={t('schedule.event')}
+            options={options}
+            value={eventId}
+            onChange={selectEvent}
+          />
+        </Column>
+      </Row>
+      <ErrorText message={form.formState.errors.eventId?.message} />
+    </Column>
+  );
+};
+
+export default DateAndEventInput;

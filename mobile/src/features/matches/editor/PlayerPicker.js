@@ -1,0 +1,83 @@
+import { getPlayerKey, isGuest, normalizePlayerName } from '@takkyu/core/matches/players.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import AppText from '../../../components/AppText';
+import Badge from '../../../components/Badge';
+import Button from '../../../components/Button';
+import Column from '../../../components/Column';
+import TextBox from '../../../components/form/TextBox';
+import PersonRow from '../../../components/PersonRow';
+import Sheet from '../../../components/Sheet';
+import { useScrollProps } from '../../../components/useScrollProps';
+import { useFormat } from '../../../i18n/useFormat';
+import { useProfileLabels } from '../../profile/useProfileLabels';
+import GuestSheet from './GuestSheet';
+
+/** A sheet that selects one of `players`, from `usePlayerOptions`, or a new guest. */
+const PlayerPicker = ({ players, currentPlayer, onSelect, onClose }) => {
+  const { t } = useTranslation();
+  const { joinParts } = useFormat();
+  const { formatPlayStyle } = useProfileLabels();
+  const scrollProps = useScrollProps();
+  const [searchText, setSearchText] = useState('');
+  const [guestValues, setGuestValues] = useState(null);
+  const matchesSearch = ({ displayName }) =>
+    normalizePlayerName(displayName).includes(normalizePlayerName(searchText));
+
+  const renderPlayer = ({ item: player }) => (
+    <PersonRow
+      person={player}
+      subtitle={joinParts(isGuest(player) && t('matches.guest'), formatPlayStyle(player.playStyle))}
+      trailing={player.isAttending && <Badge tone="good" label={t('matches.picker.attending')} />}
+      onPress={() => onSelect(player)}
+    />
+  );
+
+  return (
+    <Sheet title={t('matches.picker.title')} onClose={onClose}>
+      <FlatList
+        {...scrollProps}
+        data={players.filter(matchesSearch)}
+        keyExtractor={getPlayerKey}
+        renderItem={renderPlayer}
+        ListEmptyComponent={<AppText color="secondary">{t('matches.picker.noResults')}</AppText>}
+        ListHeaderComponent={
+          <Column gap="sm">
+            <TextBox
+              label={t('matches.picker.search')}
+              autoCorrect={false}
+              value={searchText}
+              onChange={setSearchText}
+            />
+            <Button
+              small
+              variant="secondary"
+              icon="account-plus-outline"
+              label={t('matches.picker.addGuest')}
+              onPress={() => setGuestValues({ guestName: searchText, playStyle: null })}
+            />
+            {currentPlayer && isGuest(currentPlayer) && (
+              <Button
+                small
+                variant="secondary"
+                icon="pencil"
+                label={t('matches.picker.editGuest', { name: currentPlayer.guestName })}
+                onPress={() => setGuestValues(currentPlayer)}
+              />
+            )}
+          </Column>
+        }
+      />
+      {guestValues && (
+        <GuestSheet
+          defaultValues={guestValues}
+          onSubmit={onSelect}
+          onClose={() => setGuestValues(null)}
+        />
+      )}
+    </Sheet>
+  );
+};
+
+export default PlayerPicker;

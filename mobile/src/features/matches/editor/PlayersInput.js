@@ -1,0 +1,74 @@
+import { getPlayerKey, listPlayers } from '@takkyu/core/matches/players.js';
+import { useState } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import Chip from '../../../components/Chip';
+import Column from '../../../components/Column';
+import ErrorText from '../../../components/ErrorText';
+import { spacing } from '../../../theme/tokens';
+import LineUp from '../components/LineUp';
+import { assignPlayer, findEmptySlot, getSlotPlayer, listValidGames } from './formValues';
+import PlayerPicker from './PlayerPicker';
+import { usePlayerOptions } from './usePlayerOptions';
+
+const SUGGESTION_COUNT = 8;
+
+/** The line-up, with one-tap suggestions while a slot is empty. `onChange` receives both sides. */
+const PlayersInput = ({ values, error, onChange }) => {
+  const players = usePlayerOptions(values.teamId, values.eventId);
+  const [openSlot, setOpenSlot] = useState(null);
+  const emptySlot = findEmptySlot(values);
+  const selectedKeys = listPlayers(values).filter(Boolean).map(getPlayerKey);
+  const suggestions = players
+    .filter((player) => !selectedKeys.includes(getPlayerKey(player)))
+    .slice(0, SUGGESTION_COUNT);
+
+  const openPicker = (slot) => {
+    Keyboard.dismiss();
+    setOpenSlot(slot);
+  };
+
+  const selectPlayer = (slot, player) => {
+    setOpenSlot(null);
+    onChange(assignPlayer(values, slot, player));
+  };
+
+  return (
+    <Column gap="xs">
+      <LineUp sides={values} games={listValidGames(values.games)} onPressSlot={openPicker} />
+      <ErrorText message={error} />
+      {emptySlot && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.suggestions}
+          contentContainerStyle={styles.suggestionsContent}
+        >
+          {suggestions.map((player) => (
+            <Chip
+              key={getPlayerKey(player)}
+              icon="plus"
+              label={player.displayName}
+              onPress={() => selectPlayer(emptySlot, player)}
+            />
+          ))}
+        </ScrollView>
+      )}
+      {openSlot && (
+        <PlayerPicker
+          players={players}
+          currentPlayer={getSlotPlayer(values, openSlot)}
+          onSelect={(player) => selectPlayer(openSlot, player)}
+          onClose={() => setOpenSlot(null)}
+        />
+      )}
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({
+  suggestions: { marginHorizontal: -spacing.lg },
+  suggestionsContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});
+
+export default PlayersInput;

@@ -1,0 +1,32 @@
+import { isGuest, listPlayers, removeDuplicatePlayers } from '@takkyu/core/matches/players.js';
+import { useOutboxItems } from '../../../services/context';
+import { useMe } from '../../profile/queries';
+import { useEvent } from '../../schedule/queries';
+import { useMembers } from '../../teams/queries';
+import { useRecentPlayers } from '../queries';
+
+export const useOwnPlayer = () => {
+  const { id: userId, displayName, photoUrl, playStyle } = useMe().data;
+  return { userId, displayName, photoUrl, playStyle };
+};
+
+/** The players to offer, each with `isAttending`: attendees of `eventId` first, then by recency. */
+export const usePlayerOptions = (teamId, eventId) => {
+  const ownPlayer = useOwnPlayer();
+  const members = useMembers(teamId).data ?? [ownPlayer];
+  const recentPlayers = useRecentPlayers(teamId).data ?? [];
+  const roster = useEvent(eventId).data?.roster ?? [];
+  const queuedPlayers = useOutboxItems('match')
+    .filter(({ payload }) => payload.teamId === teamId)
+    .flatMap(({ payload }) => listPlayers(payload))
+    .reverse();
+  const memberIds = new Set(members.map(({ userId }) => userId));
+  const attendeeIds = new Set(
+    roster.filter(({ answer }) => answer === 'yes').map(({ userId }) => userId),
+  );
+
+  return removeDuplicatePlayers([...queuedPlayers, ...recentPlayers, ...members])
+    .filter((player) => isGuest(player) || memberIds.has(player.userId))
+    .map((player) => ({ ...player, isAttending: attendeeIds.has(player.userId) }))
+    .sort((left, right) => right.isAttending - left.isAttending);
+};

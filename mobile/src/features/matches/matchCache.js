@@ -1,0 +1,44 @@
+/** A match is cached in the paginated list of its team, and by itself once opened. */
+
+const LISTS_QUERY_KEY = ['matches'];
+
+export const getListQueryKey = (teamId) => [...LISTS_QUERY_KEY, teamId];
+
+export const getMatchQueryKey = (matchId) => ['match', matchId];
+
+export const joinPages = ({ pages }) => pages.flatMap((page) => page.items);
+
+export const findListedMatch = (queryClient, matchId) =>
+  queryClient
+    .getQueriesData({ queryKey: LISTS_QUERY_KEY })
+    .flatMap(([, list]) => (list ? joinPages(list) : []))
+    .find(({ id }) => id === matchId);
+
+const updatePages = (queryClient, teamId, updateItems) =>
+  queryClient.setQueryData(getListQueryKey(teamId), (list) => {
+    if (!list) return list;
+    const pages = list.pages.map((page, index) => ({
+      ...page,
+      items: updateItems(page.items, index),
+    }));
+    return { ...list, pages };
+  });
+
+const compareNewestFirst = (left, right) => right.date.localeCompare(left.date);
+
+export const removeListedMatch = (queryClient, { id, teamId }) =>
+  updatePages(queryClient, teamId, (items) => items.filter((match) => match.id !== id));
+
+export const addListedMatch = (queryClient, match) => {
+  removeListedMatch(queryClient, match);
+  updatePages(queryClient, match.teamId, (items, pageIndex) =>
+    pageIndex === 0 ? [match, ...items].sort(compareNewestFirst) : items,
+  );
+};
+
+export const replaceCachedMatch = (queryClient, match) => {
+  queryClient.setQueryData(getMatchQueryKey(match.id), match);
+  updatePages(queryClient, match.teamId, (items) =>
+    items.map((other) => (other.id === match.id ? match : other)),
+  );
+};

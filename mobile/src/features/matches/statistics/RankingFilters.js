@@ -1,0 +1,36 @@
+import { MATCH_FORMATS } from '@takkyu/core/matches/players.js';
+import { useTranslation } from 'react-i18next';
+import Row from '../../../components/Row';
+import SelectChip from '../../../components/SelectChip';
+
+const MIN_MATCH_OPTIONS = [1, 3, 5, 10, 20];
+
+export const DEFAULT_FILTERS = { format: null, minMatches: 1 };
+
+const RankingFilters = ({ filters, onChange }) => {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <SelectChip
+        label={t('matches.format')}
+        options={[
+          { value: null, label: t('records.rankings.allFormats') },
+          ...MATCH_FORMATS.map((value) => ({ value, label: t(`matches.formats.${value}`) })),
+        ]}
+        value={filters.format}
+        onChange={(format) => onChange({ ...filters, format })}
+      />
+      <SelectChip
+        label={t('records.rankings.minMatches')}
+        options={MIN_MATCH_OPTIONS.map((value) => ({
+          value,
+          label: t('records.rankings.atLeast', { min: value }),
+        }))}
+        value={filters.minMatches}
+        onChange={(minMatches) => onChange({ ...filters, minMatches })}
+      />
+    </Row>
+  );
+};
+
+export default RankingFilters;

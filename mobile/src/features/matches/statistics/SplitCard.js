@@ -1,0 +1,54 @@
+import { getSampleSize, hasEnoughSamples } from '@takkyu/core/matches/splits.js';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
+import Badge from '../../../components/Badge';
+import Card from '../../../components/Card';
+import Column from '../../../components/Column';
+import ProgressBar from '../../../components/ProgressBar';
+import Row from '../../../components/Row';
+import SectionLabel from '../../../components/SectionLabel';
+import { formatWinRate, useMatchLabels } from '../useMatchLabels';
+
+/** Win rates with their sample sizes. A split is `{key, wins, losses, label?}`. */
+const SplitCard = ({ title, splits, emptyMessage }) => {
+  const { t } = useTranslation();
+  const { formatSplitName, formatSample } = useMatchLabels();
+  return (
+    <Card>
+      <SectionLabel>{title}</SectionLabel>
+      <Column gap="md">
+        {splits.length === 0 && (
+          <AppText variant="detail" color="secondary">
+            {emptyMessage}
+          </AppText>
+        )}
+        {splits.map((split) => (
+          <Column key={split.key} gap="xs" accessible>
+            <Row>
+              <Column fill>
+                <AppText variant="strong">{split.label ?? formatSplitName(split)}</AppText>
+                <AppText variant="caption" color="secondary">
+                  {formatSample(split)}
+                </AppText>
+              </Column>
+              {hasEnoughSamples(split) ? (
+                <AppText variant="smallFigure" color="accentText">
+                  {formatWinRate(split)}
+                </AppText>
+              ) : (
+                <Badge label={t('records.tooFew')} />
+              )}
+            </Row>
+            {hasEnoughSamples(split) && (
+              <Row>
+                <ProgressBar value={split.wins} max={getSampleSize(split)} />
+              </Row>
+            )}
+          </Column>
+        ))}
+      </Column>
+    </Card>
+  );
+};
+
+export default SplitCard;

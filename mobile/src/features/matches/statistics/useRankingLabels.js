@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../i18n/useFormat';
+import { formatWinRate, useMatchLabels } from '../useMatchLabels';
+import { useTeamOptions } from '../useTeamOptions';
+
+/** Describes the rankings of `teamId` under `filter`, from `useRankings`. */
+export const useRankingLabels = (teamId, { from, to, format }) => {
+  const { t } = useTranslation();
+  const { formatDay, formatRange, joinParts } = useFormat();
+  const { formatWinsAndLosses } = useMatchLabels();
+  const teamName = useTeamOptions().find(({ value }) => value === teamId)?.label;
+  const description = joinParts(
+    from && formatRange(formatDay(from), formatDay(to)),
+    format && t(`matches.formats.${format}`),
+    teamName,
+  );
+
+  const formatLine = (row) =>
+    t('records.rankings.shareLine', {
+      rank: row.rank,
+      name: row.displayName,
+      winRate: formatWinRate(row),
+      record: formatWinsAndLosses(row),
+    });
+
+  return {
+    teamName,
+    description,
+    formatShareText: (rows) =>
+      [t('records.rankings.title'), description, ...rows.map(formatLine)].join('\n'),
+  };
+};

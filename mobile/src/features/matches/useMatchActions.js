@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../../components/FeedbackProvider';
+import { SUBMIT_CANCELLED } from '../../components/form/useAppForm';
+import { useAccount } from '../../services/context';
+import { useDeleteMatch, useUpdateMatch } from './queries';
+import { useMatchLabels } from './useMatchLabels';
+
+/** The writes to one `match`, each with its confirmation dialog. */
+export const useMatchActions = (match) => {
+  const { t } = useTranslation();
+  const { formatSide } = useMatchLabels();
+  const { confirmAction, showError } = useFeedback();
+  const { outbox } = useAccount();
+  const updateMutation = useUpdateMatch();
+  const deleteMutation = useDeleteMatch();
+
+  const confirmRemoval = () =>
+    confirmAction({
+      title: t('matches.delete.title'),
+      message: t('matches.delete.message', {
+        a: formatSide(match, 'A'),
+        b: formatSide(match, 'B'),
+      }),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+
+  const saveChanges = async (changes) => {
+    try {
+      return await updateMutation.mutateAsync({ ...changes, updatedAt: match.updatedAt });
+    } catch (error) {
+      if (error.code !== 'staleEdit') throw error;
+      const isConfirmed = await confirmAction({
+        title: t('matches.staleEdit.title'),
+        message: t('matches.staleEdit.message'),
+        confirmLabel: t('matches.staleEdit.confirm'),
+        cancelLabel: t('common.discard.cancel'),
+      });
+      return isConfirmed ? updateMutation.mutateAsync(changes) : SUBMIT_CANCELLED;
+    }
+  };
+
+  const deleteMatch = async (onSuccess) => {
+    if (await confirmRemoval()) deleteMutation.mutate(match, { onSuccess, onError: showError });
+  };
+
+  const discardQueuedMatch = async () => {
+    if (await confirmRemoval()) await outbox.discardItem(match.outboxItem).catch(showError);
+  };
+
+  return { saveChanges, deleteMatch, discardQueuedMatch, isDeleting: deleteMutation.isPending };
+};

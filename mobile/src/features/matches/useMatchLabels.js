@@ -1,0 +1,50 @@
+import { SIDE_FIELDS } from '@takkyu/core/matches/players.js';
+import { getSampleSize, getWinRate } from '@takkyu/core/matches/splits.js';
+import { PLAY_STYLES } from '@takkyu/core/profile/schemas.js';
+import { useTranslation } from 'react-i18next';
+import { useProfileLabels } from '../profile/useProfileLabels';
+
+export const NO_VALUE = '–';
+
+export const formatScore = (first, second) => `${first}–${second}`;
+
+/** Returns the win rate as a whole percentage, or null for an empty sample. */
+export const getWinPercent = (totals) =>
+  getWinRate(totals) === null ? null : Math.round(100 * getWinRate(totals));
+
+export const formatWinRate = (totals) =>
+  getWinPercent(totals) === null ? NO_VALUE : `${getWinPercent(totals)}%`;
+
+export const formatDifference = (difference) => {
+  if (difference === 0) return '±0';
+  return difference > 0 ? `+${difference}` : `−${-difference}`;
+};
+
+/** Rounds to one decimal place. */
+export const toHours = (minutes) => Number((minutes / 60).toFixed(1));
+
+export const useMatchLabels = () => {
+  const { t } = useTranslation();
+  const { formatPlayStyle } = useProfileLabels();
+  // A deleted account keeps its matches, with an empty displayName.
+  const formatName = (displayName) => displayName || t('matches.formerMember');
+  const formatPlayers = (players) =>
+    players.map(({ displayName }) => formatName(displayName)).join(t('matches.pairSeparator'));
+
+  return {
+    formatName,
+    formatPlayers,
+    formatSide: (match, side) => formatPlayers(match[SIDE_FIELDS[side]]),
+    formatWinsAndLosses: ({ wins, losses }) => t('records.winsAndLosses', { wins, losses }),
+    formatHours: (minutes) => t('records.hours', { hours: toHours(minutes) }),
+    formatSplitName: ({ key }) =>
+      PLAY_STYLES.includes(key)
+        ? t('records.againstStyle', { style: formatPlayStyle(key) })
+        : t(`records.splits.${key}`),
+    formatSample: (split) =>
+      t(split.key === 'deuce' ? 'records.gamesWon' : 'records.matchesWon', {
+        wins: split.wins,
+        count: getSampleSize(split),
+      }),
+  };
+};
