@@ -71,6 +71,9 @@ export default {
     attendanceDisabled: 'This event no longer asks for answers.',
   },
   fieldErrors: {
+    calendarImmutable: 'An event stays in the calendar where it was made.',
+    teamOnly: 'Only a team event can have this.',
+    rangeTooLong: 'Choose at most {{max}} days.',
     endNotAfterStart: 'The end must be after the start.',
     deadlineAfterStart: 'The deadline cannot be after the start.',
   },

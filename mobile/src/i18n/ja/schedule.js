@@ -71,6 +71,9 @@ export default {
     attendanceDisabled: 'この予定の出欠確認は取りやめになりました。',
   },
   fieldErrors: {
+    calendarImmutable: '予定のカレンダーは変更できません。',
+    teamOnly: 'チームの予定でのみ設定できます。',
+    rangeTooLong: '期間は{{max}}日以内にしてください。',
     endNotAfterStart: '終了は開始より後にしてください。',
     deadlineAfterStart: '締切は開始より後にできません。',
   },
