@@ -99,7 +99,7 @@ test('a 3–0 win over a recent opponent takes at most 7 taps', async ({ server,
   await tapLoserPoints(page, 4, 10, 8);
   await tapButton(page, 'Save');
 
-  await expect(getButton(page, /Won Mei Kudo 3 Kenji Ono 0 11–4 · 12–10 · 11–8/)).toBeVisible();
+  await expect(getButton(page, /Won Mei Kudo 3 Kenji Ono 0 11–4 12–10 11–8/)).toBeVisible();
   await checkScreen(page, 'matches');
 });
 

@@ -14,7 +14,7 @@ const MUTED_OPACITY = 0.55;
 const BarChart = ({ bars, maxValue }) => {
   const { colors } = useTheme();
   return (
-    <Row gap="xs" style={styles.chart}>
+    <Row style={styles.chart}>
       {bars.map(({ key, label, caption, value, valueText, description, highlighted }) => {
         const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * value) / maxValue);
         return (
@@ -30,7 +30,7 @@ const BarChart = ({ bars, maxValue }) => {
             <AppText variant="cell" centered compact numberOfLines={1}>
               {valueText}
             </AppText>
-            <Svg width="100%" height={height}>
+            <Svg width="84%" height={height} style={styles.drawing}>
               <Rect
                 width="100%"
                 height={height}
@@ -55,8 +55,9 @@ const BarChart = ({ bars, maxValue }) => {
 };
 
 const styles = StyleSheet.create({
-  chart: { alignItems: 'flex-end', justifyContent: 'space-around' },
-  bar: { maxWidth: 44 },
+  chart: { gap: 0, alignItems: 'flex-end', justifyContent: 'space-around' },
+  bar: { maxWidth: 56 },
+  drawing: { alignSelf: 'center' },
 });
 
 export default BarChart;

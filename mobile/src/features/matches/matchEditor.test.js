@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
-import { createMatchClub } from '../../../../test/support/matches.js';
+import { createMatchClub, parseGames } from '../../../../test/support/matches.js';
 import { PRACTICE } from '../../../../test/support/practices.js';
 
 let server;
@@ -65,7 +65,28 @@ test("the pad fills Side A as the loser once its box is tapped, then returns to 
   await fireEventAsync(screen.getByLabelText('Game 1, Side A'), 'focus');
   for (const points of [10, 3, 0]) await pressButton(`Loser scored ${points}`);
   await pressButton('Save');
-  expect(await screen.findByText('10–12 · 11–3 · 11–0')).toBeOnTheScreen();
+  await screen.findByText('Won');
+  const [{ games }] = await listStoredMatches();
+  expect(games).toEqual(parseGames('10-12 11-3 11-0'));
+});
+
+test('the winner shows as scores go in', async () => {
+  await openEditor();
+  await pressButton('Loser scored 7');
+  expect(screen.getByText('Winner: Mei Kudo, 1–0')).toBeOnTheScreen();
+});
+
+test('a guest from a queued match is offered again while offline', async () => {
+  const phone = await openEditor();
+  await phone.setOnline(false);
+  await pressButton('Side B, player 1: Choose player');
+  await fillField('Search by name', 'Jun Hara');
+  await pressButton('Add a guest');
+  await pressButton('Done');
+  await pressButton('Loser scored 7');
+  await pressButton('Save');
+  await pressButton('Record a match');
+  expect(await screen.findByRole('button', { name: 'Jun Hara' })).toBeOnTheScreen();
 });
 
 test('a tied match is not saved, and says why', async () => {

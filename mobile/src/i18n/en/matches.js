@@ -29,6 +29,7 @@ export default {
     slot: 'Side {{side}}, player {{number}}',
     points: 'Game {{number}}, Side {{side}}',
     removeGame: 'Remove game {{number}}',
+    winner: 'Winner: {{name}}, {{score}}',
     noGames: 'Enter the score of at least one game.',
     saved: 'Match recorded. It is on the Matches tab.',
   },

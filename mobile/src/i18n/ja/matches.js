@@ -29,6 +29,7 @@ export default {
     slot: '{{side}}側 {{number}}人目',
     points: '第{{number}}ゲーム {{side}}側の得点',
     removeGame: '第{{number}}ゲームを削除',
+    winner: '{{score}}で{{name}}の勝ち',
     noGames: 'スコアを1ゲーム以上入力してください。',
     saved: '記録しました。「試合」タブで確認できます。',
   },

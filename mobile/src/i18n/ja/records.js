@@ -13,7 +13,7 @@ export default {
   winMark: '勝',
   lossMark: '負',
   winRateByMonth: '月別の勝率',
-  hours: '{{hours}}時間',
+  hours: '{{hours}}h',
   practiceThisMonth: '今月の練習',
   practiceByMonth: '月別の練習時間',
   practiceHint:

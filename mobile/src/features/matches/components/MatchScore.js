@@ -1,7 +1,6 @@
 import { countGamesWon, getMatchWinner } from '@takkyu/core/matches/games.js';
 import { SIDE_FIELDS, SIDES } from '@takkyu/core/matches/players.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Column from '../../../components/Column';
@@ -9,6 +8,8 @@ import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAccount } from '../../../services/context';
+import { createStylesHook } from '../../../theme/theme';
+import { spacing } from '../../../theme/tokens';
 import { formatScore, useMatchLabels } from '../useMatchLabels';
 import PlayerAvatar from './PlayerAvatar';
 
@@ -31,10 +32,11 @@ const StatusBadge = ({ match }) => {
   );
 };
 
-/** The content of a match's card: when it was played, a line for each side, and the games. */
+/** The content of a match's card: when it was played, both sides, and the games. */
 const MatchScore = ({ match }) => {
   const { formatDay, joinParts } = useFormat();
-  const { formatSide } = useMatchLabels();
+  const { formatName } = useMatchLabels();
+  const styles = useStyles();
   const gamesWon = countGamesWon(match.games);
   const winner = getMatchWinner(match.games);
   return (
@@ -46,16 +48,16 @@ const MatchScore = ({ match }) => {
         <StatusBadge match={match} />
       </Row>
       {SIDES.map((side) => (
-        <Row key={side}>
-          <Row gap="xs">
+        <Row key={side} style={side === 'B' && styles.secondSide}>
+          <Column gap="xs" fill>
             {match[SIDE_FIELDS[side]].map((player, index) => (
-              <PlayerAvatar key={index} player={player} size={28} />
+              <Row key={index}>
+                <PlayerAvatar player={player} size={28} />
+                <AppText variant={side === winner ? 'strong' : 'body'} numberOfLines={1}>
+                  {formatName(player.displayName)}
+                </AppText>
+              </Row>
             ))}
-          </Row>
-          <Column fill>
-            <AppText variant={side === winner ? 'strong' : 'body'} numberOfLines={2}>
-              {formatSide(match, side)}
-            </AppText>
           </Column>
           {side === winner && <Icon name="trophy" size={16} color="accentText" />}
           <AppText
@@ -69,15 +71,21 @@ const MatchScore = ({ match }) => {
           </AppText>
         </Row>
       ))}
-      <AppText variant="detail" color="secondary">
-        {joinParts(...match.games.map(({ a, b }) => formatScore(a, b)))}
-      </AppText>
+      <Row wrap gap="xs" style={styles.games}>
+        {match.games.map(({ a, b }, index) => (
+          <AppText key={index} variant="detail" color="secondary">
+            {formatScore(a, b)}
+          </AppText>
+        ))}
+      </Row>
     </>
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
+  secondSide: { paddingTop: spacing.sm, borderTopWidth: 1, borderColor: colors.hairline },
   gamesWon: { minWidth: 18 },
-});
+  games: { columnGap: spacing.lg },
+}));
 
 export default MatchScore;

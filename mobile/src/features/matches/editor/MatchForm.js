@@ -22,6 +22,7 @@ import { changeFormat, changeTeam, toMatchInput } from './formValues';
 import PlayersInput from './PlayersInput';
 import ScorePad from './ScorePad';
 import { useScoreEntry } from './useScoreEntry';
+import WinnerLine from './WinnerLine';
 
 /** `onSubmit` receives the valid match together with its display fields. */
 const MatchForm = ({ isNew, defaultValues, onSubmit, onSuccess }) => {
@@ -96,6 +97,7 @@ const MatchForm = ({ isNew, defaultValues, onSubmit, onSuccess }) => {
           {values.games.map((row, index) => (
             <GameRow key={index} row={row} index={index} entry={entry} isSubmitted={isSubmitted} />
           ))}
+          <WinnerLine values={values} />
           <ErrorText
             message={
               errors.games?.type === 'wrongCount'

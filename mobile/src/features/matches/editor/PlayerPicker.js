@@ -12,7 +12,7 @@ import Sheet from '../../../components/Sheet';
 import { useScrollProps } from '../../../components/useScrollProps';
 import { useFormat } from '../../../i18n/useFormat';
 import { useProfileLabels } from '../../profile/useProfileLabels';
-import GuestSheet from './GuestSheet';
+import GuestForm from './GuestForm';
 
 /** A sheet that selects one of `players`, from `usePlayerOptions`, or a new guest. */
 const PlayerPicker = ({ players, currentPlayer, onSelect, onClose }) => {
@@ -34,6 +34,14 @@ const PlayerPicker = ({ players, currentPlayer, onSelect, onClose }) => {
     />
   );
 
+  // The form replaces the list in the same Sheet, so a selection dismisses only one native modal.
+  if (guestValues) {
+    return (
+      <Sheet title={t('matches.guest')} onClose={() => setGuestValues(null)}>
+        <GuestForm defaultValues={guestValues} onSubmit={onSelect} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={t('matches.picker.title')} onClose={onClose}>
       <FlatList
@@ -69,13 +77,6 @@ const PlayerPicker = ({ players, currentPlayer, onSelect, onClose }) => {
           </Column>
         }
       />
-      {guestValues && (
-        <GuestSheet
-          defaultValues={guestValues}
-          onSubmit={onSelect}
-          onClose={() => setGuestValues(null)}
-        />
-      )}
     </Sheet>
   );
 };

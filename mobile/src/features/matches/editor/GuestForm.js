@@ -1,12 +1,13 @@
 import { guestSchema } from '@takkyu/core/matches/schemas.js';
 import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
 import Field from '../../../components/form/Field';
-import FormSheet from '../../../components/form/FormSheet';
 import { useAppForm } from '../../../components/form/useAppForm';
+import ScrollBody from '../../../components/ScrollBody';
 import PlayStyleInput from '../../profile/components/PlayStyleInput';
 
 /** `defaultValues` is `{guestName, playStyle}`. */
-const GuestSheet = ({ defaultValues, onSubmit, onClose }) => {
+const GuestForm = ({ defaultValues, onSubmit }) => {
   const { t } = useTranslation();
   const form = useAppForm({
     schema: guestSchema,
@@ -14,12 +15,7 @@ const GuestSheet = ({ defaultValues, onSubmit, onClose }) => {
     onSubmit: (guest) => onSubmit({ ...guest, displayName: guest.guestName }),
   });
   return (
-    <FormSheet
-      form={form}
-      title={t('matches.guest')}
-      submitLabel={t('common.done')}
-      onClose={onClose}
-    >
+    <ScrollBody>
       <Field
         form={form}
         name="guestName"
@@ -32,8 +28,9 @@ const GuestSheet = ({ defaultValues, onSubmit, onClose }) => {
         as={PlayStyleInput}
         hint={t('matches.picker.styleHint')}
       />
-    </FormSheet>
+      <Button label={t('common.done')} onPress={form.submitForm} />
+    </ScrollBody>
   );
 };
 
-export default GuestSheet;
+export default GuestForm;
