@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import pg from 'pg';
 import { createThrowawayDatabase } from '../../../dev/postgres.js';
 import { requestResetCode } from '../../../test/support/mail.js';
-import { startTestServer } from '../../../test/support/server.js';
+import { flushChanges, startTestServer } from '../../../test/support/server.js';
 import { startTcpProxy } from '../../../test/support/tcpProxy.js';
 import { waitUntil } from '../../../test/support/waitUntil.js';
 
@@ -53,6 +53,8 @@ test('requests and jobs resume after an outage', async (t) => {
 test('sockets are dropped after an outage, so that clients refetch missed changes', async (t) => {
   const { server, proxy, user } = await startServerBehindProxy(t);
   const socket = await server.connect(user);
+  // An outage during the second session check would close the socket for another reason.
+  await flushChanges(server, socket, user);
   const disconnectReasons = [];
   socket.on('disconnect', (reason) => disconnectReasons.push(reason));
   proxy.disable();
