@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { flushChanges, startTestServer } from '../../../test/support/server.js';
+import { flushChanges, startTestServer, waitForChange } from '../../../test/support/server.js';
 import { waitUntil } from '../../../test/support/waitUntil.js';
 
 const REQUESTS_PER_MINUTE = 10;
@@ -38,13 +38,15 @@ test('a removal during the handshake stops the team changes', async (testContext
   const socket = await connectWithInterruption(testContext, member, () =>
     admin.delete(`/teams/${team.id}/members/${member.id}`),
   );
-  const isTeamChangeWithheld = async () => {
-    socket.receivedEvents = [];
-    server.context.live.notifyTeam(team.id, 'schedule', team.id);
-    await flushChanges(server, socket, member);
-    return socket.receivedEvents.every(([, { area }]) => area !== 'schedule');
-  };
-  await assert.doesNotReject(waitUntil(isTeamChangeWithheld));
+  const adminSocket = await server.connect(admin);
+  await flushChanges(server, adminSocket, admin);
+  server.context.live.notifyTeam(team.id, 'schedule', team.id);
+  await waitForChange(adminSocket, 'schedule', team.id);
+  await flushChanges(server, socket, member);
+  assert.deepEqual(
+    socket.receivedEvents.filter(([, { area }]) => area === 'schedule'),
+    [],
+  );
 });
 
 test('socket events count against the request limit', async () => {
