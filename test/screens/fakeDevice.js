@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { createEmitter } from '../../mobile/src/utils/createEmitter';
+import { createFakePushGateway } from '../fakes/pushGateway.js';
 
 /** Pick a value with `fireEvent(screen.getByTestId('date-time-picker'), 'change', date)`. */
 const FakePicker = ({ onChange }) => <View testID="date-time-picker" onChange={onChange} />;
@@ -20,6 +21,9 @@ export const createFakeDevice = ({ token = null, locale = 'en-US' }) => {
     pickPhoto: jest.fn(async () => ({ status: 'cancelled' })),
     dateTimePicker: { presentation: 'dialog', Picker: FakePicker },
     shareText: jest.fn(async () => {}),
+    shareFile: jest.fn(async () => {}),
+    reportError: jest.fn(),
+    pushGateway: createFakePushGateway(),
     getLocale: () => locale,
     setAppearance: jest.fn(),
     links: {

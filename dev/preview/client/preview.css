@@ -100,3 +100,8 @@ textarea {
   overflow-wrap: anywhere;
   user-select: text;
 }
+
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

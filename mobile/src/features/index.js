@@ -3,6 +3,7 @@ import { auth } from './auth';
 import { fees } from './fees';
 import { matches } from './matches';
 import { messages } from './messages';
+import { notifications } from './notifications';
 import { profile } from './profile';
 import { schedule } from './schedule';
 import { teams } from './teams';
@@ -14,7 +15,17 @@ import { teams } from './teams';
  * - `slices`: Redux slices, persisted on the device.
  * - `createSenders`, `startService`: see `openAccount`.
  */
-export const features = [auth, profile, teams, messages, fees, schedule, matches, account];
+export const features = [
+  auth,
+  profile,
+  notifications,
+  teams,
+  messages,
+  fees,
+  schedule,
+  matches,
+  account,
+];
 
 /** A tab is `{name, component, labelKey, icon, useBadgeCount?}`. */
 export const tabs = [schedule, fees, messages, matches, account].flatMap(

@@ -2,6 +2,7 @@ import { ApiError } from '@takkyu/core/common/ApiError.js';
 import { commonErrors } from '@takkyu/core/common/errors.js';
 import { validateInput } from '@takkyu/core/common/validation.js';
 import { AxiosError } from 'axios';
+import { accountRoutes } from './account.js';
 import { createAdapter } from './adapter.js';
 import { authRoutes } from './auth.js';
 import { feesRoutes } from './fees.js';
@@ -9,6 +10,7 @@ import { createLive } from './live.js';
 import { matchesRoutes } from './matches.js';
 import { messagesRoutes } from './messages.js';
 import { socketHandlers } from './messageSending.js';
+import { notificationsRoutes } from './notifications.js';
 import { profileRoutes } from './profile.js';
 import { createRouter, validateRequest } from './router.js';
 import { scheduleRoutes } from './schedule.js';
@@ -24,11 +26,13 @@ const matchRoute = createRouter({
   'HEAD /health': healthRoute,
   ...authRoutes,
   ...profileRoutes,
+  ...notificationsRoutes,
   ...teamsRoutes,
   ...messagesRoutes,
   ...feesRoutes,
   ...scheduleRoutes,
   ...matchesRoutes,
+  ...accountRoutes,
 });
 
 /**

@@ -26,7 +26,7 @@ const isMonthAffectedBy = ({ area, id }, events) => {
   return ['schedule', 'fees', 'teams'].includes(area);
 };
 
-const getMonthQuery = (api, month) => ({
+export const getMonthQuery = (api, month) => ({
   queryKey: getMonthQueryKey(month),
   queryFn: () => eventsApi.listEvents(api, getRequestRange(month)),
   meta: { isAffectedBy: isMonthAffectedBy },

@@ -10,3 +10,5 @@ export { default as account } from './account';
 export { default as messages } from './messages';
 export { default as matches } from './matches';
 export { default as records } from './records';
+export { default as notifications } from './notifications';
+export { default as legal } from './legal';
