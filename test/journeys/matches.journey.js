@@ -30,6 +30,8 @@ test('acceptance check 7: 11–10 blocks saving, and 12–10 is accepted', async
   await checkScreen(page, 'matches-empty');
   await tapButton(page, 'Record a match');
   await tapButton(page, 'Kenji Ono');
+  await tapButton(page, 'Type scores');
+  await expect(page.getByRole('textbox', { name: 'Game 1, Side A' })).toBeFocused();
   await fillField(page, 'Game 1, Side A', '11');
   await fillField(page, 'Game 1, Side B', '10');
   await expect(scoreError).toBeVisible();

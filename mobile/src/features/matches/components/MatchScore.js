@@ -71,7 +71,7 @@ const MatchScore = ({ match }) => {
           </AppText>
         </Row>
       ))}
-      <Row wrap gap="xs" style={styles.games}>
+      <Row wrap gap="lg">
         {match.games.map(({ a, b }, index) => (
           <AppText key={index} variant="detail" color="secondary">
             {formatScore(a, b)}
@@ -85,7 +85,6 @@ const MatchScore = ({ match }) => {
 const useStyles = createStylesHook(({ colors }) => ({
   secondSide: { paddingTop: spacing.sm, borderTopWidth: 1, borderColor: colors.hairline },
   gamesWon: { minWidth: 18 },
-  games: { columnGap: spacing.lg },
 }));
 
 export default MatchScore;
