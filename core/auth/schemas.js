@@ -60,6 +60,8 @@ export const resetCodeSchema = record({ email: email() });
 
 export const resetSchema = record({ email: email(), code: mailedCode(), password: newPassword() });
 
+export const emailConfirmationSchema = record({ code: mailedCode() });
+
 export const passwordChangeSchema = record({
   currentPassword: password(),
   password: newPassword(),

@@ -20,6 +20,7 @@ CREATE TABLE users (
 CREATE TABLE accounts (
   user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
   email text NOT NULL UNIQUE,
+  email_confirmed boolean NOT NULL DEFAULT false,
   password_hash text NOT NULL
 );
 

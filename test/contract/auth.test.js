@@ -44,6 +44,7 @@ testContract('sign-up returns an empty profile that is not discoverable', async 
     region: null,
     regionDetail: '',
     discoverable: false,
+    pushEnabled: true,
     language: 'ja',
     createdAt: backend.clock.now().toISOString(),
   });

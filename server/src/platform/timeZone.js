@@ -10,3 +10,7 @@ export const toZonedInstant = (day, timeZone, hour = 0) => {
   const [year, month, date] = day.split('-').map(Number);
   return new Date(new TZDate(year, month - 1, date, hour, timeZone).getTime()).toISOString();
 };
+
+/** Returns the HH:MM of `instant` in `timeZone`. */
+export const toZonedTime = (instant, timeZone) =>
+  lightFormat(new TZDate(new Date(instant), timeZone), 'HH:mm');

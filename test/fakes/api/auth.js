@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { authErrors } from '@takkyu/core/auth/errors.js';
 import { createMailedCode } from '@takkyu/core/auth/mailedCodes.js';
 import {
+  emailConfirmationSchema,
   MAILED_CODE,
   passwordChangeSchema,
   resetCodeSchema,
@@ -21,6 +22,7 @@ const EMPTY_PROFILE = {
   region: null,
   regionDetail: '',
   discoverable: false,
+  pushEnabled: true,
 };
 
 const findUserByEmail = (store, email) =>
@@ -65,26 +67,47 @@ const changePassword = ({ store }, { userId, token, body: { currentPassword, pas
   replacePassword(store, userId, password, token);
 };
 
-const requestResetCode = ({ store, clock, inbox }, { body: { email } }) => {
-  if (!findUserByEmail(store, email)) return;
+const mailCode = ({ clock, inbox }, codesByEmail, email) => {
   const { code, expiresAt } = createMailedCode(randomInt, clock.now());
-  store.resetCodesByEmail.set(email, { code, expiresAt, attemptCount: 0 });
+  codesByEmail.set(email, { code, expiresAt, attemptCount: 0 });
   inbox.push({ to: email, text: code });
 };
 
-const resetPassword = ({ store, clock }, { body: { email, code, password } }) => {
-  const stored = store.resetCodesByEmail.get(email);
+const redeemCode = (clock, codesByEmail, email, code) => {
+  const stored = codesByEmail.get(email);
   if (!stored || stored.expiresAt <= clock.now()) throw authErrors.wrongCode();
   stored.attemptCount += 1;
   if (stored.attemptCount > MAILED_CODE.tries || stored.code !== code) throw authErrors.wrongCode();
-  store.resetCodesByEmail.delete(email);
+  codesByEmail.delete(email);
+};
+
+const requestResetCode = (context, { body: { email } }) => {
+  const { store } = context;
+  if (findUserByEmail(store, email)) mailCode(context, store.resetCodesByEmail, email);
+};
+
+const resetPassword = ({ store, clock }, { body: { email, code, password } }) => {
+  redeemCode(clock, store.resetCodesByEmail, email, code);
   replacePassword(store, findUserByEmail(store, email).id, password);
+};
+
+const requestConfirmationCode = (context, { userId }) => {
+  const { store } = context;
+  mailCode(context, store.confirmationCodesByEmail, store.users.get(userId).email);
+};
+
+const confirmEmail = ({ store, clock, live }, { userId, body: { code } }) => {
+  redeemCode(clock, store.confirmationCodesByEmail, store.users.get(userId).email, code);
+  store.confirmedUserIds.add(userId);
+  live.notifyUser(userId, 'notificationSettings', userId);
 };
 
 export const authRoutes = {
   'POST /auth/sign-up': { handle: signUp, bodySchema: signUpSchema, status: 201, isPublic: true },
   'POST /auth/sign-in': { handle: signIn, bodySchema: signInSchema, isPublic: true },
   'POST /auth/sign-out': { handle: signOut },
+  'POST /auth/confirm-code': { handle: requestConfirmationCode },
+  'POST /auth/confirm': { handle: confirmEmail, bodySchema: emailConfirmationSchema },
   'POST /auth/password': { handle: changePassword, bodySchema: passwordChangeSchema },
   'POST /auth/reset-code': {
     handle: requestResetCode,

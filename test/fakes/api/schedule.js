@@ -15,11 +15,13 @@ import {
   getEventInstants,
   getEventMonth,
 } from '@takkyu/core/schedule/events.js';
+import { buildEventNotice } from '@takkyu/core/schedule/notices.js';
 import * as schemas from '@takkyu/core/schedule/schemas.js';
 import { toSinglePage } from '../../../server/src/platform/pagination.js';
 import { findAnswer, getEventDetail, listCalendars, requireCalendar } from './eventRows.js';
 import { findEventExpense, insertExpense, removeExpense, replaceExpense } from './expenseRows.js';
 import { findRole } from './memberships.js';
+import { addNotices } from './notifications.js';
 import { createOnce, listRows, sortRows } from './store.js';
 import { zone } from './zone.js';
 
@@ -81,10 +83,17 @@ const notifyEventChange = ({ live }, { teamId, ownerId }, eventId, expenseId) =>
   if (expenseId) live.notifyTeam(teamId, 'fees', expenseId);
 };
 
+const addEventNotices = (store, versions, scope) => {
+  const notice = buildEventNotice(versions, scope);
+  if (notice) addNotices(store, notice, scope.actor);
+};
+
 const saveEvent = (context, event, expenseInput, scope) => {
   // There is no rollback, so the steps that can throw run before the event is stored.
   assertMonthCapacity(countOtherEventsInMonth(context.store, event));
   const expenseId = saveEventExpense(context.store, event, expenseInput, scope);
+  const before = context.store.events.get(event.id);
+  addEventNotices(context.store, { before, after: event }, scope);
   context.store.events.set(event.id, event);
   notifyEventChange(context, scope.calendar, event.id, expenseId);
 };
@@ -110,6 +119,7 @@ const deleteEvent = (context, { userId, params, query: { confirm } }) => {
   const scope = getWriteScope(context, userId, stored.calendarId);
   const expenseId = saveEventExpense(context.store, stored, null, { ...scope, confirm });
   context.store.events.delete(stored.id);
+  addEventNotices(context.store, { before: stored }, scope);
   notifyEventChange(context, scope.calendar, stored.id, expenseId);
 };
 

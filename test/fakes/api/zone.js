@@ -1,6 +1,6 @@
 import { toZonedDay, toZonedInstant } from '../../../server/src/platform/timeZone.js';
 
-const TIME_ZONE = 'Asia/Tokyo';
+export const TIME_ZONE = 'Asia/Tokyo';
 
 /** The `zone` argument of the rules in core/schedule, for the server's default TIME_ZONE. */
 export const zone = {

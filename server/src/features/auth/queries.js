@@ -10,7 +10,7 @@ export const findOwnUser = (db, userId) =>
   db.queryRow(sql`
     SELECT u.id, a.email, u.display_name AS "displayName", ${selectPhotoUrl('u')} AS "photoUrl",
       u.play_style AS "playStyle", u.racket, u.rubber, u.region, u.region_detail AS "regionDetail",
-      u.discoverable, u.language, u.created_at AS "createdAt"
+      u.discoverable, a.push_enabled AS "pushEnabled", u.language, u.created_at AS "createdAt"
     FROM users u JOIN accounts a ON a.user_id = u.id
     WHERE u.id = ${userId}`);
 
@@ -44,6 +44,9 @@ export const holdPassword = (db, { userId, passwordHash }) =>
 
 export const updatePassword = (db, userId, passwordHash) =>
   db.execute(sql`UPDATE accounts SET password_hash = ${passwordHash} WHERE user_id = ${userId}`);
+
+export const markEmailConfirmed = (db, userId) =>
+  db.execute(sql`UPDATE accounts SET email_confirmed = true WHERE user_id = ${userId}`);
 
 export const replaceCode = (db, { userId, purpose, codeHash, expiresAt }) =>
   db.execute(sql`

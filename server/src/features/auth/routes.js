@@ -1,4 +1,5 @@
 import {
+  emailConfirmationSchema,
   passwordChangeSchema,
   resetCodeSchema,
   resetSchema,
@@ -32,6 +33,20 @@ export const routes = (app, context) => {
     await service.resetPassword(context, body);
     return reply.code(204).send();
   });
+
+  app.post('/auth/confirm-code', async ({ userId }, reply) => {
+    await service.requestConfirmationCode(context, userId);
+    return reply.code(204).send();
+  });
+
+  app.post(
+    '/auth/confirm',
+    { schema: { body: emailConfirmationSchema } },
+    async ({ userId, body }, reply) => {
+      await service.confirmEmail(context, userId, body);
+      return reply.code(204).send();
+    },
+  );
 
   app.post(
     '/auth/password',

@@ -86,3 +86,15 @@ export const resetPassword = async (context, { email, code, password }) => {
   await replacePassword(context, userId, password);
   await context.limits.forget(WRONG_PASSWORDS, email);
 };
+
+export const requestConfirmationCode = async (context, userId) => {
+  const { email } = await queries.findAccount(context.db, userId);
+  await requestCode(context, email, 'confirm');
+};
+
+export const confirmEmail = async (context, userId, { code }) => {
+  const { email } = await queries.findAccount(context.db, userId);
+  await redeemCode(context, email, 'confirm', code);
+  await queries.markEmailConfirmed(context.db, userId);
+  context.live.notifyUser(userId, 'notificationSettings', userId);
+};

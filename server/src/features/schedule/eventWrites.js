@@ -9,8 +9,10 @@ import {
   getEventInstants,
   getEventMonth,
 } from '@takkyu/core/schedule/events.js';
+import { buildEventNotice } from '@takkyu/core/schedule/notices.js';
 import * as expenseWrites from '../fees/expenseWrites.js';
 import { findExpense, reserveExpenseId } from '../fees/queries.js';
+import { addNotices } from '../notifications/queries.js';
 import * as queries from './queries.js';
 
 export const checkMonthCapacity = async (tx, event, zone) => {
@@ -25,6 +27,12 @@ export const saveEvent = (tx, event, zone) =>
     ...getEventInstants(event, zone),
     answersCloseAt: getAnswersCloseAt(event, zone),
   });
+
+/** `versions` is the event's `{before, after}`, as `buildEventNotice` takes it. */
+export const addEventNotices = async (tx, versions, scope) => {
+  const notice = buildEventNotice(versions, scope);
+  if (notice) await addNotices(tx, notice, scope.actor);
+};
 
 /**
  * Applies a request's `expense` field: `{label, amount}` creates or edits the event's expense, null

@@ -12,7 +12,7 @@ import { toZonedDay, toZonedInstant } from '../../platform/timeZone.js';
 import { findExpenseDetail } from '../fees/service.js';
 import { listMemberAnswers } from './attendanceQueries.js';
 import { lockEditableCalendar } from './calendars.js';
-import { checkMonthCapacity, saveEvent, saveEventExpense } from './eventWrites.js';
+import { addEventNotices, checkMonthCapacity, saveEvent, saveEventExpense } from './eventWrites.js';
 import * as queries from './queries.js';
 
 const createZone = ({ TIME_ZONE }) => ({
@@ -66,6 +66,7 @@ export const createEvent = async (context, userId, input) => {
     await checkMonthCapacity(tx, event, scope.zone);
     await saveEvent(tx, event, scope.zone);
     await saveEventExpense(tx, event, input.expense, scope);
+    await addEventNotices(tx, { after: event }, scope);
   });
   const detail = await getEvent(context, userId, eventId);
   notifyEventChange(context, userId, detail);
@@ -81,6 +82,7 @@ export const updateEvent = async (context, userId, eventId, changes, { confirm }
     }
     await saveEvent(tx, event, scope.zone);
     const expenseId = await saveEventExpense(tx, event, changes.expense, { ...scope, confirm });
+    await addEventNotices(tx, { before: stored, after: event }, scope);
     return { ...event, expenseId };
   });
   notifyEventChange(context, userId, updated);
@@ -92,6 +94,7 @@ export const deleteEvent = async (context, userId, eventId, { confirm }) => {
     const { scope, stored } = await beginEventWrite(tx, context, userId, eventId);
     await saveEventExpense(tx, stored, null, { ...scope, confirm });
     await queries.deleteEvent(tx, eventId);
+    await addEventNotices(tx, { before: stored }, scope);
     return stored;
   });
   notifyEventChange(context, userId, deleted);

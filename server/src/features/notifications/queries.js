@@ -1,0 +1,55 @@
+import { MAX_LISTED_NOTICES } from '@takkyu/core/notifications/schemas.js';
+import sql from 'sql-template-tag';
+
+/** The notices, aliased as n, whose recipient is still a member of their team t. */
+export const VISIBLE_NOTICES = sql`
+  notices n
+  JOIN memberships m ON m.team_id = n.team_id AND m.user_id = n.user_id AND m.status = 'active'
+  JOIN teams t ON t.id = n.team_id`;
+
+/**
+ * Adds a notice for the active members of `teamId` who have an account, except the actor.
+ * `userIds`, if given, narrows the recipients. Resolves to the number added.
+ */
+export const addNotices = (tx, { teamId, key, kind, data, userIds = null }, actor) =>
+  tx.execute(sql`
+    INSERT INTO notices (user_id, key, team_id, kind, data, created_at)
+    SELECT m.user_id, ${key}, m.team_id, ${kind}, ${JSON.stringify(data)}, ${actor.now}
+    FROM memberships m JOIN accounts a ON a.user_id = m.user_id
+    WHERE m.team_id = ${teamId} AND m.status = 'active' AND m.user_id <> ${actor.userId}
+      AND (${userIds}::uuid[] IS NULL OR m.user_id = ANY(${userIds}))
+    FOR KEY SHARE OF a
+    ON CONFLICT DO NOTHING`);
+
+export const listNotices = (db, userId) =>
+  db.queryRows(sql`
+    SELECT n.key, n.kind, n.data, n.team_id AS "teamId", t.name AS "teamName",
+      n.is_read AS "isRead", n.created_at AS "createdAt"
+    FROM ${VISIBLE_NOTICES}
+    WHERE n.user_id = ${userId}
+    ORDER BY n.seq DESC LIMIT ${MAX_LISTED_NOTICES}`);
+
+export const markNoticesRead = (db, userId, keys) =>
+  db.execute(sql`
+    UPDATE notices SET is_read = true WHERE user_id = ${userId} AND key = ANY(${keys})`);
+
+export const deleteNoticesBefore = (db, instant) =>
+  db.execute(sql`DELETE FROM notices WHERE created_at < ${instant}`);
+
+const selectSettings = (userId) => sql`
+  SELECT push_enabled AS "pushEnabled", event_lead_minutes AS "eventLeadMinutes",
+    unpaid_reminder AS "unpaidReminder", email_enabled AS "emailEnabled",
+    email_confirmed AS "emailConfirmed"
+  FROM accounts WHERE user_id = ${userId}`;
+
+export const findSettings = (db, userId) => db.queryRow(selectSettings(userId));
+
+export const lockSettings = (tx, userId) =>
+  tx.queryRow(sql`${selectSettings(userId)} FOR NO KEY UPDATE`);
+
+export const updateSettings = (tx, userId, settings) =>
+  tx.execute(sql`
+    UPDATE accounts
+    SET push_enabled = ${settings.pushEnabled}, event_lead_minutes = ${settings.eventLeadMinutes},
+      unpaid_reminder = ${settings.unpaidReminder}, email_enabled = ${settings.emailEnabled}
+    WHERE user_id = ${userId}`);

@@ -1,0 +1,8 @@
+import { parseMailedCode } from './mail.js';
+
+export const listNotices = async (user) => (await user.get('/notices')).items;
+
+export const confirmEmail = async (backend, user) => {
+  await user.post('/auth/confirm-code');
+  await user.post('/auth/confirm', { code: parseMailedCode(await backend.takeMail(user.email)) });
+};
