@@ -1,1 +1,3 @@
-export const account = { routes: () => {} };
+import { routes } from './routes.js';
+
+export const account = { routes };

@@ -1,7 +1,8 @@
-import { requireFound } from '@takkyu/core/common/errors.js';
+import { commonErrors, requireFound } from '@takkyu/core/common/errors.js';
 import { assertMembershipLimits } from '@takkyu/core/teams/limits.js';
 import { assertAnotherAdmin, isAdmin, isMember } from '@takkyu/core/teams/roles.js';
 import { toSinglePage } from '../../platform/pagination.js';
+import { findAccount } from '../auth/queries.js';
 import { lockUser } from '../profile/queries.js';
 import { lockTeamAs, requireRole } from './access.js';
 import * as queries from './queries.js';
@@ -14,6 +15,8 @@ export const listMembers = async ({ db }, userId, teamId) => {
 /** The caller holds the team's lock. With the person's too, both counts stay true. */
 export const admitMember = async (tx, membership, now) => {
   await lockUser(tx, membership.userId);
+  // The account may have been deleted while this request waited for the lock.
+  if (!(await findAccount(tx, membership.userId))) throw commonErrors.signedOut();
   await queries.activateMembership(tx, membership, now);
   assertMembershipLimits(await queries.countMemberships(tx, membership));
 };

@@ -1,0 +1,5 @@
+import { defineErrors } from '../common/ApiError.js';
+
+export const accountErrors = defineErrors({
+  handOverTeams: [409, 'The caller is the last admin of the teams in details.teams.'],
+});

@@ -1,0 +1,17 @@
+import { findOwnUser } from '../auth/queries.js';
+import * as queries from './exportQueries.js';
+
+/** The statements run in sequence, so that an export holds one pooled connection at a time. */
+export const exportAccount = async ({ db, clock }, userId) => ({
+  exportedAt: clock.now(),
+  profile: await findOwnUser(db, userId),
+  photoJpegBase64: (await queries.findPhoto(db, userId))?.jpeg.toString('base64') ?? null,
+  memberships: await queries.listMemberships(db, userId),
+  personalEvents: await queries.listPersonalEvents(db, userId),
+  answers: await queries.listAnswers(db, userId),
+  payments: await queries.listPayments(db, userId),
+  matches: await queries.listMatches(db, userId),
+  sentMessages: await queries.listSentMessages(db, userId),
+  blocks: await queries.listBlocks(db, userId),
+  reports: await queries.listReports(db, userId),
+});

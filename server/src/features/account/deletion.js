@@ -1,0 +1,59 @@
+import { assertTeamsHandedOver, isDeletedWithAccount } from '@takkyu/core/account/deletion.js';
+import { authErrors } from '@takkyu/core/auth/errors.js';
+import { commonErrors } from '@takkyu/core/common/errors.js';
+import { endOtherSessions } from '../../platform/sessions.js';
+import { findAccount } from '../auth/queries.js';
+import { isSecretOf } from '../auth/secrets.js';
+import { lockUser } from '../profile/queries.js';
+import * as queries from './deletionQueries.js';
+
+// Shares its counter with sign-in, by name.
+const PASSWORD_LIMIT = {
+  name: 'passwords',
+  times: 10,
+  minutes: 15,
+  createError: authErrors.tooManyPasswords,
+};
+
+const verifyPassword = async ({ db, limits }, userId, password) => {
+  const account = await findAccount(db, userId);
+  if (!account) throw commonErrors.signedOut();
+  const isCorrect = await limits.countIfWrong(PASSWORD_LIMIT, account.email, () =>
+    isSecretOf(account.passwordHash, password),
+  );
+  if (!isCorrect) throw authErrors.wrongPassword();
+};
+
+/** Resolves to null, with nothing changed, if the user joined a team between the two locks. */
+const deleteAccountRows = async (tx, userId) => {
+  // Teams before the user, which is the lock order of a join.
+  const lockedTeamIds = await queries.lockOwnTeams(tx, userId);
+  await lockUser(tx, userId);
+  const teams = await queries.listTeamsWithOtherRoles(tx, userId);
+  if (teams.some(({ id }) => !lockedTeamIds.includes(id))) return null;
+  assertTeamsHandedOver(teams);
+
+  await queries.deleteTeams(
+    tx,
+    teams.filter(isDeletedWithAccount).map(({ id }) => id),
+  );
+  await queries.endMemberships(tx, userId);
+  // With the account locked, no sign-in can add a session that `sessionIds` would miss.
+  await queries.lockAccount(tx, userId);
+  const sessionIds = await endOtherSessions(tx, userId);
+  const contactIds = await queries.incrementConversationRevisions(tx, userId);
+  await queries.deleteAccount(tx, userId);
+  await queries.deleteEmptyConversations(tx, userId);
+  return { teams, sessionIds, contactIds };
+};
+
+export const deleteAccount = async (context, userId, { password }) => {
+  const { db, live } = context;
+  await verifyPassword(context, userId, password);
+  let deletion = null;
+  while (!deletion) deletion = await db.runTransaction((tx) => deleteAccountRows(tx, userId));
+
+  live.closeSessions(deletion.sessionIds);
+  for (const { id } of deletion.teams) live.notifyTeam(id, 'teams', id);
+  for (const contactId of deletion.contactIds) live.notifyUser(contactId, 'profile', userId);
+};
