@@ -1,4 +1,7 @@
+import { notificationsRoutes } from './notifications.js';
 import { listRows, sortRows } from './store.js';
+
+const getNotificationSettings = notificationsRoutes['GET /me/notification-settings'].handle;
 
 const pickFields = (row, ...names) =>
   Object.fromEntries(names.map((name) => [name, row[name] ?? null]));
@@ -71,6 +74,7 @@ export const exportAccount = ({ store, clock }, { userId }) => ({
   profile: store.users.get(userId),
   // The fake stores no image data.
   photoJpegBase64: null,
+  notificationSettings: getNotificationSettings({ store }, { userId }),
   memberships: sortRows(listMemberships(store, userId), 'joinedAt', 'teamName'),
   personalEvents: sortRows(listPersonalEvents(store, userId), 'start'),
   answers: sortRows(listAnswers(store, userId), 'start'),

@@ -1,4 +1,5 @@
 import { findOwnUser } from '../auth/queries.js';
+import { getSettings } from '../notifications/service.js';
 import * as queries from './exportQueries.js';
 
 /** The statements run in sequence, so that an export holds one pooled connection at a time. */
@@ -6,6 +7,7 @@ export const exportAccount = async ({ db, clock }, userId) => ({
   exportedAt: clock.now(),
   profile: await findOwnUser(db, userId),
   photoJpegBase64: (await queries.findPhoto(db, userId))?.jpeg.toString('base64') ?? null,
+  notificationSettings: await getSettings({ db }, userId),
   memberships: await queries.listMemberships(db, userId),
   personalEvents: await queries.listPersonalEvents(db, userId),
   answers: await queries.listAnswers(db, userId),
