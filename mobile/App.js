@@ -11,8 +11,8 @@ import DisplayProvider from './src/features/auth/components/DisplayProvider';
 import { selectActiveUserId } from './src/features/auth/sessionSlice';
 import RootNavigator from './src/navigation/RootNavigator';
 import { ServicesContext } from './src/services/context';
+import { getCacheStorage } from './src/services/openAccount';
 import { createQueryClient } from './src/services/queryClient';
-import { scopeStorage } from './src/services/scopeStorage';
 import { createStore } from './src/store/createStore';
 
 /** `services` is `{api, chat, device, network, storage, tokenStore}`, built by the entry point. */
@@ -22,7 +22,7 @@ const App = ({ services }) => {
 
   const clearQueryCache = async () => {
     const userId = selectActiveUserId(store.getState());
-    await scopeStorage(services.storage, `account/${userId}/cache/`).clearEntries();
+    await getCacheStorage(services.storage, userId).clearEntries();
     queryClient.removeQueries();
   };
 

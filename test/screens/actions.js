@@ -18,3 +18,9 @@ export const pickDateTime = async (label, date) => {
   await pressButton(new RegExp(`^${label}: `));
   await dispatchEvent(screen.getByTestId('date-time-picker'), 'change', date);
 };
+
+export const submitSignIn = async ({ email, password }) => {
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
+};

@@ -58,10 +58,13 @@ export const launchApp = async (server, user, { locale } = {}) => {
         server.setMode(isOnline ? 'online' : 'offline');
         network.setOnline(isOnline);
       }),
+    /** Resolves to every stored key and value as one string. */
+    readStorage: async () => JSON.stringify(await storage.getMany(await storage.getAllKeys())),
     /** Closes and reopens the app, keeping only storage and the keychain. */
-    restartApp: async () => {
+    restartApp: async (runWhileClosed) => {
       await act(() => jest.advanceTimersByTimeAsync(100));
       await screen.unmountAsync();
+      await runWhileClosed?.();
       await renderApp();
     },
   };

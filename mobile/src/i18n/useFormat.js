@@ -25,6 +25,8 @@ export const createFormatters = (t, language) => {
         day: formatDay(toLocalDay(instant), style),
         time: toLocalTime(instant),
       }),
+    /** A deleted account has an empty `displayName`. */
+    formatName: (displayName) => displayName || t('common.formerMember'),
     formatRange: (from, to) => t('common.range', { from, to }),
     formatYen: (amount) => `${amount < 0 ? '−' : ''}¥${numberFormat.format(Math.abs(amount))}`,
     /** Joins the non-empty `parts` with a middle dot. */

@@ -1,19 +1,23 @@
 import { combineCleanups } from '../utils/combineCleanups';
 import { openOutbox } from './outbox/outbox';
+import { createPrefetcher } from './prefetcher';
 import { persistQueries, restoreQueries } from './queryPersistence';
 import { scopeStorage } from './scopeStorage';
 import { startSync } from './sync';
+
+export const getCacheStorage = (storage, userId) =>
+  scopeStorage(storage, `account/${userId}/cache/`);
 
 /**
  * Restores one account's cache and outbox, and starts its background work.
  *
  * Each feature may have `createSenders(context)`, which returns outbox senders by kind, and
  * `startService(context)`, which returns a stop function. `context` is the services plus
- * `userId`, `queryClient`, `store` and, for `startService`, `outbox`.
+ * `userId`, `queryClient`, `store` and, for `startService`, `outbox` and `prefetcher`.
  */
 export const openAccount = async (context, features) => {
   const { userId, storage, queryClient } = context;
-  const cacheStorage = scopeStorage(storage, `account/${userId}/cache/`);
+  const cacheStorage = getCacheStorage(storage, userId);
   const outboxStorage = scopeStorage(storage, `account/${userId}/outbox/`);
   const senders = Object.assign({}, ...features.map((feature) => feature.createSenders?.(context)));
 
@@ -26,15 +30,19 @@ export const openAccount = async (context, features) => {
   ]);
 
   const stopPersisting = persistQueries(queryClient, cacheStorage, unsavedQueries);
+  const prefetcher = createPrefetcher(context);
   const serviceStarters = features.flatMap((feature) => feature.startService ?? []);
   const stopServices = combineCleanups(
-    [...serviceStarters, startSync].map((startService) => startService({ ...context, outbox })),
+    [...serviceStarters, startSync].map((startService) =>
+      startService({ ...context, outbox, prefetcher }),
+    ),
   );
 
   let closing;
   const close = () => {
     if (!closing) {
       stopServices();
+      prefetcher.stop();
       closing = Promise.all([stopPersisting(), outbox.close()]);
     }
     return closing;

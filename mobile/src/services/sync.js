@@ -2,17 +2,28 @@ import { AppState } from 'react-native';
 import { combineCleanups } from '../utils/combineCleanups';
 import { invalidateAffectedQueries, invalidateAllQueries } from './invalidation';
 
-const CHANGE_BATCH_MS = 300;
+const MIN_BATCH_MS = 300;
+const MAX_BATCH_MS = 3000;
 
+/** The batch window doubles while changes keep arriving, so a burst causes only a few refetches. */
 const subscribeToChanges = (chat, queryClient) => {
   let batch = [];
+  let batchMs = MIN_BATCH_MS;
   let timer;
+  const resetBatchWindow = () => {
+    batchMs = MIN_BATCH_MS;
+  };
   const applyBatch = () => {
     invalidateAffectedQueries(queryClient, batch);
     batch = [];
+    batchMs = Math.min(batchMs * 2, MAX_BATCH_MS);
+    timer = setTimeout(resetBatchWindow, batchMs);
   };
   const unsubscribe = chat.subscribe('changed', (change) => {
-    if (batch.length === 0) timer = setTimeout(applyBatch, CHANGE_BATCH_MS);
+    if (batch.length === 0) {
+      clearTimeout(timer);
+      timer = setTimeout(applyBatch, batchMs);
+    }
     batch.push(change);
   });
   return combineCleanups([unsubscribe, () => clearTimeout(timer)]);

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
+import { fillField, pressButton, pressRole, submitSignIn } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
 
 let server;
@@ -9,15 +9,6 @@ beforeEach(async () => {
   server = createFakeServer();
   user = await server.signUp('Aoi Mori');
 });
-
-const submitSignIn = async ({ email, password }) => {
-  await fillField('Email', email);
-  await fillField('Password', password);
-  await pressButton('Sign in');
-};
-
-const readStorage = async ({ storage }) =>
-  JSON.stringify(await storage.getMany(await storage.getAllKeys()));
 
 test('the app starts in Japanese on a Japanese phone', async () => {
   await launchApp(server, null, { locale: 'ja-JP' });
@@ -51,7 +42,7 @@ test('the token is stored in the keychain and nowhere else', async () => {
 
   const token = await phone.device.keychain.getToken();
   expect(token).toEqual(expect.any(String));
-  expect(await readStorage(phone)).not.toContain(token);
+  expect(await phone.readStorage()).not.toContain(token);
 });
 
 test('signing out offline deletes the account’s data from the phone', async () => {
@@ -63,7 +54,7 @@ test('signing out offline deletes the account’s data from the phone', async ()
   await screen.findByLabelText('Email');
 
   expect(await phone.device.keychain.getToken()).toBeNull();
-  await waitFor(async () => expect(await readStorage(phone)).not.toContain(user.id));
+  await waitFor(async () => expect(await phone.readStorage()).not.toContain(user.id));
 });
 
 test('an expired session returns to sign-in with the reason', async () => {

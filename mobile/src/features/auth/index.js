@@ -1,5 +1,6 @@
 import { displaySlice } from './displaySlice';
 import ChangePasswordScreen from './screens/ChangePasswordScreen';
+import LegalScreen from './screens/LegalScreen';
 import RequestResetScreen from './screens/RequestResetScreen';
 import ResetPasswordScreen from './screens/ResetPasswordScreen';
 import SignInScreen from './screens/SignInScreen';
@@ -11,6 +12,7 @@ export const auth = {
     SignIn: SignInScreen,
     RequestReset: RequestResetScreen,
     ResetPassword: ResetPasswordScreen,
+    Legal: LegalScreen,
   },
-  screens: { ChangePassword: ChangePasswordScreen },
+  screens: { ChangePassword: ChangePasswordScreen, Legal: LegalScreen },
 };

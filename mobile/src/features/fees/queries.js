@@ -17,31 +17,34 @@ const joinPages = ({ pages }) => ({
   summary: pages[0].summary,
 });
 
-/** `filter` is `{teamId?, from?, to?}`, and `data` is `{items, summary}`. */
-export const useExpenses = (filter) => {
-  const api = useApi();
-  return useInfiniteQuery({
-    queryKey: ['expenses', filter],
-    queryFn: ({ pageParam }) => expensesApi.listExpenses(api, { ...filter, cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.next,
-    select: joinPages,
-    meta: { isAffectedBy: matchAreas('fees', 'schedule', 'teams') },
-  });
-};
+/** `filter` is `{teamId?, from?, to?}`. */
+export const getExpensesQuery = (api, filter) => ({
+  queryKey: ['expenses', filter],
+  queryFn: ({ pageParam }) => expensesApi.listExpenses(api, { ...filter, cursor: pageParam }),
+  initialPageParam: null,
+  getNextPageParam: (page) => page.next,
+  meta: { isAffectedBy: matchAreas('fees', 'schedule', 'teams') },
+});
+
+export const getExpenseQuery = (api, expenseId) => ({
+  queryKey: getExpenseKey(expenseId),
+  queryFn: () => expensesApi.getExpense(api, expenseId),
+  meta: {
+    isAffectedBy: (change, expense) =>
+      matchAreas('teams', 'profile')(change) || [expenseId, expense?.eventId].includes(change.id),
+  },
+});
+
+/** `data` is `{items, summary}`. */
+export const useExpenses = (filter) =>
+  useInfiniteQuery({ ...getExpensesQuery(useApi(), filter), select: joinPages });
 
 export const useExpense = (expenseId) => {
-  const api = useApi();
   const queryCache = useQueryClient().getQueryCache();
   return useQuery({
-    queryKey: getExpenseKey(expenseId),
-    queryFn: () => expensesApi.getExpense(api, expenseId),
+    ...getExpenseQuery(useApi(), expenseId),
     initialData: () => queryCache.find(getEventFilter(expenseId))?.state.data.expense,
     initialDataUpdatedAt: 0,
-    meta: {
-      isAffectedBy: (change, expense) =>
-        matchAreas('teams', 'profile')(change) || [expenseId, expense?.eventId].includes(change.id),
-    },
   });
 };
 

@@ -25,7 +25,7 @@ const useSavingPayments = (expense) => {
  */
 export const usePaymentMarks = (savedExpense) => {
   const { t } = useTranslation();
-  const { formatError } = useFormat();
+  const { formatError, formatName } = useFormat();
   const { showToast } = useFeedback();
   const { mutateAsync: updatePayment } = useUpdatePayment();
   const savingPayments = useSavingPayments(savedExpense);
@@ -35,10 +35,15 @@ export const usePaymentMarks = (savedExpense) => {
       try {
         await updatePayment({ expenseId, userId, status });
       } catch (error) {
-        showToast(t('fees.payment.markFailed', { name: displayName, reason: formatError(error) }));
+        showToast(
+          t('fees.payment.markFailed', {
+            name: formatName(displayName),
+            reason: formatError(error),
+          }),
+        );
       }
     },
-    [updatePayment, showToast, formatError, t],
+    [updatePayment, showToast, formatError, formatName, t],
   );
 
   return { expense: mergePayments(savedExpense, savingPayments), markPayment };

@@ -1,4 +1,5 @@
 import { matchesSlice } from './matchesSlice';
+import { startMatchesCache } from './offlineCache';
 import { createMatchSender } from './queuedMatches';
 import MatchDetailScreen from './screens/MatchDetailScreen';
 import MatchEditorScreen from './screens/MatchEditorScreen';
@@ -23,4 +24,5 @@ export const matches = {
   },
   slices: [matchesSlice],
   createSenders: (context) => ({ match: createMatchSender(context) }),
+  startService: startMatchesCache,
 };

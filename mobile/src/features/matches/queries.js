@@ -15,17 +15,16 @@ import {
 const MATCH_AREAS = ['matches', 'teams', 'profile'];
 
 /** The matches of `teamId`, or the personal ones if it is null. */
-export const useMatches = (teamId) => {
-  const api = useApi();
-  return useInfiniteQuery({
-    queryKey: getListQueryKey(teamId),
-    queryFn: ({ pageParam }) => matchesApi.listMatches(api, { teamId, cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.next,
-    select: joinPages,
-    meta: { isAffectedBy: matchAreas(...MATCH_AREAS, 'schedule') },
-  });
-};
+export const getMatchesQuery = (api, teamId) => ({
+  queryKey: getListQueryKey(teamId),
+  queryFn: ({ pageParam }) => matchesApi.listMatches(api, { teamId, cursor: pageParam }),
+  initialPageParam: null,
+  getNextPageParam: (page) => page.next,
+  meta: { isAffectedBy: matchAreas(...MATCH_AREAS, 'schedule') },
+});
+
+export const useMatches = (teamId) =>
+  useInfiniteQuery({ ...getMatchesQuery(useApi(), teamId), select: joinPages });
 
 export const useMatch = (matchId) => {
   const api = useApi();

@@ -2,6 +2,7 @@ import { SIDE_FIELDS } from '@takkyu/core/matches/players.js';
 import { getSampleSize, getWinRate } from '@takkyu/core/matches/splits.js';
 import { PLAY_STYLES } from '@takkyu/core/profile/schemas.js';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/useFormat';
 import { useProfileLabels } from '../profile/useProfileLabels';
 
 export const NO_VALUE = '–';
@@ -26,8 +27,7 @@ export const toHours = (minutes) => Number((minutes / 60).toFixed(1));
 export const useMatchLabels = () => {
   const { t } = useTranslation();
   const { formatPlayStyle } = useProfileLabels();
-  // A deleted account keeps its matches, with an empty displayName.
-  const formatName = (displayName) => displayName || t('matches.formerMember');
+  const { formatName } = useFormat();
   const formatPlayers = (players) =>
     players.map(({ displayName }) => formatName(displayName)).join(t('matches.pairSeparator'));
 

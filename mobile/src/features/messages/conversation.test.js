@@ -43,10 +43,13 @@ const listStoredTexts = async () =>
 const sendWithoutAcknowledgement = async (text) => {
   await startConversation();
   phone.chat.setReceiving(false);
+  // A prefetch over HTTP would find the stored message and mark it sent.
+  server.setMode('timeout');
   await typeAndSend(text);
   await advanceTime(ACK_TIMEOUT_MS);
   await screen.findByText('Not sent');
   phone.chat.setReceiving(true);
+  server.setMode('online');
 };
 
 test('Retry after a lost acknowledgement leaves one message', async () => {

@@ -1,5 +1,7 @@
+import { combineCleanups } from '../../utils/combineCleanups';
 import { messagesSlice } from './messagesSlice';
 import { createMessageSender, createReadMarkerSender, startMessageSync } from './messageSync';
+import { startMessagesCache } from './offlineCache';
 import BlockedPlayersScreen from './screens/BlockedPlayersScreen';
 import ConversationScreen from './screens/ConversationScreen';
 import MessagesScreen from './screens/MessagesScreen';
@@ -30,5 +32,6 @@ export const messages = {
     message: createMessageSender(context),
     readMarker: createReadMarkerSender(context),
   }),
-  startService: startMessageSync,
+  startService: (context) =>
+    combineCleanups([startMessageSync(context), startMessagesCache(context)]),
 };

@@ -18,15 +18,28 @@ export const getThreadQueryKey = (playerId) => ['thread', playerId];
 export const updateThread = (queryClient, playerId, update) =>
   queryClient.setQueryData(getThreadQueryKey(playerId), (thread) => update(thread ?? EMPTY_THREAD));
 
-export const useConversations = () => {
-  const api = useApi();
-  return useInfiniteQuery({
-    ...CURSOR_PAGINATION,
-    queryKey: CONVERSATIONS_QUERY_KEY,
-    queryFn: ({ pageParam }) => listConversations(api, pageParam),
-    meta: { isAffectedBy: matchAreas('conversations', 'profile') },
-  });
-};
+export const getConversationsQuery = (api) => ({
+  ...CURSOR_PAGINATION,
+  queryKey: CONVERSATIONS_QUERY_KEY,
+  queryFn: ({ pageParam }) => listConversations(api, pageParam),
+  meta: { isAffectedBy: matchAreas('conversations', 'profile') },
+});
+
+export const getThreadQuery = (api, queryClient, playerId) => ({
+  queryKey: getThreadQueryKey(playerId),
+  queryFn: async ({ queryKey }) => {
+    const response = await getThread(api, playerId);
+    return mergeNewestPage(queryClient.getQueryData(queryKey) ?? EMPTY_THREAD, response);
+  },
+  // Socket events write to this query too, so its age does not show that it is complete.
+  staleTime: 0,
+  meta: {
+    isAffectedBy: ({ area, id }) =>
+      ['thread', 'blocks', 'profile'].includes(area) && id === playerId,
+  },
+});
+
+export const useConversations = () => useInfiniteQuery(getConversationsQuery(useApi()));
 
 export const useThread = (playerId) => {
   const api = useApi();
@@ -43,19 +56,7 @@ export const useThread = (playerId) => {
     [playerId, queryClient],
   );
 
-  return useQuery({
-    queryKey: getThreadQueryKey(playerId),
-    queryFn: async ({ queryKey }) => {
-      const response = await getThread(api, playerId);
-      return mergeNewestPage(queryClient.getQueryData(queryKey) ?? EMPTY_THREAD, response);
-    },
-    // Socket events write to this query too, so its age does not show that it is complete.
-    staleTime: 0,
-    meta: {
-      isAffectedBy: ({ area, id }) =>
-        ['thread', 'blocks', 'profile'].includes(area) && id === playerId,
-    },
-  });
+  return useQuery(getThreadQuery(api, queryClient, playerId));
 };
 
 export const useOlderMessages = (playerId, { conversationId, revision, hasOlder, messages }) => {

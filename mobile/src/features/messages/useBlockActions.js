@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../components/FeedbackProvider';
+import { useFormat } from '../../i18n/useFormat';
 import { useSetBlocked } from './playerQueries';
 
 export const useBlockActions = () => {
   const { t } = useTranslation();
+  const { formatName } = useFormat();
   const { confirmAction, showError } = useFeedback();
   const { mutateAsync } = useSetBlocked();
   const setBlocked = (playerId, blocked) => mutateAsync({ playerId, blocked }).catch(showError);
@@ -11,7 +13,7 @@ export const useBlockActions = () => {
   return {
     blockPlayer: async ({ id, displayName }) => {
       const isConfirmed = await confirmAction({
-        title: t('messages.block.title', { name: displayName }),
+        title: t('messages.block.title', { name: formatName(displayName) }),
         message: t('messages.block.message'),
         confirmLabel: t('messages.block.label'),
         destructive: true,

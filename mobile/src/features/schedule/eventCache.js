@@ -1,4 +1,4 @@
-/** An event is cached as a row of each month that lists it, and as a detail once opened. */
+/** An event is cached as a row of each month that lists it, and as a detail once fetched. */
 import { getRequestRange } from './calendar/periods';
 
 const MONTHS_QUERY_KEY = ['events'];

@@ -1,4 +1,5 @@
 import { createAnswerSender } from './answers';
+import { startScheduleCache } from './offlineCache';
 import { scheduleSlice } from './scheduleSlice';
 import EventDetailScreen from './screens/EventDetailScreen';
 import EventEditorScreen from './screens/EventEditorScreen';
@@ -14,4 +15,5 @@ export const schedule = {
   screens: { EventDetail: EventDetailScreen, EventEditor: EventEditorScreen },
   slices: [scheduleSlice],
   createSenders: (context) => ({ answer: createAnswerSender(context) }),
+  startService: startScheduleCache,
 };

@@ -32,7 +32,7 @@ export const getMonthQuery = (api, month) => ({
   meta: { isAffectedBy: isMonthAffectedBy },
 });
 
-const getEventQuery = (api, eventId) => ({
+export const getEventQuery = (api, eventId) => ({
   queryKey: getEventQueryKey(eventId),
   queryFn: () => eventsApi.getEvent(api, eventId),
   meta: {
@@ -41,14 +41,13 @@ const getEventQuery = (api, eventId) => ({
   },
 });
 
-export const useCalendars = () => {
-  const api = useApi();
-  return useQuery({
-    queryKey: CALENDARS_QUERY_KEY,
-    queryFn: () => calendarsApi.listCalendars(api),
-    meta: { isAffectedBy: areCalendarsAffectedBy },
-  });
-};
+export const getCalendarsQuery = (api) => ({
+  queryKey: CALENDARS_QUERY_KEY,
+  queryFn: () => calendarsApi.listCalendars(api),
+  meta: { isAffectedBy: areCalendarsAffectedBy },
+});
+
+export const useCalendars = () => useQuery(getCalendarsQuery(useApi()));
 
 /** The events around the month of `day`. Once they load, both adjacent months are prefetched. */
 export const useMonthEvents = (day) => {

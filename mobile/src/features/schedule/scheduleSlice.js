@@ -8,6 +8,10 @@ export const scheduleSlice = createSlice({
     viewChanged: (state, { payload }) => ({ ...state, view: payload }),
     gridExpansionChanged: (state, { payload }) => ({ ...state, isGridExpanded: payload }),
     allCalendarsShown: (state) => ({ ...state, hiddenCalendarIds: [] }),
+    calendarsLoaded: (state, { payload: calendarIds }) => {
+      const keptIds = state.hiddenCalendarIds.filter((id) => calendarIds.includes(id));
+      if (keptIds.length < state.hiddenCalendarIds.length) state.hiddenCalendarIds = keptIds;
+    },
     calendarHidden: (state, { payload: calendarId }) => {
       state.hiddenCalendarIds.push(calendarId);
     },
@@ -21,6 +25,7 @@ export const {
   viewChanged,
   gridExpansionChanged,
   allCalendarsShown,
+  calendarsLoaded,
   calendarHidden,
   calendarShown,
 } = scheduleSlice.actions;

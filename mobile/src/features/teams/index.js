@@ -1,3 +1,4 @@
+import { startTeamsCache } from './offlineCache';
 import DeleteTeamScreen from './screens/DeleteTeamScreen';
 import InviteScreen from './screens/InviteScreen';
 import JoinTeamScreen from './screens/JoinTeamScreen';
@@ -15,4 +16,5 @@ export const teams = {
     JoinTeam: JoinTeamScreen,
   },
   links: { JoinTeam: 'join/:code' },
+  startService: startTeamsCache,
 };

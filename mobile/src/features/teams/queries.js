@@ -4,7 +4,7 @@ import { useApi } from '../../services/context';
 import { matchAreas } from '../../services/invalidation';
 import { useApiMutation } from '../../services/useApiMutation';
 
-const TEAMS_QUERY_KEY = ['teams'];
+export const TEAMS_QUERY_KEY = ['teams'];
 
 export const getTeamsQuery = (api) => ({
   queryKey: TEAMS_QUERY_KEY,

@@ -14,6 +14,7 @@ export default {
   notCached: 'This is not saved on your phone yet. Try again when you have a connection.',
   notFoundTitle: 'No longer available',
   offline: 'Offline. Showing what is saved on your phone.',
+  formerMember: 'Former member',
   offlineForm: 'Offline',
   labelWithValue: '{{label}}: {{value}}',
   labelWithUnread: '{{label}}, {{count}} unread',

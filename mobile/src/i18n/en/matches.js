@@ -11,7 +11,6 @@ export default {
   lost: 'Lost',
   refused: 'Not saved',
   guest: 'Guest',
-  formerMember: 'Former member',
   pairSeparator: ' & ',
   recordedBy: 'Recorded by {{name}}',
   personalHint: 'Only you can see this match.',

@@ -14,6 +14,7 @@ export default {
   notCached: 'この内容はまだ端末に保存されていません。電波の届く場所でお試しください。',
   notFoundTitle: '表示できません',
   offline: 'オフラインです。保存済みの内容を表示しています。',
+  formerMember: '退会したメンバー',
   offlineForm: 'オフラインです',
   labelWithValue: '{{label}}：{{value}}',
   labelWithUnread: '{{label}}、未読{{count}}件',

@@ -11,7 +11,6 @@ export default {
   lost: '負け',
   refused: '未登録',
   guest: 'ゲスト',
-  formerMember: '退会したメンバー',
   pairSeparator: '・',
   recordedBy: '記録：{{name}}',
   personalHint: 'この試合は自分だけに表示されます。',

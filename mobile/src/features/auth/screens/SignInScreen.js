@@ -12,6 +12,7 @@ import Screen from '../../../components/Screen';
 import { useScrollProps } from '../../../components/useScrollProps';
 import { sizes, spacing } from '../../../theme/tokens';
 import CredentialsForm from '../components/CredentialsForm';
+import LegalLinks from '../components/LegalLinks';
 import { displayChanged } from '../displaySlice';
 import { selectIsSessionExpired } from '../sessionSlice';
 
@@ -42,13 +43,16 @@ const SignInScreen = () => {
           </Column>
           <ErrorText message={isSessionExpired && t('errors.signedOut')} />
           <CredentialsForm />
-          <Button
-            small
-            variant="text"
-            icon="translate"
-            label={t(`auth.languageNames.${otherLanguage}`)}
-            onPress={() => dispatch(displayChanged({ language: otherLanguage }))}
-          />
+          <Column>
+            <LegalLinks />
+            <Button
+              small
+              variant="text"
+              icon="translate"
+              label={t(`auth.languageNames.${otherLanguage}`)}
+              onPress={() => dispatch(displayChanged({ language: otherLanguage }))}
+            />
+          </Column>
         </Column>
       </KeyboardAwareScrollView>
     </Screen>

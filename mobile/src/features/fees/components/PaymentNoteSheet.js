@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import Field from '../../../components/form/Field';
 import FormSheet from '../../../components/form/FormSheet';
 import { useAppForm } from '../../../components/form/useAppForm';
+import { useFormat } from '../../../i18n/useFormat';
 import { useUpdatePayment } from '../queries';
 
 const PaymentNoteSheet = ({ payment, onClose }) => {
   const { t } = useTranslation();
-  const { expenseId, userId, displayName: name, note } = payment;
+  const { expenseId, userId, displayName, note } = payment;
+  const name = useFormat().formatName(displayName);
   const updatePayment = useUpdatePayment();
   const form = useAppForm({
     schema: paymentChangesSchema,

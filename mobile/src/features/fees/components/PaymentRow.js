@@ -15,8 +15,9 @@ import { spacing } from '../../../theme/tokens';
 /** One member's line. It is read-only without `onMark`. `compact` omits the marker and the note. */
 const PaymentRow = ({ payment, expenseAmount, compact, onMark, onEditNote }) => {
   const { t } = useTranslation();
-  const { formatDay, formatYen, joinParts } = useFormat();
-  const { displayName: name, status, amount, paidAt, markedByName, note, isSaving } = payment;
+  const { formatDay, formatName, formatYen, joinParts } = useFormat();
+  const { status, amount, paidAt, markedBy, markedByName, note, isSaving } = payment;
+  const name = formatName(payment.displayName);
 
   const formatStatus = () => {
     if (isSaving) return t('fees.payment.saving');
@@ -24,7 +25,7 @@ const PaymentRow = ({ payment, expenseAmount, compact, onMark, onEditNote }) => 
     return t(`fees.statuses.${status}`);
   };
   const statusText = joinParts(formatStatus(), amount !== expenseAmount && formatYen(amount));
-  const markerText = markedByName && t('fees.payment.markedBy', { name: markedByName });
+  const markerText = markedBy && t('fees.payment.markedBy', { name: formatName(markedByName) });
   const subtitle = markerText && !compact ? `${statusText}\n${markerText}` : statusText;
 
   const controls = onMark && (

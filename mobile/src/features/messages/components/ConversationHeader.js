@@ -9,17 +9,20 @@ import IconButton from '../../../components/IconButton';
 import ScrollBody from '../../../components/ScrollBody';
 import SettingsRow from '../../../components/SettingsRow';
 import Sheet from '../../../components/Sheet';
+import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme/tokens';
 import { useProfileLabels } from '../../profile/useProfileLabels';
 import SafetyRows from './SafetyRows';
 
 const ConversationHeader = ({ player }) => {
   const { t } = useTranslation();
+  const { formatName } = useFormat();
   const navigation = useNavigation();
   const { formatProfileSummary } = useProfileLabels();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   if (!player) return <Header title={t('messages.title')} />;
 
+  const name = formatName(player.displayName);
   const closeMenu = () => setIsMenuOpen(false);
   const openProfile = () => {
     closeMenu();
@@ -27,19 +30,19 @@ const ConversationHeader = ({ player }) => {
   };
   const avatar = (
     <View style={styles.avatar}>
-      <Avatar name={player.displayName} photoUrl={player.photoUrl} />
+      <Avatar name={name} photoUrl={player.photoUrl} />
     </View>
   );
 
   return (
-    <Header title={player.displayName} subtitle={formatProfileSummary(player)} leading={avatar}>
+    <Header title={name} subtitle={formatProfileSummary(player)} leading={avatar}>
       <IconButton
         icon="dots-vertical"
         label={t('messages.menu')}
         onPress={() => setIsMenuOpen(true)}
       />
       {isMenuOpen && (
-        <Sheet title={player.displayName} onClose={closeMenu}>
+        <Sheet title={name} onClose={closeMenu}>
           <ScrollBody>
             <Column>
               <SettingsRow icon="account-outline" title={t('profile.view')} onPress={openProfile} />

@@ -5,6 +5,7 @@ import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import CountBadge from '../../../components/CountBadge';
 import Row from '../../../components/Row';
+import { useFormat } from '../../../i18n/useFormat';
 import { useAccount } from '../../../services/context';
 import { useMessageDates } from '../useMessageDates';
 import QueueStatus from './QueueStatus';
@@ -15,7 +16,7 @@ const ConversationRow = ({ conversation, onPress }) => {
   const { formatTimeOrDay } = useMessageDates();
   const { player, unread, lastMessageAt, lastMessageText, lastSenderId, queueStatus } =
     conversation;
-  const name = player.displayName;
+  const name = useFormat().formatName(player.displayName);
   const prefix = lastSenderId === userId ? t('messages.ownPrefix') : '';
   const preview = prefix + (lastMessageText ?? '').replace(/\s+/g, ' ');
   const time = formatTimeOrDay(lastMessageAt);

@@ -10,8 +10,9 @@ import { useProfileLabels } from '../../profile/useProfileLabels';
 
 const PlayerDetails = ({ player }) => {
   const { t } = useTranslation();
-  const { joinParts } = useFormat();
+  const { formatName, joinParts } = useFormat();
   const { formatPlayStyle, formatRegion } = useProfileLabels();
+  const name = formatName(player.displayName);
   const area = joinParts(formatRegion(player.region), player.regionDetail);
   const details = [
     {
@@ -27,9 +28,9 @@ const PlayerDetails = ({ player }) => {
   return (
     <>
       <Column gap="sm" centered>
-        <Avatar name={player.displayName} photoUrl={player.photoUrl} size={96} />
+        <Avatar name={name} photoUrl={player.photoUrl} size={96} />
         <AppText role="heading" variant="title" centered>
-          {player.displayName}
+          {name}
         </AppText>
       </Column>
       {details.length > 0 && (

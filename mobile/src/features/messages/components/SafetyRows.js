@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import SettingsRow from '../../../components/SettingsRow';
+import { useFormat } from '../../../i18n/useFormat';
 import { useBlockActions } from '../useBlockActions';
 
 /** Block or Unblock, and Report. `onSelect` runs before either action. */
 const SafetyRows = ({ player, onSelect }) => {
   const { t } = useTranslation();
+  const { formatName } = useFormat();
   const navigation = useNavigation();
   const { blockPlayer, unblockPlayer } = useBlockActions();
 
@@ -16,7 +18,10 @@ const SafetyRows = ({ player, onSelect }) => {
 
   const openReport = () => {
     onSelect?.();
-    navigation.navigate('Report', { userId: player.id, displayName: player.displayName });
+    navigation.navigate('Report', {
+      userId: player.id,
+      displayName: formatName(player.displayName),
+    });
   };
 
   return (

@@ -7,6 +7,7 @@ import Button from '../../../components/Button';
 import Divider from '../../../components/Divider';
 import OptionSheet from '../../../components/OptionSheet';
 import PersonRow from '../../../components/PersonRow';
+import { useFormat } from '../../../i18n/useFormat';
 import { useSubmitAnswer } from '../answers';
 import AnswerBadge from './AnswerBadge';
 
@@ -18,6 +19,7 @@ const compareByAnswer = (a, b) => ANSWER_ORDER.indexOf(a.answer) - ANSWER_ORDER.
 /** Each member's answer. An admin taps a row to change it. */
 const Roster = ({ event, pendingUserIds }) => {
   const { t } = useTranslation();
+  const { formatName } = useFormat();
   const submitAnswer = useSubmitAnswer(event);
   const [isExpanded, setIsExpanded] = useState(false);
   const [editedMember, setEditedMember] = useState(null);
@@ -27,9 +29,9 @@ const Roster = ({ event, pendingUserIds }) => {
   const getSubtitle = ({ userId, answeredBy, answeredByName }) => {
     if (pendingUserIds.includes(userId)) return t('common.pending');
     return (
-      answeredByName &&
+      answeredBy &&
       answeredBy !== userId &&
-      t('schedule.roster.answeredBy', { name: answeredByName })
+      t('schedule.roster.answeredBy', { name: formatName(answeredByName) })
     );
   };
 

@@ -1,0 +1,3 @@
+export const deleteAccount = (api, { password }) => api.delete('/me', { password });
+
+export const exportAccount = (api) => api.get('/me/export');

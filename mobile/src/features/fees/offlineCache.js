@@ -1,0 +1,32 @@
+import { toDetailPrefetch } from '../../services/detailPrefetch';
+import { eraseQueries } from '../../services/queryCache';
+import { combineCleanups } from '../../utils/combineCleanups';
+import { subscribeToTeamAccess } from '../teams/teamAccess';
+import { getExpenseQuery, getExpensesQuery } from './queries';
+
+const MAX_DETAIL_COUNT = 20;
+
+export const startFeesCache = ({ api, prefetcher, queryClient }) => {
+  const expensesQuery = getExpensesQuery(api, {});
+
+  const listUnpaidDetailQueries = () =>
+    (queryClient.getQueryData(expensesQuery.queryKey)?.pages ?? [])
+      .flatMap(({ items }) => items)
+      .filter(({ unpaidCount }) => unpaidCount > 0)
+      .slice(0, MAX_DETAIL_COUNT)
+      .map((row) => toDetailPrefetch(getExpenseQuery(api, row.id), row));
+
+  const eraseFormerTeams = ({ isFormerTeam, hasLostTeam }) => {
+    const isOfFormerTeam = ({ teamId }) => isFormerTeam(teamId);
+    eraseQueries(queryClient, 'expense', isOfFormerTeam);
+    // The summary of a list without a teamId includes every team.
+    eraseQueries(queryClient, 'expenses', (_list, [, filter]) =>
+      filter.teamId ? isOfFormerTeam(filter) : hasLostTeam,
+    );
+  };
+
+  return combineCleanups([
+    prefetcher.addSources(() => [expensesQuery], listUnpaidDetailQueries),
+    subscribeToTeamAccess(queryClient, eraseFormerTeams),
+  ]);
+};

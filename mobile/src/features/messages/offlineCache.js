@@ -1,0 +1,57 @@
+import { eraseQueries, subscribeToQueryData } from '../../services/queryCache';
+import { combineCleanups } from '../../utils/combineCleanups';
+import { subscribeToTeamAccess } from '../teams/teamAccess';
+import {
+  CONVERSATIONS_QUERY_KEY,
+  getConversationsQuery,
+  getThreadQuery,
+  listPageItems,
+} from './queries';
+
+const RECENT_THREAD_COUNT = 10;
+
+const findConversation = (conversations, playerId) =>
+  conversations.find(({ player }) => player.id === playerId);
+
+const isThreadOutdated = (thread, conversation) =>
+  thread.syncedSeq < conversation.lastSeq ||
+  thread.player?.displayName !== conversation.player.displayName;
+
+export const startMessagesCache = ({ api, prefetcher, queryClient }) => {
+  /** The recent threads, and every cached one, since its sender may have deleted their account. */
+  const listThreadQueries = () => {
+    const conversations = listPageItems(queryClient.getQueryData(CONVERSATIONS_QUERY_KEY));
+    const recentIds = conversations.slice(0, RECENT_THREAD_COUNT).map(({ player }) => player.id);
+    const cachedIds = queryClient
+      .getQueriesData({ queryKey: ['thread'] })
+      .filter(([, thread]) => thread?.messages.length > 0)
+      .map(([[, playerId]]) => playerId);
+    return Array.from(new Set([...recentIds, ...cachedIds]), (playerId) => {
+      const conversation = findConversation(conversations, playerId);
+      return {
+        ...getThreadQuery(api, queryClient, playerId),
+        needsRefetch: ({ data, isInvalidated }) =>
+          conversation ? isThreadOutdated(data, conversation) : isInvalidated,
+      };
+    });
+  };
+
+  const eraseRevisedThreads = (list) => {
+    const conversations = listPageItems(list);
+    eraseQueries(
+      queryClient,
+      'thread',
+      (thread, [, playerId]) =>
+        findConversation(conversations, playerId)?.revision > thread.revision,
+    );
+  };
+
+  return combineCleanups([
+    prefetcher.addSources(() => [getConversationsQuery(api)], listThreadQueries),
+    subscribeToQueryData(queryClient, CONVERSATIONS_QUERY_KEY, eraseRevisedThreads),
+    // A profile may have been visible only through the lost team.
+    subscribeToTeamAccess(queryClient, ({ hasLostTeam }) =>
+      eraseQueries(queryClient, 'player', () => hasLostTeam),
+    ),
+  ]);
+};
