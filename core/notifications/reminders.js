@@ -14,6 +14,7 @@ const getReminderTime = ({ allDay, start }, leadMinutes) =>
  * milliseconds. `pendingAnswers` maps an event id to the user's answer in the outbox.
  */
 export const planReminders = ({ events, unpaid }, settings, pendingAnswers) => {
+  if (!settings.pushEnabled) return [];
   const eventReminders = events
     .filter(({ eventId, myAnswer }) => (pendingAnswers[eventId] ?? myAnswer) !== 'no')
     .map((event) => ({

@@ -1,12 +1,12 @@
-import { arrayOf, boolean, integer, oneOf, record, required, text } from '../common/fields.js';
+import { arrayOf, boolean, oneOf, record, required, text } from '../common/fields.js';
+import { LEAD_MINUTE_OPTIONS } from './settings.js';
 
 export const MAX_LISTED_NOTICES = 100;
-const MAX_LEAD_MINUTES = 7 * 24 * 60;
 const MAX_KEY_LENGTH = 200;
 
 export const settingsChangesSchema = record({
   pushEnabled: boolean(),
-  eventLeadMinutes: integer(0, MAX_LEAD_MINUTES),
+  eventLeadMinutes: oneOf(LEAD_MINUTE_OPTIONS),
   unpaidReminder: boolean(),
   unpaidDay: oneOf(['weekly_mon', 'off']),
   emailEnabled: boolean(),

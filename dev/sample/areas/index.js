@@ -1,6 +1,7 @@
 import { planFees } from './fees.js';
 import { planMatches } from './matches.js';
 import { planMessages } from './messages.js';
+import { planNotifications } from './notifications.js';
 import { planProfiles } from './profile.js';
 import { planSchedule } from './schedule.js';
 import { planTeams } from './teams.js';
@@ -16,4 +17,5 @@ export const areaPlanners = [
   planFees,
   planSchedule,
   planMatches,
+  planNotifications,
 ];

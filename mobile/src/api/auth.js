@@ -9,3 +9,7 @@ export const requestResetCode = (api, input) => api.post('/auth/reset-code', inp
 export const resetPassword = (api, input) => api.post('/auth/reset', input);
 
 export const changePassword = (api, input) => api.post('/auth/password', input);
+
+export const requestConfirmationCode = (api) => api.post('/auth/confirm-code');
+
+export const confirmEmail = (api, { code }) => api.post('/auth/confirm', { code });

@@ -1,9 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { features } from '../features';
 import AccountProvider from '../features/auth/components/AccountProvider';
 import { selectActiveUserId } from '../features/auth/sessionSlice';
+import { useDevice } from '../services/context';
 import { toNavigationTheme } from '../theme/libraryThemes';
 import { useTheme } from '../theme/theme';
 import { PendingLinkProvider } from './links';
@@ -19,6 +20,12 @@ const RootNavigator = () => {
   const userId = useSelector(selectActiveUserId);
   const theme = useTheme();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
+  const { pushGateway } = useDevice();
+
+  // Not an unmount cleanup: reminders must outlive the app, and end only with the session.
+  useEffect(() => {
+    if (!userId) pushGateway.clearNotifications();
+  }, [pushGateway, userId]);
 
   return (
     <PendingLinkProvider>

@@ -1,6 +1,7 @@
 import QueryState from '../components/QueryState';
 import Screen from '../components/Screen';
 import { features } from '../features';
+import NotificationDelivery from '../features/notifications/delivery/NotificationDelivery';
 import { useMe } from '../features/profile/queries';
 import ProfileSetupScreen from '../features/profile/screens/ProfileSetupScreen';
 import { useOpenPendingLink } from './links';
@@ -15,7 +16,12 @@ const APP_SCREENS = Object.assign(
 
 const AppStack = () => {
   useOpenPendingLink();
-  return <ScreenStack screens={APP_SCREENS} />;
+  return (
+    <>
+      <ScreenStack screens={APP_SCREENS} />
+      <NotificationDelivery />
+    </>
+  );
 };
 
 const SignedInNavigator = () => {

@@ -1,22 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 import { useFeedback } from '../../components/FeedbackProvider';
 import { useAccount } from '../../services/context';
-
-const subscribeToAppState = (listener) => {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-};
-
-const isAppInForeground = () => AppState.currentState !== 'background';
+import { useIsInForeground } from '../../utils/useIsInForeground';
 
 /** Queues a read marker whenever unread messages of `thread` are on screen. */
 export const useMarkRead = (playerId, { conversationId, messages, readSeq, syncedSeq }) => {
   const { outbox } = useAccount();
   const { showError } = useFeedback();
   const isFocused = useIsFocused();
-  const isInForeground = useSyncExternalStore(subscribeToAppState, isAppInForeground);
+  const isInForeground = useIsInForeground();
   const hasUnread = messages.some(
     ({ senderId, seq }) => senderId === playerId && seq > readSeq && seq <= syncedSeq,
   );

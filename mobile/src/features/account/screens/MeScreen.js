@@ -10,6 +10,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { selectDisplay } from '../../auth/displaySlice';
 import { useSignOut } from '../../auth/session';
 import { useRecord } from '../../matches/queries';
+import { useSettingsSummary } from '../../notifications/settingsLabels';
 import { useMe } from '../../profile/queries';
 import { useTeams } from '../../teams/queries';
 import ProfileCard from '../components/ProfileCard';
@@ -23,6 +24,7 @@ const MeScreen = ({ navigation }) => {
   const recordQuery = useRecord(meQuery.data.id);
   const refetchAll = () =>
     Promise.all([meQuery, teamsQuery, recordQuery].map((query) => query.refetch()));
+  const notificationSummary = useSettingsSummary();
   const signOut = useSignOut();
   const teamNames = teamsQuery.data?.map(({ name }) => name).join(t('common.listSeparator'));
 
@@ -54,6 +56,12 @@ const MeScreen = ({ navigation }) => {
         </Column>
         <Column>
           <SectionLabel>{t('account.settings')}</SectionLabel>
+          <SettingsRow
+            icon="bell-outline"
+            title={t('notifications.settings.title')}
+            subtitle={notificationSummary}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
           <SettingsRow
             icon="translate"
             title={t('account.display')}

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import Header from '../../../components/Header';
 import IconButton from '../../../components/IconButton';
 import { useFormat } from '../../../i18n/useFormat';
+import NoticeBell from '../../notifications/components/NoticeBell';
 import { listWeekDays } from './periods';
 
 // A narrower window has no room for the large title beside four buttons.
@@ -59,6 +60,7 @@ const PeriodHeader = ({ view, day, today, unit, onShift, onSelectDay }) => {
         label={t('calendar.today')}
         onPress={() => onSelectDay(today)}
       />
+      <NoticeBell />
     </Header>
   );
 };

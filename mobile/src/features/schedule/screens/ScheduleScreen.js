@@ -8,6 +8,7 @@ import Screen from '../../../components/Screen';
 import SegmentedControl from '../../../components/SegmentedControl';
 import { spacing } from '../../../theme/tokens';
 import { useToday } from '../../../utils/useClock';
+import EmailOffer from '../../notifications/components/EmailOffer';
 import CalendarChips from '../calendar/CalendarChips';
 import DaySheet from '../calendar/DaySheet';
 import DayView from '../calendar/DayView';
@@ -77,6 +78,7 @@ const ScheduleScreen = ({ navigation, route }) => {
         )}
       </View>
       {!openDay && <RefusedAnswerNotice />}
+      <EmailOffer />
       <View style={styles.body}>
         <CalendarView
           {...period}

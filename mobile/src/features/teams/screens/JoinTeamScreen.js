@@ -1,17 +1,20 @@
 import { joinSchema } from '@takkyu/core/teams/schemas.js';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import AppText from '../../../components/AppText';
 import { useFeedback } from '../../../components/FeedbackProvider';
 import Field from '../../../components/form/Field';
 import FormScreen from '../../../components/form/FormScreen';
 import { useAppForm } from '../../../components/form/useAppForm';
 import Header from '../../../components/Header';
+import { emailOfferShown } from '../../notifications/notificationsSlice';
 import { useJoinTeam } from '../queries';
 
 /** A link fills in `route.params.code` but does not join: joining shows the profile to the team. */
 const JoinTeamScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { showToast } = useFeedback();
+  const dispatch = useDispatch();
   const joinTeam = useJoinTeam();
   const form = useAppForm({
     schema: joinSchema,
@@ -19,6 +22,7 @@ const JoinTeamScreen = ({ navigation, route }) => {
     onSubmit: joinTeam.mutateAsync,
     onSuccess: ({ name }) => {
       showToast(t('teams.join.done', { name }));
+      dispatch(emailOfferShown());
       navigation.popTo('Tabs', { screen: 'Schedule' });
     },
   });

@@ -1,0 +1,44 @@
+import { notifyManager, useQuery } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
+import { listNotices, markNoticesRead } from '../../api/notifications';
+import { useAccount, useApi, useOutboxItems } from '../../services/context';
+import { matchAreas } from '../../services/invalidation';
+
+const NOTICES_QUERY_KEY = ['notices'];
+
+/** The outbox sender of `{keys}`. */
+export const createNoticesReadSender = ({ api, queryClient }) => ({
+  getKey: ({ keys }) => keys[0],
+  getGroupKey: ({ keys }) => keys[0],
+  isAutomatic: true,
+  send: async ({ keys }) => {
+    await markNoticesRead(api, keys);
+    queryClient.setQueryData(NOTICES_QUERY_KEY, (notices) =>
+      notices?.map((notice) => (keys.includes(notice.key) ? { ...notice, isRead: true } : notice)),
+    );
+    // Observers must get the read notices before the pending item is removed, or the badge flickers.
+    await new Promise((resolve) => notifyManager.schedule(resolve));
+  },
+});
+
+/** `unreadNotices` is newest first, and excludes those whose read mark is in the outbox. */
+export const useNotices = () => {
+  const api = useApi();
+  const query = useQuery({
+    queryKey: NOTICES_QUERY_KEY,
+    queryFn: () => listNotices(api),
+    meta: { isAffectedBy: matchAreas('notices', 'schedule', 'teams') },
+  });
+  const { data: notices } = query;
+  const pendingItems = useOutboxItems('noticesRead');
+  const unreadNotices = useMemo(() => {
+    const pendingKeys = pendingItems.flatMap(({ payload }) => payload.keys);
+    return (notices ?? []).filter(({ key, isRead }) => !isRead && !pendingKeys.includes(key));
+  }, [notices, pendingItems]);
+  return { query, unreadNotices };
+};
+
+export const useMarkNoticesRead = () => {
+  const { outbox } = useAccount();
+  return useCallback((keys) => outbox.enqueueItem('noticesRead', { keys }), [outbox]);
+};

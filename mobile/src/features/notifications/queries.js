@@ -1,0 +1,38 @@
+import { useQuery } from '@tanstack/react-query';
+import { confirmEmail } from '../../api/auth';
+import {
+  getNotificationSettings,
+  getReminders,
+  updateNotificationSettings,
+} from '../../api/notifications';
+import { useApi } from '../../services/context';
+import { matchAreas } from '../../services/invalidation';
+import { useApiMutation } from '../../services/useApiMutation';
+
+const SETTINGS_QUERY_KEY = ['notificationSettings'];
+
+export const useReminders = () => {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['reminders'],
+    queryFn: () => getReminders(api),
+    meta: { isAffectedBy: matchAreas('schedule', 'attendance', 'fees', 'teams', 'notices') },
+  });
+};
+
+export const useNotificationSettings = () => {
+  const api = useApi();
+  return useQuery({
+    queryKey: SETTINGS_QUERY_KEY,
+    queryFn: () => getNotificationSettings(api),
+    meta: { isAffectedBy: matchAreas('notificationSettings') },
+  });
+};
+
+export const useUpdateNotificationSettings = () =>
+  useApiMutation(updateNotificationSettings, {
+    updateCache: (queryClient, settings) => queryClient.setQueryData(SETTINGS_QUERY_KEY, settings),
+  });
+
+export const useConfirmEmail = () =>
+  useApiMutation(confirmEmail, { getChange: () => ({ area: 'notificationSettings' }) });

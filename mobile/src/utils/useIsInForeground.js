@@ -1,0 +1,11 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+const subscribeToAppState = (listener) => {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+};
+
+export const isAppInForeground = () => AppState.currentState !== 'background';
+
+export const useIsInForeground = () => useSyncExternalStore(subscribeToAppState, isAppInForeground);
