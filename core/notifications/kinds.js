@@ -2,7 +2,7 @@ const getEventTarget = ({ eventId }) => ({ type: 'event', id: eventId });
 const getExpenseTarget = ({ expenseId }) => ({ type: 'expense', id: expenseId });
 
 const formatEventBody = (event, { formatEventTime }) =>
-  [formatEventTime(event), event.place].filter(Boolean).join(' · ');
+  [formatEventTime(event), event.place].filter(Boolean).join('\n');
 
 /**
  * The kinds of notice, for both the app and mail. Each function takes the notice's `data`, and a

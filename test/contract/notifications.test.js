@@ -68,6 +68,12 @@ testContract('reading a notice marks it for the reader only', async (backend) =>
   assert.equal((await listNotices(treasurer))[0].isRead, false);
 });
 
+testContract('answering an event reads its notice', async (backend) => {
+  const { member, getAnswerPath } = await createClubWithPractice(backend);
+  await member.put(getAnswerPath(member), { answer: 'yes' });
+  assert.equal((await listNotices(member))[0].isRead, true);
+});
+
 testContract('a member who left has no notices or reminders of the team', async (backend) => {
   const { team, member } = await createClubWithPractice(backend, { expense: GYM_FEE });
   await member.delete(`/teams/${team.id}/members/${member.id}`);

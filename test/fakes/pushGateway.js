@@ -1,10 +1,10 @@
 import { createTapQueue } from '../../mobile/src/device/tapQueue.js';
 
 /** A PushGateway that appends `{method, argument}` to `calls` for each command. */
-export const createFakePushGateway = () => {
+export const createFakePushGateway = (initialPermission = 'granted') => {
   const taps = createTapQueue();
   const calls = [];
-  let permission = 'granted';
+  let permission = initialPermission;
 
   const recordCalls = (method, implementation) => async (argument) => {
     calls.push({ method, argument });

@@ -22,7 +22,7 @@ test('acceptance check 12: the Monday job names the expense, and a tap opens it'
   server,
   openPhone,
 }) => {
-  const { team, treasurer, member } = await server.createClub();
+  const { team, admin, treasurer, member } = await server.createClub();
   await treasurer.post('/expenses', {
     teamId: team.id,
     label: 'Club dues',
@@ -37,7 +37,16 @@ test('acceptance check 12: the Monday job names the expense, and a tap opens it'
   await expect(page.getByRole('heading', { name: 'Club dues', exact: true })).toBeVisible();
 
   await tapButton(page, 'Back');
-  await tapButton(page, 'Notices');
+  await admin.post('/events', {
+    calendarId: team.calendarId,
+    title: 'Camp',
+    allDay: true,
+    start: '2199-03-01',
+    end: '2199-03-03',
+    place: 'Chichibu',
+    attendanceEnabled: true,
+  });
+  await tapButton(page, /^Notices.*1 unread/);
   await expect(getText(page, 'Unpaid fee: Club dues')).toBeVisible();
   await checkScreen(page, 'notices');
 });

@@ -5,7 +5,7 @@ import { createFakePushGateway } from '../fakes/pushGateway.js';
 /** Pick a value with `fireEvent(screen.getByTestId('date-time-picker'), 'change', date)`. */
 const FakePicker = ({ onChange }) => <View testID="date-time-picker" onChange={onChange} />;
 
-export const createFakeDevice = ({ token = null, locale = 'en-US' }) => {
+export const createFakeDevice = ({ token = null, locale = 'en-US', notificationPermission }) => {
   const openedLinks = createEmitter();
   let storedToken = token;
   return {
@@ -23,7 +23,7 @@ export const createFakeDevice = ({ token = null, locale = 'en-US' }) => {
     shareText: jest.fn(async () => {}),
     shareFile: jest.fn(async () => {}),
     reportError: jest.fn(),
-    pushGateway: createFakePushGateway(),
+    pushGateway: createFakePushGateway(notificationPermission),
     getLocale: () => locale,
     setAppearance: jest.fn(),
     links: {

@@ -33,10 +33,10 @@ const storeSession = (storage, userId) =>
   storage.setItem('persist:settings', JSON.stringify({ session: JSON.stringify({ userId }) }));
 
 /** Renders the whole app against `server` from `createFakeServer`, signed in as `user` if given. */
-export const launchApp = async (server, user, { locale } = {}) => {
+export const launchApp = async (server, user, deviceOptions) => {
   const storage = createFakeStorage();
   const network = createFakeNetwork();
-  const device = createFakeDevice({ token: user?.token, locale });
+  const device = createFakeDevice({ token: user?.token, ...deviceOptions });
   const tokenStore = createTokenStore(device.keychain);
   const api = createApiClient({ serverUrl: '', tokenStore, network, adapter: server.adapter });
   const chat = createFakeChat({ fakeApi: server, network, getUserId: () => user?.id });

@@ -14,7 +14,8 @@ export const planNotifications = ({ context, timeline }) => {
   timeline.addAction(yesterday, '23:59', async () => {
     // The sample posts months of weekly practices one by one, which would bury the other notices.
     await context.db.execute(sql`
-      DELETE FROM notices WHERE data->>'eventId' IN (SELECT id::text FROM events WHERE is_practice)`);
+      DELETE FROM notices
+      WHERE data->>'title' IN (SELECT title FROM events GROUP BY title HAVING count(*) > 1)`);
     await context.db.execute(
       sql`UPDATE notices SET is_read = true WHERE created_at < ${reminderTime}`,
     );

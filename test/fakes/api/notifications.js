@@ -8,7 +8,7 @@ import { applySettingsChanges } from '@takkyu/core/notifications/settings.js';
 import { getEventInstants } from '@takkyu/core/schedule/events.js';
 import { getNextUnpaidReminder } from '../../../server/src/features/notifications/unpaidSchedule.js';
 import { toSinglePage } from '../../../server/src/platform/pagination.js';
-import { getEventDetail, listCalendars } from './eventRows.js';
+import { findAnswer, getEventDetail, listCalendars } from './eventRows.js';
 import { findRole, listMembers, listTeams } from './memberships.js';
 import { listRows, sortRows } from './store.js';
 import { TIME_ZONE, zone } from './zone.js';
@@ -36,11 +36,20 @@ const listOwnNotices = (store, userId) =>
     (notice) => notice.userId === userId && findRole(store, userId, notice.teamId),
   );
 
+const isAnswered = (store, userId, { data: { eventId }, createdAt }) => {
+  const answer = store.events.has(eventId) ? findAnswer(store, eventId, userId) : undefined;
+  return answer?.answeredBy === userId && answer.answeredAt >= createdAt;
+};
+
 const listNotices = ({ store }, request) => {
   const items = listOwnNotices(store, request.userId)
     .reverse()
     .slice(0, MAX_LISTED_NOTICES)
-    .map(({ userId, ...notice }) => ({ ...notice, teamName: store.teams.get(notice.teamId).name }));
+    .map(({ userId, ...notice }) => ({
+      ...notice,
+      isRead: notice.isRead || isAnswered(store, userId, notice),
+      teamName: store.teams.get(notice.teamId).name,
+    }));
   return toSinglePage(items);
 };
 

@@ -2,9 +2,13 @@ import { notifyManager, useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { listNotices, markNoticesRead } from '../../api/notifications';
 import { useAccount, useApi, useOutboxItems } from '../../services/context';
-import { matchAreas } from '../../services/invalidation';
 
 const NOTICES_QUERY_KEY = ['notices'];
+
+const isAffectedBy = ({ area, id }, notices = []) =>
+  area === 'attendance'
+    ? notices.some(({ isRead, data }) => !isRead && data.eventId === id)
+    : ['notices', 'schedule', 'teams'].includes(area);
 
 /** The outbox sender of `{keys}`. */
 export const createNoticesReadSender = ({ api, queryClient }) => ({
@@ -27,7 +31,7 @@ export const useNotices = () => {
   const query = useQuery({
     queryKey: NOTICES_QUERY_KEY,
     queryFn: () => listNotices(api),
-    meta: { isAffectedBy: matchAreas('notices', 'schedule', 'teams') },
+    meta: { isAffectedBy },
   });
   const { data: notices } = query;
   const pendingItems = useOutboxItems('noticesRead');

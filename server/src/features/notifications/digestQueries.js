@@ -1,11 +1,11 @@
 import sql from 'sql-template-tag';
-import { VISIBLE_NOTICES } from './queries.js';
+import { IS_READ, VISIBLE_NOTICES } from './queries.js';
 
 const ACCEPTS_MAIL = sql`a.email_confirmed AND a.email_enabled AND a.push_enabled`;
 
 const selectUnmailedNotices = (from) => sql`
   SELECT n.*, t.name AS team_name FROM ${VISIBLE_NOTICES}
-  WHERE n.created_at > ${from} AND NOT n.is_read AND NOT n.is_mailed`;
+  WHERE n.created_at > ${from} AND NOT ${IS_READ} AND NOT n.is_mailed`;
 
 // A conversation is not mailed again until the announced messages have been read.
 const selectUnmailedMessages = (from) => sql`

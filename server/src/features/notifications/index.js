@@ -8,8 +8,8 @@ export const notifications = {
   routes,
   tasks: { remindUnpaid, queueDigests, mailDigest, deleteExpiredNotices },
   cron: [
-    // The backfill runs missed ticks at startup. Under a week, it covers one Monday at most.
-    { task: 'remindUnpaid', match: '*/15 * * * 0,1', options: { backfillPeriod: 6 * DAY_MS } },
+    // The backfill runs missed ticks at startup. One week covers only the latest Monday.
+    { task: 'remindUnpaid', match: '*/15 * * * 0,1', options: { backfillPeriod: 7 * DAY_MS } },
     { task: 'queueDigests', match: '* * * * *', options: { maxAttempts: 1 } },
     { task: 'deleteExpiredNotices', match: '10 18 * * *' },
   ],

@@ -7,6 +7,12 @@ export const VISIBLE_NOTICES = sql`
   JOIN memberships m ON m.team_id = n.team_id AND m.user_id = n.user_id AND m.status = 'active'
   JOIN teams t ON t.id = n.team_id`;
 
+/** Answering an event counts as reading its earlier notices, and costs the answer no write. */
+export const IS_READ = sql`(n.is_read OR EXISTS (
+  SELECT FROM attendance
+  WHERE event_id = (n.data->>'eventId')::uuid AND user_id = n.user_id AND answered_by = n.user_id
+    AND answered_at >= n.created_at))`;
+
 /**
  * Adds a notice for the active members of `teamId` who have an account, except the actor.
  * `userIds`, if given, narrows the recipients. Resolves to the number added.
@@ -24,7 +30,7 @@ export const addNotices = (tx, { teamId, key, kind, data, userIds = null }, acto
 export const listNotices = (db, userId) =>
   db.queryRows(sql`
     SELECT n.key, n.kind, n.data, n.team_id AS "teamId", t.name AS "teamName",
-      n.is_read AS "isRead", n.created_at AS "createdAt"
+      ${IS_READ} AS "isRead", n.created_at AS "createdAt"
     FROM ${VISIBLE_NOTICES}
     WHERE n.user_id = ${userId}
     ORDER BY n.seq DESC LIMIT ${MAX_LISTED_NOTICES}`);

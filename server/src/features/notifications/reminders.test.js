@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import sql from 'sql-template-tag';
 import { listNotices } from '../../../../test/support/notifications.js';
 import { startTestServer } from '../../../../test/support/server.js';
+import { waitUntil } from '../../../../test/support/waitUntil.js';
 import { remindUnpaid } from './reminders.js';
 import { getNextUnpaidReminder } from './unpaidSchedule.js';
 
@@ -58,4 +60,15 @@ test('a member who turned the reminder off is not reminded', async () => {
 test('the reminder stays at 09:00 across a daylight saving transition', () => {
   const { at } = getNextUnpaidReminder(new Date('2027-03-10T00:00:00Z'), 'America/New_York');
   assert.equal(at, '2027-03-15T13:00:00.000Z');
+});
+
+test('a Monday that was missed runs at the next start', async () => {
+  const { member } = await createClubWithDues();
+  // Cron uses the system clock, so its own record is the only way to simulate downtime.
+  await server.context.db.execute(sql`
+    UPDATE graphile_worker._private_known_crontabs
+    SET known_since = now() - interval '8 days', last_execution = NULL`);
+  await server.addInstance();
+  const notice = await waitUntil(async () => (await listNotices(member))[0]);
+  assert.equal(notice.kind, 'unpaidFees');
 });

@@ -6,6 +6,7 @@ import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import Icon from '../../../components/Icon';
 import IconDisc from '../../../components/IconDisc';
+import ListRow from '../../../components/ListRow';
 import Row from '../../../components/Row';
 import { useFormat } from '../../../i18n/useFormat';
 import { useOpenTarget } from '../useOpenTarget';
@@ -18,19 +19,19 @@ const NoticeCard = ({ notice, isNew }) => {
 
   return (
     <Card accessible highlighted={isNew} onPress={target && (() => openTarget(target))}>
-      <Row gap="md">
-        <IconDisc icon={icon} color={isNew ? 'accentText' : 'secondary'} />
-        <Column fill gap="xs">
-          <AppText variant="strong">{title}</AppText>
-          <AppText variant="detail">{body}</AppText>
-          <Row wrap>
-            {isNew && <Badge tone="accentText" label={t('notifications.new')} />}
-            <AppText variant="caption" color="secondary">
-              {joinParts(notice.teamName, formatInstant(notice.createdAt))}
-            </AppText>
-          </Row>
+      <ListRow
+        leading={<IconDisc icon={icon} size={36} color={isNew ? 'accentText' : 'secondary'} />}
+        title={title}
+        trailing={target && <Icon name="chevron-right" size={20} color="secondary" />}
+      />
+      <AppText>{body}</AppText>
+      <Row>
+        <Column fill>
+          <AppText variant="caption" color="secondary">
+            {joinParts(notice.teamName, formatInstant(notice.createdAt))}
+          </AppText>
         </Column>
-        {target && <Icon name="chevron-right" size={20} color="secondary" />}
+        {isNew && <Badge tone="alert" label={t('notifications.new')} />}
       </Row>
     </Card>
   );
