@@ -39,11 +39,9 @@ const createQueryMethods = (connection) => {
 // The in-flight query rejects on its own. An unhandled "error" event would crash the process.
 const ignoreError = () => {};
 
-const createPool = (connectionString, max) =>
+const createPool = (options) =>
   new pg.Pool({
-    connectionString,
-    max,
-    types,
+    ...options,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     options: SESSION_OPTIONS,
   })
@@ -51,12 +49,15 @@ const createPool = (connectionString, max) =>
     .on('connect', (client) => client.on('error', ignoreError));
 
 export const openDatabase = (url) => {
-  const pool = createPool(url, POOL_SIZE);
+  const pool = createPool({ connectionString: url, max: POOL_SIZE, types });
   return {
     ...createQueryMethods(pool),
     pool,
-    /** For libraries with long-lived connections, which must not starve requests. */
-    createDedicatedPool: (size) => createPool(url, size),
+    /**
+     * For libraries with long-lived connections, which must not starve requests. It keeps pg's
+     * default type parsers, since graphile-worker compares timestamps as Dates.
+     */
+    createDedicatedPool: (size) => createPool({ connectionString: url, max: size }),
     runTransaction: async (callback) => {
       const client = await pool.connect();
       try {
