@@ -137,6 +137,7 @@ const setAnswer = ({ store, clock, live }, { userId, params, body }) => {
     const row = { ...version, answer: body.answer, answeredBy: userId };
     store.answersByEventId.get(eventId).set(memberId, row);
     live.notifyTeam(event.teamId, 'attendance', eventId);
+    if (memberId !== userId) live.notifyUser(memberId, 'notices', memberId);
   }
   const { answer, answeredAt, answeredBy } = findAnswer(store, eventId, memberId);
   const { tally } = getEventDetail(store, userId, eventId);

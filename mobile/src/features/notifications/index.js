@@ -1,3 +1,4 @@
+import { startAnswerSync } from './answerSync';
 import { notificationsSlice } from './notificationsSlice';
 import { createNoticesReadSender } from './notices';
 import ConfirmEmailScreen from './screens/ConfirmEmailScreen';
@@ -12,4 +13,5 @@ export const notifications = {
   },
   slices: [notificationsSlice],
   createSenders: (context) => ({ noticesRead: createNoticesReadSender(context) }),
+  startService: startAnswerSync,
 };

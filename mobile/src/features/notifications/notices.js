@@ -2,13 +2,14 @@ import { notifyManager, useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { listNotices, markNoticesRead } from '../../api/notifications';
 import { useAccount, useApi, useOutboxItems } from '../../services/context';
+import { matchAreas } from '../../services/invalidation';
 
 const NOTICES_QUERY_KEY = ['notices'];
 
-const isAffectedBy = ({ area, id }, notices = []) =>
-  area === 'attendance'
-    ? notices.some(({ isRead, data }) => !isRead && data.eventId === id)
-    : ['notices', 'schedule', 'teams'].includes(area);
+export const markCachedNoticesRead = (queryClient, predicate) =>
+  queryClient.setQueryData(NOTICES_QUERY_KEY, (notices) =>
+    notices?.map((notice) => (predicate(notice) ? { ...notice, isRead: true } : notice)),
+  );
 
 /** The outbox sender of `{keys}`. */
 export const createNoticesReadSender = ({ api, queryClient }) => ({
@@ -17,9 +18,7 @@ export const createNoticesReadSender = ({ api, queryClient }) => ({
   isAutomatic: true,
   send: async ({ keys }) => {
     await markNoticesRead(api, keys);
-    queryClient.setQueryData(NOTICES_QUERY_KEY, (notices) =>
-      notices?.map((notice) => (keys.includes(notice.key) ? { ...notice, isRead: true } : notice)),
-    );
+    markCachedNoticesRead(queryClient, ({ key }) => keys.includes(key));
     // Observers must get the read notices before the pending item is removed, or the badge flickers.
     await new Promise((resolve) => notifyManager.schedule(resolve));
   },
@@ -31,7 +30,7 @@ export const useNotices = () => {
   const query = useQuery({
     queryKey: NOTICES_QUERY_KEY,
     queryFn: () => listNotices(api),
-    meta: { isAffectedBy },
+    meta: { isAffectedBy: matchAreas('notices', 'schedule', 'teams') },
   });
   const { data: notices } = query;
   const pendingItems = useOutboxItems('noticesRead');

@@ -1,20 +1,20 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { MAX_LISTED_NOTICES } from '@takkyu/core/notifications/schemas.js';
-
-const MAX_SHOWN_KEYS = 2 * MAX_LISTED_NOTICES;
-
-const addShownKeys = (state, keys) => {
-  state.shownKeys = [...state.shownKeys, ...keys].slice(-MAX_SHOWN_KEYS);
-};
 
 export const notificationsSlice = createSlice({
   name: 'notifications',
-  // scheduledUnpaid is the `{key, at}` of the Monday reminder that this device has scheduled.
-  initialState: { shownKeys: [], scheduledUnpaid: null, isEmailOfferVisible: false },
+  initialState: {
+    shownKeys: [],
+    // The `{key, at}` of the Monday reminder that this device has scheduled.
+    scheduledUnpaid: null,
+    shownUnpaidKey: null,
+    isEmailOfferVisible: false,
+  },
   reducers: {
-    noticesShown: (state, { payload: keys }) => addShownKeys(state, keys),
+    noticesShown: (state, { payload: keys }) => {
+      state.shownKeys = keys;
+    },
     unpaidReminderScheduled: (state, { payload: { reminder, now } }) => {
-      if (state.scheduledUnpaid?.at <= now) addShownKeys(state, [state.scheduledUnpaid.key]);
+      if (state.scheduledUnpaid?.at <= now) state.shownUnpaidKey = state.scheduledUnpaid.key;
       state.scheduledUnpaid = reminder ? { key: reminder.key, at: reminder.at } : null;
     },
     emailOfferShown: (state) => {
@@ -25,8 +25,10 @@ export const notificationsSlice = createSlice({
     },
   },
   selectors: {
-    selectIsNoticeShown: ({ shownKeys, scheduledUnpaid }, key, now) =>
-      shownKeys.includes(key) || (scheduledUnpaid?.key === key && scheduledUnpaid.at <= now),
+    selectIsNoticeShown: ({ shownKeys, shownUnpaidKey, scheduledUnpaid }, key, now) =>
+      shownKeys.includes(key) ||
+      shownUnpaidKey === key ||
+      (scheduledUnpaid?.key === key && scheduledUnpaid.at <= now),
     selectIsEmailOfferVisible: (state) => state.isEmailOfferVisible,
   },
 });

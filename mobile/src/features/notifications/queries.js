@@ -9,14 +9,15 @@ import { useApi } from '../../services/context';
 import { matchAreas } from '../../services/invalidation';
 import { useApiMutation } from '../../services/useApiMutation';
 
+export const REMINDERS_QUERY_KEY = ['reminders'];
 const SETTINGS_QUERY_KEY = ['notificationSettings'];
 
 export const useReminders = () => {
   const api = useApi();
   return useQuery({
-    queryKey: ['reminders'],
+    queryKey: REMINDERS_QUERY_KEY,
     queryFn: () => getReminders(api),
-    meta: { isAffectedBy: matchAreas('schedule', 'attendance', 'fees', 'teams', 'notices') },
+    meta: { isAffectedBy: matchAreas('schedule', 'fees', 'teams', 'notices') },
   });
 };
 

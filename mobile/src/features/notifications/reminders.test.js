@@ -64,6 +64,13 @@ describe('with an upcoming event and an unpaid fee', () => {
     expect(listScheduledTitles()).toEqual(['Unpaid fee: Gym fee']);
   });
 
+  test('a No that has been sent cancels the reminder', async () => {
+    await act(async () => phone.device.pushGateway.emitOpen(listScheduled(phone)[0].payload));
+    await pressRole('radio', /^No\b/);
+    await waitForSync();
+    expect(listScheduledTitles()).toEqual(['Unpaid fee: Gym fee']);
+  });
+
   test.each([
     ['pushEnabled', []],
     ['unpaidReminder', ['Coming up: Practice']],
@@ -71,6 +78,22 @@ describe('with an upcoming event and an unpaid fee', () => {
     await club.admin.patch('/me/notification-settings', { [setting]: false });
     await waitForSync();
     expect(listScheduledTitles()).toEqual(expected);
+  });
+
+  test('leaving the team cancels its reminders', async () => {
+    const membersPath = `/teams/${club.team.id}/members`;
+    await club.admin.patch(`${membersPath}/${club.member.id}`, { role: 'admin' });
+    await club.admin.delete(`${membersPath}/${club.admin.id}`);
+    await waitForSync();
+    expect(listScheduledTitles()).toEqual([]);
+  });
+
+  test('signing out clears every notification', async () => {
+    await pressRole('tab', 'Me');
+    await pressButton(/Sign out/);
+    await pressButton('Sign out');
+    await waitForSync();
+    expect(phone.device.pushGateway.calls.at(-1).method).toBe('clearNotifications');
   });
 
   test('closing the app keeps the reminders', async () => {

@@ -12,6 +12,8 @@ const saveAndNotify = async ({ db, live }, submission, actor) => {
   if (!saved) return undefined;
   const { teamId, ...result } = saved;
   live.notifyTeam(teamId, 'attendance', result.eventId);
+  // An answer set by an admin changes the member's reminders.
+  if (result.userId !== actor.userId) live.notifyUser(result.userId, 'notices', result.userId);
   return result;
 };
 

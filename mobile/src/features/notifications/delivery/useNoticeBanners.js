@@ -13,15 +13,16 @@ export const useNoticeBanners = (isEnabled) => {
   const { t, i18n } = useTranslation();
   const { pushGateway } = useDevice();
   const store = useStore();
-  const { unreadNotices } = useNotices();
+  const { query, unreadNotices } = useNotices();
+  const { data: notices } = query;
 
   useEffect(() => {
+    if (!notices) return;
     const newNotices = unreadNotices.filter(
       ({ key }) => !selectIsNoticeShown(store.getState(), key, Date.now()),
     );
-    if (newNotices.length === 0) return;
     // Recorded while disabled too, so that enabling notifications replays nothing.
-    store.dispatch(noticesShown(newNotices.map(({ key }) => key)));
+    store.dispatch(noticesShown(notices.map(({ key }) => key)));
     if (!isEnabled) return;
 
     const notifications = newNotices.map((notice) => buildNotification(notice, i18n.language));
@@ -36,5 +37,5 @@ export const useNoticeBanners = (isEnabled) => {
       body: notifications[0].title,
       payload: { target: NOTICES_TARGET },
     });
-  }, [i18n, isEnabled, pushGateway, store, t, unreadNotices]);
+  }, [i18n, isEnabled, notices, pushGateway, store, t, unreadNotices]);
 };

@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { useAccount, useDevice, useOutboxItems } from '../../../services/context';
+import { listOwnPendingAnswers } from '../answerSync';
 import { selectIsNoticeShown, unpaidReminderScheduled } from '../notificationsSlice';
 import { useReminders } from '../queries';
 import { buildNotification } from './buildNotification';
@@ -21,9 +22,10 @@ export const useReminderSchedule = (settings) => {
     if (!source) return;
     const now = Date.now();
     const pendingAnswers = Object.fromEntries(
-      answerItems
-        .filter(({ status, payload }) => status === 'pending' && payload.userId === userId)
-        .map(({ payload }) => [payload.eventId, payload.answer]),
+      listOwnPendingAnswers(answerItems, userId).map(({ payload }) => [
+        payload.eventId,
+        payload.answer,
+      ]),
     );
     const reminders = planReminders(source, settings, pendingAnswers).filter(
       ({ key, at }) => at > now && !selectIsNoticeShown(store.getState(), key, now),
