@@ -7,9 +7,15 @@ const AREAS = [
   'notifications',
   'teams',
   'messages',
+  'announcements',
   'fees',
+  'books',
   'schedule',
+  'attendanceTable',
+  'feed',
   'matches',
+  'scoreboard',
+  'leagues',
   'account',
 ];
 

@@ -62,3 +62,7 @@ CREATE TABLE reports (
   messages jsonb NOT NULL,
   created_at timestamptz(3) NOT NULL
 );
+
+-- Sent messages go with the account, and a send that races the deletion cannot commit.
+ALTER TABLE messages ADD FOREIGN KEY (sender_id) REFERENCES accounts ON DELETE CASCADE;
+CREATE INDEX ON messages (sender_id);

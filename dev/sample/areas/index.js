@@ -1,4 +1,7 @@
+import { planAnnouncements } from './announcements.js';
+import { planBooks } from './books.js';
 import { planFees } from './fees.js';
+import { planLeagues } from './leagues.js';
 import { planMatches } from './matches.js';
 import { planMessages } from './messages.js';
 import { planNotifications } from './notifications.js';
@@ -14,8 +17,11 @@ export const areaPlanners = [
   planProfiles,
   planTeams,
   planMessages,
+  planAnnouncements,
   planFees,
+  planBooks,
   planSchedule,
   planMatches,
+  planLeagues,
   planNotifications,
 ];

@@ -1,11 +1,17 @@
 import { account } from './account';
+import { announcements } from './announcements';
+import { attendanceTable } from './attendanceTable';
 import { auth } from './auth';
+import { books } from './books';
+import { feed } from './feed';
 import { fees } from './fees';
+import { leagues } from './leagues';
 import { matches } from './matches';
 import { messages } from './messages';
 import { notifications } from './notifications';
 import { profile } from './profile';
 import { schedule } from './schedule';
+import { scoreboard } from './scoreboard';
 import { teams } from './teams';
 
 /**
@@ -21,9 +27,15 @@ export const features = [
   notifications,
   teams,
   messages,
+  announcements,
   fees,
+  books,
   schedule,
+  attendanceTable,
+  feed,
   matches,
+  scoreboard,
+  leagues,
   account,
 ];
 

@@ -1,6 +1,11 @@
 import { account } from './account/index.js';
+import { announcements } from './announcements/index.js';
+import { attendanceTable } from './attendanceTable/index.js';
 import { auth } from './auth/index.js';
+import { books } from './books/index.js';
+import { feed } from './feed/index.js';
 import { fees } from './fees/index.js';
+import { leagues } from './leagues/index.js';
 import { matches } from './matches/index.js';
 import { messages } from './messages/index.js';
 import { notifications } from './notifications/index.js';
@@ -15,8 +20,13 @@ export const features = [
   notifications,
   teams,
   messages,
+  announcements,
   fees,
+  books,
   schedule,
+  attendanceTable,
+  feed,
   matches,
+  leagues,
   account,
 ];

@@ -4,8 +4,10 @@ import { validateInput } from '@takkyu/core/common/validation.js';
 import { AxiosError } from 'axios';
 import { accountRoutes } from './account.js';
 import { createAdapter } from './adapter.js';
+import { announcementsRoutes } from './announcements.js';
 import { authRoutes } from './auth.js';
 import { feesRoutes } from './fees.js';
+import { leaguesRoutes } from './leagues.js';
 import { createLive } from './live.js';
 import { matchesRoutes } from './matches.js';
 import { messagesRoutes } from './messages.js';
@@ -29,9 +31,11 @@ const matchRoute = createRouter({
   ...notificationsRoutes,
   ...teamsRoutes,
   ...messagesRoutes,
+  ...announcementsRoutes,
   ...feesRoutes,
   ...scheduleRoutes,
   ...matchesRoutes,
+  ...leaguesRoutes,
   ...accountRoutes,
 });
 

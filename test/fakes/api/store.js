@@ -19,6 +19,8 @@ export const createStore = () => ({
   expenses: new Map(),
   events: new Map(),
   matches: new Map(),
+  leagues: new Map(),
+  announcements: new Map(),
   // The values of these two are Maps keyed by user id.
   paymentsByExpenseId: new Map(),
   answersByEventId: new Map(),
