@@ -53,7 +53,14 @@ export const buildEvent = (input, { calendar, zone, actor }) => {
   assertValidEvent(input, calendar, zone);
   const { expense, ...values } = input;
   const isPractice = input.isPractice ?? Boolean(calendar.teamId);
-  return { ...values, isPractice, createdBy: actor.userId, updatedAt: actor.now.toISOString() };
+  return {
+    ...values,
+    isPractice,
+    cancelledAt: null,
+    cancelReason: '',
+    createdBy: actor.userId,
+    updatedAt: actor.now.toISOString(),
+  };
 };
 
 /** Returns `event` after a PATCH, validated as a whole. The caller applies `changes.expense`. */

@@ -15,6 +15,9 @@ CREATE TABLE events (
   response_deadline timestamptz(3),
   -- response_deadline, or else starts_at. Null while attendance is off.
   answers_close_at timestamptz(3),
+  -- Null unless the event is cancelled.
+  cancelled_at timestamptz(3),
+  cancel_reason text NOT NULL DEFAULT '',
   created_by uuid NOT NULL REFERENCES users,
   updated_at timestamptz(3) NOT NULL,
   CHECK (ends_at > starts_at),
@@ -28,6 +31,7 @@ CREATE TABLE attendance (
   event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   answer text NOT NULL CHECK (answer IN ('yes', 'no', 'maybe')),
+  note text NOT NULL DEFAULT '',
   -- The arrival time minus the time spent in the phone's outbox.
   answered_at timestamptz(3) NOT NULL,
   answered_by uuid NOT NULL REFERENCES users,
@@ -36,3 +40,12 @@ CREATE TABLE attendance (
   PRIMARY KEY (event_id, user_id)
 );
 CREATE INDEX ON attendance (user_id);
+
+-- A visitor is a users row with no account and no membership.
+CREATE TABLE visitors (
+  event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  added_by uuid NOT NULL REFERENCES users,
+  PRIMARY KEY (event_id, user_id)
+);
+CREATE INDEX ON visitors (user_id);

@@ -48,12 +48,22 @@ const listRoster = (store, event, teamId) => {
   return buildRoster(members, getEventInstants(event, zone).endsAt);
 };
 
+export const listVisitors = (store, eventId) =>
+  listRows(store.visitorsByUserId)
+    .filter((visitor) => visitor.eventId === eventId)
+    .map(({ userId, addedBy }) => ({
+      userId,
+      displayName: store.users.get(userId).displayName,
+      addedBy,
+    }));
+
 export const getEventDetail = (store, userId, eventId) => {
   const event = requireFound(store.events.get(eventId));
   const { teamId, name, color, role } = requireCalendar(store, userId, event.calendarId);
   const roster = event.attendanceEnabled ? listRoster(store, event, teamId) : [];
   const expense = findEventExpense(store, eventId);
   const payments = expense ? listPayments(store, expense.id) : [];
+  const visitors = listVisitors(store, eventId);
   return {
     ...event,
     answersCloseAt: getAnswersCloseAt(event, zone),
@@ -66,7 +76,9 @@ export const getEventDetail = (store, userId, eventId) => {
     expenseId: expense ? expense.id : null,
     unpaid: countPayments(payments).unpaid,
     owes: countPayments(payments.filter((payment) => payment.userId === userId)).unpaid,
+    visitorCount: visitors.length,
     roster,
+    visitors,
     expense: expense ? serializeExpenseDetail(store, userId, expense) : null,
   };
 };

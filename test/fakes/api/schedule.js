@@ -43,7 +43,7 @@ const listEvents = ({ store }, { userId, query: { from, to } }) => {
     .filter(({ startsAt, endsAt }) => startsAt < to && endsAt > from);
   const items = sortRows(overlapping, 'startsAt', 'id')
     .map(({ id }) => getEventDetail(store, userId, id))
-    .map(({ roster, expense, ...item }) => item);
+    .map(({ roster, visitors, expense, ...item }) => item);
   return toSinglePage(items);
 };
 

@@ -18,6 +18,8 @@ export const createStore = () => ({
   reports: new Map(),
   expenses: new Map(),
   events: new Map(),
+  // Each value is `{eventId, userId, addedBy}`. The name is in `users`.
+  visitorsByUserId: new Map(),
   matches: new Map(),
   leagues: new Map(),
   announcements: new Map(),

@@ -13,6 +13,8 @@ const EVENT_COLUMNS = sql`
   e.place, e.note, e.is_practice AS "isPractice", e.attendance_enabled AS "attendanceEnabled",
   ${selectIsoInstant('e.response_deadline')} AS "responseDeadline",
   ${selectIsoInstant('e.answers_close_at')} AS "answersCloseAt",
+  ${selectIsoInstant('e.cancelled_at')} AS "cancelledAt", e.cancel_reason AS "cancelReason",
+  (SELECT count(*) FROM visitors WHERE event_id = e.id) AS "visitorCount",
   e.created_by AS "createdBy", ${selectIsoInstant('e.updated_at')} AS "updatedAt",
   e.team_id AS "teamId", e.name AS "calendarName", e.color AS "calendarColor", e.role,
   CASE WHEN e.attendance_enabled THEN (${selectTally(sql`a.answer`)}) END AS tally`;

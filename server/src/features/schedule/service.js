@@ -14,6 +14,7 @@ import { listMemberAnswers } from './attendanceQueries.js';
 import { lockEditableCalendar } from './calendars.js';
 import { addEventNotices, checkMonthCapacity, saveEvent, saveEventExpense } from './eventWrites.js';
 import * as queries from './queries.js';
+import { listVisitors } from './visitorQueries.js';
 
 const createZone = ({ TIME_ZONE }) => ({
   toDay: (instant) => toZonedDay(instant, TIME_ZONE),
@@ -52,11 +53,12 @@ export const listEvents = async ({ db }, userId, range) =>
 
 export const getEvent = async (context, userId, eventId) => {
   const event = requireFound(await queries.findEvent(context.db, userId, eventId));
-  const [attendance, expense] = await Promise.all([
+  const [attendance, expense, visitors] = await Promise.all([
     getAttendance(context, event),
     event.expenseId && findExpenseDetail(context, userId, event.expenseId),
+    event.visitorCount > 0 ? listVisitors(context.db, eventId) : [],
   ]);
-  return { ...event, ...attendance, expense };
+  return { ...event, ...attendance, expense, visitors };
 };
 
 export const createEvent = async (context, userId, input) => {
