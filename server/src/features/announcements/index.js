@@ -1,1 +1,3 @@
-export const announcements = { routes: () => {} };
+import { routes } from './routes.js';
+
+export const announcements = { routes };

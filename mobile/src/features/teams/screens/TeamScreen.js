@@ -31,6 +31,12 @@ const TeamScreen = ({ navigation, route }) => {
           onPress={() => navigation.navigate('Invite', { teamId })}
         />
       )}
+      <SettingsRow
+        icon="bullhorn-outline"
+        title={t('announcements.title')}
+        subtitle={t('announcements.hint')}
+        onPress={() => navigation.navigate('Announcements', { teamId })}
+      />
       <SectionLabel>{t('teams.memberCount', { count: team.memberCount })}</SectionLabel>
     </Column>
   );
