@@ -1,9 +1,10 @@
 import { handlesFees } from '../teams/roles.js';
 import { feeErrors } from './errors.js';
 
-const isPaid = ({ status }) => status === 'paid';
-const isUnpaid = ({ status }) => status === 'unpaid';
-const sumAmounts = (payments) => payments.reduce((sum, { amount }) => sum + amount, 0);
+export const isPaid = ({ status }) => status === 'paid';
+export const isUnpaid = ({ status }) => status === 'unpaid';
+export const isWaived = ({ status }) => status === 'waived';
+export const sumAmounts = (payments) => payments.reduce((sum, { amount }) => sum + amount, 0);
 
 export const buildPayment = (expense, userId) => ({
   expenseId: expense.id,
@@ -12,30 +13,36 @@ export const buildPayment = (expense, userId) => ({
   amount: expense.amount,
   hasCustomAmount: false,
   paidAt: null,
+  method: null,
   markedBy: null,
   note: '',
 });
 
 /**
  * Returns `payment` after a PUT by `actor` (`{userId, now}`). A line that is already paid keeps
- * `markedBy`, and keeps `paidAt` unless `changes.paidAt` corrects it.
+ * `markedBy`, and keeps `paidAt` and `method` unless `changes` corrects them.
  */
 export const applyPaymentChanges = (payment, changes, actor) => {
-  const { status = payment.status, note = payment.note } = changes;
-  if (status !== 'paid') return { ...payment, status, note, paidAt: null, markedBy: null };
+  const { status = payment.status, note = payment.note, amount = payment.amount } = changes;
+  const hasCustomAmount = payment.hasCustomAmount || amount !== payment.amount;
+  const changed = { ...payment, status, note, amount, hasCustomAmount };
+  if (status !== 'paid') return { ...changed, paidAt: null, method: null, markedBy: null };
   return {
-    ...payment,
-    status,
-    note,
+    ...changed,
     paidAt: changes.paidAt ?? payment.paidAt ?? actor.now.toISOString(),
+    method: changes.method ?? payment.method ?? 'cash',
     markedBy: payment.markedBy ?? actor.userId,
   };
 };
 
+/** Returns the unpaid lines of `payments`, waived. */
+export const waiveUnpaidPayments = (payments) =>
+  payments.filter(isUnpaid).map((payment) => ({ ...payment, status: 'waived' }));
+
 /** Returns only the lines that change when their expense's amount becomes `amount`. */
 export const repricePayments = (payments, amount) =>
   payments
-    .filter((payment) => isUnpaid(payment) && !payment.hasCustomAmount && payment.amount !== amount)
+    .filter((payment) => !isPaid(payment) && !payment.hasCustomAmount && payment.amount !== amount)
     .map((payment) => ({ ...payment, amount }));
 
 export const filterVisiblePayments = (payments, { userId, role }) =>
@@ -49,7 +56,7 @@ export const summarizePayments = (payments) => ({
 
 export const countPayments = (payments) => ({
   paidCount: payments.filter(isPaid).length,
-  totalCount: payments.length,
+  totalCount: payments.filter((payment) => !isWaived(payment)).length,
   unpaid: payments.some(isUnpaid),
 });
 

@@ -10,7 +10,13 @@ import {
 
 const ACTOR = { userId: 'aoi', now: new Date('2027-01-07T03:00:00Z') };
 const UNPAID = buildPayment({ id: 'expense', amount: 1000 }, 'mei');
-const PAID = { ...UNPAID, status: 'paid', paidAt: '2027-01-05T10:00:00.000Z', markedBy: 'kenji' };
+const PAID = {
+  ...UNPAID,
+  status: 'paid',
+  paidAt: '2027-01-05T10:00:00.000Z',
+  method: 'cash',
+  markedBy: 'kenji',
+};
 
 test('marking a line unpaid clears its date and marker', () => {
   assert.deepEqual(applyPaymentChanges(PAID, { status: 'unpaid' }, ACTOR), UNPAID);

@@ -14,7 +14,8 @@ import {
 import { typedYen, yen } from './amounts.js';
 
 export const EXPENSE_KINDS = ['participation', 'membership', 'other'];
-const PAYMENT_STATUSES = ['unpaid', 'paid'];
+export const PAYMENT_STATUSES = ['unpaid', 'paid', 'waived'];
+export const PAYMENT_METHODS = ['cash', 'paypay', 'transfer'];
 
 const label = () => text(60);
 
@@ -46,15 +47,20 @@ export const expenseChangesSchema = record({
 
 export const expenseQuerySchema = record({ teamId: id(), ...periodFields, ...pageFields });
 
-export const confirmationQuerySchema = record({ confirm: queryBoolean() });
+export const confirmationQuerySchema = record({
+  confirm: queryBoolean(),
+  refunded: queryBoolean(),
+});
 
 export const newPaymentSchema = record({ userId: required(id()) });
 
 export const paymentChangesSchema = record({
-  // A note alone needs no status, so saving one cannot revert another treasurer's mark.
-  status: oneOf(PAYMENT_STATUSES).when('note', ([note], field) =>
-    note === undefined ? required(field) : field,
+  // The other fields need no status, so saving one cannot revert another treasurer's mark.
+  status: oneOf(PAYMENT_STATUSES).when(['note', 'amount', 'method', 'paidAt'], (values, field) =>
+    values.every((value) => value === undefined) ? required(field) : field,
   ),
   note: clearableText(200),
+  amount: yen(),
+  method: oneOf(PAYMENT_METHODS),
   paidAt: instant().nullable(),
 });

@@ -15,11 +15,12 @@ CREATE INDEX ON expenses (team_id, due_date, id);
 CREATE TABLE payments (
   expense_id uuid NOT NULL REFERENCES expenses ON DELETE CASCADE,
   user_id uuid NOT NULL REFERENCES users,
-  status text NOT NULL CHECK (status IN ('unpaid', 'paid')),
+  status text NOT NULL CHECK (status IN ('unpaid', 'paid', 'waived')),
   amount integer NOT NULL CHECK (amount > 0),
   -- If true, a change to the expense's amount skips this line.
   has_custom_amount boolean NOT NULL DEFAULT false,
   paid_at timestamptz(3),
+  method text CHECK (method IN ('cash', 'paypay', 'transfer')),
   marked_by uuid REFERENCES users,
   note text NOT NULL DEFAULT '',
   PRIMARY KEY (expense_id, user_id),
@@ -27,6 +28,21 @@ CREATE TABLE payments (
 );
 CREATE INDEX ON payments (user_id);
 CREATE INDEX ON payments (expense_id, user_id) WHERE status = 'unpaid';
+
+-- The paid lines of deleted expenses whose money was not refunded. They stay in the books.
+CREATE TABLE retained_payments (
+  team_id uuid NOT NULL REFERENCES teams ON DELETE CASCADE,
+  expense_id uuid NOT NULL,
+  label text NOT NULL,
+  kind text NOT NULL,
+  due_date date NOT NULL,
+  user_id uuid NOT NULL REFERENCES users,
+  amount integer NOT NULL,
+  paid_at timestamptz(3) NOT NULL,
+  method text,
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY
+);
+CREATE INDEX ON retained_payments (team_id);
 
 -- The state of a line after each change. expense_id has no foreign key, so that the log outlives
 -- a deleted expense.
@@ -39,6 +55,7 @@ CREATE TABLE payment_log (
   status text NOT NULL,
   amount integer NOT NULL,
   paid_at timestamptz(3),
+  method text,
   note text NOT NULL,
   changed_by uuid NOT NULL REFERENCES users,
   changed_at timestamptz(3) NOT NULL

@@ -6,8 +6,8 @@ export const createExpense = (api, expense) => api.post('/expenses', expense);
 
 export const updateExpense = (api, { id, ...changes }) => api.patch(`/expenses/${id}`, changes);
 
-export const deleteExpense = (api, { id, confirm }) =>
-  api.delete(`/expenses/${id}`, undefined, { confirm });
+export const deleteExpense = (api, { id, ...confirmation }) =>
+  api.delete(`/expenses/${id}`, undefined, confirmation);
 
 export const addPayment = (api, { expenseId, userId }) =>
   api.post(`/expenses/${expenseId}/payments`, { userId });

@@ -4,6 +4,7 @@ import {
   assertDeletionConfirmed,
   buildPayment,
   repricePayments,
+  waiveUnpaidPayments,
 } from '@takkyu/core/fees/payments.js';
 import { getEventDate } from '@takkyu/core/schedule/events.js';
 import { findRole, listMembers } from './memberships.js';
@@ -34,8 +35,19 @@ export const replaceExpense = (store, expense) => {
   }
 };
 
-export const removeExpense = (store, expenseId, isConfirmed) => {
-  assertDeletionConfirmed(listPayments(store, expenseId), isConfirmed);
+/** Returns the expense's id, or undefined if the event has no expense. */
+export const waiveEventLines = (store, eventId) => {
+  const expense = findEventExpense(store, eventId);
+  if (!expense) return undefined;
+  for (const payment of waiveUnpaidPayments(listPayments(store, expense.id))) {
+    savePayment(store, payment);
+  }
+  return expense.id;
+};
+
+/** The fake has no books, so `confirmation.refunded` has no effect. */
+export const removeExpense = (store, expenseId, confirmation) => {
+  assertDeletionConfirmed(listPayments(store, expenseId), confirmation.confirm ?? confirmation);
   store.expenses.delete(expenseId);
   store.paymentsByExpenseId.delete(expenseId);
 };

@@ -91,6 +91,7 @@ test('deleting paid lines asks with their count and sum', async () => {
   await pressButton('Delete expense');
   await pressButton('Delete');
   expect(await screen.findByText(/^1 member has already paid ¥1,000/)).toBeOnTheScreen();
+  await pressButton('No, the team keeps it');
   await pressButton('Delete anyway');
   expect(await screen.findByText('No fees yet')).toBeOnTheScreen();
 });
@@ -99,7 +100,8 @@ test('declining the paid-lines confirmation keeps the expense', async () => {
   await openEditor();
   await pressButton('Delete expense');
   await pressButton('Delete');
-  await screen.findByText(/already paid/);
+  await pressButton('Yes, it was handed back');
+  await screen.findByText(/removed from the books/);
   await pressButton('Cancel');
   expect(await club.admin.get(club.expensePath)).toMatchObject({ paidCount: 1 });
 });

@@ -49,7 +49,9 @@ export const useExpenseActions = ({ id, label }) => {
       destructive: true,
     });
     if (!isConfirmed) return SUBMIT_CANCELLED;
-    return runWithConfirmation(({ confirm }) => deleteMutation.mutateAsync({ id, confirm }));
+    return runWithConfirmation((confirmation) =>
+      deleteMutation.mutateAsync({ id, ...confirmation }),
+    );
   };
 
   return { saveChanges, deleteExpense };

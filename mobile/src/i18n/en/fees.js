@@ -7,7 +7,13 @@ export default {
   kinds: { participation: 'Participation', membership: 'Membership', other: 'Other' },
   dueDate: 'Due date',
   dueOn: 'Due {{day}}',
-  statuses: { unpaid: 'Unpaid', collecting: 'Collecting', paid: 'Paid', settled: 'All paid' },
+  statuses: {
+    unpaid: 'Unpaid',
+    collecting: 'Collecting',
+    paid: 'Paid',
+    waived: 'Waived',
+    settled: 'All paid',
+  },
   paidOfTotal: '{{paidCount}}/{{totalCount}} paid',
   showAll: 'Show all {{total}} payments',
   showDetails: 'Expense details',
@@ -63,10 +69,14 @@ export default {
     message: 'The expense and every member’s payment status are deleted. This cannot be undone.',
   },
   paidLines: {
-    title: 'Delete the payment records too?',
-    message_one: '{{count}} member has already paid {{amount}}. That record will be deleted.',
-    message_other:
-      '{{count}} members have already paid {{amount}} in total. Those records will be deleted.',
+    title: 'Delete an expense that has payments?',
+    refundTitle: 'Was the money handed back?',
+    refundMessage_one: '{{count}} member has already paid {{amount}}.',
+    refundMessage_other: '{{count}} members have already paid {{amount}} in total.',
+    refunded: 'Yes, it was handed back',
+    retained: 'No, the team keeps it',
+    refundedOutcome: 'The {{amount}} that was handed back is removed from the books.',
+    retainedOutcome: 'The {{amount}} that was collected stays in the books.',
     confirm: 'Delete anyway',
   },
   errors: {

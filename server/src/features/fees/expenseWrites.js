@@ -5,7 +5,12 @@ import {
   repricePayments,
 } from '@takkyu/core/fees/payments.js';
 import { listMembers } from '../teams/queries.js';
-import { deletePayments, listPayments, savePayments } from './paymentQueries.js';
+import {
+  deletePayments,
+  listPayments,
+  retainPaidPayments,
+  savePayments,
+} from './paymentQueries.js';
 import { deleteExpense, saveExpense } from './queries.js';
 
 export const insertExpenseWithPayments = async (tx, expense, actor) => {
@@ -21,8 +26,9 @@ export const updateExpenseWithPayments = async (tx, expense, actor) => {
   await savePayments(tx, payments, { expense, action: 'repriced', actor });
 };
 
-export const deleteExpenseWithPayments = async (tx, expense, actor, { confirm }) => {
+export const deleteExpenseWithPayments = async (tx, expense, actor, { confirm, refunded }) => {
   assertDeletionConfirmed(await listPayments(tx, expense), confirm);
+  if (!refunded) await retainPaidPayments(tx, expense.id);
   await deletePayments(tx, expense, actor);
   await deleteExpense(tx, expense.id);
 };

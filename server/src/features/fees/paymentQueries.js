@@ -5,7 +5,7 @@ const selectPayments = (expense) => sql`
   SELECT p.expense_id AS "expenseId", p.user_id AS "userId", u.display_name AS "displayName",
     ${selectPhotoUrl('u')} AS "photoUrl", p.status, p.amount,
     p.has_custom_amount AS "hasCustomAmount", p.paid_at AS "paidAt", p.marked_by AS "markedBy",
-    marker.display_name AS "markedByName", p.note
+    marker.display_name AS "markedByName", p.method, p.note
   FROM payments p
   JOIN users u ON u.id = p.user_id
   LEFT JOIN users marker ON marker.id = p.marked_by
@@ -23,22 +23,23 @@ const executeWithLog = (db, statement, { expense, action, actor }) =>
   db.execute(sql`
     WITH affected AS (${statement} RETURNING *)
     INSERT INTO payment_log
-      (team_id, expense_id, user_id, action, status, amount, paid_at, note, changed_by, changed_at)
-    SELECT ${expense.teamId}, expense_id, user_id, ${action}, status, amount, paid_at, note,
+      (team_id, expense_id, user_id, action, status, amount, paid_at, method, note, changed_by,
+        changed_at)
+    SELECT ${expense.teamId}, expense_id, user_id, ${action}, status, amount, paid_at, method, note,
       ${actor.userId}, ${actor.now}
     FROM affected`);
 
 export const savePayments = (db, payments, { expense, action, actor }) => {
   const statement = sql`
     INSERT INTO payments
-      (expense_id, user_id, status, amount, has_custom_amount, paid_at, marked_by, note)
+      (expense_id, user_id, status, amount, has_custom_amount, paid_at, method, marked_by, note)
     SELECT ${expense.id}, * FROM json_to_recordset(${JSON.stringify(payments)}) AS payment (
       "userId" uuid, status text, amount integer, "hasCustomAmount" boolean,
-      "paidAt" timestamptz, "markedBy" uuid, note text)
+      "paidAt" timestamptz, method text, "markedBy" uuid, note text)
     ON CONFLICT (expense_id, user_id) DO UPDATE
     SET status = excluded.status, amount = excluded.amount,
       has_custom_amount = excluded.has_custom_amount, paid_at = excluded.paid_at,
-      marked_by = excluded.marked_by, note = excluded.note`;
+      method = excluded.method, marked_by = excluded.marked_by, note = excluded.note`;
   return executeWithLog(db, statement, { expense, action, actor });
 };
 
@@ -46,3 +47,11 @@ export const deletePayments = (db, expense, actor) => {
   const statement = sql`DELETE FROM payments WHERE expense_id = ${expense.id}`;
   return executeWithLog(db, statement, { expense, action: 'deleted', actor });
 };
+
+export const retainPaidPayments = (db, expenseId) =>
+  db.execute(sql`
+    INSERT INTO retained_payments
+      (team_id, expense_id, label, kind, due_date, user_id, amount, paid_at, method)
+    SELECT x.team_id, x.id, x.label, x.kind, x.due_date, p.user_id, p.amount, p.paid_at, p.method
+    FROM expenses x JOIN payments p ON p.expense_id = x.id
+    WHERE x.id = ${expenseId} AND p.status = 'paid'`);

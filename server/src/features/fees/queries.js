@@ -53,7 +53,8 @@ export const listExpenses = (db, userId, filter, sortKey) =>
     ${EXPENSE_JOINS}
     CROSS JOIN LATERAL (
       SELECT ${SUMMARY_COLUMNS},
-        count(*) FILTER (WHERE p.status = 'paid') AS "paidCount", count(*) AS "totalCount"
+        count(*) FILTER (WHERE p.status = 'paid') AS "paidCount",
+        count(*) FILTER (WHERE p.status <> 'waived') AS "totalCount"
       FROM (${selectVisiblePayments(userId)}) p
     ) totals
     ORDER BY x.due_date DESC, x.id DESC`);
@@ -78,6 +79,9 @@ export const saveExpense = (db, expense) =>
 
 export const deleteExpense = (db, expenseId) =>
   db.execute(sql`DELETE FROM expenses WHERE id = ${expenseId}`);
+
+export const findEventExpense = (db, eventId) =>
+  db.queryRow(sql`SELECT id, team_id AS "teamId" FROM expenses WHERE event_id = ${eventId}`);
 
 export const findTeamEvent = (db, { teamId, eventId }) =>
   db.queryRow(sql`
