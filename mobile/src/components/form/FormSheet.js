@@ -1,21 +1,34 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
 import AppText from '../AppText';
 import Button from '../Button';
 import ErrorText from '../ErrorText';
 import ScrollBody from '../ScrollBody';
 import Sheet from '../Sheet';
 
-/** A short form from `useAppForm` in a sheet. Closing it with unsaved changes asks first. */
+/**
+ * A short form from `useAppForm` in a sheet. Closing it with unsaved changes asks first, in the
+ * same sheet, since iOS does not reliably dismiss two nested modals at once.
+ */
 const FormSheet = ({ form, title, submitLabel, submitVariant, onClose, children }) => {
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { isDirty, isSubmitting } = form.formState;
   const keepEditing = () => setIsConfirmingDiscard(false);
 
+  const requestClose = () => {
+    Keyboard.dismiss();
+    if (isDirty) setIsConfirmingDiscard(true);
+    else onClose();
+  };
+
   return (
-    <Sheet title={title} onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}>
-      <ScrollBody>
+    <Sheet
+      title={isConfirmingDiscard ? t('common.discard.title') : title}
+      onClose={isConfirmingDiscard ? keepEditing : requestClose}
+    >
+      <ScrollBody style={isConfirmingDiscard && styles.hidden}>
         {children}
         <ErrorText message={form.errorMessage} />
         <Button
@@ -26,16 +39,19 @@ const FormSheet = ({ form, title, submitLabel, submitVariant, onClose, children 
         />
       </ScrollBody>
       {isConfirmingDiscard && (
-        <Sheet title={t('common.discard.title')} onClose={keepEditing}>
-          <ScrollBody>
-            <AppText color="secondary">{t('common.discard.message')}</AppText>
-            <Button variant="danger" label={t('common.discard.confirm')} onPress={onClose} />
-            <Button variant="secondary" label={t('common.discard.cancel')} onPress={keepEditing} />
-          </ScrollBody>
-        </Sheet>
+        <ScrollBody>
+          <AppText color="secondary">{t('common.discard.message')}</AppText>
+          <Button variant="danger" label={t('common.discard.confirm')} onPress={onClose} />
+          <Button variant="secondary" label={t('common.discard.cancel')} onPress={keepEditing} />
+        </ScrollBody>
       )}
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({
+  // The inputs stay mounted, so they keep their state.
+  hidden: { display: 'none' },
+});
 
 export default FormSheet;
