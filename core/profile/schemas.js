@@ -21,7 +21,9 @@ const fitsBesideRacket = defineRule(
   { max: MAX_EQUIPMENT_LENGTH },
 );
 
-export const displayName = () => nonEmpty(text(30));
+export const MAX_DISPLAY_NAME_LENGTH = 30;
+
+export const displayName = () => nonEmpty(text(MAX_DISPLAY_NAME_LENGTH));
 
 export const equipmentSchema = record({
   racket: text(MAX_EQUIPMENT_LENGTH),

@@ -1,5 +1,6 @@
 import { TEAM_COLOR } from '../common/colors.js';
 import {
+  arrayOf,
   oneOf,
   color,
   nonEmpty,
@@ -10,9 +11,12 @@ import {
   text,
   normalizedText,
 } from '../common/fields.js';
-import { normalizeWidth, trimText, removeWhitespace } from '../common/text.js';
+import { trimText } from '../common/text.js';
 import { REGIONS } from '../profile/regions.js';
+import { displayName } from '../profile/schemas.js';
+import { MAX_MEMBERS } from './errors.js';
 import { INVITE_CODE_LENGTH, inviteCodesIn } from './invites.js';
+import { foldName } from './names.js';
 import { ROLES } from './roles.js';
 
 const name = () => text(40);
@@ -33,12 +37,19 @@ export const teamChangesSchema = record({
 
 export const teamDeletionSchema = record({ name: required(normalizedText(trimText)) });
 
-const looseSpelling = (teamName) => removeWhitespace(normalizeWidth(teamName)).toLowerCase();
-
 /** Typing the name shows intent, so width, case and spaces do not matter. */
-export const isSameTeamName = (typed, actual) => looseSpelling(typed) === looseSpelling(actual);
+export const isSameTeamName = (typed, actual) => foldName(typed) === foldName(actual);
 
 export const roleChangeSchema = record({ role: required(oneOf(ROLES)) });
+
+export const newMembersSchema = record({
+  id: id(),
+  names: required(arrayOf(required(displayName()), 0, MAX_MEMBERS)).test(
+    defineRule('noNames', ({ length }) => length > 0),
+  ),
+});
+
+export const memberNameSchema = record({ displayName: required(displayName()) });
 
 const onlyCodeIn = (typed) => {
   const codes = inviteCodesIn(typed);

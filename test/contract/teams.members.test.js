@@ -16,6 +16,7 @@ testContract('the member list has roles and no email addresses', async ({ create
     playStyle: null,
     role,
     joinedAt: clock.now().toISOString(),
+    hasAccount: true,
   }));
   assert.deepEqual(await club.member.get(`/teams/${club.team.id}/members`), { items, next: null });
 });

@@ -14,6 +14,12 @@ export const joinTeam = (api, input) => api.post('/teams/join', input);
 
 export const listMembers = async (api, teamId) => (await api.get(`/teams/${teamId}/members`)).items;
 
+export const addMembers = async (api, { teamId, ...input }) =>
+  (await api.post(`/teams/${teamId}/members`, input)).items;
+
+export const renameMember = (api, { teamId, userId, displayName }) =>
+  api.put(`/teams/${teamId}/members/${userId}/name`, { displayName });
+
 export const changeRole = (api, { teamId, userId, role }) =>
   api.patch(`/teams/${teamId}/members/${userId}`, { role });
 

@@ -25,7 +25,7 @@ export const listMembers = (store, teamId) => {
     .filter(({ isActive }) => isActive)
     .map(({ userId, role, joinedAt }) => {
       const { displayName, photoUrl, playStyle } = store.users.get(userId);
-      return { userId, displayName, photoUrl, playStyle, role, joinedAt };
+      return { userId, displayName, photoUrl, playStyle, role, joinedAt, hasAccount: true };
     });
   return sortRows(members, 'joinedAt', 'displayName', 'userId');
 };

@@ -1,7 +1,8 @@
 import { toLocalDay } from '@takkyu/core/common/dates.js';
-import { deleteAccount, exportAccount } from '../../api/account';
+import { deleteAccount, exportAccount, linkMember } from '../../api/account';
 import { useDevice, useServices } from '../../services/context';
 import { useApiMutation } from '../../services/useApiMutation';
+import { useMemberRemoval } from '../teams/queries';
 
 export const useDeleteAccount = () => {
   const { chat } = useServices();
@@ -27,3 +28,5 @@ export const useExportAccount = () => {
     }),
   );
 };
+
+export const useLinkMember = () => useMemberRemoval(linkMember);

@@ -1,8 +1,10 @@
 import { startTeamsCache } from './offlineCache';
+import AddMembersScreen from './screens/AddMembersScreen';
 import DeleteTeamScreen from './screens/DeleteTeamScreen';
 import InviteScreen from './screens/InviteScreen';
 import JoinTeamScreen from './screens/JoinTeamScreen';
 import MyTeamsScreen from './screens/MyTeamsScreen';
+import RenameMemberScreen from './screens/RenameMemberScreen';
 import TeamEditorScreen from './screens/TeamEditorScreen';
 import TeamScreen from './screens/TeamScreen';
 
@@ -12,6 +14,8 @@ export const teams = {
     Team: TeamScreen,
     TeamEditor: TeamEditorScreen,
     DeleteTeam: DeleteTeamScreen,
+    AddMembers: AddMembersScreen,
+    RenameMember: RenameMemberScreen,
     Invite: InviteScreen,
     JoinTeam: JoinTeamScreen,
   },

@@ -12,8 +12,10 @@ export const getTeamsQuery = (api) => ({
   meta: { isAffectedBy: matchAreas('teams') },
 });
 
+const getMembersKey = (teamId) => ['members', teamId];
+
 export const getMembersQuery = (api, teamId) => ({
-  queryKey: ['members', teamId],
+  queryKey: getMembersKey(teamId),
   queryFn: () => teamsApi.listMembers(api, teamId),
   meta: { isAffectedBy: matchAreas('teams', 'profile') },
 });
@@ -71,6 +73,34 @@ export const useRevokeInvite = () =>
     mergeTeam(teams, teamId, { inviteCode: null, inviteExpiresAt: null }),
   );
 
-export const useChangeRole = () => useTeamMutation(teamsApi.changeRole);
+/** `updateMembers(members, result, input)` returns the cached members of `input.teamId`. */
+const useMemberMutation = (request, updateMembers) =>
+  useApiMutation(request, {
+    updateCache: (queryClient, result, input) =>
+      queryClient.setQueryData(
+        getMembersKey(input.teamId),
+        (members) => members && updateMembers(members, result, input),
+      ),
+    getChange: () => ({ area: 'teams' }),
+  });
 
-export const useRemoveMember = () => useTeamMutation(teamsApi.removeMember);
+const upsertMembers = (members, changedMembers) =>
+  Array.from(
+    new Map([...members, ...changedMembers].map((member) => [member.userId, member])).values(),
+  );
+
+const upsertMember = (members, member) => upsertMembers(members, [member]);
+
+export const useAddMembers = () => useMemberMutation(teamsApi.addMembers, upsertMembers);
+
+export const useRenameMember = () => useMemberMutation(teamsApi.renameMember, upsertMember);
+
+export const useChangeRole = () => useMemberMutation(teamsApi.changeRole, upsertMember);
+
+/** A mutation whose `request` takes `input.userId` out of `input.teamId`. */
+export const useMemberRemoval = (request) =>
+  useMemberMutation(request, (members, _result, input) =>
+    members.filter(({ userId }) => userId !== input.userId),
+  );
+
+export const useRemoveMember = () => useMemberRemoval(teamsApi.removeMember);

@@ -1,1 +1,46 @@
-export default {};
+export default {
+  noAccount: 'No app',
+  name: 'Name',
+  rename: 'Change name',
+  add: {
+    title: 'Add members by name',
+    hint: 'For those without the app',
+    message: 'They count in attendance, fees and rankings, and an admin answers for them.',
+    names: 'Names',
+    namesHint: 'One name a line. You can paste from a spreadsheet or a chat.',
+    columns: 'Which columns make the name?',
+    preview: 'Preview',
+    sameNameHint: 'If two people share a name, tell them apart, such as “Sato (Urawa)”.',
+    submitEmpty: 'Add members',
+    submit_one: 'Add {{count}} member',
+    submit_other: 'Add {{count}} members',
+    done_one: 'Added {{count}} member.',
+    done_other: 'Added {{count}} members.',
+  },
+  statuses: {
+    duplicate: 'Listed twice. Added once.',
+    inTeam: 'Already in the team',
+    tooLong: 'Shorten this to {{max}} characters.',
+  },
+  link: {
+    title: 'Link to an account',
+    hint: 'Once they have joined with the app',
+    message:
+      'Which account belongs to {{name}}? If it is not listed, they need to join with an invite code first.',
+    joined: 'Joined {{date}}',
+    submit: 'Link',
+    confirmTitle: 'Link {{name}} to {{accountName}}?',
+    confirmMessage:
+      'All answers, payments and matches move to the account of {{accountName}}, and the two become one member. This cannot be undone.',
+    confirm: 'Link and move history',
+    done: 'The history now belongs to {{accountName}}.',
+  },
+  errors: {
+    memberHasAccount: 'This member has their own account.',
+    memberHasNoAccount: 'This member does not use the app.',
+    memberNameTaken: 'Another member has that name.',
+    sharedMatch:
+      'Both played in one match on {{date}}. If they are the same person, correct or delete that match first.',
+  },
+  fieldErrors: { noNames: 'Enter at least one name that is not in the team yet.' },
+};

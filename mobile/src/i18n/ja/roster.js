@@ -1,1 +1,44 @@
-export default {};
+export default {
+  noAccount: 'アプリなし',
+  name: '名前',
+  rename: '名前を変更',
+  add: {
+    title: '名前でメンバーを追加',
+    hint: 'アプリを使わない方も名簿に',
+    message: '出欠・集金・ランキングの対象になります。出欠は管理者が代わりに入力します。',
+    names: '名前',
+    namesHint: '1行に1人ずつ。表計算ソフトやチャットから貼り付けられます。',
+    columns: '名前の列を選んでください',
+    preview: '追加する前に確認',
+    sameNameHint: '同姓同名の方は「佐藤（浦和）」のように区別してください。',
+    submitEmpty: '追加する',
+    submit_other: '{{count}}人を追加する',
+    done_other: '{{count}}人を追加しました。',
+  },
+  statuses: {
+    duplicate: '重複のため1人分だけ追加します',
+    inTeam: 'すでにチームにいます',
+    tooLong: '{{max}}文字以内にしてください。',
+  },
+  link: {
+    title: 'アカウントに引き継ぐ',
+    hint: '本人がアプリで参加したら',
+    message:
+      '{{name}}さんのアカウントを選んでください。一覧にないときは、先に招待コードで参加してもらいます。',
+    joined: '{{date}} に参加',
+    submit: '引き継ぐ',
+    confirmTitle: '{{name}}さんの記録を引き継ぎますか？',
+    confirmMessage:
+      '出欠・支払い・試合の記録をすべて{{accountName}}さんのアカウントに移し、1人のメンバーにまとめます。元には戻せません。',
+    confirm: '記録を引き継ぐ',
+    done: '{{accountName}}さんに記録を引き継ぎました。',
+  },
+  errors: {
+    memberHasAccount: 'このメンバーは自分のアカウントを持っています。',
+    memberHasNoAccount: 'このメンバーはアプリを使っていません。',
+    memberNameTaken: '同じ名前のメンバーがいます。',
+    sharedMatch:
+      '{{date}} の同じ試合に2人とも出ています。同じ方であれば、先にその試合を修正するか削除してください。',
+  },
+  fieldErrors: { noNames: 'まだチームにいない方の名前を入力してください。' },
+};

@@ -1,28 +1,9 @@
 import { assertTeamsHandedOver, isDeletedWithAccount } from '@takkyu/core/account/deletion.js';
-import { authErrors } from '@takkyu/core/auth/errors.js';
-import { commonErrors } from '@takkyu/core/common/errors.js';
 import { endOtherSessions } from '../../platform/sessions.js';
-import { findAccount } from '../auth/queries.js';
-import { isSecretOf } from '../auth/secrets.js';
+import { confirmPassword } from '../auth/service.js';
 import { lockUser } from '../profile/queries.js';
+import { deleteTeams } from '../teams/queries.js';
 import * as queries from './deletionQueries.js';
-
-// Shares its counter with sign-in, by name.
-const PASSWORD_LIMIT = {
-  name: 'passwords',
-  times: 10,
-  minutes: 15,
-  createError: authErrors.tooManyPasswords,
-};
-
-const verifyPassword = async ({ db, limits }, userId, password) => {
-  const account = await findAccount(db, userId);
-  if (!account) throw commonErrors.signedOut();
-  const isCorrect = await limits.countIfWrong(PASSWORD_LIMIT, account.email, () =>
-    isSecretOf(account.passwordHash, password),
-  );
-  if (!isCorrect) throw authErrors.wrongPassword();
-};
 
 /** Resolves to null, with nothing changed, if the user joined a team between the two locks. */
 const deleteAccountRows = async (tx, userId) => {
@@ -33,7 +14,7 @@ const deleteAccountRows = async (tx, userId) => {
   if (teams.some(({ id }) => !lockedTeamIds.includes(id))) return null;
   assertTeamsHandedOver(teams);
 
-  await queries.deleteTeams(
+  await deleteTeams(
     tx,
     teams.filter(isDeletedWithAccount).map(({ id }) => id),
   );
@@ -49,7 +30,7 @@ const deleteAccountRows = async (tx, userId) => {
 
 export const deleteAccount = async (context, userId, { password }) => {
   const { db, live } = context;
-  await verifyPassword(context, userId, password);
+  await confirmPassword(context, userId, password);
   let deletion = null;
   while (!deletion) deletion = await db.runTransaction((tx) => deleteAccountRows(tx, userId));
 

@@ -22,9 +22,6 @@ export const listTeamsWithOtherRoles = (db, userId) =>
     WHERE m.user_id = ${userId} AND m.status = 'active'
     ORDER BY m.joined_at, t.name, t.id`);
 
-export const deleteTeams = (db, teamIds) =>
-  db.execute(sql`DELETE FROM teams WHERE id = ANY (${teamIds})`);
-
 export const endMemberships = (db, userId) =>
   db.execute(sql`UPDATE memberships SET status = 'removed' WHERE user_id = ${userId}`);
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { authErrors } from '@takkyu/core/auth/errors.js';
+import { commonErrors } from '@takkyu/core/common/errors.js';
 import { endOtherSessions, endSession, startSession } from '../../platform/sessions.js';
 import { redeemCode, requestCode } from './mailedCodes.js';
 import * as queries from './queries.js';
@@ -58,8 +59,15 @@ export const signOut = async ({ db, live }, sessionId) => {
   live.closeSessions([sessionId]);
 };
 
-const confirmPassword = async (context, userId, password) => {
-  const account = await queries.findAccount(context.db, userId);
+/** Throws `signedOut` if the account was deleted after the request's session was checked. */
+export const requireAccount = async (db, userId) => {
+  const account = await queries.findAccount(db, userId);
+  if (!account) throw commonErrors.signedOut();
+  return account;
+};
+
+export const confirmPassword = async (context, userId, password) => {
+  const account = await requireAccount(context.db, userId);
   if (!(await isRightPassword(context, account.email, account, password))) {
     throw authErrors.wrongPassword();
   }
@@ -88,12 +96,12 @@ export const resetPassword = async (context, { email, code, password }) => {
 };
 
 export const requestConfirmationCode = async (context, userId) => {
-  const { email } = await queries.findAccount(context.db, userId);
+  const { email } = await requireAccount(context.db, userId);
   await requestCode(context, email, 'confirm');
 };
 
 export const confirmEmail = async (context, userId, { code }) => {
-  const { email } = await queries.findAccount(context.db, userId);
+  const { email } = await requireAccount(context.db, userId);
   await redeemCode(context, email, 'confirm', code);
   await queries.markEmailConfirmed(context.db, userId);
   context.live.notifyUser(userId, 'notificationSettings', userId);

@@ -4,6 +4,7 @@ import { assertCanSend, assertNotSelf, getLimitWindowStart } from '@takkyu/core/
 import { seqSchema } from '@takkyu/core/messages/schemas.js';
 import { createOnce } from '../../platform/createOnce.js';
 import { decodeCursor, toPage, toSinglePage } from '../../platform/pagination.js';
+import { requireAccount } from '../auth/service.js';
 import { findPlayer, findRelation, lockUserPair } from './playerQueries.js';
 import * as queries from './queries.js';
 
@@ -13,6 +14,7 @@ const storeMessage = async (tx, clock, senderId, input) => {
   const recipientId = input.to;
   // Serializes the pair's first messages, and all sends that count against the sender's limits.
   await lockUserPair(tx, senderId, recipientId);
+  await requireAccount(tx, senderId);
   const sentAt = clock.now();
   const relation = await findRelation(tx, senderId, recipientId, getLimitWindowStart(sentAt));
   assertCanSend(requireFound(relation));

@@ -1,8 +1,9 @@
-import { commonErrors, requireFound } from '@takkyu/core/common/errors.js';
+import { requireFound } from '@takkyu/core/common/errors.js';
+import { teamErrors } from '@takkyu/core/teams/errors.js';
 import { assertMembershipLimits } from '@takkyu/core/teams/limits.js';
 import { assertAnotherAdmin, isAdmin, isMember } from '@takkyu/core/teams/roles.js';
 import { toSinglePage } from '../../platform/pagination.js';
-import { findAccount } from '../auth/queries.js';
+import { requireAccount } from '../auth/service.js';
 import { lockUser } from '../profile/queries.js';
 import { lockTeamAs, requireRole } from './access.js';
 import * as queries from './queries.js';
@@ -15,8 +16,7 @@ export const listMembers = async ({ db }, userId, teamId) => {
 /** The caller holds the team's lock. With the person's too, both counts stay true. */
 export const admitMember = async (tx, membership, now) => {
   await lockUser(tx, membership.userId);
-  // The account may have been deleted while this request waited for the lock.
-  if (!(await findAccount(tx, membership.userId))) throw commonErrors.signedOut();
+  await requireAccount(tx, membership.userId);
   await queries.activateMembership(tx, membership, now);
   assertMembershipLimits(await queries.countMemberships(tx, membership));
 };
@@ -31,6 +31,7 @@ export const changeRole = async ({ db, live }, userId, teamId, memberId, { role 
     await lockTeamAs(tx, userId, teamId, isAdmin);
     const members = await queries.listMembers(tx, teamId);
     const member = requireFound(members.find((one) => one.userId === memberId));
+    if (!member.hasAccount && role !== 'member') throw teamErrors.memberHasNoAccount();
     if (!isAdmin(role)) assertAnotherAdmin(members, memberId);
     await queries.updateRole(tx, teamId, memberId, role);
     return { ...member, role };

@@ -36,7 +36,17 @@ export const updateTeam = (db, { id, name, color, region }) =>
     WITH calendar AS (UPDATE calendars SET color = ${color} WHERE team_id = ${id})
     UPDATE teams SET name = ${name}, region = ${region} WHERE id = ${id}`);
 
-export const deleteTeam = (db, teamId) => db.execute(sql`DELETE FROM teams WHERE id = ${teamId}`);
+/** Also erases the names of the teams' visitors and members without accounts. */
+export const deleteTeams = (db, teamIds) =>
+  db.execute(sql`
+    WITH deleted_teams AS (DELETE FROM teams WHERE id = ANY (${teamIds}))
+    UPDATE users u SET display_name = DEFAULT
+    WHERE NOT EXISTS (SELECT FROM accounts WHERE user_id = u.id) AND u.id IN (
+      SELECT user_id FROM memberships WHERE team_id = ANY (${teamIds})
+      UNION SELECT user_id FROM payment_log WHERE team_id = ANY (${teamIds})
+      UNION SELECT v.user_id FROM visitors v
+      JOIN events e ON e.id = v.event_id JOIN calendars c ON c.id = e.calendar_id
+      WHERE c.team_id = ANY (${teamIds}))`);
 
 export const updateInvite = (db, teamId, { inviteCode, inviteExpiresAt }) =>
   db.execute(sql`
@@ -65,8 +75,9 @@ export const findRole = async (db, userId, teamId) => {
 export const listMembers = (db, teamId) =>
   db.queryRows(sql`
     SELECT u.id AS "userId", u.display_name AS "displayName", ${selectPhotoUrl('u')} AS "photoUrl",
-      u.play_style AS "playStyle", m.role, m.joined_at AS "joinedAt"
-    FROM memberships m JOIN users u ON u.id = m.user_id
+      u.play_style AS "playStyle", m.role, m.joined_at AS "joinedAt",
+      a.user_id IS NOT NULL AS "hasAccount"
+    FROM memberships m JOIN users u ON u.id = m.user_id LEFT JOIN accounts a ON a.user_id = u.id
     WHERE m.team_id = ${teamId} AND m.status = 'active'
     ORDER BY m.joined_at, u.display_name, u.id`);
 
@@ -78,6 +89,19 @@ export const activateMembership = (db, { teamId, userId, role }, now) =>
     ON CONFLICT (team_id, user_id) DO UPDATE
     SET status = 'active', role = excluded.role, barred_invite_code = NULL
     WHERE memberships.status = 'removed'`);
+
+export const insertMembersWithoutAccounts = (db, teamId, names, now) =>
+  db.execute(sql`
+    WITH new_users AS (
+      INSERT INTO users (id, display_name, created_at)
+      SELECT gen_random_uuid(), name, ${now} FROM unnest(${names}::text[]) AS name
+      RETURNING id
+    )
+    INSERT INTO memberships (team_id, user_id, role, joined_at)
+    SELECT ${teamId}, id, 'member', ${now} FROM new_users`);
+
+export const updateDisplayName = (db, userId, displayName) =>
+  db.execute(sql`UPDATE users SET display_name = ${displayName} WHERE id = ${userId}`);
 
 export const countMemberships = (db, { teamId, userId }) =>
   db.queryRow(sql`

@@ -1,6 +1,8 @@
 import { ids } from '@takkyu/core/common/fields.js';
 import {
   joinSchema,
+  memberNameSchema,
+  newMembersSchema,
   newTeamSchema,
   roleChangeSchema,
   teamChangesSchema,
@@ -8,6 +10,7 @@ import {
 } from '@takkyu/core/teams/schemas.js';
 import * as invites from './invites.js';
 import * as members from './members.js';
+import { addMembers, renameMember } from './membersWithoutAccounts.js';
 import * as service from './service.js';
 
 const team = ids('id');
@@ -58,6 +61,19 @@ export const routes = (app, context) => {
 
   app.get('/teams/:id/members', { schema: { params: team } }, ({ userId, params }) =>
     members.listMembers(context, userId, params.id),
+  );
+
+  app.post(
+    '/teams/:id/members',
+    { schema: { params: team, body: newMembersSchema } },
+    async ({ userId, params, body }, reply) =>
+      reply.code(201).send(await addMembers(context, userId, params.id, body)),
+  );
+
+  app.put(
+    '/teams/:id/members/:userId/name',
+    { schema: { params: member, body: memberNameSchema } },
+    ({ userId, params, body }) => renameMember(context, userId, params.id, params.userId, body),
   );
 
   app.patch(

@@ -4,6 +4,7 @@ import { isAdmin } from '@takkyu/core/teams/roles.js';
 import { isSameTeamName } from '@takkyu/core/teams/schemas.js';
 import { createOnce } from '../../platform/createOnce.js';
 import { toSinglePage } from '../../platform/pagination.js';
+import { lockUser } from '../profile/queries.js';
 import { lockTeamAs } from './access.js';
 import { admitMember, announceMember } from './members.js';
 import * as queries from './queries.js';
@@ -17,6 +18,8 @@ export const getTeam = async ({ db, clock }, userId, teamId) =>
 export const createTeam = async (context, userId, input) => {
   const now = context.clock.now();
   const teamId = await createOnce(context.db, input.id, async (tx, id) => {
+    // Before the insert: once its foreign key locks the row, lockUser would bypass the lock queue.
+    await lockUser(tx, userId);
     await queries.insertTeam(tx, { ...input, id }, userId, now);
     await admitMember(tx, { teamId: id, userId, role: 'admin' }, now);
   });
@@ -41,7 +44,7 @@ export const deleteTeam = async ({ db, clock, live }, userId, teamId, { name }) 
     await lockTeamAs(tx, userId, teamId, isAdmin);
     const team = await queries.findTeam(tx, userId, teamId, clock.now());
     if (!isSameTeamName(name, team.name)) throw teamErrors.wrongTeamName();
-    await queries.deleteTeam(tx, teamId);
+    await queries.deleteTeams(tx, [teamId]);
   });
   live.notifyTeam(teamId, 'teams', teamId);
 };

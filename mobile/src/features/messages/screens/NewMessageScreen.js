@@ -28,7 +28,7 @@ const NewMessageScreen = ({ navigation }) => {
   const team = teams.find(({ id }) => id === selectedTeamId) ?? teams[0];
   const membersQuery = useMembers(team?.id);
   const teammates = membersQuery.data
-    ?.filter((member) => member.userId !== userId)
+    ?.filter((member) => member.hasAccount && member.userId !== userId)
     .filter((member) => foldSearchText(member.displayName).includes(foldSearchText(nameFilter)));
 
   const header = (

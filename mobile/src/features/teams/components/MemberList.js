@@ -28,6 +28,7 @@ const MemberList = ({ team, actions, header, footer }) => {
       person={member}
       subtitle={joinParts(
         member.userId === userId && t('teams.you'),
+        !member.hasAccount && t('roster.noAccount'),
         formatPlayStyle(member.playStyle),
       )}
       trailing={
@@ -52,6 +53,7 @@ const MemberList = ({ team, actions, header, footer }) => {
       />
       {selectedMember && (
         <MemberSheet
+          teamId={team.id}
           member={selectedMember}
           actions={actions}
           onOpenProfile={openProfile}

@@ -1,16 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import { ROLES } from '@takkyu/core/teams/roles.js';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
+import Column from '../../../components/Column';
 import RadioGroup from '../../../components/RadioGroup';
 import ScrollBody from '../../../components/ScrollBody';
 import SectionLabel from '../../../components/SectionLabel';
+import SettingsRow from '../../../components/SettingsRow';
 import Sheet from '../../../components/Sheet';
 import { useAccount } from '../../../services/context';
 
 /** `actions` comes from `useMemberActions` in the screen, which outlives this sheet. */
-const MemberSheet = ({ member, actions, onOpenProfile, onClose }) => {
+const MemberSheet = ({ teamId, member, actions, onOpenProfile, onClose }) => {
   const { t } = useTranslation();
   const { userId } = useAccount();
+  const navigation = useNavigation();
   const options = ROLES.map((value) => ({
     value,
     label: t(`teams.roles.${value}`),
@@ -27,6 +31,15 @@ const MemberSheet = ({ member, actions, onOpenProfile, onClose }) => {
     onOpenProfile(member);
   };
 
+  const openScreen = (routeName) => {
+    onClose();
+    navigation.navigate(routeName, {
+      teamId,
+      userId: member.userId,
+      displayName: member.displayName,
+    });
+  };
+
   const removeMember = () => {
     onClose();
     actions.removeMember(member);
@@ -41,13 +54,31 @@ const MemberSheet = ({ member, actions, onOpenProfile, onClose }) => {
           label={t('profile.view')}
           onPress={openProfile}
         />
-        <SectionLabel>{t('teams.role')}</SectionLabel>
-        <RadioGroup
-          label={t('teams.role')}
-          options={options}
-          value={member.role}
-          onChange={selectRole}
-        />
+        {member.hasAccount ? (
+          <>
+            <SectionLabel>{t('teams.role')}</SectionLabel>
+            <RadioGroup
+              label={t('teams.role')}
+              options={options}
+              value={member.role}
+              onChange={selectRole}
+            />
+          </>
+        ) : (
+          <Column>
+            <SettingsRow
+              icon="link-variant"
+              title={t('roster.link.title')}
+              subtitle={t('roster.link.hint')}
+              onPress={() => openScreen('LinkMember')}
+            />
+            <SettingsRow
+              icon="pencil"
+              title={t('roster.rename')}
+              onPress={() => openScreen('RenameMember')}
+            />
+          </Column>
+        )}
         {member.userId !== userId && (
           <Button
             variant="dangerText"

@@ -9,6 +9,7 @@ import SectionLabel from '../../../components/SectionLabel';
 import SettingsRow from '../../../components/SettingsRow';
 import { useProfileLabels } from '../../profile/useProfileLabels';
 import MemberList from '../components/MemberList';
+import TeamLinks from '../components/TeamLinks';
 import { useTeam } from '../queries';
 import { useMemberActions } from '../useMemberActions';
 
@@ -23,20 +24,7 @@ const TeamScreen = ({ navigation, route }) => {
 
   const renderHeader = () => (
     <Column gap="lg">
-      {canManage && (
-        <SettingsRow
-          icon="account-plus-outline"
-          title={t('teams.invite.title')}
-          subtitle={t('teams.invite.hint')}
-          onPress={() => navigation.navigate('Invite', { teamId })}
-        />
-      )}
-      <SettingsRow
-        icon="bullhorn-outline"
-        title={t('announcements.title')}
-        subtitle={t('announcements.hint')}
-        onPress={() => navigation.navigate('Announcements', { teamId })}
-      />
+      <TeamLinks teamId={teamId} canManage={canManage} />
       <SectionLabel>{t('teams.memberCount', { count: team.memberCount })}</SectionLabel>
     </Column>
   );

@@ -1,0 +1,22 @@
+import { normalizeWidth, removeWhitespace } from '../common/text.js';
+
+/** Returns a comparison key that ignores width, case and whitespace. */
+export const foldName = (name) => removeWhitespace(normalizeWidth(name)).toLowerCase();
+
+/** Returns `{name, status}` for each name, where `status` is "new", "duplicate" or "inTeam". */
+export const classifyNames = (names, members) => {
+  const memberKeys = new Set(members.map(({ displayName }) => foldName(displayName)));
+  const previousKeys = new Set();
+  return names.map((name) => {
+    const key = foldName(name);
+    if (memberKeys.has(key)) return { name, status: 'inTeam' };
+    if (previousKeys.has(key)) return { name, status: 'duplicate' };
+    previousKeys.add(key);
+    return { name, status: 'new' };
+  });
+};
+
+export const listNewNames = (names, members) =>
+  classifyNames(names, members)
+    .filter(({ status }) => status === 'new')
+    .map(({ name }) => name);

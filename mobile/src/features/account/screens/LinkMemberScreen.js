@@ -1,0 +1,90 @@
+import { foldName } from '@takkyu/core/teams/names.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
+import Avatar from '../../../components/Avatar';
+import Button from '../../../components/Button';
+import ErrorText from '../../../components/ErrorText';
+import { useFeedback } from '../../../components/FeedbackProvider';
+import Footer from '../../../components/Footer';
+import Header from '../../../components/Header';
+import QueryList from '../../../components/QueryList';
+import RadioRow from '../../../components/RadioRow';
+import Screen from '../../../components/Screen';
+import { useFormat } from '../../../i18n/useFormat';
+import { useMembers } from '../../teams/queries';
+import { useLinkMember } from '../queries';
+
+/** Returns the account holders: those named `displayName` first, and then the newest. */
+const listCandidates = (members, displayName) => {
+  const hasSameName = (member) => foldName(member.displayName) === foldName(displayName);
+  const accountHolders = members.filter(({ hasAccount }) => hasAccount).reverse();
+  return [
+    ...accountHolders.filter(hasSameName),
+    ...accountHolders.filter((member) => !hasSameName(member)),
+  ];
+};
+
+const LinkMemberScreen = ({ navigation, route }) => {
+  const { teamId, userId, displayName } = route.params;
+  const { t } = useTranslation();
+  const { formatError, formatInstant, formatName } = useFormat();
+  const { confirmAction, showToast } = useFeedback();
+  const membersQuery = useMembers(teamId);
+  const linkMember = useLinkMember();
+  const [selectedAccount, setSelectedAccount] = useState(null);
+
+  const confirmLink = async () => {
+    const names = { name: displayName, accountName: formatName(selectedAccount.displayName) };
+    const isConfirmed = await confirmAction({
+      title: t('roster.link.confirmTitle', names),
+      message: t('roster.link.confirmMessage', names),
+      confirmLabel: t('roster.link.confirm'),
+    });
+    if (!isConfirmed) return;
+    const onSuccess = () => {
+      navigation.goBack();
+      showToast(t('roster.link.done', names));
+    };
+    linkMember.mutate({ teamId, userId, accountUserId: selectedAccount.userId }, { onSuccess });
+  };
+
+  const renderCandidate = ({ item: member }) => (
+    <RadioRow
+      leading={<Avatar name={formatName(member.displayName)} photoUrl={member.photoUrl} />}
+      title={formatName(member.displayName)}
+      subtitle={t('roster.link.joined', { date: formatInstant(member.joinedAt) })}
+      selected={member.userId === selectedAccount?.userId}
+      onPress={() => setSelectedAccount(member)}
+    />
+  );
+
+  const footer = (
+    <Footer offlineMessage={t('common.offlineForm')}>
+      <ErrorText message={linkMember.error && formatError(linkMember.error)} />
+      <Button
+        label={t('roster.link.submit')}
+        disabled={!selectedAccount}
+        busy={linkMember.isPending}
+        onPress={confirmLink}
+      />
+    </Footer>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <Header title={t('roster.link.title')} subtitle={displayName} />
+      <QueryList
+        query={membersQuery}
+        items={listCandidates(membersQuery.data ?? [], displayName)}
+        keyExtractor={(member) => member.userId}
+        renderItem={renderCandidate}
+        ListHeaderComponent={
+          <AppText color="secondary">{t('roster.link.message', { name: displayName })}</AppText>
+        }
+      />
+    </Screen>
+  );
+};
+
+export default LinkMemberScreen;

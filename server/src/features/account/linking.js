@@ -1,0 +1,53 @@
+import { accountErrors } from '@takkyu/core/account/errors.js';
+import { mergePayments } from '@takkyu/core/account/linking.js';
+import { requireFound } from '@takkyu/core/common/errors.js';
+import { teamErrors } from '@takkyu/core/teams/errors.js';
+import { isAdmin } from '@takkyu/core/teams/roles.js';
+import { lockTeamAs } from '../teams/access.js';
+import { requireMemberWithoutAccount } from '../teams/membersWithoutAccounts.js';
+import { listMembers, updateDisplayName } from '../teams/queries.js';
+import * as queries from './linkingQueries.js';
+
+const assertCanLink = async (tx, link) => {
+  const members = await listMembers(tx, link.teamId);
+  requireMemberWithoutAccount(members, link.memberId);
+  const target = requireFound(members.find(({ userId }) => userId === link.accountUserId));
+  if (!target.hasAccount) throw teamErrors.memberHasNoAccount();
+
+  const sharedMatch = await queries.findSharedMatch(tx, link);
+  if (sharedMatch) throw accountErrors.sharedMatch({ details: sharedMatch });
+};
+
+const movePayments = async (tx, link, actor) => {
+  const accountPayments = await queries.lockPayments(tx, link.teamId, link.accountUserId);
+  const memberPayments = await queries.lockPayments(tx, link.teamId, link.memberId);
+  const paymentsByExpenseId = new Map(accountPayments.map((row) => [row.expenseId, row]));
+  const payments = memberPayments.map((payment) => ({
+    ...mergePayments(paymentsByExpenseId.get(payment.expenseId), payment),
+    isMerged: paymentsByExpenseId.has(payment.expenseId),
+  }));
+  await queries.copyPaymentLog(tx, link);
+  await queries.replacePayments(tx, link, payments, actor);
+};
+
+/** Moves the history of `memberId`, who has no account, to `accountUserId` and removes them. */
+export const linkMember = async (
+  { db, clock, live },
+  userId,
+  teamId,
+  memberId,
+  { accountUserId },
+) => {
+  const link = { teamId, memberId, accountUserId };
+  await db.runTransaction(async (tx) => {
+    await lockTeamAs(tx, userId, teamId, isAdmin);
+    await assertCanLink(tx, link);
+    await queries.mergeMemberships(tx, link);
+    await queries.moveAnswers(tx, link);
+    await movePayments(tx, link, { userId, now: clock.now() });
+    await queries.moveMatchEntries(tx, link);
+    // payment_log keeps the users row alive, and its name must not outlast an account deletion.
+    await updateDisplayName(tx, memberId, '');
+  });
+  live.notifyTeam(teamId, 'teams', teamId);
+};

@@ -1,0 +1,76 @@
+/** A `link` is `{teamId, memberId, accountUserId}`. `memberId` belongs to `teamId` only. */
+import sql from 'sql-template-tag';
+
+export const findSharedMatch = (db, { memberId, accountUserId }) =>
+  db.queryRow(sql`
+    SELECT match_id AS "matchId", member.date
+    FROM match_players member JOIN match_players account USING (match_id)
+    WHERE member.user_id = ${memberId} AND account.user_id = ${accountUserId}
+    ORDER BY member.date DESC, match_id LIMIT 1`);
+
+export const mergeMemberships = (db, { teamId, memberId, accountUserId }) =>
+  db.execute(sql`
+    WITH member AS (DELETE FROM memberships WHERE user_id = ${memberId} RETURNING joined_at)
+    UPDATE memberships m SET joined_at = least(m.joined_at, member.joined_at)
+    FROM member WHERE m.team_id = ${teamId} AND m.user_id = ${accountUserId}`);
+
+/** Where both have answered, the account's answer stays. */
+export const moveAnswers = (db, { memberId, accountUserId }) =>
+  db.execute(sql`
+    WITH moved AS (DELETE FROM attendance WHERE user_id = ${memberId} RETURNING *)
+    INSERT INTO attendance (event_id, user_id, answer, note, answered_at, answered_by)
+    SELECT event_id, ${accountUserId}, answer, note, answered_at, answered_by FROM moved
+    ON CONFLICT DO NOTHING`);
+
+export const lockPayments = (db, teamId, userId) =>
+  db.queryRows(sql`
+    SELECT p.expense_id AS "expenseId", p.status, p.amount,
+      p.has_custom_amount AS "hasCustomAmount", p.paid_at AS "paidAt",
+      p.marked_by AS "markedBy", p.note
+    FROM payments p JOIN expenses x ON x.id = p.expense_id
+    WHERE p.user_id = ${userId} AND x.team_id = ${teamId} FOR UPDATE OF p`);
+
+/** payment_log is append-only, so the member's entries are copied instead of updated. */
+export const copyPaymentLog = (db, { teamId, memberId, accountUserId }) =>
+  db.execute(sql`
+    INSERT INTO payment_log (team_id, expense_id, user_id, action, status, amount, paid_at,
+      note, changed_by, changed_at)
+    SELECT team_id, expense_id, ${accountUserId}, action, status, amount, paid_at,
+      note, changed_by, changed_at
+    FROM payment_log WHERE team_id = ${teamId} AND user_id = ${memberId} ORDER BY id`);
+
+/** Deletes the member's lines, saves `payments` for the account, and logs those with `isMerged`. */
+export const replacePayments = (db, { teamId, memberId, accountUserId }, payments, actor) =>
+  db.execute(sql`
+    WITH payment AS (
+      SELECT * FROM json_to_recordset(${JSON.stringify(payments)}) AS payment (
+        "expenseId" uuid, status text, amount integer, "hasCustomAmount" boolean,
+        "paidAt" timestamptz, "markedBy" uuid, note text, "isMerged" boolean)
+    ), deleted AS (
+      DELETE FROM payments WHERE user_id = ${memberId}
+    ), saved AS (
+      INSERT INTO payments (expense_id, user_id, status, amount, has_custom_amount, paid_at,
+        marked_by, note)
+      SELECT "expenseId", ${accountUserId}, status, amount, "hasCustomAmount", "paidAt",
+        "markedBy", note
+      FROM payment
+      ON CONFLICT (expense_id, user_id) DO UPDATE
+      SET status = excluded.status, amount = excluded.amount,
+        has_custom_amount = excluded.has_custom_amount, paid_at = excluded.paid_at,
+        marked_by = excluded.marked_by, note = excluded.note
+    )
+    INSERT INTO payment_log (team_id, expense_id, user_id, action, status, amount, paid_at,
+      note, changed_by, changed_at)
+    SELECT ${teamId}, "expenseId", ${accountUserId}, 'updated', status, amount, "paidAt",
+      note, ${actor.userId}, ${actor.now}
+    FROM payment WHERE "isMerged"`);
+
+const replaceMemberId = (column, { memberId, accountUserId }) =>
+  sql`${column} = CASE ${column} WHEN ${memberId} THEN ${accountUserId} ELSE ${column} END`;
+
+export const moveMatchEntries = (db, link) =>
+  db.execute(sql`
+    UPDATE match_players
+    SET ${replaceMemberId(sql`user_id`, link)}, ${replaceMemberId(sql`partner_id`, link)},
+      ${replaceMemberId(sql`opponent_id`, link)}
+    WHERE match_id IN (SELECT match_id FROM match_players WHERE user_id = ${link.memberId})`);

@@ -1,0 +1,49 @@
+import { requireFound } from '@takkyu/core/common/errors.js';
+import { teamErrors } from '@takkyu/core/teams/errors.js';
+import { assertMembershipLimits } from '@takkyu/core/teams/limits.js';
+import { foldName, listNewNames } from '@takkyu/core/teams/names.js';
+import { isAdmin } from '@takkyu/core/teams/roles.js';
+import { createOnce } from '../../platform/createOnce.js';
+import { toSinglePage } from '../../platform/pagination.js';
+import { lockTeamAs, requireRole } from './access.js';
+import * as queries from './queries.js';
+
+export const requireMemberWithoutAccount = (members, memberId) => {
+  const member = requireFound(members.find(({ userId }) => userId === memberId));
+  if (member.hasAccount) throw teamErrors.memberHasAccount();
+  return member;
+};
+
+/** Resolves to the members without accounts who have one of `names`, as a repeat does too. */
+export const addMembers = async ({ db, clock, live }, userId, teamId, { id, names }) => {
+  // createOnce skips its callback, and so lockTeamAs, for a used id.
+  await requireRole(db, userId, teamId, isAdmin);
+  await createOnce(db, id, async (tx) => {
+    await lockTeamAs(tx, userId, teamId, isAdmin);
+    const members = await queries.listMembers(tx, teamId);
+    const newNames = listNewNames(names, members);
+    assertMembershipLimits({ memberCount: members.length + newNames.length, teamCount: 1 });
+    await queries.insertMembersWithoutAccounts(tx, teamId, newNames, clock.now());
+  });
+  live.notifyTeam(teamId, 'teams', teamId);
+
+  const nameKeys = new Set(names.map(foldName));
+  const members = await queries.listMembers(db, teamId);
+  return toSinglePage(
+    members.filter((member) => !member.hasAccount && nameKeys.has(foldName(member.displayName))),
+  );
+};
+
+export const renameMember = async ({ db, live }, userId, teamId, memberId, { displayName }) => {
+  const renamed = await db.runTransaction(async (tx) => {
+    await lockTeamAs(tx, userId, teamId, isAdmin);
+    const members = await queries.listMembers(tx, teamId);
+    const member = requireMemberWithoutAccount(members, memberId);
+    const otherMembers = members.filter((other) => other !== member);
+    if (listNewNames([displayName], otherMembers).length === 0) throw teamErrors.memberNameTaken();
+    await queries.updateDisplayName(tx, memberId, displayName);
+    return { ...member, displayName };
+  });
+  live.notifyTeam(teamId, 'teams', teamId);
+  return renamed;
+};
