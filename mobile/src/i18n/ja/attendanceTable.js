@@ -1,1 +1,11 @@
-export default {};
+export default {
+  title: '出欠表',
+  hint: '1か月の出欠をひと目で',
+  rateHeading: '参加率',
+  rate: '{{ratePercent}}%（{{yesCount}}/{{eventCount}}）',
+  notJoined: '入会前',
+  csv: 'CSV',
+  exportCsv: 'CSVで書き出す',
+  fileName: '出欠表-{{month}}.csv',
+  empty: { title: 'この月の出欠はありません', message: '出欠をとるチームの予定がここに並びます。' },
+};

@@ -1,4 +1,5 @@
 import { isTransientError } from '@takkyu/core/common/errors.js';
+import { createEmitter } from '../../utils/createEmitter';
 import { openOutboxStore } from './outboxStore';
 
 const MIN_RETRY_DELAY_MS = 2000;
@@ -18,6 +19,7 @@ const MAX_RETRY_DELAY_MS = 60_000;
 export const openOutbox = async ({ storage, senders }) => {
   const store = await openOutboxStore(storage);
   const activeGroupKeys = new Set();
+  const sentItems = createEmitter();
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let retryTimer = null;
   let isClosed = false;
@@ -40,7 +42,9 @@ export const openOutbox = async ({ storage, senders }) => {
       return;
     }
     retryDelayMs = MIN_RETRY_DELAY_MS;
-    if (!isClosed) await store.removeItem(item);
+    if (isClosed) return;
+    sentItems.emit(item);
+    await store.removeItem(item);
   };
 
   const scheduleRetry = () => {
@@ -78,6 +82,8 @@ export const openOutbox = async ({ storage, senders }) => {
 
   return {
     subscribe: store.subscribe,
+    /** Calls `listener(item)` when an item is acknowledged, before it is removed. */
+    subscribeToSentItems: sentItems.subscribe,
     listItems: store.listItems,
     findItem: store.findItem,
     countUserItems: () => store.listItems().filter(({ kind }) => !senders[kind].isAutomatic).length,

@@ -1,1 +1,3 @@
-export const attendanceTable = { routes: () => {} };
+import { routes } from './routes.js';
+
+export const attendanceTable = { routes };

@@ -30,6 +30,12 @@ const TeamLinks = ({ teamId, canManage }) => {
         subtitle={t('announcements.hint')}
         onPress={() => navigation.navigate('Announcements', { teamId })}
       />
+      <SettingsRow
+        icon="table-large"
+        title={t('attendanceTable.title')}
+        subtitle={t('attendanceTable.hint')}
+        onPress={() => navigation.navigate('AttendanceTable', { teamId })}
+      />
     </Column>
   );
 };

@@ -1,0 +1,43 @@
+import { ANSWERS } from '@takkyu/core/schedule/schemas.js';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
+import Column from '../../../components/Column';
+import RadioRow from '../../../components/RadioRow';
+import ScrollBody from '../../../components/ScrollBody';
+import Sheet from '../../../components/Sheet';
+import { useFormat } from '../../../i18n/useFormat';
+import { useSubmitAnswer } from '../../schedule/answers';
+import AnswerIcon from './AnswerIcon';
+
+const CellSheet = ({ cell: { member, event, answer }, onClose }) => {
+  const { t } = useTranslation();
+  const { formatName } = useFormat();
+  const submitAnswer = useSubmitAnswer(event);
+  const title = t('schedule.answerFor', { name: formatName(member.displayName) });
+
+  const selectAnswer = (newAnswer) => {
+    onClose();
+    if (newAnswer !== answer) submitAnswer(newAnswer, member);
+  };
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <ScrollBody>
+        <AppText color="secondary">{event.label}</AppText>
+        <Column role="radiogroup" aria-label={title}>
+          {ANSWERS.map((option) => (
+            <RadioRow
+              key={option}
+              leading={<AnswerIcon answer={option} />}
+              title={t(`schedule.answers.${option}`)}
+              selected={option === answer}
+              onPress={() => selectAnswer(option)}
+            />
+          ))}
+        </Column>
+      </ScrollBody>
+    </Sheet>
+  );
+};
+
+export default CellSheet;

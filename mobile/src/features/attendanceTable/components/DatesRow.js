@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { toLocalDay } from '@takkyu/core/common/dates.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppText from '../../../components/AppText';
+import Touchable from '../../../components/Touchable';
+import { useFormat } from '../../../i18n/useFormat';
+import { spacing } from '../../../theme/tokens';
+import { useClock } from '../../../utils/useClock';
+import DayNumber from '../../schedule/calendar/DayNumber';
+import TableRow from './TableRow';
+
+const CellText = (props) => (
+  <AppText variant="cell" color="secondary" centered compact numberOfLines={1} {...props} />
+);
+
+const DatesRow = ({ events, layout, memberCount }) => {
+  const { t } = useTranslation();
+  const { formatDay } = useFormat();
+  const navigation = useNavigation();
+  const today = useClock(toLocalDay);
+
+  const renderCell = ({ id, day, time, title, label }) => (
+    <Touchable
+      aria-label={label}
+      style={styles.cell}
+      onPress={() => navigation.navigate('EventDetail', { eventId: id })}
+    >
+      <CellText>{formatDay(day, 'weekday')}</CellText>
+      <DayNumber day={day} isToday={day === today} />
+      <CellText>{time}</CellText>
+      <CellText color="text">{title}</CellText>
+    </Touchable>
+  );
+
+  return (
+    <TableRow isHeading events={events} layout={layout} renderCell={renderCell}>
+      <AppText variant="label" compact>
+        {t('teams.memberCount', { count: memberCount })}
+      </AppText>
+      <AppText variant="caption" color="secondary" compact>
+        {t('attendanceTable.rateHeading')}
+      </AppText>
+    </TableRow>
+  );
+};
+
+const styles = StyleSheet.create({
+  cell: { padding: spacing.xs },
+});
+
+export default DatesRow;

@@ -1,0 +1,43 @@
+import { Animated, View } from 'react-native';
+import { createStylesHook } from '../../../theme/theme';
+import { spacing } from '../../../theme/tokens';
+import { NAME_WIDTH } from '../useColumnLayout';
+
+/** `children` stay at the left edge. `renderCell(event, index)` runs for the mounted columns. */
+const TableRow = ({ events, layout, renderCell, isHeading, style, children }) => {
+  const styles = useStyles();
+  const { scrollX, columnWidth, startIndex, endIndex } = layout;
+  const background = isHeading ? styles.headingBackground : styles.background;
+  const stickyStyle = {
+    marginRight: startIndex * columnWidth,
+    transform: [{ translateX: scrollX }],
+  };
+
+  return (
+    <View style={[styles.row, background, style]}>
+      <Animated.View style={[styles.stickyCell, background, stickyStyle]}>{children}</Animated.View>
+      {events.slice(startIndex, endIndex).map((event, offset) => (
+        <View key={event.id} style={{ width: columnWidth }}>
+          {renderCell(event, startIndex + offset)}
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.hairline },
+  background: { backgroundColor: colors.card },
+  headingBackground: { backgroundColor: colors.raised },
+  stickyCell: {
+    zIndex: 1,
+    width: NAME_WIDTH,
+    justifyContent: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    borderRightWidth: 1,
+    borderColor: colors.hairline,
+  },
+}));
+
+export default TableRow;

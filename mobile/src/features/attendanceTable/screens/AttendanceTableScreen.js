@@ -1,0 +1,96 @@
+import { getMonthStart, toLocalDay } from '@takkyu/core/common/dates.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getAttendanceCsv } from '../../../api/attendanceTable';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Header from '../../../components/Header';
+import IconButton from '../../../components/IconButton';
+import QueryState from '../../../components/QueryState';
+import Row from '../../../components/Row';
+import Screen from '../../../components/Screen';
+import ScrollBody from '../../../components/ScrollBody';
+import SelectChip from '../../../components/SelectChip';
+import { useShareCsv } from '../../../components/useShareCsv';
+import { useFormat } from '../../../i18n/useFormat';
+import { spacing } from '../../../theme/tokens';
+import RefusedAnswerNotice from '../../schedule/components/RefusedAnswerNotice';
+import NoTeamState from '../../teams/components/NoTeamState';
+import { useTeams } from '../../teams/queries';
+import MonthAttendance from '../components/MonthAttendance';
+
+/** `route.params` may have a `teamId`, and a `month` as YYYY-MM or any day of it. */
+const AttendanceTableScreen = ({ route: { params = {} } }) => {
+  const { t } = useTranslation();
+  const { formatDay } = useFormat();
+  const [teamId, setTeamId] = useState(params.teamId);
+  const [month, setMonth] = useState(() => getMonthStart(params.month ?? toLocalDay(Date.now())));
+  const teamsQuery = useTeams();
+  const teams = teamsQuery.data ?? [];
+  const team = teams.find(({ id }) => id === teamId) ?? teams[0];
+  const { shareCsv, isPending } = useShareCsv((api) => getAttendanceCsv(api, team.id, month));
+
+  return (
+    <Screen>
+      <Header title={t('attendanceTable.title')} subtitle={teams.length === 1 && team.name}>
+        {team && (
+          <Button
+            small
+            variant="secondary"
+            icon="export-variant"
+            label={t('attendanceTable.csv')}
+            aria-label={t('attendanceTable.exportCsv')}
+            busy={isPending}
+            onPress={() => shareCsv(t('attendanceTable.fileName', { month: month.slice(0, 7) }))}
+          />
+        )}
+      </Header>
+      {teams.length > 1 && (
+        <Row style={styles.toolbar}>
+          <SelectChip
+            label={t('teams.team')}
+            options={teams.map(({ id, name, color }) => ({
+              value: id,
+              label: name,
+              dotColor: color,
+            }))}
+            value={team.id}
+            onChange={setTeamId}
+          />
+        </Row>
+      )}
+      {team ? (
+        <>
+          <Row spread style={styles.toolbar}>
+            <IconButton
+              icon="chevron-left"
+              label={t('calendar.previous.month')}
+              onPress={() => setMonth(getMonthStart(month, -1))}
+            />
+            <AppText role="heading" variant="heading" compact>
+              {formatDay(month, 'yearMonth')}
+            </AppText>
+            <IconButton
+              icon="chevron-right"
+              label={t('calendar.next.month')}
+              onPress={() => setMonth(getMonthStart(month, 1))}
+            />
+          </Row>
+          <RefusedAnswerNotice />
+          <MonthAttendance key={`${team.id}/${month}`} team={team} month={month} />
+        </>
+      ) : (
+        <ScrollBody>
+          <QueryState query={teamsQuery}>{() => <NoTeamState />}</QueryState>
+        </ScrollBody>
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  toolbar: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+});
+
+export default AttendanceTableScreen;
