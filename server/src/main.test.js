@@ -7,6 +7,8 @@ import { after, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { startMailCatcher } from '../../dev/mailCatcher.js';
 import { createThrowawayDatabase } from '../../dev/postgres.js';
+import { createUserFactory } from '../../test/support/users.js';
+import { waitUntil } from '../../test/support/waitUntil.js';
 
 const MAIN_PATH = fileURLToPath(new URL('main.js', import.meta.url));
 
@@ -53,6 +55,17 @@ test('SIGTERM stops the process with exit code 0', async (t) => {
   await fetch(`${await waitForUrl(child)}/health`);
   child.kill('SIGTERM');
   assert.deepEqual(await once(child, 'exit'), [0, null]);
+});
+
+test("the log has a calendar feed's route and not its secret", async (t) => {
+  const child = spawnServer(t);
+  const { anonymous, signUp } = createUserFactory({ baseURL: await waitForUrl(child) });
+  let log = '';
+  child.stdout.on('data', (chunk) => (log += chunk)).resume();
+  const { pathname } = new URL((await (await signUp()).post('/me/feed')).url);
+  await anonymous.get(pathname);
+  await waitUntil(() => log.includes('/feeds/:secret/calendar.ics'));
+  assert.ok(!log.includes(pathname.split('/')[2]));
 });
 
 for (const [description, name, value] of [

@@ -1,1 +1,3 @@
-export const feed = {};
+import CalendarFeedScreen from './screens/CalendarFeedScreen';
+
+export const feed = { screens: { CalendarFeed: CalendarFeedScreen } };

@@ -1,1 +1,3 @@
-export const feed = { routes: () => {} };
+import { routes } from './routes.js';
+
+export const feed = { routes };

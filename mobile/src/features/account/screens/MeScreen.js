@@ -63,6 +63,12 @@ const MeScreen = ({ navigation }) => {
             onPress={() => navigation.navigate('NotificationSettings')}
           />
           <SettingsRow
+            icon="calendar-sync"
+            title={t('feed.title')}
+            subtitle={t('feed.hint')}
+            onPress={() => navigation.navigate('CalendarFeed')}
+          />
+          <SettingsRow
             icon="translate"
             title={t('account.display')}
             subtitle={joinParts(

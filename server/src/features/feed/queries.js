@@ -1,0 +1,37 @@
+import sql from 'sql-template-tag';
+import { selectIsoInstant } from '../../platform/database.js';
+
+export const findFeed = (db, userId) =>
+  db.queryRow(sql`SELECT secret FROM feeds WHERE user_id = ${userId}`);
+
+export const findFeedOwner = (db, secret) =>
+  db.queryRow(sql`
+    SELECT u.id, u.language FROM feeds f JOIN users u ON u.id = f.user_id
+    WHERE f.secret = ${secret}`);
+
+/** Resolves to undefined after a concurrent deletion of the account. */
+export const saveFeed = (db, userId, secret) =>
+  db.queryRow(sql`
+    INSERT INTO feeds (user_id, secret)
+    SELECT user_id, ${secret} FROM accounts WHERE user_id = ${userId} FOR KEY SHARE
+    ON CONFLICT (user_id) DO UPDATE SET secret = excluded.secret
+    RETURNING secret`);
+
+export const deleteFeed = (db, userId) =>
+  db.execute(sql`DELETE FROM feeds WHERE user_id = ${userId}`);
+
+export const listEvents = (db, userId, { from, to }) =>
+  db.queryRows(sql`
+    SELECT e.id, e.title, e.place, e.note, t.name AS "teamName",
+      e.start_date IS NOT NULL AS "allDay",
+      coalesce(e.start_date::text, ${selectIsoInstant('e.starts_at')}) AS start,
+      coalesce(e.end_date::text, ${selectIsoInstant('e.ends_at')}) AS "end",
+      e.cancelled_at AS "cancelledAt", e.cancel_reason AS "cancelReason",
+      e.updated_at AS "updatedAt"
+    FROM calendars c
+    JOIN events e ON e.calendar_id = c.id
+    LEFT JOIN teams t ON t.id = c.team_id
+    WHERE (c.user_id = ${userId} OR c.team_id = ANY (ARRAY(
+        SELECT team_id FROM memberships WHERE user_id = ${userId} AND status = 'active')))
+      AND e.ends_at > ${from} AND e.starts_at < ${to}
+    ORDER BY e.starts_at, e.id`);
