@@ -78,8 +78,18 @@ const exportActiveMember = async (backend) => {
   return { ...club, data: await user.get('/me/export') };
 };
 
+const SERVER_ONLY_SECTIONS = [
+  'addedVisitors',
+  'retainedPayments',
+  'paymentHistory',
+  'leagues',
+  'announcements',
+  'announcementReads',
+];
+
 testParity('an export', async (backend) => {
   const { data } = await exportActiveMember(backend);
+  for (const section of SERVER_ONLY_SECTIONS) delete data[section];
   return { ...data, profile: { ...data.profile, email: null } };
 });
 

@@ -28,14 +28,19 @@ const listPersonalEvents = (store, userId) =>
 const listAnswers = (store, userId) =>
   listRows(store.events).flatMap(({ id, title, start }) => {
     const row = store.answersByEventId.get(id)?.get(userId);
-    return row ? { title, start, answer: row.answer } : [];
+    return row ? { title, start, answer: row.answer, note: row.note } : [];
   });
 
 const listPayments = (store, userId) =>
   listRows(store.expenses).flatMap(({ id, teamId, label, dueDate }) => {
     const row = store.paymentsByExpenseId.get(id)?.get(userId);
     if (!row) return [];
-    return { teamId, label, dueDate, ...pickFields(row, 'amount', 'status', 'paidAt', 'note') };
+    return {
+      teamId,
+      label,
+      dueDate,
+      ...pickFields(row, 'amount', 'status', 'paidAt', 'method', 'note'),
+    };
   });
 
 const toPlayer = (player) => pickFields(player, 'userId', 'guestName');

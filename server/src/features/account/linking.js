@@ -14,6 +14,8 @@ const assertCanLink = async (tx, link) => {
   const target = requireFound(members.find(({ userId }) => userId === link.accountUserId));
   if (!target.hasAccount) throw teamErrors.memberHasNoAccount();
 
+  const sharedLeague = await queries.findSharedLeague(tx, link);
+  if (sharedLeague) throw accountErrors.sharedLeague({ details: sharedLeague });
   const sharedMatch = await queries.findSharedMatch(tx, link);
   if (sharedMatch) throw accountErrors.sharedMatch({ details: sharedMatch });
 };
@@ -28,6 +30,7 @@ const movePayments = async (tx, link, actor) => {
   }));
   await queries.copyPaymentLog(tx, link);
   await queries.replacePayments(tx, link, payments, actor);
+  await queries.moveRetainedPayments(tx, link);
 };
 
 /** Moves the history of `memberId`, who has no account, to `accountUserId` and removes them. */
@@ -46,6 +49,7 @@ export const linkMember = async (
     await queries.moveAnswers(tx, link);
     await movePayments(tx, link, { userId, now: clock.now() });
     await queries.moveMatchEntries(tx, link);
+    await queries.moveLeagueEntries(tx, link);
     // payment_log keeps the users row alive, and its name must not outlast an account deletion.
     await updateDisplayName(tx, memberId, '');
   });

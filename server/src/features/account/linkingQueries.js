@@ -8,6 +8,15 @@ export const findSharedMatch = (db, { memberId, accountUserId }) =>
     WHERE member.user_id = ${memberId} AND account.user_id = ${accountUserId}
     ORDER BY member.date DESC, match_id LIMIT 1`);
 
+export const findSharedLeague = (db, { memberId, accountUserId }) =>
+  db.queryRow(sql`
+    SELECT l.id AS "leagueId", l.date
+    FROM league_players member
+    JOIN league_players account USING (league_id)
+    JOIN leagues l ON l.id = league_id
+    WHERE member.user_id = ${memberId} AND account.user_id = ${accountUserId}
+    ORDER BY l.date DESC, l.id LIMIT 1`);
+
 export const mergeMemberships = (db, { teamId, memberId, accountUserId }) =>
   db.execute(sql`
     WITH member AS (DELETE FROM memberships WHERE user_id = ${memberId} RETURNING joined_at)
@@ -25,7 +34,7 @@ export const moveAnswers = (db, { memberId, accountUserId }) =>
 export const lockPayments = (db, teamId, userId) =>
   db.queryRows(sql`
     SELECT p.expense_id AS "expenseId", p.status, p.amount,
-      p.has_custom_amount AS "hasCustomAmount", p.paid_at AS "paidAt",
+      p.has_custom_amount AS "hasCustomAmount", p.paid_at AS "paidAt", p.method,
       p.marked_by AS "markedBy", p.note
     FROM payments p JOIN expenses x ON x.id = p.expense_id
     WHERE p.user_id = ${userId} AND x.team_id = ${teamId} FOR UPDATE OF p`);
@@ -33,9 +42,9 @@ export const lockPayments = (db, teamId, userId) =>
 /** payment_log is append-only, so the member's entries are copied instead of updated. */
 export const copyPaymentLog = (db, { teamId, memberId, accountUserId }) =>
   db.execute(sql`
-    INSERT INTO payment_log (team_id, expense_id, user_id, action, status, amount, paid_at,
+    INSERT INTO payment_log (team_id, expense_id, user_id, action, status, amount, paid_at, method,
       note, changed_by, changed_at)
-    SELECT team_id, expense_id, ${accountUserId}, action, status, amount, paid_at,
+    SELECT team_id, expense_id, ${accountUserId}, action, status, amount, paid_at, method,
       note, changed_by, changed_at
     FROM payment_log WHERE team_id = ${teamId} AND user_id = ${memberId} ORDER BY id`);
 
@@ -45,25 +54,33 @@ export const replacePayments = (db, { teamId, memberId, accountUserId }, payment
     WITH payment AS (
       SELECT * FROM json_to_recordset(${JSON.stringify(payments)}) AS payment (
         "expenseId" uuid, status text, amount integer, "hasCustomAmount" boolean,
-        "paidAt" timestamptz, "markedBy" uuid, note text, "isMerged" boolean)
+        "paidAt" timestamptz, method text, "markedBy" uuid, note text, "isMerged" boolean)
     ), deleted AS (
       DELETE FROM payments WHERE user_id = ${memberId}
     ), saved AS (
-      INSERT INTO payments (expense_id, user_id, status, amount, has_custom_amount, paid_at,
+      INSERT INTO payments (expense_id, user_id, status, amount, has_custom_amount, paid_at, method,
         marked_by, note)
-      SELECT "expenseId", ${accountUserId}, status, amount, "hasCustomAmount", "paidAt",
+      SELECT "expenseId", ${accountUserId}, status, amount, "hasCustomAmount", "paidAt", method,
         "markedBy", note
       FROM payment
       ON CONFLICT (expense_id, user_id) DO UPDATE
       SET status = excluded.status, amount = excluded.amount,
         has_custom_amount = excluded.has_custom_amount, paid_at = excluded.paid_at,
-        marked_by = excluded.marked_by, note = excluded.note
+        method = excluded.method, marked_by = excluded.marked_by, note = excluded.note
     )
-    INSERT INTO payment_log (team_id, expense_id, user_id, action, status, amount, paid_at,
+    INSERT INTO payment_log (team_id, expense_id, user_id, action, status, amount, paid_at, method,
       note, changed_by, changed_at)
-    SELECT ${teamId}, "expenseId", ${accountUserId}, 'updated', status, amount, "paidAt",
+    SELECT ${teamId}, "expenseId", ${accountUserId}, 'updated', status, amount, "paidAt", method,
       note, ${actor.userId}, ${actor.now}
     FROM payment WHERE "isMerged"`);
+
+export const moveRetainedPayments = (db, { teamId, memberId, accountUserId }) =>
+  db.execute(sql`
+    UPDATE retained_payments SET user_id = ${accountUserId}
+    WHERE team_id = ${teamId} AND user_id = ${memberId}`);
+
+export const moveLeagueEntries = (db, { memberId, accountUserId }) =>
+  db.execute(sql`UPDATE league_players SET user_id = ${accountUserId} WHERE user_id = ${memberId}`);
 
 const replaceMemberId = (column, { memberId, accountUserId }) =>
   sql`${column} = CASE ${column} WHEN ${memberId} THEN ${accountUserId} ELSE ${column} END`;
