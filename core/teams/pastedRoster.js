@@ -9,6 +9,7 @@ const BULLET = /^[-－‐–—*＊・･•●○◯◎■□◆◇★☆▪✓
 const LIST_NUMBER = /^[(（]?[\d０-９]{1,3}[.．)）、:： ] ?/;
 const HEADING = /^【[^】]*】$|:$/;
 const DIGITS_AND_SYMBOLS = /^[\d -/:-@○◯×△年月日]*$/;
+const EMOJI_JOINER = '\u200D';
 const EMAIL_ADDRESS = /\w@[\w-]+\.\w/;
 
 const findDelimiter = (text) =>
@@ -31,7 +32,10 @@ const splitRows = (text, delimiter) => {
 };
 
 const parseRows = (pastedText) => {
-  const text = removeInvisibleCharacters(pastedText)
+  const text = pastedText
+    .split(EMOJI_JOINER)
+    .map(removeInvisibleCharacters)
+    .join(EMOJI_JOINER)
     .replaceAll('\uFEFF', '')
     .replace(/\r\n?|[\u2028\u2029]/g, '\n');
   const delimiter = findDelimiter(text);

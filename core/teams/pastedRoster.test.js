@@ -37,7 +37,7 @@ test('keeps punctuation, digits and emoji inside a name', () => {
     '"Ace" Ken',
     '佐藤 (2)',
     '3年 田中',
-    'Mei🏓',
+    'Mei🏓👩\u200D🎨',
   ];
   assert.deepEqual(parsePastedRoster(names.join('\n')).names, names);
 });

@@ -39,6 +39,8 @@ export default {
     memberHasAccount: 'This member has their own account.',
     memberHasNoAccount: 'This member does not use the app.',
     memberNameTaken: 'Another member has that name.',
+    sharedLeague:
+      'Both are in one league on {{date}}. If they are the same person, delete that league first.',
     sharedMatch:
       'Both played in one match on {{date}}. If they are the same person, correct or delete that match first.',
   },

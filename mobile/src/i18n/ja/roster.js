@@ -37,6 +37,8 @@ export default {
     memberHasAccount: 'このメンバーは自分のアカウントを持っています。',
     memberHasNoAccount: 'このメンバーはアプリを使っていません。',
     memberNameTaken: '同じ名前のメンバーがいます。',
+    sharedLeague:
+      '{{date}} の同じリーグ戦に2人とも入っています。同じ方であれば、先にそのリーグ戦を削除してください。',
     sharedMatch:
       '{{date}} の同じ試合に2人とも出ています。同じ方であれば、先にその試合を修正するか削除してください。',
   },

@@ -65,6 +65,7 @@ const NON_USER_COLUMNS = [
   'attendance.outbox_id',
   'payment_log.expense_id',
   'retained_payments.expense_id',
+  'users.photo_id',
 ];
 
 test('linking, deletion and the export account for every column that refers to a user', async () => {

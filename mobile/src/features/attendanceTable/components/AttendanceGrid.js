@@ -1,6 +1,6 @@
 import { applyAnswers, buildAttendanceTable } from '@takkyu/core/attendanceTable/table.js';
 import { useMemo, useState } from 'react';
-import { Animated, FlatList, View } from 'react-native';
+import { Animated, FlatList, StyleSheet, View } from 'react-native';
 import { useScrollProps } from '../../../components/useScrollProps';
 import { useOutboxItems } from '../../../services/context';
 import { ROW_HEIGHT, useColumnLayout } from '../useColumnLayout';
@@ -60,6 +60,7 @@ const AttendanceGrid = ({ attendance, canEdit, onRefresh }) => {
             initialNumToRender={INITIAL_ROW_COUNT}
             windowSize={WINDOW_SIZE}
             refreshControl={refreshControl}
+            style={styles.rows}
           />
           <TotalsRow events={events} layout={layout} />
         </View>
@@ -68,5 +69,10 @@ const AttendanceGrid = ({ attendance, canEdit, onRefresh }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  // The totals follow the last row of a short list.
+  rows: { flexGrow: 0 },
+});
 
 export default AttendanceGrid;

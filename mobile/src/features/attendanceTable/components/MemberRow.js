@@ -59,7 +59,7 @@ const MemberRow = ({ row, events, layout, pendingAnswers, onSelectCell }) => {
 const styles = StyleSheet.create({
   row: { height: ROW_HEIGHT },
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  pendingMark: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  pendingMark: { position: 'absolute', top: spacing.xs, left: '50%', marginLeft: spacing.md },
 });
 
 export default memo(MemberRow);
