@@ -1,8 +1,19 @@
 const getEventTarget = ({ eventId }) => ({ type: 'event', id: eventId });
 const getExpenseTarget = ({ expenseId }) => ({ type: 'expense', id: expenseId });
 
-const formatEventBody = (event, { formatEventTime }) =>
-  [formatEventTime(event), event.place].filter(Boolean).join('\n');
+const createEventBody =
+  (formatOtherDates) =>
+  (event, { formatEventTime }) => {
+    const otherDates = event.otherCount ? formatOtherDates(event.otherCount) : '';
+    return [formatEventTime(event) + otherDates, event.reason ?? event.place]
+      .filter(Boolean)
+      .join('\n');
+  };
+
+const EVENT_BODY = {
+  en: createEventBody((count) => ` and ${count} more ${count === 1 ? 'date' : 'dates'}`),
+  ja: createEventBody((count) => ` ほか${count}件`),
+};
 
 /**
  * The kinds of notice, for both the app and mail. Each function takes the notice's `data`, and a
@@ -16,7 +27,7 @@ export const NOTICE_KINDS = {
       en: ({ title }) => `Please reply: ${title}`,
       ja: ({ title }) => `「${title}」の出欠をお知らせください`,
     },
-    body: { en: formatEventBody, ja: formatEventBody },
+    body: EVENT_BODY,
   },
   eventChanged: {
     icon: 'calendar-edit',
@@ -27,7 +38,7 @@ export const NOTICE_KINDS = {
       ja: ({ title, change }) =>
         `「${title}」の${{ time: '日時', place: '場所', both: '日時と場所' }[change]}が変わりました`,
     },
-    body: { en: formatEventBody, ja: formatEventBody },
+    body: EVENT_BODY,
   },
   eventDeleted: {
     icon: 'calendar-remove',
@@ -35,7 +46,34 @@ export const NOTICE_KINDS = {
       en: ({ title }) => `Event deleted: ${title}`,
       ja: ({ title }) => `「${title}」の予定が削除されました`,
     },
-    body: { en: formatEventBody, ja: formatEventBody },
+    body: EVENT_BODY,
+  },
+  eventCancelled: {
+    icon: 'cancel',
+    getTarget: getEventTarget,
+    title: {
+      en: ({ title }) => `Cancelled: ${title}`,
+      ja: ({ title }) => `「${title}」は中止になりました`,
+    },
+    body: EVENT_BODY,
+  },
+  eventRestored: {
+    icon: 'calendar-check',
+    getTarget: getEventTarget,
+    title: {
+      en: ({ title }) => `Going ahead after all: ${title}`,
+      ja: ({ title }) => `「${title}」は予定どおり行います`,
+    },
+    body: EVENT_BODY,
+  },
+  replyRequested: {
+    icon: 'bell-ring-outline',
+    getTarget: getEventTarget,
+    title: {
+      en: ({ title }) => `Waiting for your answer: ${title}`,
+      ja: ({ title }) => `「${title}」の出欠が未回答です`,
+    },
+    body: EVENT_BODY,
   },
   // Scheduled by the phone, and never stored.
   eventReminder: {
@@ -44,7 +82,7 @@ export const NOTICE_KINDS = {
       en: ({ title }) => `Coming up: ${title}`,
       ja: ({ title }) => `「${title}」の予定があります`,
     },
-    body: { en: formatEventBody, ja: formatEventBody },
+    body: EVENT_BODY,
   },
   unpaidFees: {
     icon: 'currency-jpy',

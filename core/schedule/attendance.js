@@ -9,17 +9,24 @@ export const getAnswersCloseAt = (event, zone) =>
     ? (event.responseDeadline ?? getEventInstants(event, zone).startsAt)
     : null;
 
-export const areAnswersClosed = ({ answersCloseAt }, now) =>
-  Number(now) >= Date.parse(answersCloseAt);
+export const areAnswersClosed = ({ answersCloseAt, cancelledAt }, now) =>
+  Boolean(cancelledAt) || Number(now) >= Date.parse(answersCloseAt);
 
 /** True if the caller, whose role is `event.role`, may change their own answer at `now`. */
 export const canAnswer = (event, now) =>
-  event.attendanceEnabled && (isAdmin(event.role) || !areAnswersClosed(event, now));
+  event.attendanceEnabled &&
+  !event.cancelledAt &&
+  (isAdmin(event.role) || !areAnswersClosed(event, now));
+
+/** True if the caller has no answer to `event` while answers are open. */
+export const needsAnswer = (event, now) =>
+  event.attendanceEnabled && !event.myAnswer && !areAnswersClosed(event, now);
 
 /** Throws unless `actor` (`{userId, now}`) may set the answer of `memberId`. */
 export const assertCanAnswer = (event, memberId, actor) => {
   if (memberId !== actor.userId && !isAdmin(event.role)) throw commonErrors.forbidden();
   if (!event.attendanceEnabled) throw scheduleErrors.attendanceDisabled();
+  if (event.cancelledAt) throw scheduleErrors.eventCancelled();
   if (!canAnswer(event, actor.now)) throw scheduleErrors.answersClosed();
 };
 

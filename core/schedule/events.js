@@ -1,6 +1,6 @@
 /**
- * A `zone` converts in the server's TIME_ZONE: `toDay(instant)` returns a day, and
- * `toInstant(day)` returns the ISO instant of that day's midnight.
+ * A `zone` converts in the server's TIME_ZONE: `toDay(instant)` returns a day, `toInstant(day)`
+ * returns the ISO instant of that day's midnight, and `addDays(instant, dayCount)` keeps the time.
  */
 import { getMonthStart } from '../common/dates.js';
 import { assertNotStale, commonErrors } from '../common/errors.js';
@@ -23,9 +23,9 @@ export const getEventDate = ({ allDay, start }, zone) => (allDay ? start : zone.
 /** Returns the first day of the month whose limit `event` counts towards. */
 export const getEventMonth = (event, zone) => getMonthStart(getEventDate(event, zone));
 
-/** Throws `monthFull` if a month that has `eventCount` events cannot take another. */
+/** Throws `monthFull` if a write would leave `eventCount` events in a month, above the limit. */
 export const assertMonthCapacity = (eventCount) => {
-  if (eventCount >= MAX_EVENTS_PER_MONTH) throw scheduleErrors.monthFull();
+  if (eventCount > MAX_EVENTS_PER_MONTH) throw scheduleErrors.monthFull();
 };
 
 // The deadline is hidden while attendance is off, so it must not block an edit then.
@@ -70,3 +70,11 @@ export const applyEventChanges = (event, changes, { calendar, zone, actor }) => 
   assertValidEvent({ ...event, ...changes, ...values }, calendar, zone);
   return { ...event, ...values, updatedAt: getNextUpdatedAt(event, actor.now) };
 };
+
+/** Returns `event` cancelled with `cancellation.reason`, or restored if `cancellation` is null. */
+export const applyCancellation = (event, cancellation, now) => ({
+  ...event,
+  cancelledAt: cancellation && (event.cancelledAt ?? now.toISOString()),
+  cancelReason: cancellation?.reason ?? '',
+  updatedAt: getNextUpdatedAt(event, now),
+});

@@ -1,5 +1,6 @@
 import { DAY_MS } from '../common/dates.js';
 import {
+  arrayOf,
   boolean,
   color,
   day,
@@ -9,13 +10,21 @@ import {
   integer,
   nonEmpty,
   oneOf,
+  queryBoolean,
   record,
   required,
   text,
 } from '../common/fields.js';
-import { clearableText, eventExpenseFormSchema, eventExpenseSchema } from '../fees/schemas.js';
+import {
+  clearableText,
+  confirmationQuerySchema,
+  eventExpenseFormSchema,
+  eventExpenseSchema,
+} from '../fees/schemas.js';
+import { displayName } from '../profile/schemas.js';
 
 export const ANSWERS = ['yes', 'no', 'maybe'];
+export const MAX_SERIES_LENGTH = 60;
 const MAX_RANGE_DAYS = 400;
 
 // Both return false for an unparsable argument, which that field's own rules report.
@@ -25,6 +34,7 @@ const isRangeTooLong = (from, to) => Date.parse(to) - Date.parse(from) > MAX_RAN
 const title = () => text(60);
 const place = () => clearableText(100);
 const note = () => clearableText(500);
+const answerNote = () => clearableText(40);
 
 const dayOrInstant = (allDay) => required(allDay === true ? day() : instant());
 const afterStart = (field) =>
@@ -45,10 +55,18 @@ export const eventValuesSchema = record({
   responseDeadline: instant().nullable().default(null),
 });
 
+/** The type of `start` and `end` depends on the event's `allDay`, so `buildSeries` checks it. */
+const occurrenceSchema = record({
+  start: required(text(40)),
+  end: required(text(40)),
+  responseDeadline: instant().nullable().default(null),
+});
+
 export const newEventSchema = eventValuesSchema.shape({
   id: id(),
   calendarId: required(id()),
   expense: eventExpenseSchema.nullable(),
+  otherOccurrences: arrayOf(required(occurrenceSchema), 0, MAX_SERIES_LENGTH - 1),
 });
 
 export const eventFormSchema = newEventSchema.shape({ expense: eventExpenseFormSchema.nullable() });
@@ -69,6 +87,17 @@ export const eventChangesSchema = record({
   updatedAt: instant(),
 });
 
+export const eventWriteQuerySchema = confirmationQuerySchema.shape({ andLater: queryBoolean() });
+
+export const cancellationSchema = record({
+  reason: clearableText(100).default(''),
+  waiveFees: boolean().default(false),
+});
+
+export const newVisitorSchema = record({ id: id(), displayName: required(displayName()) });
+
+export const replyRequestSchema = record({ id: id() });
+
 export const eventRangeSchema = record({
   from: required(instant()),
   to: required(instant())
@@ -82,7 +111,9 @@ export const eventRangeSchema = record({
 
 export const calendarChangesSchema = record({ color: required(color()) });
 
-export const answerSchema = record({
+export const answerNoteSchema = record({ note: answerNote() });
+
+export const answerSchema = answerNoteSchema.shape({
   answer: required(oneOf(ANSWERS)),
   stamp: record({
     outboxId: required(id()),

@@ -23,15 +23,21 @@ const replaceAnswer = (tally, previousAnswer, answer) => {
   return result;
 };
 
+/** A note belongs to its answer: without a new `note`, it is kept only while that is unchanged. */
+export const getAnswerNote = (stored, { answer, note }) =>
+  note ?? (stored?.answer === answer ? stored.note : '');
+
 /** Returns `event`, a list row or a detail, with an answer queued by `callerId` applied. */
-export const applyPendingAnswer = (event, { userId, answer }, callerId) => {
+export const applyPendingAnswer = (event, { userId, answer, note }, callerId) => {
   if (!event.tally) return event;
   const myAnswer = userId === callerId ? answer : event.myAnswer;
   if (event.roster?.some((member) => member.userId === userId)) {
     const caller = event.roster.find((member) => member.userId === callerId);
     const pending = { answer, answeredBy: callerId, answeredByName: caller?.displayName ?? null };
     const roster = event.roster.map((member) =>
-      member.userId === userId ? { ...member, ...pending } : member,
+      member.userId === userId
+        ? { ...member, ...pending, note: getAnswerNote(member, { answer, note }) }
+        : member,
     );
     return { ...event, myAnswer, roster, tally: countAnswers(roster) };
   }

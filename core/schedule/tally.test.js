@@ -34,7 +34,10 @@ test('a pending answer for another member updates their roster entry, not myAnsw
   assert.deepEqual(applyPendingAnswer(stored, { userId: 'mei', answer: 'no' }, 'aoi'), {
     myAnswer: 'yes',
     tally: { yes: 1, no: 1, maybe: 0, noReply: 0 },
-    roster: [ROSTER[0], { ...ROSTER[1], answer: 'no', answeredBy: 'aoi', answeredByName: 'Aoi' }],
+    roster: [
+      ROSTER[0],
+      { ...ROSTER[1], answer: 'no', note: '', answeredBy: 'aoi', answeredByName: 'Aoi' },
+    ],
   });
 });
 

@@ -37,3 +37,21 @@ export const listEvents = async (
   const { items } = await user.get(`/events?${new URLSearchParams({ from, to })}`);
   return items;
 };
+
+/** Returns the times of a practice on `day`, whose answers close at noon. */
+export const buildOccurrence = (day) => ({
+  start: `${day}T19:00:00+09:00`,
+  end: `${day}T21:00:00+09:00`,
+  responseDeadline: `${day}T12:00:00+09:00`,
+});
+
+/** Like `createClubWithPractice`, for a series on January 9, 13 and 23. `paths` are in that order. */
+export const createClubWithSeries = async (server, overrides) => {
+  const club = await createClubWithPractice(server, {
+    ...buildOccurrence('2027-01-09'),
+    otherOccurrences: ['2027-01-13', '2027-01-23'].map(buildOccurrence),
+    ...overrides,
+  });
+  const events = await listEvents(club.admin);
+  return { ...club, events, paths: events.map(({ id }) => `/events/${id}`) };
+};

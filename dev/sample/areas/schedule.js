@@ -14,6 +14,7 @@ import { createEvent } from '../../../server/src/features/schedule/service.js';
 import { pickOption } from '../pickOption.js';
 import { toJapanInstant } from '../timeline.js';
 import { planPayments } from './fees.js';
+import { planSeries } from './series.js';
 import { listMembersBefore, MAIN_TEAM, SMALL_TEAM } from './teams.js';
 
 const WEEKLY_PRACTICES = [
@@ -163,5 +164,6 @@ const planPersonalEvents = (sample) => {
 export const planSchedule = (sample) => {
   planPractices(sample);
   planSpecialEvents(sample);
+  planSeries(sample);
   planPersonalEvents(sample);
 };

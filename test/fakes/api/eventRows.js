@@ -6,7 +6,7 @@ import { getEventInstants } from '@takkyu/core/schedule/events.js';
 import { buildRoster, countAnswers } from '@takkyu/core/schedule/tally.js';
 import { findEventExpense, listPayments, serializeExpenseDetail } from './expenseRows.js';
 import { findRole, listMembers, listTeams } from './memberships.js';
-import { listRows } from './store.js';
+import { listRows, sortRows } from './store.js';
 import { zone } from './zone.js';
 
 export const listCalendars = (store, userId) => {
@@ -32,7 +32,7 @@ export const findAnswer = (store, eventId, userId) =>
 const listRoster = (store, event, teamId) => {
   const members = listMembers(store, teamId).map(({ userId, displayName, photoUrl, joinedAt }) => {
     const stored = findAnswer(store, event.id, userId) ?? {};
-    const { answer = null, answeredAt = null, answeredBy = null } = stored;
+    const { answer = null, note = '', answeredAt = null, answeredBy = null } = stored;
     const answeredByName = store.users.get(answeredBy)?.displayName ?? null;
     return {
       userId,
@@ -40,6 +40,7 @@ const listRoster = (store, event, teamId) => {
       photoUrl,
       joinedAt,
       answer,
+      note,
       answeredAt,
       answeredBy,
       answeredByName,
@@ -56,6 +57,15 @@ export const listVisitors = (store, eventId) =>
       displayName: store.users.get(userId).displayName,
       addedBy,
     }));
+
+export const listLaterEvents = (store, event) => {
+  const getStart = (other) => getEventInstants(other, zone).startsAt;
+  const laterEvents = listRows(store.events).filter(
+    (other) =>
+      other.seriesId && other.seriesId === event.seriesId && getStart(other) > getStart(event),
+  );
+  return sortRows(laterEvents, 'start', 'id');
+};
 
 export const getEventDetail = (store, userId, eventId) => {
   const event = requireFound(store.events.get(eventId));
@@ -79,6 +89,7 @@ export const getEventDetail = (store, userId, eventId) => {
     visitorCount: visitors.length,
     roster,
     visitors,
+    laterCount: listLaterEvents(store, event).length,
     expense: expense ? serializeExpenseDetail(store, userId, expense) : null,
   };
 };

@@ -74,6 +74,7 @@ const updateSettings = ({ store, live }, { userId, body }) => {
 const listUpcomingEvents = (store, userId, now) => {
   const calendarIds = listCalendars(store, userId).map(({ id }) => id);
   const upcomingEvents = listRows(store.events)
+    .filter(({ cancelledAt }) => !cancelledAt)
     .map((event) => ({ ...event, ...getEventInstants(event, zone) }))
     .filter(
       ({ calendarId, startsAt }) => calendarIds.includes(calendarId) && new Date(startsAt) > now,

@@ -20,6 +20,7 @@ export const createStore = () => ({
   events: new Map(),
   // Each value is `{eventId, userId, addedBy}`. The name is in `users`.
   visitorsByUserId: new Map(),
+  replyRequests: new Map(),
   matches: new Map(),
   leagues: new Map(),
   announcements: new Map(),

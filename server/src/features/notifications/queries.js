@@ -22,7 +22,8 @@ export const addNotices = (tx, { teamId, key, kind, data, userIds = null }, acto
     INSERT INTO notices (user_id, key, team_id, kind, data, created_at)
     SELECT m.user_id, ${key}, m.team_id, ${kind}, ${JSON.stringify(data)}, ${actor.now}
     FROM memberships m JOIN accounts a ON a.user_id = m.user_id
-    WHERE m.team_id = ${teamId} AND m.status = 'active' AND m.user_id <> ${actor.userId}
+    WHERE m.team_id = ${teamId} AND m.status = 'active'
+      AND m.user_id IS DISTINCT FROM ${actor.userId}
       AND (${userIds}::uuid[] IS NULL OR m.user_id = ANY(${userIds}))
     FOR KEY SHARE OF a
     ON CONFLICT DO NOTHING`);

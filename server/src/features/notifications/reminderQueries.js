@@ -37,7 +37,7 @@ export const listUpcomingEvents = (db, userId, now) =>
         WHERE e.attendance_enabled AND event_id = e.id AND user_id = ${userId}) AS "myAnswer"
     FROM calendars c
     CROSS JOIN LATERAL (
-      SELECT * FROM events WHERE calendar_id = c.id AND starts_at > ${now}
+      SELECT * FROM events WHERE calendar_id = c.id AND starts_at > ${now} AND cancelled_at IS NULL
       ORDER BY starts_at LIMIT ${MAX_PLANNED_EVENTS}
     ) e
     WHERE c.user_id = ${userId} OR c.team_id = ANY(ARRAY(${selectTeamIds(userId)}))

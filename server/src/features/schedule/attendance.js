@@ -27,8 +27,8 @@ const resolveUnsavedAnswer = async (context, submission, actor) => {
   if (stored && !isNewerAnswer(version, storedVersion)) {
     // A repeat of one's own stored answer succeeds even after answers have closed.
     if (memberId !== actor.userId) assertCanAnswer(event, memberId, actor);
-    const { answer, answeredAt, answeredBy } = stored;
-    return { eventId, userId: memberId, answer, answeredAt, answeredBy, tally: event.tally };
+    const { answer, note, answeredAt, answeredBy } = stored;
+    return { eventId, userId: memberId, answer, note, answeredAt, answeredBy, tally: event.tally };
   }
 
   assertCanAnswer(event, memberId, actor);
@@ -36,9 +36,10 @@ const resolveUnsavedAnswer = async (context, submission, actor) => {
   return requireFound(await saveAndNotify(context, submission, actor));
 };
 
-export const setAnswer = async (context, userId, eventId, memberId, { answer, stamp }) => {
+export const setAnswer = async (context, userId, eventId, memberId, { answer, note, stamp }) => {
   const actor = { userId, now: context.clock.now() };
-  const submission = { eventId, memberId, answer, version: buildAnswerVersion(stamp, actor.now) };
+  const version = buildAnswerVersion(stamp, actor.now);
+  const submission = { eventId, memberId, answer, note, version };
   const saved = await saveAndNotify(context, submission, actor);
   return saved ?? resolveUnsavedAnswer(context, submission, actor);
 };

@@ -21,10 +21,10 @@ const TALLY_AFTER_SAVE = selectTally(
 );
 
 /**
- * Checks, stores and tallies an answer in one statement. Its conditions mirror `assertCanAnswer`
- * and `isNewerAnswer`. Resolves to undefined if nothing was stored.
+ * Checks, stores and tallies an answer in one statement. Its conditions mirror `assertCanAnswer`,
+ * `isNewerAnswer` and `getAnswerNote`. Resolves to undefined if nothing was stored.
  */
-export const saveAnswer = (db, { eventId, memberId, answer, version }, actor) =>
+export const saveAnswer = (db, { eventId, memberId, answer, note = null, version }, actor) =>
   db.queryRow(sql`
     WITH e AS (
       SELECT events.id, events.ends_at, c.team_id
@@ -32,28 +32,29 @@ export const saveAnswer = (db, { eventId, memberId, answer, version }, actor) =>
       JOIN calendars c ON c.id = events.calendar_id
       JOIN memberships caller ON caller.team_id = c.team_id AND caller.user_id = ${actor.userId}
       JOIN memberships target ON target.team_id = c.team_id AND target.user_id = ${memberId}
-      WHERE events.id = ${eventId} AND events.attendance_enabled
+      WHERE events.id = ${eventId} AND events.attendance_enabled AND events.cancelled_at IS NULL
         AND caller.status = 'active' AND target.status = 'active'
         AND (caller.role = 'admin'
           OR (caller.user_id = target.user_id AND events.answers_close_at > ${actor.now}))
       FOR KEY SHARE OF events
     ), saved AS (
       INSERT INTO attendance AS stored
-        (event_id, user_id, answer, answered_at, answered_by, outbox_id, outbox_seq)
-      SELECT id, ${memberId}, ${answer}, ${version.answeredAt}, ${actor.userId},
-        ${version.outboxId}, ${version.seq}
+        (event_id, user_id, answer, note, answered_at, answered_by, outbox_id, outbox_seq)
+      SELECT id, ${memberId}, ${answer}, coalesce(${note}, ''), ${version.answeredAt},
+        ${actor.userId}, ${version.outboxId}, ${version.seq}
       FROM e
       ON CONFLICT (event_id, user_id) DO UPDATE
       SET answer = excluded.answer, answered_at = excluded.answered_at,
         answered_by = excluded.answered_by, outbox_id = excluded.outbox_id,
-        outbox_seq = excluded.outbox_seq
+        outbox_seq = excluded.outbox_seq,
+        note = coalesce(${note}, CASE WHEN excluded.answer = stored.answer THEN stored.note ELSE '' END)
       WHERE CASE WHEN excluded.outbox_id = stored.outbox_id
         THEN excluded.outbox_seq > stored.outbox_seq
         ELSE excluded.answered_at >= stored.answered_at END
       RETURNING *
     )
     SELECT e.team_id AS "teamId", e.id AS "eventId", saved.user_id AS "userId", saved.answer,
-      saved.answered_at AS "answeredAt", saved.answered_by AS "answeredBy",
+      saved.note, saved.answered_at AS "answeredAt", saved.answered_by AS "answeredBy",
       (${TALLY_AFTER_SAVE}) AS tally
     FROM e, saved`);
 
@@ -65,8 +66,9 @@ export const findAnswerVersion = (db, eventId, userId) =>
 export const listMemberAnswers = (db, event) =>
   db.queryRows(sql`
     SELECT u.id AS "userId", u.display_name AS "displayName", ${selectPhotoUrl('u')} AS "photoUrl",
-      m.joined_at AS "joinedAt", a.answer, a.answered_at AS "answeredAt",
-      a.answered_by AS "answeredBy", author.display_name AS "answeredByName"
+      m.joined_at AS "joinedAt", a.answer, coalesce(a.note, '') AS note,
+      a.answered_at AS "answeredAt", a.answered_by AS "answeredBy",
+      author.display_name AS "answeredByName"
     FROM memberships m
     JOIN users u ON u.id = m.user_id
     LEFT JOIN attendance a ON a.event_id = ${event.id} AND a.user_id = m.user_id

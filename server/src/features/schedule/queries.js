@@ -6,11 +6,15 @@ import { selectCalendars } from './calendarQueries.js';
 // Must equal the interval in the predicate of the partial index on events.
 const LONG_EVENT_DURATION = sql`interval '168 hours'`;
 
-const EVENT_COLUMNS = sql`
-  e.id, e.calendar_id AS "calendarId", e.title, e.start_date IS NOT NULL AS "allDay",
+/** The columns of the event aliased as e that a notice shows. */
+export const SUMMARY_COLUMNS = sql`
+  e.id, e.title, e.place, e.start_date IS NOT NULL AS "allDay",
   coalesce(e.start_date::text, ${selectIsoInstant('e.starts_at')}) AS start,
-  coalesce(e.end_date::text, ${selectIsoInstant('e.ends_at')}) AS "end",
-  e.place, e.note, e.is_practice AS "isPractice", e.attendance_enabled AS "attendanceEnabled",
+  coalesce(e.end_date::text, ${selectIsoInstant('e.ends_at')}) AS "end"`;
+
+const EVENT_COLUMNS = sql`
+  ${SUMMARY_COLUMNS}, e.calendar_id AS "calendarId", e.series_id AS "seriesId",
+  e.note, e.is_practice AS "isPractice", e.attendance_enabled AS "attendanceEnabled",
   ${selectIsoInstant('e.response_deadline')} AS "responseDeadline",
   ${selectIsoInstant('e.answers_close_at')} AS "answersCloseAt",
   ${selectIsoInstant('e.cancelled_at')} AS "cancelledAt", e.cancel_reason AS "cancelReason",
@@ -59,28 +63,50 @@ export const findCalendarId = async (db, eventId) => {
   return event?.calendar_id;
 };
 
-export const countEventsStartingIn = async (db, calendarId, { from, to }) => {
-  const { count } = await db.queryRow(sql`
-    SELECT count(*) FROM events
-    WHERE calendar_id = ${calendarId} AND starts_at >= ${from} AND starts_at < ${to}`);
+const selectLaterEvents = (eventId) => sql`
+  SELECT later.* FROM events origin
+  JOIN events later ON later.series_id = origin.series_id AND later.starts_at > origin.starts_at
+  WHERE origin.id = ${eventId}`;
+
+/** Lists the events of the same series that start after `eventId`. */
+export const listLaterEvents = (db, userId, eventId) => {
+  const laterEvents = sql`${selectLaterEvents(eventId)} AND later.calendar_id = c.id`;
+  return db.queryRows(sql`${selectEvents(userId, laterEvents)} ORDER BY e.starts_at, e.id`);
+};
+
+export const countLaterEvents = async (db, eventId) => {
+  const { count } = await db.queryRow(sql`SELECT count(*) FROM (${selectLaterEvents(eventId)}) e`);
   return count;
 };
 
-export const upsertEvent = (db, event) =>
+/** Resolves to a `{count}` of starting events for each of `ranges`, which are `{from, to}`. */
+export const countEventsStartingIn = (db, calendarId, ranges) =>
+  db.queryRows(sql`
+    SELECT (
+      SELECT count(*) FROM events
+      WHERE calendar_id = ${calendarId} AND starts_at >= r."from" AND starts_at < r."to")
+    FROM json_to_recordset(${JSON.stringify(ranges)}) r("from" timestamptz, "to" timestamptz)`);
+
+/** An edit that leaves answers_close_at unchanged neither repeats nor drops the automatic request. */
+export const upsertEvents = (db, events) =>
   db.execute(sql`
-    INSERT INTO events (id, calendar_id, title, starts_at, ends_at, start_date, end_date, place,
-      note, is_practice, attendance_enabled, response_deadline, answers_close_at, created_by,
-      updated_at)
-    VALUES (${event.id}, ${event.calendarId}, ${event.title}, ${event.startsAt}, ${event.endsAt},
-      ${event.allDay ? event.start : null}, ${event.allDay ? event.end : null}, ${event.place},
-      ${event.note}, ${event.isPractice}, ${event.attendanceEnabled}, ${event.responseDeadline},
-      ${event.answersCloseAt}, ${event.createdBy}, ${event.updatedAt})
+    INSERT INTO events AS stored (id, calendar_id, series_id, title, starts_at, ends_at, start_date,
+      end_date, place, note, is_practice, attendance_enabled, response_deadline, answers_close_at,
+      auto_request_at, cancelled_at, cancel_reason, created_by, updated_at)
+    SELECT * FROM json_to_recordset(${JSON.stringify(events)}) e(id uuid, "calendarId" uuid,
+      "seriesId" uuid, title text, "startsAt" timestamptz, "endsAt" timestamptz, "startDate" date,
+      "endDate" date, place text, note text, "isPractice" boolean, "attendanceEnabled" boolean,
+      "responseDeadline" timestamptz, "answersCloseAt" timestamptz, "autoRequestAt" timestamptz,
+      "cancelledAt" timestamptz, "cancelReason" text, "createdBy" uuid, "updatedAt" timestamptz)
     ON CONFLICT (id) DO UPDATE
     SET title = excluded.title, starts_at = excluded.starts_at, ends_at = excluded.ends_at,
       start_date = excluded.start_date, end_date = excluded.end_date, place = excluded.place,
       note = excluded.note, attendance_enabled = excluded.attendance_enabled,
       response_deadline = excluded.response_deadline, answers_close_at = excluded.answers_close_at,
+      auto_request_at = CASE WHEN excluded.answers_close_at = stored.answers_close_at
+        THEN stored.auto_request_at ELSE excluded.auto_request_at END,
+      cancelled_at = excluded.cancelled_at, cancel_reason = excluded.cancel_reason,
       is_practice = excluded.is_practice, updated_at = excluded.updated_at`);
 
-export const deleteEvent = (db, eventId) =>
-  db.execute(sql`DELETE FROM events WHERE id = ${eventId}`);
+export const deleteEvents = (db, events) =>
+  db.execute(sql`DELETE FROM events WHERE id = ANY(${events.map(({ id }) => id)})`);

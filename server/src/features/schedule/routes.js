@@ -1,18 +1,23 @@
 import { ids } from '@takkyu/core/common/fields.js';
-import { confirmationQuerySchema } from '@takkyu/core/fees/schemas.js';
 import {
   answerSchema,
   calendarChangesSchema,
+  cancellationSchema,
   eventChangesSchema,
   eventRangeSchema,
+  eventWriteQuerySchema,
   newEventSchema,
+  newVisitorSchema,
+  replyRequestSchema,
 } from '@takkyu/core/schedule/schemas.js';
 import * as attendance from './attendance.js';
 import * as calendars from './calendars.js';
+import { requestReplies } from './replyRequests.js';
 import * as service from './service.js';
+import * as visitors from './visitors.js';
 
 const idParams = ids('id');
-const answerParams = ids('id', 'userId');
+const personParams = ids('id', 'userId');
 
 export const routes = (app, context) => {
   app.get('/calendars', ({ userId }) => calendars.listCalendars(context, userId));
@@ -38,7 +43,7 @@ export const routes = (app, context) => {
   app.patch(
     '/events/:id',
     {
-      schema: { params: idParams, querystring: confirmationQuerySchema, body: eventChangesSchema },
+      schema: { params: idParams, querystring: eventWriteQuerySchema, body: eventChangesSchema },
     },
     ({ userId, params, body, query }) =>
       service.updateEvent(context, userId, params.id, body, query),
@@ -46,7 +51,7 @@ export const routes = (app, context) => {
 
   app.delete(
     '/events/:id',
-    { schema: { params: idParams, querystring: confirmationQuerySchema } },
+    { schema: { params: idParams, querystring: eventWriteQuerySchema } },
     async ({ userId, params, query }, reply) => {
       await service.deleteEvent(context, userId, params.id, query);
       return reply.code(204).send();
@@ -55,8 +60,38 @@ export const routes = (app, context) => {
 
   app.put(
     '/events/:id/attendance/:userId',
-    { schema: { params: answerParams, body: answerSchema } },
+    { schema: { params: personParams, body: answerSchema } },
     ({ userId, params, body }) =>
       attendance.setAnswer(context, userId, params.id, params.userId, body),
+  );
+
+  app.put(
+    '/events/:id/cancellation',
+    { schema: { params: idParams, body: cancellationSchema } },
+    ({ userId, params, body }) => service.setCancellation(context, userId, params.id, body),
+  );
+
+  app.delete('/events/:id/cancellation', { schema: { params: idParams } }, ({ userId, params }) =>
+    service.setCancellation(context, userId, params.id, null),
+  );
+
+  app.post(
+    '/events/:id/reply-requests',
+    { schema: { params: idParams, body: replyRequestSchema } },
+    async ({ userId, params, body }, reply) =>
+      reply.code(201).send(await requestReplies(context, userId, params.id, body)),
+  );
+
+  app.post(
+    '/events/:id/visitors',
+    { schema: { params: idParams, body: newVisitorSchema } },
+    async ({ userId, params, body }, reply) =>
+      reply.code(201).send(await visitors.addVisitor(context, userId, params.id, body)),
+  );
+
+  app.delete(
+    '/events/:id/visitors/:userId',
+    { schema: { params: personParams } },
+    ({ userId, params }) => visitors.removeVisitor(context, userId, params.id, params.userId),
   );
 };

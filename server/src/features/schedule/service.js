@@ -1,39 +1,27 @@
+import { randomUUID } from 'node:crypto';
 import { requireFound } from '@takkyu/core/common/errors.js';
 import {
-  applyEventChanges,
-  buildEvent,
+  applyCancellation,
   getEventInstants,
   getEventMonth,
 } from '@takkyu/core/schedule/events.js';
+import { applySeriesChanges, buildSeries } from '@takkyu/core/schedule/series.js';
 import { buildRoster, countAnswers } from '@takkyu/core/schedule/tally.js';
 import { createOnce } from '../../platform/createOnce.js';
 import { toSinglePage } from '../../platform/pagination.js';
-import { toZonedDay, toZonedInstant } from '../../platform/timeZone.js';
 import { findExpenseDetail } from '../fees/service.js';
+import { waiveEventLines } from '../fees/waivers.js';
 import { listMemberAnswers } from './attendanceQueries.js';
-import { lockEditableCalendar } from './calendars.js';
-import { addEventNotices, checkMonthCapacity, saveEvent, saveEventExpense } from './eventWrites.js';
+import {
+  addEventNotices,
+  checkMonthCapacity,
+  saveEventExpenses,
+  saveEvents,
+} from './eventWrites.js';
 import * as queries from './queries.js';
 import { listVisitors } from './visitorQueries.js';
-
-const createZone = ({ TIME_ZONE }) => ({
-  toDay: (instant) => toZonedDay(instant, TIME_ZONE),
-  toInstant: (day) => toZonedInstant(day, TIME_ZONE),
-});
-
-/** Locks the calendar and resolves to the `{calendar, zone, actor}` that the event rules take. */
-const beginCalendarWrite = async (tx, { clock, settings }, userId, calendarId) => ({
-  calendar: await lockEditableCalendar(tx, userId, calendarId),
-  zone: createZone(settings),
-  actor: { userId, now: clock.now() },
-});
-
-/** Like `beginCalendarWrite`, and also reads the event under the lock as `stored`. */
-const beginEventWrite = async (tx, context, userId, eventId) => {
-  const calendarId = requireFound(await queries.findCalendarId(tx, eventId));
-  const scope = await beginCalendarWrite(tx, context, userId, calendarId);
-  return { scope, stored: requireFound(await queries.findEvent(tx, userId, eventId)) };
-};
+import { beginCalendarWrite, beginEventWrite } from './writeScope.js';
+import { createZone } from './zone.js';
 
 const notifyEventChange = ({ live }, userId, { id, teamId, expenseId }) => {
   if (teamId) live.notifyTeam(teamId, 'schedule', id);
@@ -53,51 +41,79 @@ export const listEvents = async ({ db }, userId, range) =>
 
 export const getEvent = async (context, userId, eventId) => {
   const event = requireFound(await queries.findEvent(context.db, userId, eventId));
-  const [attendance, expense, visitors] = await Promise.all([
+  const [attendance, expense, visitors, laterCount] = await Promise.all([
     getAttendance(context, event),
     event.expenseId && findExpenseDetail(context, userId, event.expenseId),
     event.visitorCount > 0 ? listVisitors(context.db, eventId) : [],
+    event.seriesId ? queries.countLaterEvents(context.db, eventId) : 0,
   ]);
-  return { ...event, ...attendance, expense, visitors };
+  return { ...event, ...attendance, expense, visitors, laterCount };
 };
 
 export const createEvent = async (context, userId, input) => {
   const eventId = await createOnce(context.db, input.id, async (tx, id) => {
     const scope = await beginCalendarWrite(tx, context, userId, input.calendarId);
-    const event = buildEvent({ ...input, id }, scope);
-    await checkMonthCapacity(tx, event, scope.zone);
-    await saveEvent(tx, event, scope.zone);
-    await saveEventExpense(tx, event, input.expense, scope);
-    await addEventNotices(tx, { after: event }, scope);
+    const events = buildSeries({ ...input, id }, scope, randomUUID);
+    const revisions = events.map((after) => ({ after }));
+    await saveEvents(tx, events, scope);
+    await checkMonthCapacity(tx, events, scope);
+    await saveEventExpenses(tx, events, input.expense, scope);
+    await addEventNotices(tx, revisions, scope);
   });
   const detail = await getEvent(context, userId, eventId);
   notifyEventChange(context, userId, detail);
   return detail;
 };
 
-export const updateEvent = async (context, userId, eventId, changes, { confirm } = {}) => {
-  const updated = await context.db.runTransaction(async (tx) => {
-    const { scope, stored } = await beginEventWrite(tx, context, userId, eventId);
-    const event = applyEventChanges(stored, changes, scope);
-    if (getEventMonth(event, scope.zone) !== getEventMonth(stored, scope.zone)) {
-      await checkMonthCapacity(tx, event, scope.zone);
-    }
-    await saveEvent(tx, event, scope.zone);
-    const expenseId = await saveEventExpense(tx, event, changes.expense, { ...scope, confirm });
-    await addEventNotices(tx, { before: stored, after: event }, scope);
-    return { ...event, expenseId };
+/** Like `beginEventWrite`. `events` are the event and, with `andLater`, the rest of its series. */
+const beginSeriesWrite = async (tx, context, userId, eventId, { andLater, ...confirmation }) => {
+  const { scope, stored } = await beginEventWrite(tx, context, userId, eventId);
+  const laterEvents = andLater ? await queries.listLaterEvents(tx, userId, eventId) : [];
+  return { scope: { ...scope, confirmation }, events: [stored, ...laterEvents] };
+};
+
+export const updateEvent = async (context, userId, eventId, changes, options = {}) => {
+  const savedEvents = await context.db.runTransaction(async (tx) => {
+    const { scope, events } = await beginSeriesWrite(tx, context, userId, eventId, options);
+    const revisions = applySeriesChanges(events, changes, scope);
+    const changedEvents = revisions.map(({ after }) => after);
+    const eventsInNewMonth = revisions
+      .filter(
+        ({ before, after }) =>
+          getEventMonth(before, scope.zone) !== getEventMonth(after, scope.zone),
+      )
+      .map(({ after }) => after);
+    await saveEvents(tx, changedEvents, scope);
+    await checkMonthCapacity(tx, eventsInNewMonth, scope);
+    await addEventNotices(tx, revisions, scope);
+    return saveEventExpenses(tx, changedEvents, changes.expense, scope);
   });
-  notifyEventChange(context, userId, updated);
+  for (const event of savedEvents) notifyEventChange(context, userId, event);
   return getEvent(context, userId, eventId);
 };
 
-export const deleteEvent = async (context, userId, eventId, { confirm }) => {
-  const deleted = await context.db.runTransaction(async (tx) => {
-    const { scope, stored } = await beginEventWrite(tx, context, userId, eventId);
-    await saveEventExpense(tx, stored, null, { ...scope, confirm });
-    await queries.deleteEvent(tx, eventId);
-    await addEventNotices(tx, { before: stored }, scope);
-    return stored;
+export const deleteEvent = async (context, userId, eventId, options) => {
+  const deletedEvents = await context.db.runTransaction(async (tx) => {
+    const { scope, events } = await beginSeriesWrite(tx, context, userId, eventId, options);
+    const revisions = events.map((before) => ({ before }));
+    await saveEventExpenses(tx, events, null, scope);
+    await queries.deleteEvents(tx, events);
+    await addEventNotices(tx, revisions, scope);
+    return events;
   });
-  notifyEventChange(context, userId, deleted);
+  for (const event of deletedEvents) notifyEventChange(context, userId, event);
+};
+
+/** Cancels the event with `{reason, waiveFees}`, or restores it if `cancellation` is null. */
+export const setCancellation = async (context, userId, eventId, cancellation) => {
+  const savedEvent = await context.db.runTransaction(async (tx) => {
+    const { scope, stored } = await beginEventWrite(tx, context, userId, eventId);
+    const event = applyCancellation(stored, cancellation, scope.actor.now);
+    await saveEvents(tx, [event], scope);
+    if (cancellation?.waiveFees) await waiveEventLines(tx, eventId, scope.actor);
+    await addEventNotices(tx, [{ before: stored, after: event }], scope);
+    return event;
+  });
+  notifyEventChange(context, userId, savedEvent);
+  return getEvent(context, userId, eventId);
 };
