@@ -38,6 +38,8 @@ export const startScheduleCache = ({ api, prefetcher, queryClient, store }) => {
     const isOfFormerTeam = ({ teamId }) => isFormerTeam(teamId);
     eraseRows(queryClient, 'calendars', isOfFormerTeam);
     eraseRows(queryClient, 'events', isOfFormerTeam);
+    // Notices copy events, and the notifications area cannot import teamAccess.
+    eraseRows(queryClient, 'notices', isOfFormerTeam);
     eraseQueries(queryClient, 'event', isOfFormerTeam);
   };
 
