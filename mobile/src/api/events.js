@@ -4,10 +4,25 @@ export const getEvent = (api, eventId) => api.get(`/events/${eventId}`);
 
 export const createEvent = (api, event) => api.post('/events', event);
 
-export const updateEvent = (api, { id, confirm, ...changes }) =>
-  api.patch(`/events/${id}`, changes, { confirm });
+/** `options` is `{andLater}` and the confirmation for paid lines. */
+export const updateEvent = (api, { id, changes, options }) =>
+  api.patch(`/events/${id}`, changes, options);
 
-export const deleteEvent = (api, { id, confirm }) => api.delete(`/events/${id}`, {}, { confirm });
+export const deleteEvent = (api, { id, options }) => api.delete(`/events/${id}`, {}, options);
 
-export const putAnswer = (api, { eventId, userId, answer }, stamp) =>
-  api.put(`/events/${eventId}/attendance/${userId}`, { answer, stamp });
+export const cancelEvent = (api, { id, ...cancellation }) =>
+  api.put(`/events/${id}/cancellation`, cancellation);
+
+export const restoreEvent = (api, { id }) => api.delete(`/events/${id}/cancellation`);
+
+export const putAnswer = (api, { eventId, userId, answer, note }, stamp) =>
+  api.put(`/events/${eventId}/attendance/${userId}`, { answer, note, stamp });
+
+export const requestReplies = (api, { eventId, id }) =>
+  api.post(`/events/${eventId}/reply-requests`, { id });
+
+export const addVisitor = (api, { eventId, ...visitor }) =>
+  api.post(`/events/${eventId}/visitors`, visitor);
+
+export const removeVisitor = (api, { eventId, userId }) =>
+  api.delete(`/events/${eventId}/visitors/${userId}`);

@@ -9,7 +9,7 @@ import { updateCachedEvent } from './eventCache';
 
 const getAnswerKey = ({ eventId, userId }) => `${eventId}/${userId}`;
 
-/** The outbox sender of `{eventId, userId, answer, eventTitle, memberName?}`. */
+/** The outbox sender of `{eventId, userId, answer, note?, eventTitle, memberName?}`. */
 export const createAnswerSender = ({ api, queryClient, userId: callerId }) => {
   const refetchEvent = (id) => invalidateAffectedQueries(queryClient, [{ area: 'attendance', id }]);
 
@@ -32,21 +32,26 @@ export const createAnswerSender = ({ api, queryClient, userId: callerId }) => {
   return { getKey: getAnswerKey, getGroupKey: ({ eventId }) => eventId, send };
 };
 
-/** Returns `submitAnswer(answer, member?)`, which queues the user's own answer or a member's. */
+/** Returns `submitAnswer(answer, member?, note?)`, which queues the user's or a member's answer. */
 export const useSubmitAnswer = (event) => {
   const { outbox, userId } = useAccount();
   const { showError } = useFeedback();
-  return (answer, member) =>
-    outbox
+  return (answer, member, note) => {
+    const target = { eventId: event.id, userId: member?.userId ?? userId };
+    // This item replaces a queued one, whose note must survive a second tap on the same answer.
+    const queued = outbox.findItem('answer', getAnswerKey(target))?.payload;
+    const queuedNote = queued?.answer === answer ? queued.note : undefined;
+    return outbox
       .enqueueItem('answer', {
-        eventId: event.id,
-        userId: member?.userId ?? userId,
+        ...target,
         answer,
+        note: note ?? queuedNote,
         // A refusal must be explained even after the event is deleted.
         eventTitle: event.title,
         memberName: member?.displayName,
       })
       .catch(showError);
+  };
 };
 
 /** Applies the user's own queued answer to `row`. Other queued answers cause no re-render. */

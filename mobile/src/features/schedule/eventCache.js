@@ -23,6 +23,9 @@ const writeQueryData = (queryClient, queryKey, updateData, updatedAt) => {
   queryClient.invalidateQueries({ queryKey, refetchType: wasFetching ? 'active' : 'none' });
 };
 
+export const listCachedRows = (queryClient) =>
+  listMonthQueries(queryClient).flatMap(({ state }) => state.data);
+
 /** Returns `{row, dataUpdatedAt}` from the latest month response that has `eventId`, if any. */
 export const findCachedRow = (queryClient, eventId) =>
   listMonthQueries(queryClient)
@@ -60,7 +63,7 @@ const overlapsRange = ({ start, end }, { from, to }) =>
 
 /** Stores a created or edited event `detail`, and moves its row to the months that it is now in. */
 export const storeEvent = (queryClient, detail) => {
-  const { roster, expense, ...row } = detail;
+  const { roster, visitors, laterCount, expense, ...row } = detail;
   removeCachedRows(queryClient, row.id);
   for (const { queryKey } of listMonthQueries(queryClient)) {
     const month = queryKey.at(-1);

@@ -2,6 +2,7 @@ import {
   getDefaultDeadline,
   getNewEventValues,
   moveStart,
+  repeatWeekly,
   toEventInput,
   toFormValues,
 } from './eventForm';
@@ -47,4 +48,29 @@ test('the default deadline is not in the past', () => {
   expect(getDefaultDeadline(getValuesAt('09:00'), new Date('2027-01-07T09:00'))).toBe(
     '2027-01-07T19:00',
   );
+});
+
+test('each selected weekday repeats through the last day', () => {
+  expect(repeatWeekly(['2027-01-27', '2027-01-30'], '2027-02-10')).toEqual([
+    '2027-01-27',
+    '2027-01-30',
+    '2027-02-03',
+    '2027-02-06',
+    '2027-02-10',
+  ]);
+});
+
+test('another date keeps the local times of the event and its deadline', () => {
+  const values = {
+    ...getValuesAt('09:00'),
+    responseDeadline: '2027-01-06T21:00',
+    otherDays: ['2027-07-01'],
+  };
+  expect(toEventInput(values, true).otherOccurrences).toEqual([
+    {
+      start: new Date('2027-07-01T19:00').toISOString(),
+      end: new Date('2027-07-01T21:00').toISOString(),
+      responseDeadline: new Date('2027-06-30T21:00').toISOString(),
+    },
+  ]);
 });

@@ -37,7 +37,10 @@ export const getEventQuery = (api, eventId) => ({
   queryFn: () => eventsApi.getEvent(api, eventId),
   meta: {
     isAffectedBy: ({ area, id }, event) =>
-      ['teams', 'profile', 'fees'].includes(area) || [eventId, event?.calendarId].includes(id),
+      ['teams', 'profile', 'fees'].includes(area) ||
+      [eventId, event?.calendarId].includes(id) ||
+      // A change to another event of the series can change laterCount.
+      (area === 'schedule' && Boolean(event?.seriesId)),
   },
 });
 
@@ -82,11 +85,26 @@ export const useEventOrCachedRow = (eventId) => {
 
 const getScheduleChange = (_result, { id }) => ({ area: 'schedule', id });
 
-export const useCreateEvent = () =>
-  useApiMutation(eventsApi.createEvent, { updateCache: storeEvent, getChange: getScheduleChange });
+const getAttendanceChange = ({ id }) => ({ area: 'attendance', id });
 
-export const useUpdateEvent = () =>
-  useApiMutation(eventsApi.updateEvent, { updateCache: storeEvent, getChange: getScheduleChange });
+/** For a `request` that resolves to an event detail. */
+const useEventMutation = (request, getChange = getScheduleChange) =>
+  useApiMutation(request, { updateCache: storeEvent, getChange });
+
+export const useCreateEvent = () => useEventMutation(eventsApi.createEvent);
+
+export const useUpdateEvent = () => useEventMutation(eventsApi.updateEvent);
+
+export const useCancelEvent = () => useEventMutation(eventsApi.cancelEvent);
+
+export const useRestoreEvent = () => useEventMutation(eventsApi.restoreEvent);
+
+export const useAddVisitor = () => useEventMutation(eventsApi.addVisitor, getAttendanceChange);
+
+export const useRemoveVisitor = () =>
+  useEventMutation(eventsApi.removeVisitor, getAttendanceChange);
+
+export const useRequestReplies = () => useApiMutation(eventsApi.requestReplies);
 
 export const useDeleteEvent = () =>
   useApiMutation(eventsApi.deleteEvent, {

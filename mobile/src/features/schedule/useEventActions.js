@@ -8,16 +8,16 @@ import { pickChangedFields, toEventInput, toFormValues } from './eventForm';
 import { useDeleteEvent, useUpdateEvent } from './queries';
 
 /** Saving and deleting, with their confirmations. `event` is the copy that the editor opened. */
-export const useEventActions = (event) => {
+export const useEventActions = (event, andLater) => {
   const { t } = useTranslation();
   const { confirmAction, showError } = useFeedback();
   const runWithConfirmation = usePaidLinesConfirmation();
   const updateMutation = useUpdateEvent();
   const deleteMutation = useDeleteEvent();
 
-  const runMutation = (mutation, fields) =>
-    runWithConfirmation(({ confirm }) =>
-      mutation.mutateAsync({ ...fields, id: event.id, confirm }),
+  const runMutation = (mutation, changes) =>
+    runWithConfirmation((confirmation) =>
+      mutation.mutateAsync({ id: event.id, changes, options: { ...confirmation, andLater } }),
     );
 
   const confirmStaleEdit = () =>
@@ -39,10 +39,18 @@ export const useEventActions = (event) => {
     }
   };
 
+  const getDeletionTitle = () => {
+    const { title, laterCount, seriesId } = event;
+    if (andLater) return t('schedule.delete.andLaterTitle', { title, count: laterCount });
+    return seriesId
+      ? t('schedule.delete.thisOneTitle', { title })
+      : t('schedule.delete.title', { title });
+  };
+
   /** Resolves to true if the event was deleted. */
   const deleteEvent = async () => {
     const isConfirmed = await confirmAction({
-      title: t('schedule.delete.title', { title: event.title }),
+      title: getDeletionTitle(),
       message: event.teamId ? t('schedule.delete.teamMessage') : t('schedule.delete.message'),
       confirmLabel: t('common.delete'),
       destructive: true,

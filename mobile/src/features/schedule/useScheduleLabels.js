@@ -29,15 +29,26 @@ export const useScheduleLabels = () => {
     return joinParts(withDay && formatFullDay(firstDay), time);
   };
 
+  const formatTally = ({ tally, visitorCount }) =>
+    joinParts(
+      listTallyParts(tally)
+        .map(({ key, count }) => t(`schedule.tally.${key}`, { total: count }))
+        .join(' / '),
+      visitorCount > 0 && t('schedule.visitors.count', { count: visitorCount }),
+    );
+
   return {
     getHolidayName,
     formatEventTime,
     formatDayHeading: (day, isToday) =>
       joinParts(isToday && t('calendar.today'), formatFullDay(day), getHolidayName(day)),
-    formatTally: (tally) =>
-      listTallyParts(tally)
-        .map(({ key, count }) => t(`schedule.tally.${key}`, { total: count }))
-        .join(' / '),
+    formatTitle: ({ title, cancelledAt }) =>
+      cancelledAt ? t('schedule.cancellation.titlePrefix', { title }) : title,
+    /** Returns the cancellation or the tally, or null if `event` has neither. */
+    formatStatus: (event) =>
+      event.cancelledAt
+        ? joinParts(t('schedule.cancellation.cancelled'), event.cancelReason)
+        : event.tally && formatTally(event),
     getCalendarName: ({ teamId, name }) => (teamId ? name : t('calendar.personal')),
   };
 };

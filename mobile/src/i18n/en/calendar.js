@@ -18,7 +18,17 @@ export default {
   personalColorHint: 'A team’s colour is set by its admins.',
   addEvent: 'Add an event',
   showFrom: 'Show events from {{day}}',
+  unanswered: 'Unanswered {{total}}',
+  menu: {
+    title: 'More',
+    share: 'Share {{month}} as text',
+    table: 'Attendance table',
+    tableHint: 'Everyone’s answers for the month',
+    feed: 'Show in another calendar',
+    feedHint: 'Google Calendar or Apple Calendar',
+  },
   empty: {
+    answered: 'Nothing to answer on these days.',
     title: 'Nothing planned',
     message: 'There are no events from {{from}} to {{to}}.',
     noTeam: 'Plan your own practice, or share a schedule with your club.',

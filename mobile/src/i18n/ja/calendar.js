@@ -18,7 +18,17 @@ export default {
   personalColorHint: 'チームの色は管理者が設定します。',
   addEvent: '予定を追加',
   showFrom: '{{day}}以降の予定を見る',
+  unanswered: '未回答 {{total}}件',
+  menu: {
+    title: 'その他',
+    share: '{{month}}をテキストで共有',
+    table: '出欠表',
+    tableHint: '1か月分の全員の出欠',
+    feed: 'ほかのカレンダーに表示',
+    feedHint: 'GoogleカレンダーやiPhoneのカレンダー',
+  },
   empty: {
+    answered: 'この期間に未回答の予定はありません。',
     title: '予定はありません',
     message: '{{from}}から{{to}}までの予定はまだありません。',
     noTeam: '自分の練習を登録したり、チームで予定を共有したりできます。',

@@ -9,19 +9,26 @@ import DayNumber from './DayNumber';
 const DayButton = ({ marking, isOutsideMonth, onPress, style, children }) => {
   const { t } = useTranslation();
   const { joinParts } = useFormat();
-  const { formatDayHeading } = useScheduleLabels();
-  const { day, events, isToday, isSelected } = marking;
+  const { formatDayHeading, formatTitle } = useScheduleLabels();
+  const { day, events, isToday, isSelected, isChecked } = marking;
+  const isCheckbox = isChecked !== undefined;
   const label = joinParts(
     formatDayHeading(day, isToday),
-    ...events.map(({ title }) => title),
+    ...events.map(formatTitle),
     isSelected && t('calendar.selected'),
   );
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.button, style]}>
+    <Touchable
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={isChecked}
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.button, style]}
+    >
       <DayNumber
         day={day}
-        isToday={isToday}
-        isSelected={isSelected}
+        isFilled={isCheckbox ? isChecked : isToday}
+        isOutlined={isCheckbox ? isToday : isSelected}
         isOutsideMonth={isOutsideMonth}
       />
       {children}

@@ -7,19 +7,19 @@ import { radii } from '../../../theme/tokens';
 import { getDayOfMonth } from './periods';
 import { WEEKEND_COLORS } from './WeekdayLabels';
 
-const getDayColor = ({ day, isToday, isOutsideMonth }) => {
-  if (isToday) return 'onAccent';
+const getDayColor = ({ day, isFilled, isOutsideMonth }) => {
+  if (isFilled) return 'onAccent';
   if (isOutsideMonth) return 'secondary';
   return getHolidayKey(day) ? 'bad' : (WEEKEND_COLORS[getWeekday(day)] ?? 'text');
 };
 
-const DayNumber = ({ day, isToday, isSelected, isOutsideMonth }) => {
+const DayNumber = ({ day, isFilled, isOutlined, isOutsideMonth }) => {
   const styles = useStyles();
   return (
-    <View style={[styles.frame, isSelected && styles.selected, isToday && styles.today]}>
+    <View style={[styles.frame, isOutlined && styles.outlined, isFilled && styles.filled]}>
       <AppText
         variant={isOutsideMonth ? 'caption' : 'label'}
-        color={getDayColor({ day, isToday, isOutsideMonth })}
+        color={getDayColor({ day, isFilled, isOutsideMonth })}
         compact
       >
         {getDayOfMonth(day)}
@@ -39,8 +39,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.transparent,
   },
-  selected: { borderColor: colors.accentText },
-  today: { borderColor: colors.accent, backgroundColor: colors.accent },
+  outlined: { borderColor: colors.accentText },
+  filled: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));
 
 export default DayNumber;

@@ -4,7 +4,7 @@ import DayButton from './DayButton';
 
 const MAX_DOT_COUNT = 4;
 
-/** A `dayComponent` with a dot for each event. */
+/** A `dayComponent` with a dot for each event, and a dash for a cancelled one. */
 const DotCell = ({ date, state, marking, onPress, style }) => (
   <DayButton
     marking={marking}
@@ -13,9 +13,15 @@ const DotCell = ({ date, state, marking, onPress, style }) => (
     style={[styles.cell, style]}
   >
     <View style={styles.dots}>
-      {marking.events.slice(0, MAX_DOT_COUNT).map(({ id, calendarColor }) => (
-        <ColorDot key={id} color={calendarColor} size={6} />
-      ))}
+      {marking.events
+        .slice(0, MAX_DOT_COUNT)
+        .map(({ id, calendarColor, cancelledAt }) =>
+          cancelledAt ? (
+            <View key={id} style={[styles.dash, { backgroundColor: calendarColor }]} />
+          ) : (
+            <ColorDot key={id} color={calendarColor} size={6} />
+          ),
+        )}
     </View>
   </DayButton>
 );
@@ -23,6 +29,7 @@ const DotCell = ({ date, state, marking, onPress, style }) => (
 const styles = StyleSheet.create({
   cell: { minHeight: 36 },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: 2, marginTop: 1 },
+  dash: { width: 8, height: 2, marginVertical: 2 },
 });
 
 export default DotCell;

@@ -5,34 +5,48 @@ import { useFormat } from '../../../i18n/useFormat';
 import { createStylesHook } from '../../../theme/theme';
 import { radii, spacing } from '../../../theme/tokens';
 import { useOwnPendingAnswer } from '../answers';
+import { useCancelledStyles } from '../cancelledStyles';
 import { useScheduleLabels } from '../useScheduleLabels';
 
 /** An event on the timeline or in its all-day row. `frame` is its absolute position. */
 const EventBlock = ({ event: row, isWide, frame }) => {
   const navigation = useNavigation();
   const styles = useStyles();
+  const cancelledStyles = useCancelledStyles();
   const { joinParts } = useFormat();
-  const { formatEventTime, formatTally } = useScheduleLabels();
+  const { formatEventTime, formatStatus, formatTitle } = useScheduleLabels();
   const { event } = useOwnPendingAnswer(row);
-  const textProps = { color: 'onAccent', compact: true, style: styles.text };
+  const textProps = { color: event.cancelledAt ? 'secondary' : 'onAccent', compact: true };
+  const status = formatStatus(event);
 
   return (
     <Touchable
-      aria-label={joinParts(event.title, formatEventTime(event, { withDay: true }), event.place)}
+      aria-label={joinParts(
+        formatTitle(event),
+        formatEventTime(event, { withDay: true }),
+        event.place,
+      )}
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
-      style={[styles.block, isWide && styles.wide, frame, { backgroundColor: event.calendarColor }]}
+      style={[
+        styles.block,
+        isWide && styles.wide,
+        frame,
+        { backgroundColor: event.calendarColor },
+        event.cancelledAt && cancelledStyles.block,
+      ]}
     >
       <AppText
         variant={isWide ? 'label' : 'cell'}
         numberOfLines={event.allDay ? 1 : undefined}
+        style={[styles.text, event.cancelledAt && cancelledStyles.text]}
         {...textProps}
       >
         {event.title}
       </AppText>
       {isWide && !event.allDay && (
-        <AppText variant="detail" {...textProps}>
+        <AppText variant="detail" style={styles.text} {...textProps}>
           {joinParts(formatEventTime(event), event.place)}
-          {event.tally && `\n${formatTally(event.tally)}`}
+          {status && `\n${status}`}
         </AppText>
       )}
     </Touchable>

@@ -1,13 +1,19 @@
 import { addDays } from '@takkyu/core/common/dates.js';
 import { listAgendaRows } from '@takkyu/core/schedule/layout.js';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import Chip from '../../../components/Chip';
 import Column from '../../../components/Column';
 import QueryList from '../../../components/QueryList';
+import Row from '../../../components/Row';
 import SectionLabel from '../../../components/SectionLabel';
 import { useFormat } from '../../../i18n/useFormat';
+import { sizes, spacing } from '../../../theme/tokens';
 import EventCard from '../components/EventCard';
 import { useScheduleLabels } from '../useScheduleLabels';
+import { useUnansweredFilter } from '../useUnansweredFilter';
 import DotCell from './DotCell';
 import EmptyAgenda from './EmptyAgenda';
 import GridCard from './GridCard';
@@ -25,14 +31,39 @@ const ListView = ({ query, events, day, today, unit, swipe, onSelectDay }) => {
   const days = listAgendaDays(day);
   const nextDay = addDays(days.at(-1), 1);
   const gridProps = { day, selectedDay: day, today, events, onDayPress: onSelectDay };
+  const filter = useUnansweredFilter(listAgendaRows(events, days).map(({ event }) => event));
 
-  const renderRow = ({ item: row }) => (
+  const filterChip = (filter.isActive || filter.unansweredCount > 0) && (
+    <Chip
+      role="checkbox"
+      aria-checked={filter.isActive}
+      selected={filter.isActive}
+      icon="filter-variant"
+      label={t('calendar.unanswered', { total: filter.unansweredCount })}
+      onPress={filter.toggleFilter}
+    />
+  );
+
+  // The filter shares the first heading's line, which keeps its height when the filter disappears.
+  const renderRow = ({ item: row, index }) => (
     <Column gap="sm">
       {row.isFirstOfDay && (
-        <SectionLabel>{formatDayHeading(row.day, row.day === today)}</SectionLabel>
+        <Row spread style={index === 0 && styles.firstHeading}>
+          <SectionLabel>{formatDayHeading(row.day, row.day === today)}</SectionLabel>
+          {index === 0 && filterChip}
+        </Row>
       )}
       <EventCard event={row.event} />
     </Column>
+  );
+
+  const emptyState = filter.isActive ? (
+    <Row spread>
+      <AppText color="secondary">{t('calendar.empty.answered')}</AppText>
+      {filterChip}
+    </Row>
+  ) : (
+    <EmptyAgenda days={days} unfilteredEvents={query.data} />
   );
 
   return (
@@ -47,11 +78,11 @@ const ListView = ({ query, events, day, today, unit, swipe, onSelectDay }) => {
       <QueryList
         key={day}
         query={query}
-        items={listAgendaRows(events, days)}
+        items={listAgendaRows(filter.events, days)}
         keyExtractor={getRowKey}
         renderItem={renderRow}
         hasFloatingButton
-        emptyState={<EmptyAgenda days={days} unfilteredEvents={query.data} />}
+        emptyState={emptyState}
         ListFooterComponent={
           query.data && (
             <Button
@@ -66,5 +97,9 @@ const ListView = ({ query, events, day, today, unit, swipe, onSelectDay }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  firstHeading: { minHeight: sizes.touchTarget, marginBottom: -spacing.sm },
+});
 
 export default ListView;

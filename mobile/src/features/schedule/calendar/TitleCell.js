@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import AppText from '../../../components/AppText';
 import { createStylesHook } from '../../../theme/theme';
 import { COMPACT_FONT_SCALE } from '../../../theme/tokens';
+import { useCancelledStyles } from '../cancelledStyles';
 import { useScheduleLabels } from '../useScheduleLabels';
 import DayButton from './DayButton';
 
@@ -22,6 +23,7 @@ const CellLine = (textProps) => (
 /** A `dayComponent` with as many titles as fit in `marking.height`, and a count of the rest. */
 const TitleCell = ({ date, state, marking, onPress }) => {
   const styles = useStyles();
+  const cancelledStyles = useCancelledStyles();
   const { fontScale } = useWindowDimensions();
   const { day, events, height } = marking;
   const holidayName = useScheduleLabels().getHolidayName(day);
@@ -41,11 +43,15 @@ const TitleCell = ({ date, state, marking, onPress }) => {
           {holidayName}
         </CellLine>
       )}
-      {shownEvents.map(({ id, title, calendarColor }) => (
+      {shownEvents.map(({ id, title, calendarColor, cancelledAt }) => (
         <CellLine
           key={id}
           color="onAccent"
-          style={[styles.title, { backgroundColor: calendarColor }]}
+          style={[
+            styles.title,
+            { backgroundColor: calendarColor },
+            cancelledAt && [cancelledStyles.block, cancelledStyles.text],
+          ]}
         >
           {title}
         </CellLine>

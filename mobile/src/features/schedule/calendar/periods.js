@@ -20,6 +20,8 @@ export const getDayOfMonth = (day) => Number(day.slice(8));
 
 export const listWeekDays = (day) => listDays(getWeekStart(day), DAYS_PER_WEEK);
 
+export const listMonthDays = (day) => listDaysThrough(getMonthStart(day), getMonthEnd(day));
+
 /** Returns the whole weeks that cover the month of `day`. */
 export const listGridDays = (day) =>
   listDaysThrough(getWeekStart(getMonthStart(day)), listWeekDays(getMonthEnd(day)).at(-1));

@@ -11,8 +11,10 @@ import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme/tokens';
 import FeeBadge from '../../fees/components/FeeBadge';
 import { useOwnPendingAnswer } from '../answers';
+import { useCancelledStyles } from '../cancelledStyles';
 import { useScheduleLabels } from '../useScheduleLabels';
 import AnswerButtons from './AnswerButtons';
+import CancellationLine from './CancellationLine';
 import DeadlineBadge from './DeadlineBadge';
 import PendingMark from './PendingMark';
 
@@ -20,8 +22,11 @@ import PendingMark from './PendingMark';
 const EventCard = ({ event: row, onNavigate }) => {
   const navigation = useNavigation();
   const { joinParts } = useFormat();
-  const { formatEventTime, formatTally, getCalendarName } = useScheduleLabels();
+  const { formatEventTime, formatStatus, getCalendarName } = useScheduleLabels();
   const { event, isPending } = useOwnPendingAnswer(row);
+  const cancelledStyles = useCancelledStyles();
+  const textStyle = event.cancelledAt && cancelledStyles.text;
+  const hasAnswers = event.attendanceEnabled && !event.cancelledAt;
 
   const openDetail = () => {
     onNavigate?.();
@@ -36,30 +41,33 @@ const EventCard = ({ event: row, onNavigate }) => {
         style={styles.summary}
       >
         <Row spread>
-          <AppText variant="detail" color="secondary" numberOfLines={2}>
+          <AppText variant="detail" color="secondary" numberOfLines={2} style={textStyle}>
             {joinParts(formatEventTime(event), event.place)}
           </AppText>
           {isPending && <PendingMark />}
         </Row>
         <Row spread>
-          <AppText variant="strong">{event.title}</AppText>
+          <AppText variant="strong" style={textStyle}>
+            {event.title}
+          </AppText>
           <FeeBadge kind={getFeeBadge(event)} />
         </Row>
-        {event.attendanceEnabled && (
+        {event.cancelledAt && <CancellationLine event={event} />}
+        {hasAnswers && (
           <Row>
             <Icon name="account-group" size={16} color="accentText" />
             <AppText variant="detail" color="secondary">
-              {formatTally(event.tally)}
+              {formatStatus(event)}
             </AppText>
           </Row>
         )}
-        {event.attendanceEnabled && event.responseDeadline && (
+        {hasAnswers && event.responseDeadline && (
           <Row>
             <DeadlineBadge event={event} />
           </Row>
         )}
       </Touchable>
-      {event.attendanceEnabled && <AnswerButtons event={event} small />}
+      {hasAnswers && <AnswerButtons event={event} small />}
     </Card>
   );
 };

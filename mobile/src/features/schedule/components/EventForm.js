@@ -7,13 +7,25 @@ import FormScreen from '../../../components/form/FormScreen';
 import { useAppForm } from '../../../components/form/useAppForm';
 import Header from '../../../components/Header';
 import ToggleRow from '../../../components/ToggleRow';
-import { moveStart, toEventInput } from '../eventForm';
+import {
+  getSuggestedValues,
+  listSelectedDays,
+  moveStart,
+  moveToDay,
+  toEventInput,
+} from '../eventForm';
 import { useScheduleLabels } from '../useScheduleLabels';
+import { useSuggestions } from '../useSuggestions';
 import CalendarInput from './CalendarInput';
+import DatesInput from './DatesInput';
 import DayAndTimeInput from './DayAndTimeInput';
+import SuggestionChips from './SuggestionChips';
 import TeamEventFields from './TeamEventFields';
 
-/** `calendars` are those to choose from. `onDelete`, optional, resolves to true once deleted. */
+/**
+ * `calendars` are those to choose from, and `children` go above the fields. `onDelete` is absent for
+ * a new event, and otherwise resolves to true once the event is deleted.
+ */
 const EventForm = ({
   title,
   calendars,
@@ -22,6 +34,7 @@ const EventForm = ({
   onSuccess,
   onDelete,
   onDeleted,
+  children,
 }) => {
   const { t } = useTranslation();
   const { getCalendarName } = useScheduleLabels();
@@ -34,18 +47,24 @@ const EventForm = ({
     onSubmit,
     onSuccess,
   });
-  const [calendarId, allDay, isPractice] = useWatch({
+  const [calendarId, allDay, isPractice, start, otherDays] = useWatch({
     control: form.control,
-    name: ['calendarId', 'allDay', 'isPractice'],
+    name: ['calendarId', 'allDay', 'isPractice', 'start', 'otherDays'],
   });
   const hasCalendarChoice = calendars.some(({ id }) => id !== calendarId);
+  const isNew = !onDelete;
+  const days = listSelectedDays({ start, otherDays });
+  const suggestions = useSuggestions(calendarId);
 
-  const changeStart = (start) => {
-    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
-    for (const [name, value] of Object.entries(moveStart(form.getValues(), start))) {
-      form.setValue(name, value, options);
+  const setValues = (values) => {
+    for (const [name, value] of Object.entries(values)) {
+      form.setValue(name, value, { shouldDirty: true });
     }
+    if (form.formState.isSubmitted) form.trigger();
   };
+
+  const changeDays = ([firstDay, ...laterDays]) =>
+    setValues({ ...moveToDay(form.getValues(), firstDay), otherDays: laterDays });
 
   const deleteEvent = async () => {
     if (!(await onDelete())) return;
@@ -59,7 +78,9 @@ const EventForm = ({
       header={
         <Header title={title} subtitle={!hasCalendarChoice && getCalendarName(calendars[0])} />
       }
+      submitLabel={days.length > 1 ? t('schedule.series.save', { total: days.length }) : undefined}
     >
+      {children}
       {hasCalendarChoice && (
         <Field
           form={form}
@@ -70,6 +91,12 @@ const EventForm = ({
         />
       )}
       <Field form={form} name="title" label={t('schedule.editor.title')} />
+      {isNew && (
+        <SuggestionChips
+          suggestions={suggestions.titles}
+          onSelect={(event) => setValues(getSuggestedValues(form.getValues(), event))}
+        />
+      )}
       <Field form={form} name="allDay" as={ToggleRow} label={t('schedule.allDay')} />
       <Field
         form={form}
@@ -77,7 +104,7 @@ const EventForm = ({
         as={DayAndTimeInput}
         labelsKey="schedule.editor.start"
         hasTime={!allDay}
-        onChange={changeStart}
+        onChange={(newStart) => setValues(moveStart(form.getValues(), newStart))}
       />
       <Field
         form={form}
@@ -86,7 +113,14 @@ const EventForm = ({
         labelsKey="schedule.editor.end"
         hasTime={!allDay}
       />
+      {isNew && <DatesInput calendarId={calendarId} value={days} onChange={changeDays} />}
       <Field form={form} name="place" label={t('schedule.editor.place')} />
+      {isNew && (
+        <SuggestionChips
+          suggestions={suggestions.places}
+          onSelect={({ place }) => setValues({ place })}
+        />
+      )}
       {isTeamCalendar(calendarId) && <TeamEventFields form={form} />}
       {!allDay && (
         <Field

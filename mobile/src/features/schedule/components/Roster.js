@@ -1,15 +1,13 @@
-import { ANSWERS } from '@takkyu/core/schedule/schemas.js';
 import { isAdmin } from '@takkyu/core/teams/roles.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Divider from '../../../components/Divider';
-import OptionSheet from '../../../components/OptionSheet';
 import PersonRow from '../../../components/PersonRow';
 import { useFormat } from '../../../i18n/useFormat';
-import { useSubmitAnswer } from '../answers';
 import AnswerBadge from './AnswerBadge';
+import MemberAnswerSheet from './MemberAnswerSheet';
 
 const COLLAPSED_ROW_COUNT = 5;
 const ANSWER_ORDER = ['yes', 'maybe', 'no', null];
@@ -19,14 +17,14 @@ const compareByAnswer = (a, b) => ANSWER_ORDER.indexOf(a.answer) - ANSWER_ORDER.
 /** Each member's answer. An admin taps a row to change it. */
 const Roster = ({ event, pendingUserIds }) => {
   const { t } = useTranslation();
-  const { formatName } = useFormat();
-  const submitAnswer = useSubmitAnswer(event);
+  const { formatName, joinParts } = useFormat();
   const [isExpanded, setIsExpanded] = useState(false);
-  const [editedMember, setEditedMember] = useState(null);
-  const canEdit = isAdmin(event.role);
+  const [editedUserId, setEditedUserId] = useState(null);
+  const editedMember = event.roster.find(({ userId }) => userId === editedUserId);
+  const canEdit = isAdmin(event.role) && !event.cancelledAt;
   const members = [...event.roster].sort(compareByAnswer);
 
-  const getSubtitle = ({ userId, answeredBy, answeredByName }) => {
+  const getAnswerStatus = ({ userId, answeredBy, answeredByName }) => {
     if (pendingUserIds.includes(userId)) return t('common.pending');
     return (
       answeredBy &&
@@ -47,9 +45,9 @@ const Roster = ({ event, pendingUserIds }) => {
         <PersonRow
           key={member.userId}
           person={member}
-          subtitle={getSubtitle(member)}
+          subtitle={joinParts(member.note, getAnswerStatus(member))}
           trailing={<AnswerBadge answer={member.answer} />}
-          onPress={canEdit ? () => setEditedMember(member) : undefined}
+          onPress={canEdit ? () => setEditedUserId(member.userId) : undefined}
         />
       ))}
       {members.length > COLLAPSED_ROW_COUNT && (
@@ -65,12 +63,10 @@ const Roster = ({ event, pendingUserIds }) => {
         />
       )}
       {editedMember && (
-        <OptionSheet
-          title={t('schedule.answerFor', { name: editedMember.displayName })}
-          options={ANSWERS.map((value) => ({ value, label: t(`schedule.answers.${value}`) }))}
-          value={editedMember.answer}
-          onChange={(answer) => submitAnswer(answer, editedMember)}
-          onClose={() => setEditedMember(null)}
+        <MemberAnswerSheet
+          event={event}
+          member={editedMember}
+          onClose={() => setEditedUserId(null)}
         />
       )}
     </>

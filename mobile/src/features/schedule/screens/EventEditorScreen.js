@@ -10,7 +10,8 @@ import ScrollBody from '../../../components/ScrollBody';
 import { useNewId } from '../../../utils/ids';
 import { useToday } from '../../../utils/useClock';
 import EventForm from '../components/EventForm';
-import { getNewEventValues, toFormValues } from '../eventForm';
+import SeriesScopeInput from '../components/SeriesScopeInput';
+import { getDuplicateValues, getNewEventValues, toFormValues } from '../eventForm';
 import { useCalendars, useCreateEvent, useEvent } from '../queries';
 import { calendarShown } from '../scheduleSlice';
 import { useEventActions } from '../useEventActions';
@@ -24,13 +25,14 @@ const UnloadedEditor = ({ title, query }) => (
   </Screen>
 );
 
-const NewEventEditor = ({ navigation, day }) => {
+const NewEventEditor = ({ navigation, day, sourceEventId }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const id = useNewId();
   const today = useToday();
   const [now] = useState(Date.now);
   const query = useCalendars();
+  const { data: sourceEvent } = useEvent(sourceEventId);
   const createEvent = useCreateEvent();
   const title = t('schedule.editor.newTitle');
   if (!query.data) return <UnloadedEditor title={title} query={query} />;
@@ -41,11 +43,14 @@ const NewEventEditor = ({ navigation, day }) => {
   };
 
   const calendars = query.data.filter(canEditEvents);
+  const defaultValues = sourceEvent
+    ? getDuplicateValues(sourceEvent, { id, today })
+    : getNewEventValues({ id, calendarId: calendars[0].id, day: day ?? today, now });
   return (
     <EventForm
       title={title}
       calendars={calendars}
-      defaultValues={getNewEventValues({ id, calendarId: calendars[0].id, day: day ?? today, now })}
+      defaultValues={defaultValues}
       onSubmit={createEvent.mutateAsync}
       onSuccess={revealEvent}
     />
@@ -58,7 +63,8 @@ const ExistingEventEditor = ({ navigation, eventId }) => {
   // The first loaded copy is kept: a refetch must neither hide a conflict nor unmount the form.
   const [event, setEvent] = useState(query.data);
   if (!event && query.data) setEvent(query.data);
-  const { saveEvent, deleteEvent } = useEventActions(event);
+  const [andLater, setAndLater] = useState(false);
+  const { saveEvent, deleteEvent } = useEventActions(event, andLater);
   const title = t('schedule.editor.editTitle');
   if (!event) return <UnloadedEditor title={title} query={query} />;
 
@@ -71,16 +77,24 @@ const ExistingEventEditor = ({ navigation, eventId }) => {
       onSuccess={() => navigation.goBack()}
       onDelete={deleteEvent}
       onDeleted={() => navigation.popToTop()}
-    />
+    >
+      {event.laterCount > 0 && (
+        <SeriesScopeInput laterCount={event.laterCount} value={andLater} onChange={setAndLater} />
+      )}
+    </EventForm>
   );
 };
 
-/** Edits the event `route.params.eventId`, or creates one on `route.params.day` without it. */
+/** Edits `params.eventId`. Without it, creates an event on `day` or a copy of `sourceEventId`. */
 const EventEditorScreen = ({ navigation, route: { params } }) =>
   params?.eventId ? (
     <ExistingEventEditor navigation={navigation} eventId={params.eventId} />
   ) : (
-    <NewEventEditor navigation={navigation} day={params?.day} />
+    <NewEventEditor
+      navigation={navigation}
+      day={params?.day}
+      sourceEventId={params?.sourceEventId}
+    />
   );
 
 export default EventEditorScreen;

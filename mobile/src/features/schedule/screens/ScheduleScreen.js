@@ -8,6 +8,7 @@ import Screen from '../../../components/Screen';
 import SegmentedControl from '../../../components/SegmentedControl';
 import { spacing } from '../../../theme/tokens';
 import { useToday } from '../../../utils/useClock';
+import PinnedAnnouncements from '../../announcements/components/PinnedAnnouncements';
 import EmailOffer from '../../notifications/components/EmailOffer';
 import CalendarChips from '../calendar/CalendarChips';
 import DaySheet from '../calendar/DaySheet';
@@ -16,6 +17,7 @@ import ListView from '../calendar/ListView';
 import MonthView from '../calendar/MonthView';
 import PeriodHeader from '../calendar/PeriodHeader';
 import { shiftPeriod } from '../calendar/periods';
+import ScheduleMenu from '../calendar/ScheduleMenu';
 import { useSwipe } from '../calendar/SwipeArea';
 import WeekView from '../calendar/WeekView';
 import RefusedAnswerNotice from '../components/RefusedAnswerNotice';
@@ -33,6 +35,7 @@ const ScheduleScreen = ({ navigation, route }) => {
   const { height, fontScale } = useWindowDimensions();
   const { view, hiddenCalendarIds, isGridExpanded } = useSelector(selectScheduleSettings);
   const [openDay, setOpenDay] = useState(null);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const today = useToday();
   const day = route.params?.day ?? today;
   const query = useMonthEvents(day);
@@ -53,6 +56,7 @@ const ScheduleScreen = ({ navigation, route }) => {
   return (
     <Screen>
       <PeriodHeader {...period} view={view} onShift={swipe.slidePeriod} onSelectDay={selectDay} />
+      <PinnedAnnouncements />
       <View style={styles.views}>
         <SegmentedControl
           label={t('calendar.view')}
@@ -67,15 +71,19 @@ const ScheduleScreen = ({ navigation, route }) => {
       <View style={styles.filters}>
         <CalendarChips />
         {view === 'list' && (
-          <View style={styles.gridToggle}>
-            <IconButton
-              icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-              size={36}
-              label={isExpanded ? t('calendar.collapseGrid') : t('calendar.expandGrid')}
-              onPress={() => dispatch(gridExpansionChanged(!isExpanded))}
-            />
-          </View>
+          <IconButton
+            icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+            size={36}
+            label={isExpanded ? t('calendar.collapseGrid') : t('calendar.expandGrid')}
+            onPress={() => dispatch(gridExpansionChanged(!isExpanded))}
+          />
         )}
+        <IconButton
+          icon="dots-horizontal"
+          size={36}
+          label={t('calendar.menu.title')}
+          onPress={() => setIsMenuOpen(true)}
+        />
       </View>
       {!openDay && <RefusedAnswerNotice />}
       <EmailOffer />
@@ -93,6 +101,9 @@ const ScheduleScreen = ({ navigation, route }) => {
         label={t('schedule.editor.newTitle')}
         onPress={() => navigation.navigate('EventEditor', { day })}
       />
+      {isMenuOpen && (
+        <ScheduleMenu day={day} events={query.data ?? []} onClose={() => setIsMenuOpen(false)} />
+      )}
       {openDay && (
         <DaySheet
           query={query}
@@ -108,8 +119,7 @@ const ScheduleScreen = ({ navigation, route }) => {
 
 const styles = StyleSheet.create({
   views: { paddingHorizontal: spacing.lg },
-  filters: { flexDirection: 'row', paddingVertical: spacing.xs },
-  gridToggle: { paddingRight: spacing.md },
+  filters: { flexDirection: 'row', paddingVertical: spacing.xs, paddingRight: spacing.md },
   body: { flex: 1, overflow: 'hidden' },
 });
 
