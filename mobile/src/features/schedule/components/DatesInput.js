@@ -1,16 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
+import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
-import ListRow from '../../../components/ListRow';
+import Row from '../../../components/Row';
 import { useFormat } from '../../../i18n/useFormat';
 import DatesSheet from './DatesSheet';
 
 /** `value` is the days of a new event, in ascending order. It is never empty. */
 const DatesInput = ({ calendarId, value: days, onChange }) => {
   const { t } = useTranslation();
-  const { formatDay, joinParts } = useFormat();
+  const { formatDay } = useFormat();
   const [isOpen, setIsOpen] = useState(false);
   const openSheet = () => setIsOpen(true);
 
@@ -31,11 +33,17 @@ const DatesInput = ({ calendarId, value: days, onChange }) => {
         />
       ) : (
         <Card highlighted onPress={openSheet}>
-          <ListRow
-            title={t('schedule.series.dateCount', { count: days.length })}
-            subtitle={joinParts(...days.map((day) => formatDay(day)))}
-            trailing={<Icon name="pencil" size={20} color="accentText" />}
-          />
+          <Row spread>
+            <AppText variant="strong">
+              {t('schedule.series.dateCount', { count: days.length })}
+            </AppText>
+            <Icon name="pencil" size={20} color="accentText" />
+          </Row>
+          <Row wrap gap="xs">
+            {days.map((day) => (
+              <Badge key={day} tone="text" label={formatDay(day, 'weekdayMonthDay')} />
+            ))}
+          </Row>
         </Card>
       )}
       {isOpen && <DatesSheet calendarId={calendarId} initialDays={days} onClose={closeSheet} />}
