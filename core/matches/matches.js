@@ -2,7 +2,7 @@ import { assertNotStale, commonErrors } from '../common/errors.js';
 import { validateInput } from '../common/validation.js';
 import { getNextUpdatedAt } from '../fees/expenses.js';
 import { isAdmin } from '../teams/roles.js';
-import { isGuest, listPlayers, SIDE_FIELDS } from './players.js';
+import { getPlayerKey, isGuest, listPlayers, SIDE_FIELDS } from './players.js';
 import { matchValuesSchema } from './schemas.js';
 
 /** Takes a match that the caller can see. `role` is the caller's role in its team. */
@@ -16,6 +16,8 @@ export const buildMatch = (input, { userId, now }) => ({
   updatedAt: now.toISOString(),
 });
 
+const getLineUpKey = (match) => JSON.stringify(listPlayers(match).map(getPlayerKey));
+
 /** Returns `match` after a PATCH, validated as a whole. */
 export const applyMatchChanges = (match, changes, now) => {
   assertNotStale(match, changes);
@@ -23,6 +25,9 @@ export const applyMatchChanges = (match, changes, now) => {
     throw commonErrors.invalidInput({ fields: { teamId: { code: 'teamImmutable' } } });
   }
   const values = validateInput(matchValuesSchema, { ...match, ...changes });
+  if (match.leagueId && getLineUpKey(values) !== getLineUpKey(match)) {
+    throw commonErrors.invalidInput({ fields: { sideA: { code: 'lineUpImmutable' } } });
+  }
   return { ...match, ...values, updatedAt: getNextUpdatedAt(match, now) };
 };
 

@@ -1,3 +1,4 @@
+import { calculateRatings } from './ratings.js';
 import {
   analyzeResults,
   getSampleSize,
@@ -7,6 +8,7 @@ import {
   sumResults,
 } from './splits.js';
 
+export const RANKING_ORDERS = ['winRate', 'rating'];
 const MAX_PAIR_COUNT = 5;
 
 const compareTotals = (left, right) =>
@@ -15,19 +17,31 @@ const compareTotals = (left, right) =>
 const compareLargeSamplesFirst = (left, right) =>
   hasEnoughSamples(right) - hasEnoughSamples(left) || compareTotals(left, right);
 
-/** Level players share a rank and keep the order of `playersById`. The next rank skips. */
-const rankPlayers = (results, playersById, minMatches) => {
-  const groups = groupResults(results, ({ userId }) => userId);
+/** Level rows share a rank and keep their order. The next rank skips. */
+const rankRows = (rows, compareRows) => {
+  const sortedRows = [...rows].sort(compareRows);
+  let rank = 1;
+  return sortedRows.map((row, index) => {
+    if (index > 0 && compareRows(sortedRows[index - 1], row) !== 0) rank = index + 1;
+    return { ...row, rank };
+  });
+};
+
+const rankByRating = (rows, outcomes) => {
+  const ratingsById = calculateRatings(outcomes);
+  const ratedRows = rows
+    .filter(({ userId }) => ratingsById.has(userId))
+    .map((row) => ({ ...row, rating: ratingsById.get(row.userId) }));
+  return rankRows(ratedRows, (left, right) => right.rating - left.rating);
+};
+
+const rankPlayers = (results, playersById, { minMatches, order }) => {
+  const groups = groupResults(results.players, ({ userId }) => userId);
   const resultsById = new Map(groups.map((group) => [group[0].userId, group]));
   const rows = Array.from(playersById.values())
     .map((player) => ({ ...player, ...sumResults(resultsById.get(player.userId) ?? []) }))
-    .filter((row) => getSampleSize(row) >= minMatches)
-    .sort(compareTotals);
-  let rank = 1;
-  return rows.map((row, index) => {
-    if (index > 0 && compareTotals(rows[index - 1], row) !== 0) rank = index + 1;
-    return { ...row, rank };
-  });
+    .filter((row) => getSampleSize(row) >= minMatches);
+  return order === 'rating' ? rankByRating(rows, results.outcomes) : rankRows(rows, compareTotals);
 };
 
 // A match between two players of one style says nothing about that style.
@@ -57,13 +71,14 @@ const rankPairs = (results, playersById) =>
 /**
  * Builds a team's rankings for its active `members`. `results.players` holds every result in the
  * period, and `results.outsiders`, `.styles` and `.pairs` hold those of that `breakdown`.
+ * The order "rating" also needs `results.outcomes`, from the first match to the period's end.
  */
-export const buildRankings = (members, results, minMatches) => {
+export const buildRankings = (members, results, query) => {
   const playersById = new Map(
     members.map(({ userId, displayName, photoUrl }) => [userId, { userId, displayName, photoUrl }]),
   );
   return {
-    items: rankPlayers(results.players, playersById, minMatches),
+    items: rankPlayers(results, playersById, query),
     next: null,
     outsiders: analyzeResults(results.outsiders),
     styles: rankStyles(results.styles),

@@ -15,6 +15,7 @@ import {
 import { displayName, PLAY_STYLES } from '../profile/schemas.js';
 import { getGameError, getMatchWinner, MAX_GAME_COUNT, MAX_POINTS } from './games.js';
 import { MATCH_FORMATS, removeDuplicatePlayers, SIDE_SIZES } from './players.js';
+import { RANKING_ORDERS } from './rankings.js';
 
 const MAX_MIN_MATCHES = 10_000;
 
@@ -30,7 +31,7 @@ const gameSchema = record({ a: points(), b: points() }).test({
   },
 });
 
-const playerSchema = record({
+export const playerSchema = record({
   userId: id().nullable().default(null),
   guestName: displayName().nullable().default(null),
   playStyle: playStyle(),
@@ -97,5 +98,6 @@ export const matchSortKeySchema = record({
 export const rankingQuerySchema = record({
   ...periodFields,
   format: oneOf(MATCH_FORMATS),
+  order: oneOf(RANKING_ORDERS).default('winRate'),
   minMatches: queryInteger(1, MAX_MIN_MATCHES).default(1),
 });

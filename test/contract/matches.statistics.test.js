@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { buildMatchInput, CHOPPER, createMatchClub, parseGames } from '../support/matches.js';
-import { PRACTICE } from '../support/practices.js';
+import { createClubWithPractice, PRACTICE } from '../support/practices.js';
 import { testContract, testParity } from './testContract.js';
 
 const createSeason = async (backend) => {
@@ -121,3 +121,17 @@ testContract(
     assert.deepEqual(practice.at(-1), { month: '2027-01-01', minutes: 150 });
   },
 );
+
+testContract('a cancelled practice adds no practice hours', async (backend) => {
+  const { admin, eventPath, getAnswerPath } = await createClubWithPractice(backend, {
+    start: '2027-01-05T19:00:00+09:00',
+    end: '2027-01-05T21:00:00+09:00',
+    isPractice: true,
+  });
+  await admin.put(getAnswerPath(admin), { answer: 'yes' });
+  const getMinutes = async () =>
+    (await admin.get(`/players/${admin.id}/record`)).practice.at(-1).minutes;
+  assert.equal(await getMinutes(), 120);
+  await admin.put(`${eventPath}/cancellation`, {});
+  assert.equal(await getMinutes(), 0);
+});

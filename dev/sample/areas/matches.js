@@ -21,7 +21,7 @@ const GUESTS = [
   { guestName: '藤田 修', playStyle: 'shakehand_attack', gameWinPercent: 55 },
 ];
 
-const simulateGames = (seed, gameWinPercent) => {
+export const simulateGames = (seed, gameWinPercent) => {
   const games = [];
   while (!Object.values(countGamesWon(games)).includes(GAMES_TO_WIN)) {
     const loser = pickOption(LOSER_POINTS, `points ${seed} ${games.length}`);
@@ -45,6 +45,12 @@ const pickDistinctOptions = (options, count, seed) => {
   return picked;
 };
 
+export const findAfternoonEvent = async (context, userId, { teamId, date }) => {
+  const range = { from: toJapanInstant(date, '15:00'), to: toJapanInstant(date, '16:00') };
+  const { items: events } = await listEvents(context, userId, range);
+  return events.find((event) => event.teamId === teamId);
+};
+
 /** A player is a login or a guest. The first player of `sideA` records the match. */
 const planMatch = (sample, { team, date, sideA, sideB, gameWinPercent = 50 }) => {
   const { context, timeline, userIds, teams } = sample;
@@ -52,11 +58,10 @@ const planMatch = (sample, { team, date, sideA, sideB, gameWinPercent = 50 }) =>
   timeline.addAction(date, '16:00', async () => {
     const recorderId = userIds[sideA[0]];
     const teamId = team ? teams[team.key].id : null;
-    const range = { from: toJapanInstant(date, '15:00'), to: toJapanInstant(date, '16:00') };
-    const { items: events } = await listEvents(context, recorderId, range);
+    const event = await findAfternoonEvent(context, recorderId, { teamId, date });
     const input = validateInput(newMatchSchema, {
       teamId,
-      eventId: events.find((event) => event.teamId === teamId)?.id,
+      eventId: event?.id,
       date,
       format: sideA.length === 1 ? 'singles' : 'doubles',
       sideA: sideA.map(toPlayer),

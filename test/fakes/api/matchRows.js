@@ -2,7 +2,7 @@
 import { findRole } from './memberships.js';
 import { listRows } from './store.js';
 
-const serializePlayer = (store, { userId, guestName, playStyle }) => {
+export const serializePlayer = (store, { userId, guestName, playStyle }) => {
   if (!userId) return { userId, guestName, displayName: guestName, photoUrl: null, playStyle };
   const user = store.users.get(userId);
   const { displayName, photoUrl } = user;
@@ -17,6 +17,7 @@ const toMatchRow = (store, userId, match) => {
     teamName: store.teams.get(match.teamId)?.name ?? null,
     eventId: event?.id ?? null,
     eventTitle: event?.title ?? null,
+    leagueId: match.leagueId ?? null,
     recordedByName: store.users.get(match.recordedBy).displayName,
     sideA: match.sideA.map((player) => serializePlayer(store, player)),
     sideB: match.sideB.map((player) => serializePlayer(store, player)),

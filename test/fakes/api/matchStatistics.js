@@ -3,6 +3,7 @@ import { requireFound } from '@takkyu/core/common/errors.js';
 import { isDayInRange } from '@takkyu/core/common/periods.js';
 import { OPPOSITE_SIDES, SIDE_FIELDS } from '@takkyu/core/matches/players.js';
 import { buildRankings } from '@takkyu/core/matches/rankings.js';
+import { listRatingTrends } from '@takkyu/core/matches/ratings.js';
 import * as records from '@takkyu/core/matches/records.js';
 import { listPlayerResults } from '@takkyu/core/matches/results.js';
 import { isMember } from '@takkyu/core/teams/roles.js';
@@ -11,6 +12,14 @@ import { listVisibleMatches } from './matchRows.js';
 import { findRole, listMembers, listTeams, requireTeam } from './memberships.js';
 import { listRows } from './store.js';
 import { zone } from './zone.js';
+
+const listRatedOutcomes = (store, teamId, to) =>
+  listRows(store.matches)
+    .filter((match) => match.teamId === teamId && isDayInRange(match.date, { to }))
+    .sort((left, right) => left.date.localeCompare(right.date) || left.seq - right.seq)
+    .flatMap(listPlayerResults)
+    .filter(({ breakdown, wins }) => breakdown === 'styles' && wins === 1)
+    .map(({ date, userId, opponentId }) => ({ date, winnerId: userId, loserId: opponentId }));
 
 export const getRankings = ({ store }, { userId, params, query }) => {
   requireTeam(store, userId, params.id, isMember);
@@ -31,8 +40,9 @@ export const getRankings = ({ store }, { userId, params, query }) => {
       outsiders: filterResults('outsiders'),
       styles: filterResults('styles'),
       pairs: filterResults('pairs'),
+      outcomes: listRatedOutcomes(store, params.id, query.to),
     },
-    query.minMatches,
+    query,
   );
 };
 
@@ -40,7 +50,9 @@ const listPractices = ({ store, clock }, userId) => {
   const calendarIds = listCalendars(store, userId).map(({ id }) => id);
   return listRows(store.events)
     .filter(({ calendarId, isPractice }) => isPractice && calendarIds.includes(calendarId))
-    .filter(({ allDay, end }) => !allDay && Date.parse(end) <= clock.now())
+    .filter(
+      ({ allDay, cancelledAt, end }) => !allDay && !cancelledAt && Date.parse(end) <= clock.now(),
+    )
     .map(({ id }) => getEventDetail(store, userId, id))
     .filter(({ teamId, myAnswer }) => !teamId || myAnswer === 'yes')
     .map(({ start, end }) => ({
@@ -67,9 +79,15 @@ export const getRecord = (context, { userId, params: { id: playerId }, query }) 
     .filter(({ teamId }) => (teamId ? scope.teamIds.includes(teamId) : scope.ownerId))
     .flatMap(listResultsWithOpponents)
     .filter((result) => result.userId === playerId);
+  const ratedTeams = scope.teamIds.map((teamId) => ({
+    teamId,
+    teamName: store.teams.get(teamId).name,
+    outcomes: listRatedOutcomes(store, teamId),
+  }));
   return {
     player: { userId: playerId, displayName, photoUrl, playStyle },
     ...records.buildRecord(results, months),
+    ratings: listRatingTrends(ratedTeams, playerId),
     practice: scope.ownerId && records.sumPracticeByMonth(listPractices(context, userId), months),
   };
 };

@@ -69,7 +69,7 @@ const saveMatch = (context, userId, match, stored) => {
   notifyMatchChange(context, match);
 };
 
-const createMatch = (context, { userId, body }) => {
+export const createMatch = (context, { userId, body }) => {
   const { store, clock } = context;
   const matchId = createOnce(store, body.id, (id) => {
     if (body.teamId) requireTeam(store, userId, body.teamId, isMember);

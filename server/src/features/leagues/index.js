@@ -1,1 +1,3 @@
-export const leagues = { routes: () => {} };
+import { routes } from './routes.js';
+
+export const leagues = { routes };

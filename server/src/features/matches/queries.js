@@ -24,6 +24,7 @@ const selectVisibleMatches = (userId, matchRows) => sql`
     m.recorded_by AS "recordedBy", m.updated_at AS "updatedAt", caller.role,
     (SELECT name FROM teams WHERE id = m.team_id) AS "teamName",
     (SELECT title FROM events WHERE id = m.event_id) AS "eventTitle",
+    (SELECT league_id FROM league_results WHERE match_id = m.id) AS "leagueId",
     (SELECT display_name FROM users WHERE id = m.recorded_by) AS "recordedByName",
     (${selectSide('A')}) AS "sideA", (${selectSide('B')}) AS "sideB"
   FROM (${matchRows}) m

@@ -1,5 +1,6 @@
 import { requireFound } from '@takkyu/core/common/errors.js';
 import { buildRankings } from '@takkyu/core/matches/rankings.js';
+import { listRatingTrends } from '@takkyu/core/matches/ratings.js';
 import {
   buildRecord,
   getRecordScope,
@@ -14,11 +15,12 @@ import * as queries from './statisticsQueries.js';
 
 export const getRankings = async ({ db }, userId, teamId, query) => {
   await requireRole(db, userId, teamId, isMember);
-  const [members, results] = await Promise.all([
+  const [members, results, [ratedTeam]] = await Promise.all([
     listMembers(db, teamId),
     queries.sumTeamResults(db, teamId, query),
+    query.order === 'rating' ? queries.listRatedOutcomes(db, [teamId], query.to) : [],
   ]);
-  return buildRankings(members, results, query.minMatches);
+  return buildRankings(members, { ...results, outcomes: ratedTeam?.outcomes ?? [] }, query);
 };
 
 export const getRecord = async ({ db, clock, settings }, userId, playerId, { teamId }) => {
@@ -27,13 +29,15 @@ export const getRecord = async ({ db, clock, settings }, userId, playerId, { tea
   const now = clock.now();
   const timeZone = settings.TIME_ZONE;
   const months = listRecordMonths(toZonedDay(now, timeZone));
-  const [results, practices] = await Promise.all([
+  const [results, ratedTeams, practices] = await Promise.all([
     queries.listResults(db, playerId, scope),
+    queries.listRatedOutcomes(db, scope.teamIds),
     scope.ownerId && queries.listPractices(db, userId, { firstDay: months[0], now, timeZone }),
   ]);
   return {
     player,
     ...buildRecord(results, months),
+    ratings: listRatingTrends(ratedTeams, playerId),
     practice: practices && sumPracticeByMonth(practices, months),
   };
 };

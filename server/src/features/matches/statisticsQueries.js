@@ -37,6 +37,18 @@ export const sumTeamResults = (db, teamId, { from, to, format }) => {
       ${selectJsonList(styles)} AS styles, ${selectJsonList(pairs)} AS pairs`);
 };
 
+/** Resolves to `{teamId, teamName, outcomes}` for each of `teamIds`, up to the day `to` if given. */
+export const listRatedOutcomes = (db, teamIds, to) =>
+  db.queryRows(sql`
+    SELECT t.id AS "teamId", t.name AS "teamName", array_to_json(ARRAY(
+      SELECT json_build_object('date', p.date, 'winnerId', p.user_id, 'loserId', p.opponent_id)
+      FROM match_players p JOIN matches m ON m.id = p.match_id AND m.team_id = t.id
+      WHERE p.team_id = t.id AND p.breakdown = 'styles' AND p.wins = 1
+        AND p.date <= ${to ?? 'infinity'}
+      ORDER BY m.date, m.seq
+    )) AS outcomes
+    FROM teams t WHERE t.id = ANY(${teamIds}) ORDER BY t.name, t.id`);
+
 /** Resolves to the player, with the `sharedTeamIds` in which both they and `userId` are active. */
 export const findPlayer = (db, userId, playerId) =>
   db.queryRow(sql`
@@ -71,6 +83,7 @@ export const listPractices = (db, userId, { firstDay, now, timeZone }) =>
     FROM (${selectCalendars(userId)}) c
     JOIN events e ON e.calendar_id = c.id
     LEFT JOIN attendance a ON a.event_id = e.id AND a.user_id = ${userId}
-    WHERE e.is_practice AND e.start_date IS NULL AND e.ends_at <= ${now}
+    WHERE e.is_practice AND e.cancelled_at IS NULL AND e.start_date IS NULL
+      AND e.ends_at <= ${now}
       AND e.starts_at >= ${firstDay}::timestamp AT TIME ZONE ${timeZone}
       AND (c.team_id IS NULL OR (e.attendance_enabled AND a.answer = 'yes'))`);

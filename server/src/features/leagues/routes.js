@@ -1,0 +1,54 @@
+import { ids } from '@takkyu/core/common/fields.js';
+import * as schemas from '@takkyu/core/leagues/schemas.js';
+import * as service from './service.js';
+
+const idParams = ids('id');
+
+export const routes = (app, context) => {
+  app.get('/leagues', { schema: { querystring: schemas.leagueQuerySchema } }, ({ userId, query }) =>
+    service.listLeagues(context, userId, query),
+  );
+
+  app.post(
+    '/leagues',
+    { schema: { body: schemas.newLeaguesSchema } },
+    async ({ userId, body }, reply) =>
+      reply.code(201).send(await service.createLeagues(context, userId, body)),
+  );
+
+  app.get('/leagues/:id', { schema: { params: idParams } }, ({ userId, params }) =>
+    service.getLeague(context, userId, params.id),
+  );
+
+  app.delete(
+    '/leagues/:id',
+    { schema: { params: idParams } },
+    async ({ userId, params }, reply) => {
+      await service.deleteLeague(context, userId, params.id);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/leagues/:id/matches',
+    { schema: { params: idParams, body: schemas.newLeagueMatchSchema } },
+    async ({ userId, params, body }, reply) =>
+      reply.code(201).send(await service.createLeagueMatch(context, userId, params.id, body)),
+  );
+
+  app.post(
+    '/leagues/:id/forfeits',
+    { schema: { params: idParams, body: schemas.newForfeitSchema } },
+    async ({ userId, params, body }, reply) =>
+      reply.code(201).send(await service.createForfeit(context, userId, params.id, body)),
+  );
+
+  app.delete(
+    '/leagues/:id/forfeits/:forfeitId',
+    { schema: { params: ids('id', 'forfeitId') } },
+    async ({ userId, params }, reply) => {
+      await service.deleteForfeit(context, userId, params.id, params.forfeitId);
+      return reply.code(204).send();
+    },
+  );
+};
