@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@notifee',
   '@reduxjs',
+  '@sayem314',
   'react-redux',
   'immer',
   'uuid',

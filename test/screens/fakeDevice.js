@@ -8,6 +8,7 @@ const FakePicker = ({ onChange }) => <View testID="date-time-picker" onChange={o
 export const createFakeDevice = ({ token = null, locale = 'en-US', notificationPermission }) => {
   const openedLinks = createEmitter();
   let storedToken = token;
+  let isScreenKeptAwake = false;
   return {
     keychain: {
       getToken: async () => storedToken,
@@ -26,6 +27,13 @@ export const createFakeDevice = ({ token = null, locale = 'en-US', notificationP
     pushGateway: createFakePushGateway(notificationPermission),
     getLocale: () => locale,
     setAppearance: jest.fn(),
+    keepScreenAwake: () => {
+      isScreenKeptAwake = true;
+      return () => {
+        isScreenKeptAwake = false;
+      };
+    },
+    isScreenKeptAwake: () => isScreenKeptAwake,
     links: {
       getInitialUrl: async () => null,
       subscribe: openedLinks.subscribe,

@@ -29,6 +29,14 @@ const shareFile = async ({ fileName, mimeType, text }) => {
   URL.revokeObjectURL(link.href);
 };
 
+const keepScreenAwake = () => {
+  // The browser refuses the lock in a hidden tab or on a low battery.
+  const lockRequest = navigator.wakeLock.request('screen').catch(() => null);
+  return () => {
+    lockRequest.then((lock) => lock?.release());
+  };
+};
+
 /** The browser's implementation of the interface in mobile/src/device. */
 export const createBrowserDevice = ({ phoneName, initialUrl, notificationPermission }) => ({
   keychain: createKeychain(`${phoneName}/token`),
@@ -42,5 +50,6 @@ export const createBrowserDevice = ({ phoneName, initialUrl, notificationPermiss
   setAppearance: (appearance) => {
     document.body.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
   },
+  keepScreenAwake,
   links: { getInitialUrl: async () => initialUrl, subscribe: () => () => {} },
 });

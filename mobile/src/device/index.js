@@ -1,6 +1,7 @@
 import { setAppearance } from './appearance';
 import { reportError } from './crashReporting';
 import { getDateTimePicker } from './dateTimePicker';
+import { keepScreenAwake } from './keepAwake';
 import { createKeychain } from './keychain';
 import { links } from './links';
 import { getLocale } from './locale';
@@ -19,5 +20,6 @@ export const createPhoneDevice = ({ storage }) => ({
   reportError,
   getLocale,
   setAppearance,
+  keepScreenAwake,
   links,
 });

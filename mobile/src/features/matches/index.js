@@ -1,6 +1,7 @@
 import { matchesSlice } from './matchesSlice';
 import { startMatchesCache } from './offlineCache';
 import { createMatchSender } from './queuedMatches';
+import { scoredMatchSlice } from './scoredMatchSlice';
 import MatchDetailScreen from './screens/MatchDetailScreen';
 import MatchEditorScreen from './screens/MatchEditorScreen';
 import MatchesScreen from './screens/MatchesScreen';
@@ -22,7 +23,7 @@ export const matches = {
     Rankings: RankingsScreen,
     TeamAnalysis: TeamAnalysisScreen,
   },
-  slices: [matchesSlice],
+  slices: [matchesSlice, scoredMatchSlice],
   createSenders: (context) => ({ match: createMatchSender(context) }),
   startService: startMatchesCache,
 };

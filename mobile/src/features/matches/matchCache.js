@@ -1,10 +1,12 @@
-/** A match is cached in the paginated list of its team, and by itself once opened. */
+/** A match is cached in the paginated list of its team, by itself once opened, and in its league. */
 
 const LISTS_QUERY_KEY = ['matches'];
 
 export const getListQueryKey = (teamId) => [...LISTS_QUERY_KEY, teamId];
 
 export const getMatchQueryKey = (matchId) => ['match', matchId];
+
+export const getLeagueQueryKey = (leagueId) => ['league', leagueId];
 
 export const joinPages = ({ pages }) => pages.flatMap((page) => page.items);
 
@@ -35,6 +37,17 @@ export const addListedMatch = (queryClient, match) => {
     pageIndex === 0 ? [match, ...items].sort(compareNewestFirst) : items,
   );
 };
+
+export const addLeagueResult = (
+  queryClient,
+  { id, leagueId, games, recordedBy },
+  { indexA, indexB },
+) =>
+  queryClient.setQueryData(getLeagueQueryKey(leagueId), (league) => {
+    if (!league) return league;
+    const otherResults = league.results.filter((result) => result.id !== id);
+    return { ...league, results: [...otherResults, { id, indexA, indexB, games, recordedBy }] };
+  });
 
 export const replaceCachedMatch = (queryClient, match) => {
   queryClient.setQueryData(getMatchQueryKey(match.id), match);

@@ -134,3 +134,14 @@ test('a refused match can be discarded', async () => {
   await pressButton('Delete');
   expect(await screen.findByText('No matches yet')).toBeOnTheScreen();
 });
+
+test('closing the guest form asks before dropping its text', async () => {
+  await openEditor();
+  await pressButton('Side B, player 1: Choose player');
+  await pressButton('Add a guest');
+  await fillField('Guest’s name', 'Jun Hara');
+  await pressButton('Close');
+  await pressButton('Keep editing');
+  await pressButton('Done');
+  expect(await screen.findByLabelText('Side B, player 1: Jun Hara')).toBeOnTheScreen();
+});

@@ -50,7 +50,7 @@ export const useRecentPlayers = (teamId) => {
   });
 };
 
-/** `filter` is `{from?, to?, format?, minMatches}`. */
+/** `filter` is `{from?, to?, format?, order?, minMatches?}`. */
 export const useRankings = (teamId, filter) => {
   const api = useApi();
   return useQuery({

@@ -1,16 +1,24 @@
 import { notifyManager } from '@tanstack/react-query';
-import { createMatch } from '../../api/matches';
+import { createLeagueMatch } from '../../api/leagues';
+import { createMatch, updateMatch } from '../../api/matches';
 import { useOutboxItems } from '../../services/context';
 import { invalidateAffectedQueries } from '../../services/invalidation';
-import { addListedMatch } from './matchCache';
+import { addLeagueResult, addListedMatch } from './matchCache';
+
+const sendMatch = async (api, payload) => {
+  const match = await (payload.leagueId ? createLeagueMatch : createMatch)(api, payload);
+  // The version before the edit may have reached the server, which then ignores a second create.
+  return payload.isEdited ? updateMatch(api, payload) : match;
+};
 
 /** The outbox sender of a new match with its `id`. Its players also carry a `displayName`. */
 export const createMatchSender = ({ api, queryClient }) => ({
   getKey: ({ id }) => id,
   getGroupKey: ({ teamId }) => teamId ?? 'personal',
   send: async (payload) => {
-    const match = await createMatch(api, payload);
+    const match = await sendMatch(api, payload);
     addListedMatch(queryClient, match);
+    if (match.leagueId) addLeagueResult(queryClient, match, payload);
     invalidateAffectedQueries(queryClient, [{ area: 'matches', id: match.id }]);
     // Observers must get the stored match before the pending one is removed, or its card flickers.
     await new Promise((resolve) => notifyManager.schedule(resolve));

@@ -45,7 +45,11 @@ export const useMatchActions = (match) => {
   };
 
   const discardQueuedMatch = async () => {
-    if (await confirmRemoval()) await outbox.discardItem(match.outboxItem).catch(showError);
+    if (!(await confirmRemoval())) return;
+    // A pending match may have been sent while the dialog was open.
+    const outboxItem = outbox.findItem('match', match.id);
+    const removal = outboxItem ? outbox.discardItem(outboxItem) : deleteMutation.mutateAsync(match);
+    await removal.catch(showError);
   };
 
   return { saveChanges, deleteMatch, discardQueuedMatch, isDeleting: deleteMutation.isPending };

@@ -16,6 +16,9 @@ export const getWinPercent = (totals) =>
 export const formatWinRate = (totals) =>
   getWinPercent(totals) === null ? NO_VALUE : `${getWinPercent(totals)}%`;
 
+/** The figure that a ranking `row` is ordered by. It has a `rating` only in that order. */
+export const formatRankFigure = (row) => String(row.rating ?? formatWinRate(row));
+
 export const formatDifference = (difference) => {
   if (difference === 0) return '±0';
   return difference > 0 ? `+${difference}` : `−${-difference}`;
@@ -35,6 +38,8 @@ export const useMatchLabels = () => {
     formatName,
     formatPlayers,
     formatSide: (match, side) => formatPlayers(match[SIDE_FIELDS[side]]),
+    formatLineUp: ({ sideA, sideB }) =>
+      t('matches.lineUp', { a: formatPlayers(sideA), b: formatPlayers(sideB) }),
     formatWinsAndLosses: ({ wins, losses }) => t('records.winsAndLosses', { wins, losses }),
     formatHours: (minutes) => t('records.hours', { hours: toHours(minutes) }),
     formatSplitName: ({ key }) =>

@@ -1,1 +1,6 @@
-export const scoreboard = {};
+import ScoreboardScreen from './screens/ScoreboardScreen';
+import ScoreboardSetupScreen from './screens/ScoreboardSetupScreen';
+
+export const scoreboard = {
+  screens: { Scoreboard: ScoreboardScreen, ScoreboardSetup: ScoreboardSetupScreen },
+};

@@ -12,6 +12,8 @@ export default {
   refused: 'Not saved',
   guest: 'Guest',
   pairSeparator: ' & ',
+  lineUp: '{{a}} vs {{b}}',
+  keepOutsideLeague: 'Keep as extra match',
   recordedBy: 'Recorded by {{name}}',
   personalHint: 'Only you can see this match.',
   offline: 'Offline. New matches send when you’re back.',
@@ -70,6 +72,7 @@ export default {
     playerRepeated: 'A player can appear only once in a match.',
     playerNotMember: 'A player is no longer in this team. Enter them as a guest.',
     eventUnavailable: 'That event is no longer available. Choose another, or no event.',
+    lineUpImmutable: 'The players of a round robin match cannot be changed.',
     teamImmutable: 'A match stays in the team where it was recorded.',
   },
 };

@@ -5,6 +5,10 @@ export default {
   openMatches: 'Go to Matches',
   matchCount: 'Matches',
   winRate: 'Win rate',
+  rating: 'Rating',
+  ratingChange: '{{change}} since {{day}}',
+  ratingHint:
+    'From singles between members. Everyone starts at {{rating}}, and beating a stronger player gains more.',
   gameDifference: 'Game difference',
   winsAndLosses: '{{wins}} W · {{losses}} L',
   matchesWon_one: 'Won {{wins}} of {{count}} match',
@@ -40,6 +44,8 @@ export default {
   rankings: {
     title: 'Team rankings',
     link: 'Rankings',
+    order: 'Order',
+    orders: { winRate: 'By win rate', rating: 'By rating' },
     allFormats: 'All formats',
     minMatches: 'Minimum matches',
     atLeast: '{{min}}+ matches',
@@ -48,7 +54,7 @@ export default {
     games_one: '{{difference}} game',
     games_other: '{{difference}} games',
     share: 'Share rankings',
-    shareLine: '{{rank}}. {{name}} {{winRate}} ({{record}})',
+    shareLine: '{{rank}}. {{name}} {{figure}} ({{record}})',
     emptyTitle: 'Nobody to rank',
     emptyMessage: 'Record a team match, or choose another period or filter.',
   },

@@ -1,1 +1,25 @@
-export default {};
+export default {
+  title: 'Scoreboard',
+  start: 'Start match',
+  resume: 'Resume scoring',
+  matchLength: 'Best of',
+  bestOf: 'Best of {{bestOf}}',
+  gamesToWin_one: 'One game decides',
+  gamesToWin_other: 'First to {{count}} games',
+  firstServer: 'First server',
+  firstReceiver: 'First receiver',
+  serve: 'Serve',
+  receive: 'Receive',
+  half: '{{name}}, points {{points}}, games {{gamesWon}}',
+  hint: 'Tap the side that won the point',
+  undo: 'Undo',
+  swapEnds: 'Swap left and right',
+  announcements: { changeEnds: 'Change ends', gamePoint: 'Game point', matchPoint: 'Match point' },
+  winner: 'Winner: {{name}}',
+  save: 'Save match',
+  discard: {
+    action: 'Discard match',
+    title: 'Discard the match on the scoreboard?',
+    message: 'The score of {{lineUp}} has not been saved.',
+  },
+};

@@ -12,6 +12,8 @@ export default {
   refused: '未登録',
   guest: 'ゲスト',
   pairSeparator: '・',
+  lineUp: '{{a}} 対 {{b}}',
+  keepOutsideLeague: '通常の試合にする',
   recordedBy: '記録：{{name}}',
   personalHint: 'この試合は自分だけに表示されます。',
   offline: 'オフラインです。記録は接続後に送信します。',
@@ -70,6 +72,7 @@ export default {
     playerRepeated: '同じ選手は1試合に1回だけ選べます。',
     playerNotMember: 'チームを抜けた選手がいます。ゲストとして入力してください。',
     eventUnavailable: 'この予定は選べなくなりました。別の予定か「予定なし」を選んでください。',
+    lineUpImmutable: 'リーグ戦の試合の選手は変更できません。',
     teamImmutable: '記録した試合のチームは変更できません。',
   },
 };

@@ -5,6 +5,10 @@ export default {
   openMatches: '試合一覧へ',
   matchCount: '試合数',
   winRate: '勝率',
+  rating: 'レーティング',
+  ratingChange: '{{day}}から {{change}}',
+  ratingHint:
+    'メンバーどうしのシングルスで計算します。{{rating}}から始まり、強い相手に勝つほど大きく上がります。',
   gameDifference: '得失ゲーム差',
   winsAndLosses: '{{wins}}勝{{losses}}敗',
   matchesWon_other: '{{count}}試合中{{wins}}勝',
@@ -34,6 +38,8 @@ export default {
   rankings: {
     title: 'チームランキング',
     link: 'ランキング',
+    order: '並び順',
+    orders: { winRate: '勝率順', rating: 'レーティング順' },
     allFormats: '全種目',
     minMatches: '最低試合数',
     atLeast: '{{min}}試合以上',
@@ -41,7 +47,7 @@ export default {
     topTen: '勝率トップ10（%）',
     games_other: 'ゲーム差{{difference}}',
     share: 'ランキングを共有',
-    shareLine: '{{rank}}位 {{name}} {{winRate}}（{{record}}）',
+    shareLine: '{{rank}}位 {{name}} {{figure}}（{{record}}）',
     emptyTitle: '対象の選手がいません',
     emptyMessage: 'チームの試合を記録するか、期間や条件を変えてください。',
   },

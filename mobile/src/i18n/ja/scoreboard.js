@@ -1,1 +1,28 @@
-export default {};
+export default {
+  title: '得点板',
+  start: '試合を始める',
+  resume: '試合の続きへ',
+  matchLength: 'ゲーム数',
+  bestOf: '{{bestOf}}ゲームマッチ',
+  gamesToWin_other: '{{count}}ゲーム先取',
+  firstServer: '最初のサーバー',
+  firstReceiver: '最初のレシーバー',
+  serve: 'サーブ',
+  receive: 'レシーブ',
+  half: '{{name}}、{{points}}点、{{gamesWon}}ゲーム',
+  hint: '得点した側をタップ',
+  undo: '1点戻す',
+  swapEnds: '左右を入れ替える',
+  announcements: {
+    changeEnds: 'チェンジエンド',
+    gamePoint: 'ゲームポイント',
+    matchPoint: 'マッチポイント',
+  },
+  winner: '{{name}}の勝ち',
+  save: '試合を保存',
+  discard: {
+    action: '試合を破棄',
+    title: '得点板の試合を破棄しますか？',
+    message: '「{{lineUp}}」の得点はまだ保存されていません。',
+  },
+};

@@ -10,24 +10,29 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useMatchActions } from '../useMatchActions';
 import MatchScore from './MatchScore';
 
-const RefusalActions = ({ match }) => {
+const QueuedMatchActions = ({ match }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatError, formatFieldError } = useFormat();
   const { discardQueuedMatch } = useMatchActions(match);
   const { error, payload } = match.outboxItem;
-  const [fieldError] = Object.values(error.fields ?? {});
+  const [fieldError] = Object.values(error?.fields ?? {});
+  // The league would refuse the match again, so it can only be kept outside the league.
+  const isRefusedByLeague = Boolean(error && payload.leagueId);
+  const draft = isRefusedByLeague ? { ...payload, leagueId: null } : payload;
   return (
     <>
-      <ErrorText message={fieldError ? formatFieldError(fieldError) : formatError(error)} />
+      {error && (
+        <ErrorText message={fieldError ? formatFieldError(fieldError) : formatError(error)} />
+      )}
       <Row>
         <Column fill>
           <Button
             small
             variant="secondary"
-            icon="pencil"
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('MatchEditor', { draft: payload })}
+            icon={isRefusedByLeague ? undefined : 'pencil'}
+            label={isRefusedByLeague ? t('matches.keepOutsideLeague') : t('common.edit')}
+            onPress={() => navigation.navigate('MatchEditor', { draft })}
           />
         </Column>
         <Column fill>
@@ -43,14 +48,14 @@ const RefusalActions = ({ match }) => {
   );
 };
 
-/** A stored match, which opens its detail, or a queued one from `useWithQueuedMatches`. */
+/** A stored match, which opens its detail, or a queued one with its `outboxItem`. */
 const MatchCard = ({ match }) => {
   const navigation = useNavigation();
   const openDetail = () => navigation.navigate('MatchDetail', { matchId: match.id });
   return (
     <Card onPress={match.outboxItem ? undefined : openDetail}>
       <MatchScore match={match} />
-      {match.outboxItem?.status === 'failed' && <RefusalActions match={match} />}
+      {match.outboxItem && <QueuedMatchActions match={match} />}
     </Card>
   );
 };

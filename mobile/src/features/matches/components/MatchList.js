@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
-import Column from '../../../components/Column';
 import EmptyState from '../../../components/EmptyState';
 import FloatingButton from '../../../components/FloatingButton';
 import QueryList from '../../../components/QueryList';
-import Row from '../../../components/Row';
-import { useAccount } from '../../../services/context';
 import { usePlayerOptions } from '../editor/usePlayerOptions';
 import { useMatches } from '../queries';
 import { useWithQueuedMatches } from '../queuedMatches';
 import MatchCard from './MatchCard';
+import MatchShortcuts from './MatchShortcuts';
 
 const SKELETON_HEIGHTS = [150, 150, 150];
 
@@ -20,7 +18,6 @@ const renderMatch = ({ item }) => <MatchCard match={item} />;
 const MatchList = ({ teamId }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { userId } = useAccount();
   const query = useMatches(teamId);
   const matches = useWithQueuedMatches(teamId, query.data);
   // Caches the editor's players, so that it can offer them offline.
@@ -36,30 +33,7 @@ const MatchList = ({ teamId }) => {
         renderItem={renderMatch}
         skeletonHeights={SKELETON_HEIGHTS}
         hasFloatingButton
-        ListHeaderComponent={
-          <Row>
-            {teamId && (
-              <Column fill>
-                <Button
-                  small
-                  variant="secondary"
-                  icon="podium"
-                  label={t('records.rankings.link')}
-                  onPress={() => navigation.navigate('Rankings', { teamId })}
-                />
-              </Column>
-            )}
-            <Column fill>
-              <Button
-                small
-                variant="secondary"
-                icon="chart-bar"
-                label={t('records.own')}
-                onPress={() => navigation.navigate('PlayerRecord', { userId })}
-              />
-            </Column>
-          </Row>
-        }
+        ListHeaderComponent={<MatchShortcuts teamId={teamId} />}
         emptyState={
           <EmptyState
             icon="table-tennis"

@@ -22,7 +22,7 @@ const DateAndEventInput = ({ form, values, onChange }) => {
   const [now] = useState(Date.now);
   const monthEvents = useMonthEvents(date).data ?? [];
   const [{ events }] = groupEventsByDay(
-    monthEvents.filter((event) => event.teamId === teamId),
+    monthEvents.filter((event) => event.teamId === teamId && !event.cancelledAt),
     [date],
   );
   const defaultEvent = findDefaultEvent(events, now);

@@ -1,7 +1,5 @@
-import { MATCH_FORMATS } from '@takkyu/core/matches/players.js';
 import { newMatchSchema } from '@takkyu/core/matches/schemas.js';
 import { useRef, useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import Button from '../../../components/Button';
@@ -9,17 +7,17 @@ import Column from '../../../components/Column';
 import ErrorText from '../../../components/ErrorText';
 import Footer from '../../../components/Footer';
 import { useAppForm } from '../../../components/form/useAppForm';
+import { useFormValues } from '../../../components/form/useFormValues';
 import { useLeaveGuard } from '../../../components/form/useLeaveGuard';
 import Screen from '../../../components/Screen';
-import SegmentedControl from '../../../components/SegmentedControl';
 import { useScrollProps } from '../../../components/useScrollProps';
 import { useAccount } from '../../../services/context';
 import { spacing } from '../../../theme/tokens';
-import DateAndEventInput from './DateAndEventInput';
+import LineUp from '../components/LineUp';
 import EditorHeader from './EditorHeader';
+import { changeTeam, listValidGames, toMatchInput } from './formValues';
 import GameRow from './GameRow';
-import { changeFormat, changeTeam, toMatchInput } from './formValues';
-import PlayersInput from './PlayersInput';
+import MatchDetailsInput from './MatchDetailsInput';
 import ScorePad from './ScorePad';
 import { useScoreEntry } from './useScoreEntry';
 import WinnerLine from './WinnerLine';
@@ -38,15 +36,9 @@ const MatchForm = ({ isNew, defaultValues, onSubmit, onSuccess }) => {
     onSuccess,
   });
   useLeaveGuard(form);
-  const values = useWatch({ control: form.control });
+  const [values, changeValues] = useFormValues(form);
   const { errors, isSubmitted, isSubmitting } = form.formState;
 
-  const changeValues = (changes) => {
-    for (const [name, value] of Object.entries(changes)) {
-      form.setValue(name, value, { shouldDirty: true });
-    }
-    if (isSubmitted) form.trigger();
-  };
   const entry = useScoreEntry(values.games, (games) => changeValues({ games }));
 
   // The pad is pinned so that its keys never move, and a new row must not appear behind it.
@@ -73,7 +65,11 @@ const MatchForm = ({ isNew, defaultValues, onSubmit, onSuccess }) => {
       <EditorHeader
         title={isNew ? t('matches.editor.newTitle') : t('matches.editor.editTitle')}
         teamId={values.teamId}
-        onChangeTeam={isNew && ((teamId) => changeValues(changeTeam(values, teamId, userId)))}
+        onChangeTeam={
+          isNew &&
+          !values.leagueId &&
+          ((teamId) => changeValues(changeTeam(values, teamId, userId)))
+        }
       />
       <KeyboardAwareScrollView
         {...useScrollProps()}
@@ -81,18 +77,11 @@ const MatchForm = ({ isNew, defaultValues, onSubmit, onSuccess }) => {
         bottomOffset={footerHeight + spacing.xxxl}
         onContentSizeChange={revealNewRow}
       >
-        <DateAndEventInput form={form} values={values} onChange={changeValues} />
-        <SegmentedControl
-          label={t('matches.format')}
-          options={MATCH_FORMATS.map((value) => ({ value, label: t(`matches.formats.${value}`) }))}
-          value={values.format}
-          onChange={(format) => changeValues(changeFormat(values, format))}
-        />
-        <PlayersInput
-          values={values}
-          error={(errors.sideA ?? errors.sideB)?.message}
-          onChange={changeValues}
-        />
+        {values.leagueId ? (
+          <LineUp sides={values} games={listValidGames(values.games)} />
+        ) : (
+          <MatchDetailsInput form={form} values={values} onChange={changeValues} />
+        )}
         <Column gap="sm">
           {values.games.map((row, index) => (
             <GameRow key={index} row={row} index={index} entry={entry} isSubmitted={isSubmitted} />

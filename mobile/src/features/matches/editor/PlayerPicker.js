@@ -1,18 +1,19 @@
 import { getPlayerKey, isGuest, normalizePlayerName } from '@takkyu/core/matches/players.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, Keyboard } from 'react-native';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';
 import Column from '../../../components/Column';
 import TextBox from '../../../components/form/TextBox';
 import PersonRow from '../../../components/PersonRow';
+import ScrollBody from '../../../components/ScrollBody';
 import Sheet from '../../../components/Sheet';
 import { useScrollProps } from '../../../components/useScrollProps';
 import { useFormat } from '../../../i18n/useFormat';
 import { useProfileLabels } from '../../profile/useProfileLabels';
-import GuestForm from './GuestForm';
+import GuestFields, { useGuestForm } from './GuestFields';
 
 /** A sheet that selects one of `players`, from `usePlayerOptions`, or a new guest. */
 const PlayerPicker = ({ players, currentPlayer, onSelect, onClose }) => {
@@ -21,9 +22,21 @@ const PlayerPicker = ({ players, currentPlayer, onSelect, onClose }) => {
   const { formatPlayStyle } = useProfileLabels();
   const scrollProps = useScrollProps();
   const [searchText, setSearchText] = useState('');
-  const [guestValues, setGuestValues] = useState(null);
+  const [step, setStep] = useState('list');
+  const guestForm = useGuestForm(onSelect);
+  const { isDirty } = guestForm.formState;
   const matchesSearch = ({ displayName }) =>
     normalizePlayerName(displayName).includes(normalizePlayerName(searchText));
+
+  const openGuestForm = (guest) => {
+    guestForm.reset(guest);
+    setStep('guest');
+  };
+
+  const closeGuestForm = () => {
+    Keyboard.dismiss();
+    setStep(isDirty ? 'discard' : 'list');
+  };
 
   const renderPlayer = ({ item: player }) => (
     <PersonRow
@@ -34,11 +47,29 @@ const PlayerPicker = ({ players, currentPlayer, onSelect, onClose }) => {
     />
   );
 
-  // The form replaces the list in the same Sheet, so a selection dismisses only one native modal.
-  if (guestValues) {
+  // Every step renders in the same Sheet, so a selection dismisses only one native modal.
+  if (step === 'guest') {
     return (
-      <Sheet title={t('matches.guest')} onClose={() => setGuestValues(null)}>
-        <GuestForm defaultValues={guestValues} onSubmit={onSelect} />
+      <Sheet title={t('matches.guest')} onClose={closeGuestForm}>
+        <ScrollBody>
+          <GuestFields form={guestForm} />
+          <Button label={t('common.done')} onPress={guestForm.submitForm} />
+        </ScrollBody>
+      </Sheet>
+    );
+  }
+  if (step === 'discard') {
+    const keepEditing = () => setStep('guest');
+    return (
+      <Sheet title={t('common.discard.title')} onClose={keepEditing}>
+        <ScrollBody>
+          <Button
+            variant="danger"
+            label={t('common.discard.confirm')}
+            onPress={() => setStep('list')}
+          />
+          <Button variant="secondary" label={t('common.discard.cancel')} onPress={keepEditing} />
+        </ScrollBody>
       </Sheet>
     );
   }
@@ -63,7 +94,7 @@ const PlayerPicker = ({ players, currentPlayer, onSelect, onClose }) => {
               variant="secondary"
               icon="account-plus-outline"
               label={t('matches.picker.addGuest')}
-              onPress={() => setGuestValues({ guestName: searchText, playStyle: null })}
+              onPress={() => openGuestForm({ guestName: searchText, playStyle: null })}
             />
             {currentPlayer && isGuest(currentPlayer) && (
               <Button
@@ -71,7 +102,7 @@ const PlayerPicker = ({ players, currentPlayer, onSelect, onClose }) => {
                 variant="secondary"
                 icon="pencil"
                 label={t('matches.picker.editGuest', { name: currentPlayer.guestName })}
-                onPress={() => setGuestValues(currentPlayer)}
+                onPress={() => openGuestForm(currentPlayer)}
               />
             )}
           </Column>

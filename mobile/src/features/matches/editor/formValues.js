@@ -86,7 +86,10 @@ export const changeTeam = (values, teamId, userId) => ({
   ),
 });
 
-/** `preset` is `{teamId, date?, eventId?, eventTitle?}`. */
+/**
+ * `preset` is `{teamId, date?, eventId?, eventTitle?}`. That of a league match also has both sides,
+ * `leagueId`, and the players' `indexA` and `indexB` in the league.
+ */
 export const getNewMatchValues = ({ id, ownPlayer, today, preset }) => ({
   id,
   date: today,
@@ -102,6 +105,7 @@ export const getNewMatchValues = ({ id, ownPlayer, today, preset }) => ({
 
 export const toFormValues = (match) => {
   const { id, teamId, date, eventId, eventTitle, format, sideA, sideB } = match;
+  const { leagueId, indexA, indexB } = match;
   const games = appendBlankRow(match.games.map(({ a, b }) => ({ a: String(a), b: String(b) })));
   return {
     id,
@@ -114,6 +118,9 @@ export const toFormValues = (match) => {
     sideA,
     sideB,
     games,
+    leagueId,
+    indexA,
+    indexB,
   };
 };
 

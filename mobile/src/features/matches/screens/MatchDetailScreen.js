@@ -56,6 +56,15 @@ const MatchDetailScreen = ({ navigation, route }) => {
                   onPress={() => navigation.navigate('EventDetail', { eventId: match.eventId })}
                 />
               )}
+              {match.leagueId && (
+                <SettingsRow
+                  icon="table-large"
+                  title={t('leagues.title')}
+                  onPress={() =>
+                    navigation.navigate('League', { leagueId: match.leagueId }, { pop: true })
+                  }
+                />
+              )}
               <AppText variant="detail" color="secondary" centered>
                 {match.teamId
                   ? t('matches.recordedBy', { name: formatName(match.recordedByName) })

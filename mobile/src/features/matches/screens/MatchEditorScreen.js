@@ -28,7 +28,7 @@ const NewMatchEditor = ({ navigation, preset, draft }) => {
   const closeEditor = (_result, { teamId }) => {
     dispatch(teamSelected(teamId));
     // Event detail lists no matches, so nothing else there confirms the save.
-    if (preset?.eventId) showToast(t('matches.editor.saved'));
+    if (preset?.eventId && !preset.leagueId) showToast(t('matches.editor.saved'));
     navigation.goBack();
   };
 
@@ -38,7 +38,7 @@ const NewMatchEditor = ({ navigation, preset, draft }) => {
       defaultValues={
         draft ? toFormValues(draft) : getNewMatchValues({ id, ownPlayer, today, preset })
       }
-      onSubmit={(match) => outbox.enqueueItem('match', match)}
+      onSubmit={(match) => outbox.enqueueItem('match', { ...match, isEdited: Boolean(draft) })}
       onSuccess={closeEditor}
     />
   );

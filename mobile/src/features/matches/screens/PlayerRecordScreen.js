@@ -13,6 +13,7 @@ import { useRecord } from '../queries';
 import Analysis from '../statistics/Analysis';
 import HeadToHeadRow from '../statistics/HeadToHeadRow';
 import PracticeChart from '../statistics/PracticeChart';
+import RatingChart from '../statistics/RatingChart';
 import RecordSummary from '../statistics/RecordSummary';
 import WinRateChart from '../statistics/WinRateChart';
 import { useTeamOptions } from '../useTeamOptions';
@@ -26,6 +27,9 @@ const RecordSections = ({ record }) => {
   return (
     <Column gap="md">
       <RecordSummary record={record} />
+      {record.ratings.map((trend) => (
+        <RatingChart key={trend.teamId} trend={trend} />
+      ))}
       <WinRateChart months={record.months} />
       {practiceChart}
       <Analysis analysis={record} />

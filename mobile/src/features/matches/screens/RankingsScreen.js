@@ -1,5 +1,7 @@
+import { INITIAL_RATING } from '@takkyu/core/matches/ratings.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Column from '../../../components/Column';
 import EmptyState from '../../../components/EmptyState';
@@ -64,7 +66,13 @@ const RankingsScreen = ({ navigation, route }) => {
             {rows.length > 0 && (
               <Column gap="md">
                 <Podium rows={rows} />
-                <TopTenChart rows={rows} />
+                {filters.order === 'rating' ? (
+                  <AppText variant="detail" color="secondary">
+                    {t('records.ratingHint', { rating: INITIAL_RATING })}
+                  </AppText>
+                ) : (
+                  <TopTenChart rows={rows} />
+                )}
                 <Column gap="sm">
                   <SectionLabel>{t('records.analysis.outsiders')}</SectionLabel>
                   <Highlights analysis={query.data.outsiders} />

@@ -7,7 +7,7 @@ import Row from '../../../components/Row';
 import { createStylesHook } from '../../../theme/theme';
 import { radii, spacing } from '../../../theme/tokens';
 import PlayerAvatar from '../components/PlayerAvatar';
-import { formatWinRate } from '../useMatchLabels';
+import { formatRankFigure } from '../useMatchLabels';
 
 const STEP_HEIGHTS_BY_RANK = { 1: 84, 2: 68, 3: 56 };
 
@@ -36,7 +36,7 @@ const Podium = ({ rows: [first, second, third] }) => {
               ]}
             >
               <AppText variant="smallFigure" color="accentText" compact>
-                {formatWinRate(row)}
+                {formatRankFigure(row)}
               </AppText>
               <Row gap="xs">
                 {isTop && <Icon name="trophy" size={14} color="accentText" />}

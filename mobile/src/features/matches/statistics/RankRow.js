@@ -8,7 +8,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useAccount } from '../../../services/context';
 import { spacing } from '../../../theme/tokens';
 import PlayerAvatar from '../components/PlayerAvatar';
-import { formatDifference, formatWinRate, useMatchLabels } from '../useMatchLabels';
+import { formatDifference, formatRankFigure, useMatchLabels } from '../useMatchLabels';
 
 const RankRow = ({ row, onPress }) => {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ const RankRow = ({ row, onPress }) => {
           </AppText>
         </Column>
         <AppText variant="smallFigure" color="accentText">
-          {formatWinRate(row)}
+          {formatRankFigure(row)}
         </AppText>
       </Row>
     </Card>

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/useFormat';
-import { formatWinRate, useMatchLabels } from '../useMatchLabels';
+import { formatRankFigure, useMatchLabels } from '../useMatchLabels';
 import { useTeamOptions } from '../useTeamOptions';
 
 /** Describes the rankings of `teamId` under `filter`, from `useRankings`. */
-export const useRankingLabels = (teamId, { from, to, format }) => {
+export const useRankingLabels = (teamId, { from, to, format, order }) => {
   const { t } = useTranslation();
   const { formatDay, formatRange, joinParts } = useFormat();
   const { formatWinsAndLosses } = useMatchLabels();
@@ -12,6 +12,7 @@ export const useRankingLabels = (teamId, { from, to, format }) => {
   const description = joinParts(
     from && formatRange(formatDay(from), formatDay(to)),
     format && t(`matches.formats.${format}`),
+    order === 'rating' && t('records.rating'),
     teamName,
   );
 
@@ -19,7 +20,7 @@ export const useRankingLabels = (teamId, { from, to, format }) => {
     t('records.rankings.shareLine', {
       rank: row.rank,
       name: row.displayName,
-      winRate: formatWinRate(row),
+      figure: formatRankFigure(row),
       record: formatWinsAndLosses(row),
     });
 

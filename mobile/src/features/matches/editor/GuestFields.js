@@ -1,21 +1,21 @@
 import { guestSchema } from '@takkyu/core/matches/schemas.js';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
 import Field from '../../../components/form/Field';
 import { useAppForm } from '../../../components/form/useAppForm';
-import ScrollBody from '../../../components/ScrollBody';
 import PlayStyleInput from '../../profile/components/PlayStyleInput';
 
-/** `defaultValues` is `{guestName, playStyle}`. */
-const GuestForm = ({ defaultValues, onSubmit }) => {
-  const { t } = useTranslation();
-  const form = useAppForm({
+/** `onSubmit` receives the guest as a player. */
+export const useGuestForm = (onSubmit) =>
+  useAppForm({
     schema: guestSchema,
-    defaultValues,
+    defaultValues: { guestName: '', playStyle: null },
     onSubmit: (guest) => onSubmit({ ...guest, displayName: guest.guestName }),
   });
+
+const GuestFields = ({ form }) => {
+  const { t } = useTranslation();
   return (
-    <ScrollBody>
+    <>
       <Field
         form={form}
         name="guestName"
@@ -28,9 +28,8 @@ const GuestForm = ({ defaultValues, onSubmit }) => {
         as={PlayStyleInput}
         hint={t('matches.picker.styleHint')}
       />
-      <Button label={t('common.done')} onPress={form.submitForm} />
-    </ScrollBody>
+    </>
   );
 };
 
-export default GuestForm;
+export default GuestFields;

@@ -1,0 +1,132 @@
+import { findResult, getPlayerOutcome } from '@takkyu/core/leagues/results.js';
+import { ScrollView, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import Icon from '../../../components/Icon';
+import Row from '../../../components/Row';
+import Touchable from '../../../components/Touchable';
+import { useAccount } from '../../../services/context';
+import { createStylesHook } from '../../../theme/theme';
+import { sizes, spacing } from '../../../theme/tokens';
+import { useLeagueLabels } from '../useLeagueLabels';
+
+const ROW_HEIGHT = 56;
+const HEADER_HEIGHT = 44;
+const NAME_WIDTH = 108;
+
+const OutcomeMark = ({ result, playerIndex }) => {
+  if (result.outboxItem) return <Icon name="clock-outline" size={16} color="accentText" />;
+  return getPlayerOutcome(result, playerIndex).isWin ? (
+    <Icon name="circle-outline" size={16} color="good" />
+  ) : (
+    <Icon name="close" size={16} color="secondary" />
+  );
+};
+
+/** Each row holds one player's results. The names stay in view while the columns scroll. */
+const CrossTable = ({ league, onPressPairing }) => {
+  const styles = useStyles();
+  const { userId } = useAccount();
+  const { getPlayerName, formatOutcome, describePairing } = useLeagueLabels(league);
+  const playerIndexes = Array.from(league.players.keys());
+  const getRowStyle = (index) => [
+    styles.row,
+    league.players[index].userId === userId && styles.ownRow,
+  ];
+
+  const renderCell = (pairing) => {
+    const { indexA, indexB } = pairing;
+    if (indexA === indexB) return <View key={indexB} style={[styles.cell, styles.diagonal]} />;
+    const result = findResult(league.results, pairing);
+    return (
+      <Touchable
+        key={indexB}
+        aria-label={describePairing(pairing)}
+        onPress={() => onPressPairing(pairing)}
+        style={styles.cell}
+      >
+        {result ? (
+          <>
+            <OutcomeMark result={result} playerIndex={indexA} />
+            <AppText variant={result.games ? 'label' : 'cell'} compact numberOfLines={1}>
+              {formatOutcome(result, indexA)}
+            </AppText>
+          </>
+        ) : (
+          <Icon name="plus" size={16} color="secondary" />
+        )}
+      </Touchable>
+    );
+  };
+
+  return (
+    <Card style={styles.table}>
+      <View style={styles.names}>
+        {playerIndexes.map((index) => (
+          <Row key={index} gap="xs" style={[getRowStyle(index), styles.name]}>
+            <AppText variant="badge" color="accentText" compact style={styles.number}>
+              {index + 1}
+            </AppText>
+            <AppText variant="label" compact numberOfLines={2}>
+              {getPlayerName(index)}
+            </AppText>
+          </Row>
+        ))}
+      </View>
+      <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.scrollContent}>
+        <View style={[styles.grid, { width: playerIndexes.length * sizes.touchTarget }]}>
+          <View aria-hidden style={styles.header}>
+            {playerIndexes.map((index) => (
+              <View key={index} style={styles.cell}>
+                <AppText variant="badge" color="accentText" compact>
+                  {index + 1}
+                </AppText>
+                <AppText variant="cell" color="secondary" compact numberOfLines={1}>
+                  {getPlayerName(index).split(/\s/)[0]}
+                </AppText>
+              </View>
+            ))}
+          </View>
+          {playerIndexes.map((indexA) => (
+            <View key={indexA} style={getRowStyle(indexA)}>
+              {playerIndexes.map((indexB) => renderCell({ indexA, indexB }))}
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+    </Card>
+  );
+};
+
+const useStyles = createStylesHook(({ colors }) => ({
+  table: {
+    flexDirection: 'row',
+    gap: 0,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+    overflow: 'hidden',
+  },
+  names: { width: NAME_WIDTH, paddingTop: HEADER_HEIGHT },
+  name: { paddingHorizontal: spacing.sm },
+  number: { minWidth: 12, flexShrink: 0 },
+  scrollContent: { flexGrow: 1 },
+  grid: { flexGrow: 1 },
+  header: { flexDirection: 'row', height: HEADER_HEIGHT },
+  row: {
+    flexDirection: 'row',
+    height: ROW_HEIGHT,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+  ownRow: { backgroundColor: colors.accentTint },
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderLeftWidth: 1,
+    borderColor: colors.hairline,
+  },
+  diagonal: { backgroundColor: colors.hairline },
+}));
+
+export default CrossTable;

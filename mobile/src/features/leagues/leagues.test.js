@@ -1,0 +1,116 @@
+import { screen } from '@testing-library/react-native';
+import { pressButton, pressRole } from '../../../../test/screens/actions';
+import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
+import { createTestClock } from '../../../../test/support/clock.js';
+import { buildLeagueMatch, createLeagueClub } from '../../../../test/support/leagues.js';
+
+let server;
+let club;
+
+beforeEach(async () => {
+  jest.setSystemTime(createTestClock().now());
+  server = createFakeServer();
+  club = await createLeagueClub(server);
+});
+
+const postMatch = (...match) =>
+  club.admin.post(`${club.leaguePath}/matches`, buildLeagueMatch(...match));
+
+const openLeagues = async () => {
+  const phone = await launchApp(server, club.member);
+  await pressRole('tab', 'Matches');
+  await pressButton('Round robin');
+  return phone;
+};
+
+const openLeague = async () => {
+  const phone = await openLeagues();
+  await pressButton(/Aoi Mori, Kenji Ono, Mei Kudo/);
+  return phone;
+};
+
+const enterScore = async () => {
+  await pressButton('Mei Kudo vs Aoi Mori: not played');
+  await pressButton('Enter score');
+  await pressButton('Loser scored 7');
+};
+
+test('a result entered offline is pending in the table until it is sent', async () => {
+  const phone = await openLeague();
+  await phone.setOnline(false);
+  await enterScore();
+  await pressButton('Save');
+  await screen.findByLabelText('Aoi Mori vs Mei Kudo: 0–1 · Pending');
+
+  await phone.setOnline(true);
+  await screen.findByLabelText('Aoi Mori vs Mei Kudo: 0–1');
+  expect((await club.admin.get(club.leaguePath)).results).toHaveLength(1);
+});
+
+describe('a refused second result', () => {
+  beforeEach(async () => {
+    await openLeague();
+    await enterScore();
+    await postMatch(0, 2, '11-3 11-4');
+    await pressButton('Save');
+  });
+
+  test('shows the first', async () => {
+    expect(await screen.findByText('Mei Kudo vs Aoi Mori: 0–2')).toBeOnTheScreen();
+    expect(screen.getByText('This pairing already has a result: 0–2.')).toBeOnTheScreen();
+  });
+
+  test('can be kept as a match outside the league', async () => {
+    await pressButton('Keep as extra match');
+    await pressButton('Save');
+    await screen.findByLabelText('Mei Kudo vs Aoi Mori: 0–2');
+    const { items } = await club.admin.get(club.matchesPath);
+    expect(items.map(({ leagueId }) => leagueId)).toEqual([null, club.league.id]);
+  });
+});
+
+test('a forfeit is a walkover for the opponent', async () => {
+  await openLeague();
+  await pressButton('Mei Kudo vs Aoi Mori: not played');
+  await pressButton('Mei Kudo forfeits');
+  expect(await screen.findByLabelText('Aoi Mori vs Mei Kudo: W/O')).toBeOnTheScreen();
+});
+
+test('the shared text has the standings with what decided the tie', async () => {
+  await postMatch(0, 1, '11-5 5-11 11-5 11-5');
+  await postMatch(1, 2, '11-5 11-5 11-5');
+  await postMatch(2, 0, '11-5 11-5 11-5');
+  const { device } = await openLeague();
+  await pressButton('Share result');
+  const expectedLines = [
+    '1. Kenji Ono 3 pts (1 W · 1 L) · Tie decided by games, 4/3',
+    '2. Mei Kudo 3 pts (1 W · 1 L) · Tie decided by games, 3/3',
+    '3. Aoi Mori 3 pts (1 W · 1 L) · Tie decided by games, 3/4',
+  ];
+  expect(device.shareText).toHaveBeenCalledWith(expect.stringContaining(expectedLines.join('\n')));
+});
+
+test('two players cannot start a league', async () => {
+  await openLeagues();
+  await pressButton('New round robin');
+  for (const name of [/Aoi Mori/, /Mei Kudo/]) await pressRole('checkbox', name);
+  expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
+
+test('a split by level follows the ratings', async () => {
+  await club.join('Haru Sano');
+  await club.join('Ren Abe');
+  await club.recordMatch([await club.join('Yui Oda')], [club.admin]);
+  await openLeagues();
+  await pressButton('New round robin');
+  for (const name of [/Aoi/, /Kenji/, /Mei/, /Haru/, /Ren/, /Yui/])
+    await pressRole('checkbox', name);
+  await pressButton('Next');
+  await pressButton('Leagues: 1');
+  await pressRole('radio', '2');
+  await pressButton('Start');
+  expect(
+    await screen.findByRole('button', { name: /Yui Oda, Kenji Ono, Mei Kudo/ }),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Haru Sano, Ren Abe, Aoi Mori/ })).toBeOnTheScreen();
+});

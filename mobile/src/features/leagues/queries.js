@@ -1,0 +1,76 @@
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import * as leaguesApi from '../../api/leagues';
+import { useApi } from '../../services/context';
+import { matchAreas } from '../../services/invalidation';
+import { useApiMutation } from '../../services/useApiMutation';
+import { getLeagueQueryKey, joinPages } from '../matches/matchCache';
+
+const PAGE_SIZE = 10;
+const LISTS_QUERY_KEY = ['leagues'];
+const isAffectedBy = matchAreas('leagues', 'matches', 'schedule', 'teams', 'profile');
+
+const listCachedLeagues = (queryClient) =>
+  queryClient
+    .getQueriesData({ queryKey: LISTS_QUERY_KEY })
+    .flatMap(([, list]) => (list ? joinPages(list) : []));
+
+/** The leagues of `teamId`, limited to `eventId` unless it is null. */
+export const getLeaguesQuery = (api, teamId, eventId = null) => ({
+  queryKey: [...LISTS_QUERY_KEY, teamId, eventId],
+  queryFn: ({ pageParam }) =>
+    leaguesApi.listLeagues(api, { teamId, eventId, limit: PAGE_SIZE, cursor: pageParam }),
+  initialPageParam: null,
+  getNextPageParam: (page) => page.next,
+  meta: { isAffectedBy },
+});
+
+/** An event's list starts from the team's cached list, so that it opens offline. */
+export const useLeagues = (teamId, eventId) => {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const filterTeamList = () => {
+    const teamList = queryClient.getQueryData(getLeaguesQuery(api, teamId).queryKey);
+    const items = teamList
+      ? joinPages(teamList).filter((league) => league.eventId === eventId)
+      : [];
+    return items.length > 0 ? { pages: [{ items, next: null }], pageParams: [null] } : undefined;
+  };
+  return useInfiniteQuery({
+    ...getLeaguesQuery(api, teamId, eventId),
+    select: joinPages,
+    initialData: filterTeamList,
+    initialDataUpdatedAt: 0,
+  });
+};
+
+export const useLeague = (leagueId) => {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: getLeagueQueryKey(leagueId),
+    queryFn: () => leaguesApi.getLeague(api, leagueId),
+    initialData: () => listCachedLeagues(queryClient).find(({ id }) => id === leagueId),
+    initialDataUpdatedAt: 0,
+    meta: { isAffectedBy },
+  });
+};
+
+export const storeLeague = (queryClient, league) =>
+  queryClient.setQueryData(getLeagueQueryKey(league.id), league);
+
+export const useCreateLeagues = () =>
+  useApiMutation(leaguesApi.createLeagues, {
+    updateCache: (queryClient, created) =>
+      created.forEach((league) => storeLeague(queryClient, league)),
+    getChange: ([{ id }]) => ({ area: 'leagues', id }),
+  });
+
+export const useDeleteLeague = () =>
+  useApiMutation(leaguesApi.deleteLeague, {
+    getChange: (_result, { id }) => ({ area: 'leagues', id }),
+  });
+
+export const useDeleteForfeit = () =>
+  useApiMutation(leaguesApi.deleteForfeit, {
+    getChange: (_result, { leagueId }) => ({ area: 'leagues', id: leagueId }),
+  });

@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+import { pressButton, pressRole } from '../../../../test/screens/actions';
+import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
+import { createTestClock } from '../../../../test/support/clock.js';
+import { createMatchClub, parseGames } from '../../../../test/support/matches.js';
+
+let club;
+let phone;
+
+beforeEach(async () => {
+  jest.setSystemTime(createTestClock().now());
+  const server = createFakeServer();
+  club = await createMatchClub(server);
+  await club.join('Ren Abe');
+  phone = await launchApp(server, club.member);
+  await pressRole('tab', 'Matches');
+  await pressButton('Scoreboard');
+});
+
+const startSingles = async (bestOf) => {
+  await pressButton('Kenji Ono');
+  await pressRole('radio', String(bestOf));
+  await pressButton('Start match');
+};
+
+const scorePoints = async (name, count) => {
+  for (let index = 0; index < count; index += 1) await pressButton(new RegExp(`^${name}, points`));
+};
+
+test('a match scored offline is saved as an ordinary match', async () => {
+  await startSingles(1);
+  await phone.setOnline(false);
+  await scorePoints('Kenji Ono', 2);
+  await scorePoints('Mei Kudo', 11);
+  await pressButton('Save match');
+  await screen.findByText('Pending');
+  await phone.setOnline(true);
+  await screen.findByText('Won');
+  expect((await club.member.get(club.matchesPath)).items).toMatchObject([
+    { games: parseGames('11-2') },
+  ]);
+});
+
+test('undo goes back into the previous game', async () => {
+  await startSingles(3);
+  await scorePoints('Mei Kudo', 11);
+  await screen.findByText('Change ends');
+  await pressButton('Undo');
+  expect(screen.getByLabelText('Mei Kudo, points 10, games 0')).toBeOnTheScreen();
+});
+
+test('scoring resumes after the app was closed', async () => {
+  await startSingles(5);
+  await scorePoints('Kenji Ono', 3);
+  await phone.restartApp();
+  await pressRole('tab', 'Matches');
+  await pressButton(/Resume scoring/);
+  expect(await screen.findByLabelText('Kenji Ono, points 3, games 0, Serve')).toBeOnTheScreen();
+});
+
+test('the screen stays awake only while the scoreboard is shown', async () => {
+  await startSingles(5);
+  expect(phone.device.isScreenKeptAwake()).toBe(true);
+  await pressButton('Back');
+  expect(phone.device.isScreenKeptAwake()).toBe(false);
+});
+
+test('a discarded match cannot be resumed', async () => {
+  await startSingles(5);
+  await pressButton('Discard match');
+  await pressButton('Discard');
+  await screen.findByText('No matches yet');
+  expect(screen.queryByText('Resume scoring')).toBeNull();
+});
+
+test('doubles shows the chosen server and receiver', async () => {
+  await pressRole('radio', 'Doubles');
+  for (const name of ['Aoi Mori', 'Kenji Ono', 'Ren Abe', 'Start match']) await pressButton(name);
+  await pressButton('First server: Mei Kudo');
+  await pressRole('radio', 'Ren Abe');
+  await pressButton('First receiver: Mei Kudo');
+  await pressRole('radio', 'Aoi Mori');
+  expect(screen.getByLabelText(/Serve, Ren Abe$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/Receive, Aoi Mori$/)).toBeOnTheScreen();
+});
