@@ -30,8 +30,10 @@ export default {
     scope: 'Edit or delete',
     thisOne: 'This one',
     andLater: 'This and later',
-    andLaterHint_one: 'Also applies to {{count}} later event, which keeps its date.',
-    andLaterHint_other: 'Also applies to {{count}} later events, which keep their dates.',
+    andLaterHint_one:
+      'Also applies to {{count}} later event, which keeps its date. An edit skips it if cancelled.',
+    andLaterHint_other:
+      'Also applies to {{count}} later events, which keep their dates. An edit skips cancelled ones.',
   },
   cancellation: {
     action: 'Cancel this event',

@@ -25,7 +25,7 @@ export default {
     table: '出欠表',
     tableHint: '1か月分の全員の出欠',
     feed: 'ほかのカレンダーに表示',
-    feedHint: 'GoogleカレンダーやiPhoneのカレンダー',
+    feedHint: 'GoogleやiPhoneのカレンダー',
   },
   empty: {
     answered: 'この期間に未回答の予定はありません。',

@@ -29,7 +29,8 @@ export default {
     scope: '変更・削除する範囲',
     thisOne: 'この日だけ',
     andLater: 'この日以降',
-    andLaterHint_other: 'このあとの{{count}}件にも反映します。それぞれの日付は変わりません。',
+    andLaterHint_other:
+      'このあとの{{count}}件も対象です。それぞれの日付と、中止した日の内容は変わりません。',
   },
   cancellation: {
     action: 'この予定を中止する',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import Column from '../../../components/Column';
 import { useFeedback } from '../../../components/FeedbackProvider';
 import ScrollBody from '../../../components/ScrollBody';
+import SectionLabel from '../../../components/SectionLabel';
 import SettingsRow from '../../../components/SettingsRow';
 import Sheet from '../../../components/Sheet';
 import { useFormat } from '../../../i18n/useFormat';
@@ -26,6 +27,8 @@ const ScheduleMenu = ({ day, events, onClose }) => {
   const calendars = useCalendars().data ?? [];
   const month = getMonthStart(day);
   const monthEvents = listAgendaRows(events, listMonthDays(month)).map(({ event }) => event);
+  const listCalendarEvents = (id) => monthEvents.filter(({ calendarId }) => calendarId === id);
+  const sharableCalendars = calendars.filter(({ id }) => listCalendarEvents(id).length > 0);
 
   const openScreen = (name, params) => {
     onClose();
@@ -33,21 +36,10 @@ const ScheduleMenu = ({ day, events, onClose }) => {
   };
 
   // iOS presents the share sheet from this modal, and would dismiss both if the modal closed first.
-  const shareMonth = (text) => shareText(text).finally(onClose).catch(showError);
-
-  const renderShareRow = (calendar) => {
-    const calendarEvents = monthEvents.filter(({ calendarId }) => calendarId === calendar.id);
-    if (calendarEvents.length === 0) return null;
-    return (
-      <SettingsRow
-        key={calendar.id}
-        icon="share-variant"
-        title={t('calendar.menu.share', { month: formatDay(month, 'yearMonth') })}
-        subtitle={getCalendarName(calendar)}
-        onPress={() => shareMonth(formatMonthText(calendar.name, month, calendarEvents))}
-      />
-    );
-  };
+  const shareMonth = ({ id, name }) =>
+    shareText(formatMonthText(name, month, listCalendarEvents(id)))
+      .finally(onClose)
+      .catch(showError);
 
   return (
     <Sheet title={t('calendar.menu.title')} onClose={onClose}>
@@ -61,7 +53,6 @@ const ScheduleMenu = ({ day, events, onClose }) => {
               onPress={() => openScreen('AttendanceTable', { month })}
             />
           )}
-          {calendars.map(renderShareRow)}
           <SettingsRow
             icon="calendar-sync"
             title={t('calendar.menu.feed')}
@@ -69,6 +60,22 @@ const ScheduleMenu = ({ day, events, onClose }) => {
             onPress={() => openScreen('CalendarFeed')}
           />
         </Column>
+        {sharableCalendars.length > 0 && (
+          <Column>
+            <SectionLabel>
+              {t('calendar.menu.share', { month: formatDay(month, 'yearMonth') })}
+            </SectionLabel>
+            {sharableCalendars.map((calendar) => (
+              <SettingsRow
+                key={calendar.id}
+                icon="share-variant"
+                title={getCalendarName(calendar)}
+                accessibilityHint={t('schedule.share.event')}
+                onPress={() => shareMonth(calendar)}
+              />
+            ))}
+          </Column>
+        )}
       </ScrollBody>
     </Sheet>
   );

@@ -13,7 +13,7 @@ import Row from '../../../components/Row';
 import ScrollBody from '../../../components/ScrollBody';
 import Sheet from '../../../components/Sheet';
 import { useFormat } from '../../../i18n/useFormat';
-import { sizes } from '../../../theme/tokens';
+import { sizes, spacing } from '../../../theme/tokens';
 import { useToday } from '../../../utils/useClock';
 import CheckboxCell from '../calendar/CheckboxCell';
 import MonthGrid from '../calendar/MonthGrid';
@@ -92,6 +92,8 @@ const DatesSheet = ({ calendarId, initialDays, onClose }) => {
             onPress={() => setSelection({ days, isWeekly: !isWeekly })}
           />
         </Row>
+      </ScrollBody>
+      <Column gap="sm" style={styles.footer}>
         <ErrorText
           message={isOverLimit && t('schedule.series.tooMany', { max: MAX_SERIES_LENGTH })}
         />
@@ -100,7 +102,7 @@ const DatesSheet = ({ calendarId, initialDays, onClose }) => {
           disabled={days.length === 0}
           onPress={() => onClose(days)}
         />
-      </ScrollBody>
+      </Column>
     </Sheet>
   );
 };
@@ -108,6 +110,7 @@ const DatesSheet = ({ calendarId, initialDays, onClose }) => {
 const styles = StyleSheet.create({
   // Room for six weeks, so that the month arrows stay in place from one month to the next.
   grid: { minHeight: WEEKDAY_LABELS_HEIGHT + 6 * sizes.touchTarget },
+  footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });
 
 export default DatesSheet;
