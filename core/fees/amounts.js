@@ -27,10 +27,8 @@ export const parseYen = (typedText) => {
 /** The API's amount field: an integer number of yen. */
 export const yen = () => integer(MIN_AMOUNT, MAX_AMOUNT);
 
-const yenSchema = yen();
-
 /** The forms' amount field: typed text, cast to the integer that `yen()` accepts. */
-export const typedYen = () =>
+export const typedYen = (min = MIN_AMOUNT, max = MAX_AMOUNT) =>
   mixed()
     .transform((value) => (typeof value === 'string' ? (parseYen(value).amount ?? value) : value))
     .test('parseYen', (value, { createError }) =>
@@ -41,10 +39,7 @@ export const typedYen = () =>
     .test(
       defineRule(
         'outOfRange',
-        (value) => typeof value === 'string' || yenSchema.isValidSync(value),
-        {
-          min: MIN_AMOUNT,
-          max: MAX_AMOUNT,
-        },
+        (value) => typeof value === 'string' || integer(min, max).isValidSync(value),
+        { min, max },
       ),
     );

@@ -36,18 +36,23 @@ export const syncExpenseWithEvent = (expense, changes, eventDate, now) => {
   return { ...changed, dueDate: eventDate, updatedAt: getNextUpdatedAt(expense, now) };
 };
 
-/** Builds the detail that `userId`, whose role is `expense.role`, may see. */
-export const buildExpenseDetail = ({ expense, payments, members }, userId) => {
+/**
+ * Builds the detail that `userId`, whose role is `expense.role`, may see. `attendees` are the
+ * event's visitors and the members who answered Yes, as `{userId, displayName, isVisitor}`.
+ */
+export const buildExpenseDetail = ({ expense, payments, members, attendees = [] }, userId) => {
   const { role } = expense;
   const visiblePayments = filterVisiblePayments(payments, { userId, role });
   const billedUserIds = new Set(payments.map((payment) => payment.userId));
+  const visitors = attendees.filter(({ isVisitor }) => isVisitor);
   return {
     ...expense,
     ...countPayments(visiblePayments),
     ...summarizePayments(visiblePayments),
     payments: visiblePayments,
+    attendeeIds: handlesFees(role) ? attendees.map((attendee) => attendee.userId).sort() : [],
     membersWithoutLine: handlesFees(role)
-      ? members.filter((member) => !billedUserIds.has(member.userId))
+      ? [...members, ...visitors].filter((member) => !billedUserIds.has(member.userId))
       : [],
   };
 };

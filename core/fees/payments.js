@@ -39,6 +39,17 @@ export const applyPaymentChanges = (payment, changes, actor) => {
 export const waiveUnpaidPayments = (payments) =>
   payments.filter(isUnpaid).map((payment) => ({ ...payment, status: 'waived' }));
 
+/** Returns only the lines that change. A paid line is never waived. */
+export const applyWaiverChanges = (payments, { waivedUserIds, restoredUserIds }) => {
+  const waivedIds = new Set(waivedUserIds);
+  const restoredIds = new Set(restoredUserIds);
+  const waived = waiveUnpaidPayments(payments.filter(({ userId }) => waivedIds.has(userId)));
+  const restored = payments
+    .filter((payment) => isWaived(payment) && restoredIds.has(payment.userId))
+    .map((payment) => ({ ...payment, status: 'unpaid' }));
+  return [...waived, ...restored];
+};
+
 /** Returns only the lines that change when their expense's amount becomes `amount`. */
 export const repricePayments = (payments, amount) =>
   payments

@@ -1,7 +1,9 @@
 import {
+  arrayOf,
   day,
   id,
   instant,
+  integer,
   nonEmpty,
   oneOf,
   pageFields,
@@ -12,10 +14,16 @@ import {
   text,
 } from '../common/fields.js';
 import { typedYen, yen } from './amounts.js';
+import { LAST_DUE_DAY } from './monthlyDues.js';
 
 export const EXPENSE_KINDS = ['participation', 'membership', 'other'];
-export const PAYMENT_STATUSES = ['unpaid', 'paid', 'waived'];
+const PAYMENT_STATUSES = ['unpaid', 'paid', 'waived'];
 export const PAYMENT_METHODS = ['cash', 'paypay', 'transfer'];
+
+// Keeps a request within the 256 KB body limit.
+const MAX_BATCH_SIZE = 2000;
+
+const batchOf = (item, minCount) => required(arrayOf(required(item), minCount, MAX_BATCH_SIZE));
 
 const label = () => text(60);
 
@@ -64,3 +72,46 @@ export const paymentChangesSchema = record({
   method: oneOf(PAYMENT_METHODS),
   paidAt: instant().nullable(),
 });
+
+export const paymentFormSchema = paymentChangesSchema.shape({ amount: required(typedYen()) });
+
+export const waiverChangesSchema = record({
+  waivedUserIds: batchOf(id(), 0),
+  restoredUserIds: batchOf(id(), 0),
+});
+
+export const splitSchema = record({ total: required(yen()) });
+
+export const splitFormSchema = record({ total: required(typedYen()) });
+
+const lineKeySchema = record({ expenseId: required(id()), userId: required(id()) });
+
+export const settlementSchema = record({
+  lines: batchOf(lineKeySchema.shape({ amount: required(yen()) }), 1),
+  method: required(oneOf(PAYMENT_METHODS)),
+});
+
+export const settlementUndoSchema = record({
+  lines: batchOf(lineKeySchema, 1),
+  paidAt: required(instant()),
+});
+
+export const paymentNoteSchema = record({ paymentNote: clearableText(500).default('') });
+
+// Leaves room for the month within the 60 characters of an expense's label.
+const MAX_DUES_LABEL_LENGTH = 40;
+
+export const monthlyDuesSchema = record({
+  label: required(text(MAX_DUES_LABEL_LENGTH)),
+  amount: required(yen()),
+  dueDay: required(integer(1, LAST_DUE_DAY)),
+});
+
+export const DUES_STARTS = ['thisMonth', 'nextMonth'];
+
+export const newMonthlyDuesSchema = monthlyDuesSchema.shape({
+  id: id(),
+  start: oneOf(DUES_STARTS).default('thisMonth'),
+});
+
+export const monthlyDuesFormSchema = newMonthlyDuesSchema.shape({ amount: required(typedYen()) });

@@ -70,3 +70,17 @@ END $$;
 -- The cascade from a deleted team runs at a trigger depth above 0, and is allowed.
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE ON payment_log
 FOR EACH ROW WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION reject_payment_log_change();
+
+ALTER TABLE teams ADD payment_note text NOT NULL DEFAULT '';
+
+CREATE TABLE monthly_dues (
+  id uuid PRIMARY KEY,
+  team_id uuid NOT NULL REFERENCES teams ON DELETE CASCADE,
+  label text NOT NULL,
+  amount integer NOT NULL CHECK (amount > 0),
+  due_day integer NOT NULL CHECK (due_day BETWEEN 1 AND 31),
+  -- The first day of the earliest month that has no expense yet.
+  next_month date NOT NULL,
+  created_by uuid NOT NULL REFERENCES users
+);
+CREATE INDEX ON monthly_dues (team_id);

@@ -29,7 +29,9 @@ export const insertExpense = (store, expense) => {
 };
 
 export const replaceExpense = (store, expense) => {
+  const previousAmount = store.expenses.get(expense.id).amount;
   store.expenses.set(expense.id, expense);
+  if (expense.amount === previousAmount) return;
   for (const payment of repricePayments(listPayments(store, expense.id), expense.amount)) {
     savePayment(store, payment);
   }
@@ -66,6 +68,21 @@ const serializePayments = (store, team, expenseId) => {
   return sortRows(rows, 'joinedAt', 'displayName', 'userId').map(({ joinedAt, ...row }) => row);
 };
 
+export const listAttendees = (store, { teamId, eventId }) => {
+  const event = store.events.get(eventId);
+  if (!event) return [];
+  const answers = store.answersByEventId.get(eventId);
+  const members = listMembers(store, teamId).filter(
+    ({ userId }) => event.attendanceEnabled && answers.get(userId)?.answer === 'yes',
+  );
+  const visitors = listRows(store.visitorsByUserId).filter((row) => row.eventId === eventId);
+  return [...members, ...visitors].map(({ userId }) => ({
+    userId,
+    displayName: store.users.get(userId).displayName,
+    isVisitor: store.visitorsByUserId.has(userId),
+  }));
+};
+
 export const serializeExpenseDetail = (store, userId, stored) => {
   const team = store.teams.get(stored.teamId);
   const event = store.events.get(stored.eventId);
@@ -78,5 +95,7 @@ export const serializeExpenseDetail = (store, userId, stored) => {
     eventDate: event ? getEventDate(event, zone) : null,
   };
   const payments = serializePayments(store, team, stored.id);
-  return buildExpenseDetail({ expense, payments, members: listMembers(store, team.id) }, userId);
+  const members = listMembers(store, team.id);
+  const attendees = listAttendees(store, stored);
+  return buildExpenseDetail({ expense, payments, members, attendees }, userId);
 };

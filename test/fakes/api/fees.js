@@ -90,7 +90,7 @@ const updateExpense = (context, request) => {
 
 const deleteExpense = (context, request) => {
   const expense = requireExpense(context.store, request, handlesFees);
-  rows.removeExpense(context.store, expense.id, request.query.confirm);
+  rows.removeExpense(context.store, expense.id, request.query);
   bumpEventVersion(context, expense);
   notifyExpenseChange(context, expense);
 };
@@ -105,7 +105,8 @@ const addPayment = (context, request) => {
   const { store } = context;
   const memberId = request.body.userId;
   const expense = requireExpense(store, request, handlesFees);
-  requireTeam(store, memberId, expense.teamId, isMember);
+  const isAttendee = rows.listAttendees(store, expense).some(({ userId }) => userId === memberId);
+  if (!isAttendee) requireTeam(store, memberId, expense.teamId, isMember);
   const payment = findPayment(store, expense, memberId) ?? buildPayment(expense, memberId);
   return savePaymentAndNotify(context, expense, payment);
 };

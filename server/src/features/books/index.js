@@ -1,1 +1,3 @@
-export const books = { routes: () => {} };
+import { routes } from './routes.js';
+
+export const books = { routes };

@@ -11,19 +11,22 @@ import {
   retainPaidPayments,
   savePayments,
 } from './paymentQueries.js';
-import { deleteExpense, saveExpense } from './queries.js';
+import { deleteExpense, findExpenseAmount, saveExpense } from './queries.js';
 
 export const insertExpenseWithPayments = async (tx, expense, actor) => {
   await saveExpense(tx, expense);
   const members = await listMembers(tx, expense.teamId);
   const payments = members.map(({ userId }) => buildPayment(expense, userId));
-  await savePayments(tx, payments, { expense, action: 'created', actor });
+  await savePayments(tx, payments, { teamId: expense.teamId, action: 'created', actor });
 };
 
 export const updateExpenseWithPayments = async (tx, expense, actor) => {
+  const previousAmount = await findExpenseAmount(tx, expense.id);
   await saveExpense(tx, expense);
+  // The shares of a split differ from the expense's amount, and must survive other edits.
+  if (expense.amount === previousAmount) return;
   const payments = repricePayments(await listPayments(tx, expense), expense.amount);
-  await savePayments(tx, payments, { expense, action: 'repriced', actor });
+  await savePayments(tx, payments, { teamId: expense.teamId, action: 'repriced', actor });
 };
 
 export const deleteExpenseWithPayments = async (tx, expense, actor, { confirm, refunded }) => {

@@ -80,6 +80,25 @@ export const saveExpense = (db, expense) =>
 export const deleteExpense = (db, expenseId) =>
   db.execute(sql`DELETE FROM expenses WHERE id = ${expenseId}`);
 
+export const findExpenseAmount = async (db, expenseId) =>
+  (await db.queryRow(sql`SELECT amount FROM expenses WHERE id = ${expenseId}`)).amount;
+
+/** The visitors of the expense's event, and the active members who answered Yes. */
+export const listAttendees = (db, { teamId, eventId }) =>
+  db.queryRows(sql`
+    SELECT u.id AS "userId", u.display_name AS "displayName", attendee.is_visitor AS "isVisitor"
+    FROM (
+      SELECT a.user_id, false AS is_visitor
+      FROM attendance a
+      JOIN events e ON e.id = a.event_id AND e.attendance_enabled
+      JOIN memberships m ON m.team_id = ${teamId} AND m.user_id = a.user_id AND m.status = 'active'
+      WHERE a.event_id = ${eventId} AND a.answer = 'yes'
+      UNION ALL
+      SELECT user_id, true FROM visitors WHERE event_id = ${eventId}
+    ) attendee
+    JOIN users u ON u.id = attendee.user_id
+    ORDER BY u.created_at, u.display_name, u.id`);
+
 export const findEventExpense = (db, eventId) =>
   db.queryRow(sql`SELECT id, team_id AS "teamId" FROM expenses WHERE event_id = ${eventId}`);
 

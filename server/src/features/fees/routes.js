@@ -6,9 +6,14 @@ import {
   newExpenseSchema,
   newPaymentSchema,
   paymentChangesSchema,
+  splitSchema,
+  waiverChangesSchema,
 } from '@takkyu/core/fees/schemas.js';
 import * as payments from './payments.js';
 import * as service from './service.js';
+import { splitExpense } from './split.js';
+import { addBalanceRoutes, addMonthlyDuesRoutes } from './teamRoutes.js';
+import { changeWaivers } from './waivers.js';
 
 const expenseParams = ids('id');
 const paymentParams = ids('id', 'userId');
@@ -54,4 +59,25 @@ export const routes = (app, context) => {
     ({ userId, params, body }) =>
       payments.updatePayment(context, userId, params.id, params.userId, body),
   );
+
+  app.get(
+    '/expenses/:id/payments/:userId/history',
+    { schema: { params: paymentParams } },
+    ({ userId, params }) => payments.getPaymentHistory(context, userId, params.id, params.userId),
+  );
+
+  app.post(
+    '/expenses/:id/waivers',
+    { schema: { params: expenseParams, body: waiverChangesSchema } },
+    ({ userId, params, body }) => changeWaivers(context, userId, params.id, body),
+  );
+
+  app.post(
+    '/expenses/:id/split',
+    { schema: { params: expenseParams, body: splitSchema } },
+    ({ userId, params, body }) => splitExpense(context, userId, params.id, body),
+  );
+
+  addBalanceRoutes(app, context);
+  addMonthlyDuesRoutes(app, context);
 };

@@ -26,7 +26,7 @@ const resolveEventDate = ({ eventDate, eventStartsAt, ...row }, { TIME_ZONE }) =
 });
 
 /** The event editor includes the expense, so a change to the expense makes its copy stale. */
-const bumpEventVersion = async (tx, expense, now) => {
+export const bumpEventVersion = async (tx, expense, now) => {
   if (!expense.eventId) return;
   const event = await queries.findTeamEvent(tx, expense);
   await queries.setEventUpdatedAt(tx, expense.eventId, getNextUpdatedAt(event, now));
@@ -60,15 +60,23 @@ export const findExpenseDetail = async ({ db, settings }, userId, expenseId) => 
   const row = await queries.findExpense(db, userId, expenseId);
   if (!row) return null;
   const expense = resolveEventDate(row, settings);
-  const [payments, members] = await Promise.all([
+  const [payments, members, attendees] = await Promise.all([
     listPayments(db, expense),
     listMembers(db, expense.teamId),
+    expense.eventId && handlesFees(expense.role) ? queries.listAttendees(db, expense) : [],
   ]);
-  return buildExpenseDetail({ expense, payments, members }, userId);
+  return buildExpenseDetail({ expense, payments, members, attendees }, userId);
 };
 
 export const getExpense = async (context, userId, expenseId) =>
   requireFound(await findExpenseDetail(context, userId, expenseId));
+
+/** Notifies the team of a committed write, and resolves to the expense's detail. */
+export const publishExpense = async (context, userId, expenseId) => {
+  const detail = await getExpense(context, userId, expenseId);
+  notifyExpenseChange(context, detail);
+  return detail;
+};
 
 /** Resolves to the date of `input.eventId`, which must be the team's and have no expense yet. */
 const getAttachableEventDate = async (tx, input, settings) => {
@@ -87,9 +95,7 @@ export const createExpense = async (context, userId, input) => {
     await expenseWrites.insertExpenseWithPayments(tx, expense, actor);
     await bumpEventVersion(tx, expense, actor.now);
   });
-  const detail = await getExpense(context, userId, expenseId);
-  notifyExpenseChange(context, detail);
-  return detail;
+  return publishExpense(context, userId, expenseId);
 };
 
 export const updateExpense = async (context, userId, expenseId, changes) => {
@@ -101,9 +107,7 @@ export const updateExpense = async (context, userId, expenseId, changes) => {
     await expenseWrites.updateExpenseWithPayments(tx, expense, actor);
     await bumpEventVersion(tx, expense, actor.now);
   });
-  const detail = await getExpense(context, userId, expenseId);
-  notifyExpenseChange(context, detail);
-  return detail;
+  return publishExpense(context, userId, expenseId);
 };
 
 export const deleteExpense = async (context, userId, expenseId, options) => {

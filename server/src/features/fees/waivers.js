@@ -1,6 +1,7 @@
-import { waiveUnpaidPayments } from '@takkyu/core/fees/payments.js';
+import { applyWaiverChanges, waiveUnpaidPayments } from '@takkyu/core/fees/payments.js';
 import { listPayments, savePayments } from './paymentQueries.js';
 import { findEventExpense } from './queries.js';
+import { lockExpense, publishExpense } from './service.js';
 
 /**
  * Waives the unpaid lines of the event's expense. The caller holds the team's lock. Resolves to the
@@ -10,6 +11,16 @@ export const waiveEventLines = async (tx, eventId, actor) => {
   const expense = await findEventExpense(tx, eventId);
   if (!expense) return undefined;
   const payments = waiveUnpaidPayments(await listPayments(tx, expense));
-  await savePayments(tx, payments, { expense, action: 'updated', actor });
+  await savePayments(tx, payments, { teamId: expense.teamId, action: 'updated', actor });
   return expense.id;
+};
+
+export const changeWaivers = async (context, userId, expenseId, changes) => {
+  const actor = { userId, now: context.clock.now() };
+  await context.db.runTransaction(async (tx) => {
+    const expense = await lockExpense(tx, userId, expenseId);
+    const payments = applyWaiverChanges(await listPayments(tx, expense), changes);
+    await savePayments(tx, payments, { teamId: expense.teamId, action: 'updated', actor });
+  });
+  return publishExpense(context, userId, expenseId);
 };

@@ -1,0 +1,63 @@
+import {
+  booksQuerySchema,
+  booksSettingsSchema,
+  csvQuerySchema,
+  entrySchema,
+} from '@takkyu/core/books/schemas.js';
+import { ids } from '@takkyu/core/common/fields.js';
+import { replyWithCsv } from '../../platform/csv.js';
+import * as entries from './entries.js';
+import * as service from './service.js';
+
+const teamParams = ids('teamId');
+const entryParams = ids('teamId', 'id');
+
+const CSV_FILES = {
+  'statement.csv': service.listStatementCsvRows,
+  'payments.csv': service.listPaymentCsvRows,
+};
+
+export const routes = (app, context) => {
+  app.get(
+    '/teams/:teamId/books',
+    { schema: { params: teamParams, querystring: booksQuerySchema } },
+    ({ userId, params, query }) => service.getBooks(context, userId, params.teamId, query),
+  );
+
+  for (const [fileName, listRows] of Object.entries(CSV_FILES)) {
+    app.get(
+      `/teams/:teamId/books/${fileName}`,
+      { schema: { params: teamParams, querystring: csvQuerySchema } },
+      async ({ userId, params, query }, reply) =>
+        replyWithCsv(reply, fileName, await listRows(context, userId, params.teamId, query)),
+    );
+  }
+
+  app.put(
+    '/teams/:teamId/books/settings',
+    { schema: { params: teamParams, body: booksSettingsSchema } },
+    ({ userId, params, body }) => service.updateSettings(context, userId, params.teamId, body),
+  );
+
+  app.post(
+    '/teams/:teamId/books/entries',
+    { schema: { params: teamParams, body: entrySchema } },
+    async ({ userId, params, body }, reply) =>
+      reply.code(201).send(await entries.createEntry(context, userId, params.teamId, body)),
+  );
+
+  app.put(
+    '/teams/:teamId/books/entries/:id',
+    { schema: { params: entryParams, body: entrySchema } },
+    ({ userId, params, body }) => entries.updateEntry(context, userId, params, body),
+  );
+
+  app.delete(
+    '/teams/:teamId/books/entries/:id',
+    { schema: { params: entryParams } },
+    async ({ userId, params }, reply) => {
+      await entries.deleteEntry(context, userId, params);
+      return reply.code(204).send();
+    },
+  );
+};
