@@ -17,7 +17,7 @@ import { typedYen, yen } from './amounts.js';
 import { LAST_DUE_DAY } from './monthlyDues.js';
 
 export const EXPENSE_KINDS = ['participation', 'membership', 'other'];
-const PAYMENT_STATUSES = ['unpaid', 'paid', 'waived'];
+export const PAYMENT_STATUSES = ['unpaid', 'paid', 'waived'];
 export const PAYMENT_METHODS = ['cash', 'paypay', 'transfer'];
 
 // Keeps a request within the 256 KB body limit.

@@ -14,3 +14,11 @@ export const addPayment = (api, { expenseId, userId }) =>
 
 export const updatePayment = (api, { expenseId, userId, ...changes }) =>
   api.put(`/expenses/${expenseId}/payments/${userId}`, changes);
+
+export const listPaymentHistory = async (api, { expenseId, userId }) =>
+  (await api.get(`/expenses/${expenseId}/payments/${userId}/history`)).items;
+
+export const changeWaivers = (api, { id, ...changes }) =>
+  api.post(`/expenses/${id}/waivers`, changes);
+
+export const splitExpense = (api, { id, total }) => api.post(`/expenses/${id}/split`, { total });

@@ -105,3 +105,18 @@ test('declining the paid-lines confirmation keeps the expense', async () => {
   await pressButton('Cancel');
   expect(await club.admin.get(club.expensePath)).toMatchObject({ paidCount: 1 });
 });
+
+test.each(['expensePath', 'eventPath'])(
+  'typed text is saved as a new expense after someone else deletes %s',
+  async (pathName) => {
+    await openEditor();
+    await fillField('Label', 'Hall fee');
+    await act(async () => {
+      await club.admin.delete(`${club[pathName]}?confirm=true`);
+      await jest.advanceTimersByTimeAsync(1000);
+    });
+    await pressButton('Save');
+    await pressButton('Save as new');
+    expect(await screen.findByRole('heading', { name: 'Hall fee' })).toBeOnTheScreen();
+  },
+);

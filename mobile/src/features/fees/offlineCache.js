@@ -5,6 +5,8 @@ import { subscribeToTeamAccess } from '../teams/teamAccess';
 import { getExpenseQuery, getExpensesQuery } from './queries';
 
 const MAX_DETAIL_COUNT = 20;
+// The second element of each key is the team's id.
+const TEAM_QUERY_NAMES = ['balances', 'memberBalance', 'monthlyDues', 'paymentHistory'];
 
 export const startFeesCache = ({ api, prefetcher, queryClient }) => {
   const expensesQuery = getExpensesQuery(api, {});
@@ -19,6 +21,9 @@ export const startFeesCache = ({ api, prefetcher, queryClient }) => {
   const eraseFormerTeams = ({ isFormerTeam, hasLostTeam }) => {
     const isOfFormerTeam = ({ teamId }) => isFormerTeam(teamId);
     eraseQueries(queryClient, 'expense', isOfFormerTeam);
+    for (const name of TEAM_QUERY_NAMES) {
+      eraseQueries(queryClient, name, (_data, [, teamId]) => isFormerTeam(teamId));
+    }
     // The summary of a list without a teamId includes every team.
     eraseQueries(queryClient, 'expenses', (_list, [, filter]) =>
       filter.teamId ? isOfFormerTeam(filter) : hasLostTeam,

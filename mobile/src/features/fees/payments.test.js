@@ -93,7 +93,7 @@ test('an offline toggle fails immediately and is not sent on reconnect', async (
 
 test('a note is saved without changing the status', async () => {
   await openExpense();
-  await pressButton('Note for Mei Kudo');
+  await pressButton('Details for Mei Kudo');
   await fillField('Note', 'Pays next week');
   await pressButton('Save');
   expect(await screen.findByText(/Pays next week/)).toBeOnTheScreen();
@@ -112,4 +112,23 @@ test('another treasurer’s mark appears without a refresh', async () => {
   await openExpense();
   await act(() => club.admin.put(club.getPaymentPath(club.member), { status: 'paid' }));
   expect(await screen.findByText(/Marked by Aoi Mori/)).toBeOnTheScreen();
+});
+
+test('a waived line leaves the count and has no toggle', async () => {
+  await openExpense();
+  await pressButton('Details for Mei Kudo');
+  await pressRole('radio', 'Waived');
+  await pressButton('Save');
+  expect(await screen.findByText('0/2')).toBeOnTheScreen();
+  expect(screen.queryByRole('switch', { name: 'Mei Kudo paid' })).toBeNull();
+});
+
+test('a line is saved with its own amount and method', async () => {
+  await openExpense();
+  await pressButton('Details for Mei Kudo');
+  await pressRole('radio', 'Paid');
+  await pressRole('radio', 'PayPay');
+  await fillField('Amount', '５００円');
+  await pressButton('Save');
+  expect(await screen.findByText(/^Paid .* · PayPay · ¥500/)).toBeOnTheScreen();
 });

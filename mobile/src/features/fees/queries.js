@@ -48,21 +48,33 @@ export const useExpense = (expenseId) => {
   });
 };
 
+export const usePaymentHistory = (teamId, { expenseId, userId }) => {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['paymentHistory', teamId, expenseId, userId],
+    queryFn: () => expensesApi.listPaymentHistory(api, { expenseId, userId }),
+    meta: {
+      isAffectedBy: (change) => matchAreas('teams', 'profile')(change) || change.id === expenseId,
+    },
+  });
+};
+
 const cacheExpense = (queryClient, expense) =>
   queryClient.setQueryData(getExpenseKey(expense.id), expense);
 
-const cachePayment = (queryClient, payment) => {
+/** `payments` are lines of one expense. */
+export const cachePayments = (queryClient, expenseId, payments) => {
   const updateQueries = (filter, updateData) => {
     // An in-flight response may predate this write, and would flip the toggle back.
     queryClient.cancelQueries(filter);
     queryClient.setQueriesData(filter, (data) => data && updateData(data));
   };
-  updateQueries({ queryKey: getExpenseKey(payment.expenseId) }, (expense) =>
-    mergePayments(expense, [payment]),
+  updateQueries({ queryKey: getExpenseKey(expenseId) }, (expense) =>
+    mergePayments(expense, payments),
   );
-  updateQueries(getEventFilter(payment.expenseId), (event) => ({
+  updateQueries(getEventFilter(expenseId), (event) => ({
     ...event,
-    expense: mergePayments(event.expense, [payment]),
+    expense: mergePayments(event.expense, payments),
   }));
 };
 
@@ -71,7 +83,7 @@ const useExpenseMutation = (request, updateCache) =>
 
 const usePaymentMutation = (request) =>
   useApiMutation(request, {
-    updateCache: cachePayment,
+    updateCache: (queryClient, payment) => cachePayments(queryClient, payment.expenseId, [payment]),
     getChange: ({ expenseId }) => ({ area: 'fees', id: expenseId }),
   });
 
@@ -80,6 +92,10 @@ export const useCreateExpense = () => useExpenseMutation(expensesApi.createExpen
 export const useUpdateExpense = () => useExpenseMutation(expensesApi.updateExpense, cacheExpense);
 
 export const useDeleteExpense = () => useExpenseMutation(expensesApi.deleteExpense);
+
+export const useChangeWaivers = () => useExpenseMutation(expensesApi.changeWaivers, cacheExpense);
+
+export const useSplitExpense = () => useExpenseMutation(expensesApi.splitExpense, cacheExpense);
 
 export const useAddPayment = () => usePaymentMutation(expensesApi.addPayment);
 

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../components/FeedbackProvider';
 import { SUBMIT_CANCELLED } from '../../components/form/useAppForm';
 import { useFormat } from '../../i18n/useFormat';
-import { useDeleteExpense, useExpense, useUpdateExpense } from './queries';
+import { useNewId } from '../../utils/ids';
+import { useCreateExpense, useDeleteExpense, useExpense, useUpdateExpense } from './queries';
 import { usePaidLinesConfirmation } from './usePaidLinesConfirmation';
 
 /** The writes to one expense. Each resolves to `SUBMIT_CANCELLED` if the user declines a dialog. */
@@ -12,6 +13,8 @@ export const useExpenseActions = ({ id, label }) => {
   const { confirmAction } = useFeedback();
   const runWithConfirmation = usePaidLinesConfirmation();
   const { refetch: refetchExpense } = useExpense(id);
+  const newId = useNewId();
+  const createMutation = useCreateExpense();
   const updateMutation = useUpdateExpense();
   const deleteMutation = useDeleteExpense();
 
@@ -41,6 +44,24 @@ export const useExpenseActions = ({ id, label }) => {
     }
   };
 
+  /** Saves `input` as a new expense, after someone else deleted this one. */
+  const recreateExpense = async (input) => {
+    const isConfirmed = await confirmAction({
+      title: t('fees.recreate.title'),
+      message: t('fees.recreate.message'),
+      confirmLabel: t('fees.recreate.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+    });
+    if (!isConfirmed) return SUBMIT_CANCELLED;
+    try {
+      return await createMutation.mutateAsync({ ...input, id: newId });
+    } catch (error) {
+      if (error.code !== 'notFound' || !input.eventId) throw error;
+      // The event was deleted too.
+      return createMutation.mutateAsync({ ...input, id: newId, eventId: null });
+    }
+  };
+
   const deleteExpense = async () => {
     const isConfirmed = await confirmAction({
       title: t('fees.delete.title', { label }),
@@ -54,5 +75,5 @@ export const useExpenseActions = ({ id, label }) => {
     );
   };
 
-  return { saveChanges, deleteExpense };
+  return { saveChanges, recreateExpense, deleteExpense };
 };

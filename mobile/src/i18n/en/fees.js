@@ -42,9 +42,10 @@ export default {
     markFailed: 'Could not save the change for {{name}}. {{reason}}',
     none: 'You are not asked to pay this fee.',
     note: 'Note',
-    noteFor: 'Note for {{name}}',
+    detailsFor: 'Details for {{name}}',
     noteHint: '{{name}}, admins and treasurers can read this.',
     notIncluded: 'Joined later, not included yet',
+    visitorNotIncluded: 'Visitor, not included yet',
     add: 'Add',
     addFor: 'Add {{name}}',
   },
@@ -52,7 +53,7 @@ export default {
     create: 'New expense',
     attach: 'Add an expense',
     edit: 'Edit expense',
-    labelPlaceholder: 'e.g. Monthly dues',
+    labelPlaceholder: 'e.g. Annual dues',
     eventLabelPlaceholder: 'e.g. Gym fee',
     amountHint: 'For each member. Everyone starts as unpaid.',
     repriceHint: 'A new amount applies only to those who have not paid.',
@@ -62,6 +63,11 @@ export default {
     title: 'Someone else changed this expense',
     message: 'It now reads: {{latest}}. Save your changes on top of theirs?',
     confirm: 'Save my changes',
+  },
+  recreate: {
+    title: 'Someone else deleted this expense',
+    message: 'Save what you typed as a new expense? Every member starts as unpaid.',
+    confirm: 'Save as new',
   },
   delete: {
     label: 'Delete expense',
@@ -81,6 +87,9 @@ export default {
   },
   errors: {
     confirmationNeeded: 'Some members have already paid. Confirm to delete their records.',
+    nothingToSplit:
+      'No one is left to share it. Everyone has paid, is waived or has their own amount.',
+    splitTooSmall: 'The total must be at least ¥{{minTotal}}.',
     eventHasExpense: 'This event already has an expense. Go back to see it.',
   },
   fieldErrors: {

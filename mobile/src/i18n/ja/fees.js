@@ -42,9 +42,10 @@ export default {
     markFailed: '{{name}}さんの変更を保存できませんでした。{{reason}}',
     none: 'あなたはこの集金の対象ではありません。',
     note: 'メモ',
-    noteFor: '{{name}}さんのメモ',
+    detailsFor: '{{name}}さんの詳細',
     noteHint: '{{name}}さん本人と、管理者・会計が読めます。',
     notIncluded: '途中入会・未登録',
+    visitorNotIncluded: 'ビジター・未登録',
     add: '追加',
     addFor: '{{name}}さんを追加',
   },
@@ -52,7 +53,7 @@ export default {
     create: '新しい集金',
     attach: '集金を追加',
     edit: '集金を編集',
-    labelPlaceholder: '例：今月の会費',
+    labelPlaceholder: '例：年会費',
     eventLabelPlaceholder: '例：体育館代',
     amountHint: '1人あたりの金額です。全員が未払いで登録されます。',
     repriceHint: '金額の変更は、未払いの人にだけ反映されます。',
@@ -62,6 +63,11 @@ export default {
     title: 'ほかの人がこの集金を変更しました',
     message: '現在の内容は「{{latest}}」です。あなたが変更した項目を上書きしますか？',
     confirm: '上書きして保存',
+  },
+  recreate: {
+    title: 'ほかの人がこの集金を削除しました',
+    message: '入力した内容を新しい集金として保存しますか？全員が未払いで登録されます。',
+    confirm: '新しく保存',
   },
   delete: {
     label: '集金を削除',
@@ -80,6 +86,8 @@ export default {
   },
   errors: {
     confirmationNeeded: '支払済の人がいます。記録を削除してよいか確認してください。',
+    nothingToSplit: '割り勘にできる人がいません。全員が支払済・免除・個別の金額のいずれかです。',
+    splitTooSmall: '合計金額は{{minTotal}}円以上にしてください。',
     eventHasExpense: 'この予定にはすでに集金があります。前の画面で確認してください。',
   },
   fieldErrors: {

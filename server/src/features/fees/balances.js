@@ -31,14 +31,13 @@ export const getBalances = async (context, userId, teamId) => {
 
 export const getMemberBalance = async (context, userId, teamId, memberId) => {
   const { db } = context;
-  const role = await requireLineAccess(db, userId, teamId, memberId);
+  await requireLineAccess(db, userId, teamId, memberId);
   const today = getToday(context);
   const [lines, { paymentNote }] = await Promise.all([
     queries.listUnpaidLines(db, teamId, memberId),
     queries.findPaymentNote(db, teamId),
   ]);
   return {
-    role,
     paymentNote,
     due: lines.filter(({ dueDate }) => dueDate <= today),
     upcoming: lines.filter(({ dueDate }) => dueDate > today),

@@ -4,7 +4,7 @@ import { useFeedback } from '../../../components/FeedbackProvider';
 import PersonRow from '../../../components/PersonRow';
 import { useAddPayment } from '../queries';
 
-/** A member who joined after the expense was created, and so has no line on it. */
+/** A visitor, or a member who joined after the expense was created. Neither has a line yet. */
 const AddPaymentRow = ({ expenseId, member }) => {
   const { t } = useTranslation();
   const { showError } = useFeedback();
@@ -12,7 +12,9 @@ const AddPaymentRow = ({ expenseId, member }) => {
   return (
     <PersonRow
       person={member}
-      subtitle={t('fees.payment.notIncluded')}
+      subtitle={
+        member.isVisitor ? t('fees.payment.visitorNotIncluded') : t('fees.payment.notIncluded')
+      }
       trailing={
         <Button
           small

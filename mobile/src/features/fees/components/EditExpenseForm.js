@@ -9,6 +9,7 @@ import Field from '../../../components/form/Field';
 import FormScreen from '../../../components/form/FormScreen';
 import { SUBMIT_CANCELLED, useAppForm } from '../../../components/form/useAppForm';
 import Header from '../../../components/Header';
+import { pickChangedFields } from '../pickChangedFields';
 import { useExpenseActions } from '../useExpenseActions';
 import AmountInput from './AmountInput';
 import KindInput from './KindInput';
@@ -16,24 +17,30 @@ import KindInput from './KindInput';
 // The editor and the Expense detail screen that opened it.
 const EXPENSE_SCREEN_COUNT = 2;
 
-const pickChangedFields = (input, original) =>
-  Object.fromEntries(Object.entries(input).filter(([field, value]) => value !== original[field]));
-
 const EditExpenseForm = ({ expense }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showError } = useFeedback();
-  const { saveChanges, deleteExpense } = useExpenseActions(expense);
+  const { saveChanges, recreateExpense, deleteExpense } = useExpenseActions(expense);
   const [isDeleting, setIsDeleting] = useState(false);
   // A refetch must not advance `updatedAt`, or a stale edit would go undetected.
   const [original] = useState(expense);
   const { teamId, eventId, label, amount, dueDate, kind } = original;
 
+  const saveInput = async (input) => {
+    try {
+      return await saveChanges(pickChangedFields(input, original), original.updatedAt);
+    } catch (error) {
+      if (error.code !== 'notFound') throw error;
+      return recreateExpense(input);
+    }
+  };
+
   const form = useAppForm({
     schema: expenseFormSchema,
     defaultValues: { teamId, eventId, label, amount: String(amount), dueDate, kind },
-    onSubmit: (input) => saveChanges(pickChangedFields(input, original), original.updatedAt),
-    onSuccess: () => navigation.goBack(),
+    onSubmit: saveInput,
+    onSuccess: ({ id }) => navigation.popTo('ExpenseDetail', { expenseId: id }),
   });
 
   const handleDelete = async () => {

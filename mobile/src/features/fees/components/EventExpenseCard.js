@@ -47,8 +47,8 @@ const ExpensePreview = ({ event, onOpen }) => {
         small
         variant="text"
         label={
-          totalCount > PREVIEW_LINE_COUNT
-            ? t('fees.showAll', { total: totalCount })
+          expense.payments.length > PREVIEW_LINE_COUNT
+            ? t('fees.showAll', { total: expense.payments.length })
             : t('fees.showDetails')
         }
         onPress={onOpen}

@@ -7,6 +7,7 @@ import PeriodFilter, { usePeriod } from '../../../components/PeriodFilter';
 import QueryList from '../../../components/QueryList';
 import { useExpenses } from '../queries';
 import ExpenseRow from './ExpenseRow';
+import FeeShortcuts from './FeeShortcuts';
 import FeeSummaryCard from './FeeSummaryCard';
 import NoExpensesState from './NoExpensesState';
 
@@ -36,6 +37,7 @@ const ExpenseList = ({ teams, selectedTeam }) => {
           <Column gap="md">
             <PeriodFilter period={period} onChange={setPeriod} />
             {items?.length > 0 && <FeeSummaryCard summary={summary} teams={shownTeams} />}
+            <FeeShortcuts teams={shownTeams} />
           </Column>
         }
         emptyState={

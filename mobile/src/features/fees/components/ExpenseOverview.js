@@ -11,6 +11,7 @@ import SectionLabel from '../../../components/SectionLabel';
 import SettingsRow from '../../../components/SettingsRow';
 import StatRow from '../../../components/StatRow';
 import { useFormat } from '../../../i18n/useFormat';
+import CollectionActions from './CollectionActions';
 import ExpenseProgress from './ExpenseProgress';
 import FeeBadge from './FeeBadge';
 
@@ -27,7 +28,7 @@ const ExpenseOverview = ({ expense }) => {
   ];
 
   return (
-    <Column gap="lg">
+    <Column gap="md">
       <Column>
         <Card stripeColor={expense.teamColor}>
           <Column accessible>
@@ -64,9 +65,11 @@ const ExpenseOverview = ({ expense }) => {
           />
         )}
       </Column>
-      <SectionLabel>
-        {canManage ? t('fees.payment.teamHeading') : t('fees.payment.ownHeading')}
-      </SectionLabel>
+      {canManage ? (
+        <CollectionActions expense={expense} />
+      ) : (
+        <SectionLabel>{t('fees.payment.ownHeading')}</SectionLabel>
+      )}
     </Column>
   );
 };

@@ -22,7 +22,7 @@ const ExpenseProgress = ({ expense }) => {
           {t('fees.payment.ownHeading')}
         </AppText>
       )}
-      <FeeBadge kind={getExpenseBadge(expense)} />
+      <FeeBadge kind={getExpenseBadge(expense) ?? 'waived'} />
     </Row>
   );
 };

@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import Badge from '../../../components/Badge';
 
-const TONES = { unpaid: 'alert', collecting: 'secondary', paid: 'good', settled: 'good' };
+const TONES = {
+  unpaid: 'alert',
+  collecting: 'secondary',
+  waived: 'secondary',
+  paid: 'good',
+  settled: 'good',
+};
 
 /** `kind` comes from `getFeeBadge` or `getExpenseBadge`. Renders nothing if it is null. */
 const FeeBadge = ({ kind }) => {

@@ -10,6 +10,7 @@ import FormScreen from '../../../components/form/FormScreen';
 import SelectInput from '../../../components/form/SelectInput';
 import { useAppForm } from '../../../components/form/useAppForm';
 import Header from '../../../components/Header';
+import SettingsRow from '../../../components/SettingsRow';
 import { useNewId } from '../../../utils/ids';
 import { useToday } from '../../../utils/useClock';
 import { useTeams } from '../../teams/queries';
@@ -65,6 +66,12 @@ const NewExpenseForm = ({ teamId, eventId, eventTitle }) => {
         <>
           <Field form={form} name="dueDate" as={DateTimeInput} label={t('fees.dueDate')} />
           <Field form={form} name="kind" as={KindInput} />
+          <SettingsRow
+            icon="calendar-sync"
+            title={t('collection.dues.title')}
+            subtitle={t('collection.dues.summary')}
+            onPress={() => navigation.replace('MonthlyDues', { teamId: form.getValues('teamId') })}
+          />
         </>
       )}
     </FormScreen>

@@ -6,8 +6,9 @@ import QueryList from '../../../components/QueryList';
 import { usePaymentMarks } from '../usePaymentMarks';
 import AddPaymentRow from './AddPaymentRow';
 import ExpenseOverview from './ExpenseOverview';
-import PaymentNoteSheet from './PaymentNoteSheet';
+import PaymentHistorySheet from './PaymentHistorySheet';
 import PaymentRow from './PaymentRow';
+import PaymentSheet from './PaymentSheet';
 
 // Each row has an animated toggle, and FlatList's default of 21 screens would mount hundreds.
 const MOUNTED_SCREEN_COUNT = 7;
@@ -17,14 +18,17 @@ const PaymentList = ({ expenseQuery }) => {
   const { t } = useTranslation();
   const { expense, markPayment } = usePaymentMarks(expenseQuery.data);
   const [selectedPayment, setSelectedPayment] = useState(null);
-  const editProps = handlesFees(expense.role) && {
-    onMark: markPayment,
-    onEditNote: setSelectedPayment,
-  };
+  const canManage = handlesFees(expense.role);
+  const LineSheet = canManage ? PaymentSheet : PaymentHistorySheet;
 
   const renderRow = ({ item }) =>
     item.status ? (
-      <PaymentRow payment={item} expenseAmount={expense.amount} {...editProps} />
+      <PaymentRow
+        payment={item}
+        expenseAmount={expense.amount}
+        onMark={canManage ? markPayment : undefined}
+        onOpen={setSelectedPayment}
+      />
     ) : (
       <AddPaymentRow expenseId={expense.id} member={item} />
     );
@@ -41,7 +45,11 @@ const PaymentList = ({ expenseQuery }) => {
         emptyState={<AppText color="secondary">{t('fees.payment.none')}</AppText>}
       />
       {selectedPayment && (
-        <PaymentNoteSheet payment={selectedPayment} onClose={() => setSelectedPayment(null)} />
+        <LineSheet
+          teamId={expense.teamId}
+          payment={selectedPayment}
+          onClose={() => setSelectedPayment(null)}
+        />
       )}
     </>
   );

@@ -13,10 +13,10 @@ import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme/tokens';
 
 /** One member's line. It is read-only without `onMark`. `compact` omits the marker and the note. */
-const PaymentRow = ({ payment, expenseAmount, compact, onMark, onEditNote }) => {
+const PaymentRow = ({ payment, expenseAmount, compact, onMark, onOpen }) => {
   const { t } = useTranslation();
   const { formatDay, formatName, formatYen, joinParts } = useFormat();
-  const { status, amount, paidAt, markedBy, markedByName, note, isSaving } = payment;
+  const { status, amount, paidAt, method, markedBy, markedByName, note, isSaving } = payment;
   const name = formatName(payment.displayName);
 
   const formatStatus = () => {
@@ -24,28 +24,34 @@ const PaymentRow = ({ payment, expenseAmount, compact, onMark, onEditNote }) => 
     if (paidAt) return t('fees.payment.paidOn', { day: formatDay(toLocalDay(paidAt)) });
     return t(`fees.statuses.${status}`);
   };
-  const statusText = joinParts(formatStatus(), amount !== expenseAmount && formatYen(amount));
+  const statusText = joinParts(
+    formatStatus(),
+    method && method !== 'cash' && t(`collection.methods.${method}`),
+    status !== 'waived' && amount !== expenseAmount && formatYen(amount),
+  );
   const markerText = markedBy && t('fees.payment.markedBy', { name: formatName(markedByName) });
   const subtitle = markerText && !compact ? `${statusText}\n${markerText}` : statusText;
 
-  const controls = onMark && (
+  const controls = (
     <Row gap="xs">
-      {onEditNote && (
+      {onOpen && (
         <IconButton
-          icon={note ? 'note-text' : 'note-plus-outline'}
-          color={note ? 'accentText' : 'secondary'}
+          icon={onMark ? 'dots-horizontal' : 'history'}
+          color="secondary"
           background="transparent"
-          label={t('fees.payment.noteFor', { name })}
-          onPress={() => onEditNote(payment)}
+          label={onMark ? t('fees.payment.detailsFor', { name }) : t('collection.history.title')}
+          onPress={() => onOpen(payment)}
         />
       )}
-      <Toggle
-        label={t('fees.payment.toggle', { name })}
-        value={status === 'paid'}
-        // Two concurrent requests for one line could be applied in either order.
-        disabled={isSaving}
-        onChange={(isPaid) => onMark(payment, isPaid ? 'paid' : 'unpaid')}
-      />
+      {onMark && status !== 'waived' && (
+        <Toggle
+          label={t('fees.payment.toggle', { name })}
+          value={status === 'paid'}
+          // Two concurrent requests for one line could be applied in either order.
+          disabled={isSaving}
+          onChange={(isPaid) => onMark(payment, isPaid ? 'paid' : 'unpaid')}
+        />
+      )}
     </Row>
   );
 
@@ -53,6 +59,7 @@ const PaymentRow = ({ payment, expenseAmount, compact, onMark, onEditNote }) => 
     <Column>
       <PersonRow
         person={payment}
+        titleColor={status === 'waived' ? 'secondary' : 'text'}
         subtitle={subtitle}
         trailing={controls}
         style={!compact && styles.row}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Header from '../../../components/Header';
 import QueryState from '../../../components/QueryState';
@@ -9,7 +10,11 @@ import { useExpense } from '../queries';
 const ExistingExpenseEditor = ({ expenseId }) => {
   const { t } = useTranslation();
   const expenseQuery = useExpense(expenseId);
-  if (expenseQuery.data) return <EditExpenseForm expense={expenseQuery.data} />;
+  // The form must stay mounted, with its typed text, if someone else deletes the expense.
+  const [expense, setExpense] = useState(expenseQuery.data);
+  if (expenseQuery.data && expenseQuery.data !== expense) setExpense(expenseQuery.data);
+
+  if (expense) return <EditExpenseForm expense={expense} />;
   return (
     <Screen>
       <Header title={t('fees.editor.edit')} />

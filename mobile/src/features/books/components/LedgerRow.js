@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { getDirection } from '@takkyu/core/books/kinds.js';
+import { useTranslation } from 'react-i18next';
+import IconDisc from '../../../components/IconDisc';
+import ListRow from '../../../components/ListRow';
+import { useFormat } from '../../../i18n/useFormat';
+import Amount from '../../fees/components/Amount';
+
+const KIND_ICONS = {
+  participation: 'account-group',
+  membership: 'calendar-sync',
+  other: 'wallet',
+  subsidy: 'gift-outline',
+  otherIncome: 'cash-plus',
+  gymHire: 'home-city-outline',
+  equipment: 'table-tennis',
+  entryFees: 'trophy-outline',
+  otherSpending: 'cash-minus',
+};
+
+/** A cashbook entry, or one day's payments for an expense. */
+const LedgerRow = ({ teamId, row }) => {
+  const { t } = useTranslation();
+  const { formatDay, joinParts } = useFormat();
+  const navigation = useNavigation();
+  const { id, source, kind, label, amount, paymentCount } = row;
+  const isIncome = getDirection(kind) === 'income';
+  const kindName = t(`books.kinds.${kind}`);
+  const pressHandlers = {
+    cashbook: () => navigation.navigate('EntryEditor', { teamId, entry: row }),
+    expense: () => navigation.navigate('ExpenseDetail', { expenseId: id }),
+  };
+
+  return (
+    <ListRow
+      leading={<IconDisc icon={KIND_ICONS[kind]} color={isIncome ? 'good' : 'accentText'} />}
+      title={label || kindName}
+      subtitle={joinParts(
+        formatDay(row.date),
+        paymentCount ? t('books.paymentCount', { count: paymentCount }) : label && kindName,
+        source === 'deletedExpense' && t('books.deletedExpense'),
+      )}
+      trailing={<Amount value={isIncome ? amount : -amount} color={isIncome ? 'good' : 'text'} />}
+      onPress={pressHandlers[source]}
+    />
+  );
+};
+
+export default LedgerRow;

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
+import Column from '../../../components/Column';
+import FloatingButton from '../../../components/FloatingButton';
+import Header from '../../../components/Header';
+import IconButton from '../../../components/IconButton';
+import QueryList from '../../../components/QueryList';
+import Screen from '../../../components/Screen';
+import { useTeam } from '../../teams/queries';
+import BooksOverview from '../components/BooksOverview';
+import BooksPeriodPicker from '../components/BooksPeriodPicker';
+import BooksSettingsSheet from '../components/BooksSettingsSheet';
+import LedgerRow from '../components/LedgerRow';
+import { useBooks } from '../queries';
+
+const SKELETON_HEIGHTS = [180, 48, 240];
+
+const BooksScreen = ({ navigation, route }) => {
+  const { teamId } = route.params;
+  const { t } = useTranslation();
+  const team = useTeam(teamId).data;
+  const [period, setPeriod] = useState({});
+  const [view, setView] = useState('statement');
+  const [areSettingsOpen, setAreSettingsOpen] = useState(false);
+  const booksQuery = useBooks(teamId, period);
+  const { settings, statement, items } = booksQuery.data ?? {};
+
+  const createEntry = () => {
+    setView('cashbook');
+    navigation.navigate('EntryEditor', { teamId });
+  };
+
+  const emptyState = (
+    <AppText color="secondary" centered>
+      {t('books.empty')}
+    </AppText>
+  );
+  // The statement view lists no rows, so reaching its end must not load their next page.
+  const viewProps = view === 'cashbook' ? { items, emptyState } : { items: [], onEndReached: null };
+
+  return (
+    <Screen>
+      <Header title={t('books.title')} subtitle={team?.name}>
+        {settings && (
+          <IconButton
+            icon="cog"
+            label={t('books.settings.title')}
+            onPress={() => setAreSettingsOpen(true)}
+          />
+        )}
+      </Header>
+      <QueryList
+        {...viewProps}
+        query={booksQuery}
+        keyExtractor={({ date, id }) => `${date} ${id}`}
+        renderItem={({ item }) => <LedgerRow teamId={teamId} row={item} />}
+        skeletonHeights={SKELETON_HEIGHTS}
+        hasFloatingButton
+        ListHeaderComponent={
+          <Column gap="md">
+            <BooksPeriodPicker period={period} statement={statement} onChange={setPeriod} />
+            {statement && (
+              <BooksOverview
+                teamId={teamId}
+                statement={statement}
+                view={view}
+                onViewChange={setView}
+              />
+            )}
+          </Column>
+        }
+      />
+      <FloatingButton label={t('books.entry.create')} onPress={createEntry} />
+      {areSettingsOpen && settings && (
+        <BooksSettingsSheet
+          teamId={teamId}
+          settings={settings}
+          onClose={() => setAreSettingsOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default BooksScreen;

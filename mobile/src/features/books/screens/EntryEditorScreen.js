@@ -1,0 +1,78 @@
+import { entryFormSchema } from '@takkyu/core/books/schemas.js';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../../../components/FeedbackProvider';
+import DateTimeInput from '../../../components/form/DateTimeInput';
+import Field from '../../../components/form/Field';
+import FormScreen from '../../../components/form/FormScreen';
+import { SUBMIT_CANCELLED, useAppForm } from '../../../components/form/useAppForm';
+import Header from '../../../components/Header';
+import { useNewId } from '../../../utils/ids';
+import { useToday } from '../../../utils/useClock';
+import AmountInput from '../../fees/components/AmountInput';
+import DeleteButton from '../../fees/components/DeleteButton';
+import { useTeam } from '../../teams/queries';
+import EntryKindInput from '../components/EntryKindInput';
+import { useCreateEntry, useDeleteEntry, useUpdateEntry } from '../queries';
+
+/** `route.params` is `{teamId}` to create, with `entry` to edit. */
+const EntryEditorScreen = ({ navigation, route }) => {
+  const { teamId, entry } = route.params;
+  const { t } = useTranslation();
+  const { confirmAction } = useFeedback();
+  const newId = useNewId();
+  const today = useToday();
+  const team = useTeam(teamId).data;
+  const createMutation = useCreateEntry();
+  const updateMutation = useUpdateEntry();
+  const deleteMutation = useDeleteEntry();
+
+  const updateEntry = async ({ updatedAt, ...input }) => {
+    try {
+      return await updateMutation.mutateAsync({ ...input, updatedAt });
+    } catch (error) {
+      if (error.code !== 'staleEdit') throw error;
+      const isConfirmed = await confirmAction({
+        title: t('books.entry.conflictTitle'),
+        message: t('books.entry.conflictMessage'),
+        confirmLabel: t('fees.conflict.confirm'),
+        cancelLabel: t('common.discard.cancel'),
+      });
+      return isConfirmed ? updateMutation.mutateAsync(input) : SUBMIT_CANCELLED;
+    }
+  };
+  const saveEntry = entry ? updateEntry : createMutation.mutateAsync;
+
+  const form = useAppForm({
+    schema: entryFormSchema,
+    defaultValues: entry
+      ? { ...entry, amount: String(entry.amount) }
+      : { id: newId, date: today, kind: 'gymHire', label: '', amount: '' },
+    onSubmit: (input) => saveEntry({ ...input, teamId }),
+    onSuccess: () => navigation.goBack(),
+  });
+  const title = entry ? t('books.entry.edit') : t('books.entry.create');
+
+  return (
+    <FormScreen form={form} header={<Header title={title} subtitle={team?.name} />}>
+      <Field form={form} name="kind" as={EntryKindInput} />
+      <Field form={form} name="amount" as={AmountInput} />
+      <Field form={form} name="date" as={DateTimeInput} label={t('books.entry.date')} />
+      <Field form={form} name="label" label={t('books.entry.label')} hint={t('books.entry.hint')} />
+      {entry && (
+        <DeleteButton
+          form={form}
+          label={t('books.entry.delete')}
+          dialog={{
+            title: t('books.entry.deleteTitle'),
+            message: t('books.entry.deleteMessage'),
+            confirmLabel: t('common.delete'),
+          }}
+          mutation={deleteMutation}
+          input={{ teamId, id: entry.id }}
+        />
+      )}
+    </FormScreen>
+  );
+};
+
+export default EntryEditorScreen;

@@ -1,0 +1,37 @@
+import { isUnpaid, sumAmounts } from '@takkyu/core/fees/payments.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../i18n/useFormat';
+import { useSettlement } from '../useSettlement';
+import LineSelectionSheet from './LineSelectionSheet';
+import MethodInput from './MethodInput';
+
+/** Marks many unpaid lines paid. The event's attendees start ticked. */
+const BulkPaymentSheet = ({ expense, title, onClose }) => {
+  const { t } = useTranslation();
+  const { formatYen } = useFormat();
+  const { settleLines } = useSettlement(expense.teamId);
+  const [method, setMethod] = useState('cash');
+  const attendeeIds = new Set(expense.attendeeIds);
+
+  return (
+    <LineSelectionSheet
+      title={title}
+      hint={t('collection.bulk.hint')}
+      payments={expense.payments.filter(isUnpaid)}
+      isSelectedByDefault={(userId) => attendeeIds.has(userId)}
+      getSubmitLabel={(selected) =>
+        t('collection.bulk.submit', {
+          total: selected.length,
+          amount: formatYen(sumAmounts(selected)),
+        })
+      }
+      onSubmit={(selected) => settleLines(selected, method)}
+      onClose={onClose}
+    >
+      <MethodInput hideLabel value={method} onChange={setMethod} />
+    </LineSelectionSheet>
+  );
+};
+
+export default BulkPaymentSheet;

@@ -1,0 +1,51 @@
+import { isPaid, isUnpaid, isWaived } from '@takkyu/core/fees/payments.js';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../../../components/FeedbackProvider';
+import { useChangeWaivers } from '../queries';
+import LineSelectionSheet from './LineSelectionSheet';
+
+const listUserIds = (payments) => payments.map(({ userId }) => userId);
+
+/** Waives the lines left unticked. Without an event, those who are charged now start ticked. */
+const WaiverSheet = ({ expense, title, onClose }) => {
+  const { t } = useTranslation();
+  const { showError, showToast } = useFeedback();
+  const { mutateAsync: changeWaivers } = useChangeWaivers();
+  const { id, eventId, attendeeIds, payments } = expense;
+  const unpaidIds = listUserIds(payments.filter(isUnpaid));
+  // An attendee who was waived on purpose, such as a coach, stays unticked.
+  const defaultIds = new Set(
+    eventId ? unpaidIds.filter((userId) => attendeeIds.includes(userId)) : unpaidIds,
+  );
+
+  const saveWaivers = async (selected, unselected) => {
+    const waivedUserIds = listUserIds(unselected.filter(isUnpaid));
+    const restoredUserIds = listUserIds(selected.filter(isWaived));
+    await changeWaivers({ id, waivedUserIds, restoredUserIds });
+    const inverse = { id, waivedUserIds: restoredUserIds, restoredUserIds: waivedUserIds };
+    showToast(t('collection.waive.done'), {
+      label: t('collection.undo'),
+      onPress: () => changeWaivers(inverse).catch(showError),
+    });
+  };
+
+  return (
+    <LineSelectionSheet
+      title={title}
+      hint={t('collection.waive.hint')}
+      payments={payments.filter((payment) => !isPaid(payment))}
+      isSelectedByDefault={(userId) => defaultIds.has(userId)}
+      allowsEmpty
+      getSubmitLabel={(selected, unselected) =>
+        t('collection.waive.submit', {
+          chargedCount: selected.length,
+          waivedCount: unselected.length,
+        })
+      }
+      onSubmit={saveWaivers}
+      onClose={onClose}
+    />
+  );
+};
+
+export default WaiverSheet;

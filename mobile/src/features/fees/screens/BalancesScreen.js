@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
+import Column from '../../../components/Column';
+import Divider from '../../../components/Divider';
+import Header from '../../../components/Header';
+import QueryList from '../../../components/QueryList';
+import Screen from '../../../components/Screen';
+import SettingsRow from '../../../components/SettingsRow';
+import { useTeam } from '../../teams/queries';
+import { useBalances } from '../balanceQueries';
+import BalanceRow from '../components/BalanceRow';
+import BalancesOverview from '../components/BalancesOverview';
+import HowToPaySheet from '../components/HowToPaySheet';
+
+const SKELETON_HEIGHTS = [220, 90, 52, 52];
+
+const BalancesScreen = ({ navigation, route }) => {
+  const { teamId } = route.params;
+  const { t } = useTranslation();
+  const team = useTeam(teamId).data;
+  const balancesQuery = useBalances(teamId);
+  const balances = balancesQuery.data;
+  const [isEditingNote, setIsEditingNote] = useState(false);
+
+  return (
+    <Screen>
+      <Header title={t('collection.balances.title')} subtitle={team?.name} />
+      <QueryList
+        query={balancesQuery}
+        items={balances?.members}
+        keyExtractor={({ userId }) => userId}
+        renderItem={({ item }) => <BalanceRow teamId={teamId} balance={item} />}
+        skeletonHeights={SKELETON_HEIGHTS}
+        ListHeaderComponent={balances && <BalancesOverview teamId={teamId} balances={balances} />}
+        emptyState={
+          <AppText color="secondary" centered>
+            {t('collection.balances.empty')}
+          </AppText>
+        }
+        ListFooterComponent={
+          balances && (
+            <Column>
+              <Divider />
+              <SettingsRow
+                icon="cash-multiple"
+                title={t('collection.howToPay.title')}
+                subtitle={balances.paymentNote || t('common.notSet')}
+                onPress={() => setIsEditingNote(true)}
+              />
+              <SettingsRow
+                icon="calendar-sync"
+                title={t('collection.dues.title')}
+                subtitle={t('collection.dues.summary')}
+                onPress={() => navigation.navigate('MonthlyDues', { teamId })}
+              />
+            </Column>
+          )
+        }
+      />
+      {isEditingNote && (
+        <HowToPaySheet
+          teamId={teamId}
+          paymentNote={balances?.paymentNote}
+          onClose={() => setIsEditingNote(false)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default BalancesScreen;
