@@ -27,6 +27,7 @@ CREATE TABLE payments (
   CHECK ((status = 'paid') = (paid_at IS NOT NULL))
 );
 CREATE INDEX ON payments (user_id);
+CREATE INDEX ON payments (paid_at) WHERE status = 'paid';
 CREATE INDEX ON payments (expense_id, user_id) WHERE status = 'unpaid';
 
 -- The paid lines of deleted expenses whose money was not refunded. They stay in the books.

@@ -1,14 +1,32 @@
-import { addDays, getMonthEnd, getMonthStart } from '@takkyu/core/common/dates.js';
+import { addDays, getMonthStart } from '@takkyu/core/common/dates.js';
+import { getMonthRange } from '@takkyu/core/common/periods.js';
 import { validateInput } from '@takkyu/core/common/validation.js';
 import { newExpenseSchema, paymentChangesSchema } from '@takkyu/core/fees/schemas.js';
+import { setPaymentNote } from '../../../server/src/features/fees/balances.js';
+import {
+  billMonthlyDues,
+  createMonthlyDues,
+} from '../../../server/src/features/fees/monthlyDues.js';
 import { updatePayment } from '../../../server/src/features/fees/payments.js';
-import { createExpense } from '../../../server/src/features/fees/service.js';
+import {
+  createExpense,
+  getExpense,
+  listExpenses,
+} from '../../../server/src/features/fees/service.js';
+import { settleLines } from '../../../server/src/features/fees/settlements.js';
 import { pickOption } from '../pickOption.js';
 import { listMembersBefore, MAIN_TEAM } from './teams.js';
 
 // The long delays leave a few lines of recent expenses unpaid.
 const PAYMENT_DELAY_DAYS = [0, 0, 0, 0, 0, 0, 0, 3, 3, 7, 14, 45];
-const PAYMENT_NOTES = ['', '', '', '', '現金', '振込', '練習のときに手渡し'];
+const PAYMENT_NOTES = ['', '', '', '', '', '', '練習のときに手渡し'];
+const PAYMENT_METHODS = ['cash', 'cash', 'cash', 'paypay', 'transfer'];
+const MONTHLY_DUES = { label: '会費', amount: 1500, dueDay: 31, start: 'thisMonth' };
+const PAYMENT_NOTE = '練習のときに現金で会計へお渡しください。PayPayや振込でも受け付けています。';
+// Older months are paid in full with one settlement, which keeps seeding fast.
+const OPEN_MONTH_COUNT = 3;
+
+export const PAST_MONTH_COUNT = 12;
 
 /** Marks, from `collectionDay` on, the lines of an expense that was created on `createdDay`. */
 export const planPayments = (sample, team, { getExpenseId, createdDay, collectionDay }) => {
@@ -17,7 +35,8 @@ export const planPayments = (sample, team, { getExpenseId, createdDay, collectio
     const seed = `${login} ${collectionDay}`;
     const paymentDay = addDays(collectionDay, pickOption(PAYMENT_DELAY_DAYS, `payment ${seed}`));
     const note = pickOption(PAYMENT_NOTES, `note ${seed}`);
-    const changes = validateInput(paymentChangesSchema, { status: 'paid', note });
+    const method = pickOption(PAYMENT_METHODS, `method ${login}`);
+    const changes = validateInput(paymentChangesSchema, { status: 'paid', method, note });
     timeline.addAction(paymentDay, '21:15', () =>
       updatePayment(context, userIds[team.treasurer], getExpenseId(), userIds[login], changes),
     );
@@ -38,16 +57,43 @@ const planExpense = (sample, team, createdDay, fields) => {
   });
 };
 
-export const planFees = (sample) => {
-  const { today } = sample.timeline;
-  for (const monthOffset of [-2, -1, 0]) {
-    const monthStart = getMonthStart(today, monthOffset);
-    planExpense(sample, MAIN_TEAM, addDays(monthStart, -3), {
-      label: `${new Date(monthStart).getUTCMonth() + 1}月分 会費`,
-      amount: 1500,
-      kind: 'membership',
-      dueDate: getMonthEnd(monthStart),
+const planDuesMonth = (sample, monthOffset) => {
+  const { context, timeline, userIds, teams } = sample;
+  const month = getMonthRange(timeline.today, monthOffset);
+  let expenseId;
+  timeline.addAction(month.from, '00:00', async () => {
+    await billMonthlyDues(context);
+    const filter = { ...month, teamId: teams.main.id, limit: 200 };
+    const { items } = await listExpenses(context, userIds.treasurer, filter);
+    expenseId = items.find(({ kind }) => kind === 'membership').id;
+  });
+
+  if (monthOffset > -OPEN_MONTH_COUNT) {
+    planPayments(sample, MAIN_TEAM, {
+      getExpenseId: () => expenseId,
+      createdDay: month.from,
+      collectionDay: month.from,
     });
+    return;
+  }
+  timeline.addAction(addDays(month.from, 9), '21:15', async () => {
+    const { payments } = await getExpense(context, userIds.treasurer, expenseId);
+    await settleLines(context, userIds.treasurer, teams.main.id, {
+      lines: payments,
+      method: 'cash',
+    });
+  });
+};
+
+export const planFees = (sample) => {
+  const { context, timeline, userIds, teams } = sample;
+  const { today } = timeline;
+  timeline.addAction(getMonthStart(today, -PAST_MONTH_COUNT), '00:00', async () => {
+    await setPaymentNote(context, userIds.treasurer, teams.main.id, { paymentNote: PAYMENT_NOTE });
+    await createMonthlyDues(context, userIds.treasurer, teams.main.id, MONTHLY_DUES);
+  });
+  for (let monthOffset = -PAST_MONTH_COUNT; monthOffset <= 0; monthOffset += 1) {
+    planDuesMonth(sample, monthOffset);
   }
   planExpense(sample, MAIN_TEAM, addDays(today, -12), {
     label: 'ユニフォーム代',

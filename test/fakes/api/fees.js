@@ -51,7 +51,7 @@ const listExpenses = ({ store }, { userId, query }) => {
   const items = sortRows(details, 'dueDate', 'id')
     .reverse()
     .filter((detail) => !sortKey || formatSortKey(detail) < formatSortKey(sortKey))
-    .map(({ payments, membersWithoutLine, ...item }) => item);
+    .map(({ payments, attendeeIds, membersWithoutLine, ...item }) => item);
   const summary = summarizePayments(details.flatMap(({ payments }) => payments));
   return { ...toPage(items, query.limit, sortKeySchema), summary };
 };

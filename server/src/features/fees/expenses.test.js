@@ -55,7 +55,7 @@ test('a list row equals the detail without its lines', async () => {
     expense: GYM_FEE,
   });
   await admin.put(getPaymentPath(member), { status: 'paid' });
-  const { payments, membersWithoutLine, ...expected } = await admin.get(expensePath);
+  const { payments, attendeeIds, membersWithoutLine, ...expected } = await admin.get(expensePath);
   assert.deepEqual((await admin.get('/expenses')).items, [expected]);
 });
 
