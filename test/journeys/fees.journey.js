@@ -99,3 +99,26 @@ test('a treasurer creates a standalone expense', async ({ server, openPhone }) =
   await tapButton(page, 'Back');
   await expect(getButton(page, /^April dues/)).toContainText(/Due Apr 30.*¥1,000.*0\/3/);
 });
+
+test('twenty attendees are marked paid in two taps', async ({ server, openPhone }) => {
+  const { admin, team, expensePath, getAnswerPath } = await createClubWithPractice(server, {
+    expense: GYM_FEE,
+  });
+  const names = Array.from({ length: 17 }, (_, index) => `Player ${index + 1}`);
+  const membersPath = `/teams/${team.id}/members`;
+  await admin.post(membersPath, { names });
+  for (const { userId } of (await admin.get(membersPath)).items) {
+    await admin.post(`${expensePath}/payments`, { userId });
+    await admin.put(getAnswerPath({ id: userId }), { answer: 'yes' });
+  }
+  const page = await openPhone(admin);
+  await openTab(page, 'Fees');
+  await tapButton(page, /^Gym fee/);
+
+  await tapButton(page, 'All attendees paid');
+  const submitButton = getButton(page, 'Mark 20 paid · ¥20,000');
+  await expect(submitButton).toBeInViewport();
+  await checkScreen(page, 'attendees-paid');
+  await submitButton.click();
+  await expect(getText(page, '20/20')).toBeVisible();
+});

@@ -49,7 +49,7 @@ export const waiveEventLines = (store, eventId) => {
 
 /** The fake has no books, so `confirmation.refunded` has no effect. */
 export const removeExpense = (store, expenseId, confirmation) => {
-  assertDeletionConfirmed(listPayments(store, expenseId), confirmation.confirm ?? confirmation);
+  assertDeletionConfirmed(listPayments(store, expenseId), confirmation.confirm);
   store.expenses.delete(expenseId);
   store.paymentsByExpenseId.delete(expenseId);
 };

@@ -2,12 +2,13 @@ import { isUnpaid, sumAmounts } from '@takkyu/core/fees/payments.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/useFormat';
+import { getActionTitleKeys } from '../actionTitles';
 import { useSettlement } from '../useSettlement';
 import LineSelectionSheet from './LineSelectionSheet';
 import MethodInput from './MethodInput';
 
 /** Marks many unpaid lines paid. The event's attendees start ticked. */
-const BulkPaymentSheet = ({ expense, title, onClose }) => {
+const BulkPaymentSheet = ({ expense, onClose }) => {
   const { t } = useTranslation();
   const { formatYen } = useFormat();
   const { settleLines } = useSettlement(expense.teamId);
@@ -16,7 +17,7 @@ const BulkPaymentSheet = ({ expense, title, onClose }) => {
 
   return (
     <LineSelectionSheet
-      title={title}
+      title={t(getActionTitleKeys(expense).bulk)}
       hint={t('collection.bulk.hint')}
       payments={expense.payments.filter(isUnpaid)}
       isSelectedByDefault={(userId) => attendeeIds.has(userId)}

@@ -1,23 +1,16 @@
 import { isPaid } from '@takkyu/core/fees/payments.js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
 import Column from '../../../components/Column';
 import Row from '../../../components/Row';
 import SectionLabel from '../../../components/SectionLabel';
-import BulkPaymentSheet from './BulkPaymentSheet';
-import SplitSheet from './SplitSheet';
-import WaiverSheet from './WaiverSheet';
+import { getActionTitleKeys } from '../actionTitles';
 
-/** The actions on many lines at once, and the heading of the lines. */
-const CollectionActions = ({ expense }) => {
+/** The actions on many lines, and the lines' heading. `onSelect` receives the action's name. */
+const CollectionActions = ({ expense, onSelect }) => {
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState(null);
-  const scope = expense.eventId ? 'event' : 'standalone';
-  const bulkTitle = t(`collection.bulk.titles.${scope}`);
-  const waiverTitle = t(`collection.waive.titles.${scope}`);
-  const sheetProps = { expense, onClose: () => setOpenSheet(null) };
+  const titleKeys = getActionTitleKeys(expense);
 
   // Buttons are disabled rather than hidden, so that the last mark does not move the list.
   return (
@@ -27,18 +20,18 @@ const CollectionActions = ({ expense }) => {
           small
           variant="secondary"
           icon="account-check"
-          label={waiverTitle}
+          label={t(titleKeys.waive)}
           disabled={expense.payments.every(isPaid)}
-          onPress={() => setOpenSheet('waiver')}
+          onPress={() => onSelect('waive')}
           style={styles.button}
         />
         <Button
           small
           variant="secondary"
           icon="check-all"
-          label={bulkTitle}
+          label={t(titleKeys.bulk)}
           disabled={!expense.unpaid}
-          onPress={() => setOpenSheet('bulk')}
+          onPress={() => onSelect('bulk')}
           style={styles.button}
         />
       </Row>
@@ -49,12 +42,9 @@ const CollectionActions = ({ expense }) => {
           variant="text"
           icon="division"
           label={t('collection.split.title')}
-          onPress={() => setOpenSheet('split')}
+          onPress={() => onSelect('split')}
         />
       </Row>
-      {openSheet === 'waiver' && <WaiverSheet title={waiverTitle} {...sheetProps} />}
-      {openSheet === 'bulk' && <BulkPaymentSheet title={bulkTitle} {...sheetProps} />}
-      {openSheet === 'split' && <SplitSheet {...sheetProps} />}
     </Column>
   );
 };

@@ -16,7 +16,7 @@ import ExpenseProgress from './ExpenseProgress';
 import FeeBadge from './FeeBadge';
 
 /** Everything above the payment lines on Expense detail. */
-const ExpenseOverview = ({ expense }) => {
+const ExpenseOverview = ({ expense, onSelectAction }) => {
   const { t } = useTranslation();
   const { formatDay, formatYen, joinParts } = useFormat();
   const navigation = useNavigation();
@@ -66,7 +66,7 @@ const ExpenseOverview = ({ expense }) => {
         )}
       </Column>
       {canManage ? (
-        <CollectionActions expense={expense} />
+        <CollectionActions expense={expense} onSelect={onSelectAction} />
       ) : (
         <SectionLabel>{t('fees.payment.ownHeading')}</SectionLabel>
       )}

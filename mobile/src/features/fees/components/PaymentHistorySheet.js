@@ -21,7 +21,7 @@ const HistoryRow = ({ change }) => {
     if (!paidAt) return t(`fees.statuses.${status}`);
     return joinParts(
       t('fees.payment.paidOn', { day: formatDay(toLocalDay(paidAt)) }),
-      t(`collection.methods.${method}`),
+      method && t(`collection.methods.${method}`),
     );
   };
 

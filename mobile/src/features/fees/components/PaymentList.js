@@ -5,10 +5,16 @@ import AppText from '../../../components/AppText';
 import QueryList from '../../../components/QueryList';
 import { usePaymentMarks } from '../usePaymentMarks';
 import AddPaymentRow from './AddPaymentRow';
+import BulkPaymentSheet from './BulkPaymentSheet';
 import ExpenseOverview from './ExpenseOverview';
 import PaymentHistorySheet from './PaymentHistorySheet';
 import PaymentRow from './PaymentRow';
 import PaymentSheet from './PaymentSheet';
+import SplitSheet from './SplitSheet';
+import WaiverSheet from './WaiverSheet';
+
+// Rendered beside the list, because a FlatList inside its header would not scroll by itself.
+const ACTION_SHEETS = { bulk: BulkPaymentSheet, waive: WaiverSheet, split: SplitSheet };
 
 // Each row has an animated toggle, and FlatList's default of 21 screens would mount hundreds.
 const MOUNTED_SCREEN_COUNT = 7;
@@ -18,6 +24,8 @@ const PaymentList = ({ expenseQuery }) => {
   const { t } = useTranslation();
   const { expense, markPayment } = usePaymentMarks(expenseQuery.data);
   const [selectedPayment, setSelectedPayment] = useState(null);
+  const [selectedAction, setSelectedAction] = useState(null);
+  const ActionSheet = ACTION_SHEETS[selectedAction];
   const canManage = handlesFees(expense.role);
   const LineSheet = canManage ? PaymentSheet : PaymentHistorySheet;
 
@@ -41,9 +49,12 @@ const PaymentList = ({ expenseQuery }) => {
         keyExtractor={({ userId }) => userId}
         renderItem={renderRow}
         windowSize={MOUNTED_SCREEN_COUNT}
-        ListHeaderComponent={<ExpenseOverview expense={expense} />}
+        ListHeaderComponent={
+          <ExpenseOverview expense={expense} onSelectAction={setSelectedAction} />
+        }
         emptyState={<AppText color="secondary">{t('fees.payment.none')}</AppText>}
       />
+      {ActionSheet && <ActionSheet expense={expense} onClose={() => setSelectedAction(null)} />}
       {selectedPayment && (
         <LineSheet
           teamId={expense.teamId}

@@ -1,13 +1,14 @@
 import { isPaid, isUnpaid, isWaived } from '@takkyu/core/fees/payments.js';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../../components/FeedbackProvider';
+import { getActionTitleKeys } from '../actionTitles';
 import { useChangeWaivers } from '../queries';
 import LineSelectionSheet from './LineSelectionSheet';
 
 const listUserIds = (payments) => payments.map(({ userId }) => userId);
 
 /** Waives the lines left unticked. Without an event, those who are charged now start ticked. */
-const WaiverSheet = ({ expense, title, onClose }) => {
+const WaiverSheet = ({ expense, onClose }) => {
   const { t } = useTranslation();
   const { showError, showToast } = useFeedback();
   const { mutateAsync: changeWaivers } = useChangeWaivers();
@@ -31,7 +32,7 @@ const WaiverSheet = ({ expense, title, onClose }) => {
 
   return (
     <LineSelectionSheet
-      title={title}
+      title={t(getActionTitleKeys(expense).waive)}
       hint={t('collection.waive.hint')}
       payments={payments.filter((payment) => !isPaid(payment))}
       isSelectedByDefault={(userId) => defaultIds.has(userId)}
