@@ -59,7 +59,7 @@ const findHeaderIndexes = (row) => {
   return fullNameIndexes.length > 0 ? fullNameIndexes.slice(0, 1) : findIndexes(NAME_PART_HEADER);
 };
 
-/** Returns `{index, sample}` for each column that has a name in at least half of `rows`. */
+/** Returns `{index, sample, nameCount}` for each column that has a name in at least half of `rows`. */
 const listTextColumns = (rows) => {
   const columns = [];
   for (const row of rows) {

@@ -1,6 +1,6 @@
 export default {
   title: '連絡事項',
-  hint: '読むまで「予定」の上に表示されます',
+  hint: '読むまで「予定」の上に表示',
   unreadCount_other: '連絡{{count}}件',
   markRead: '確認しました',
   new: '連絡を書く',

@@ -16,9 +16,16 @@ const AnnouncementCard = ({ announcement, showsTeam, children }) => {
   return (
     <Card highlighted={isUnread(announcement)}>
       <Column gap="sm">
-        <AppText variant="detail" color="secondary">
-          {joinParts(showsTeam && teamName, formatName(authorName), formatInstant(createdAt))}
-        </AppText>
+        <Column>
+          {showsTeam && (
+            <AppText variant="label" color="accentText">
+              {teamName}
+            </AppText>
+          )}
+          <AppText variant="detail" color="secondary">
+            {joinParts(formatName(authorName), formatInstant(createdAt))}
+          </AppText>
+        </Column>
         <AppText selectable>{text}</AppText>
         {isUnread(announcement) && (
           <Button
