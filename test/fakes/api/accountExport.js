@@ -28,7 +28,7 @@ const listPersonalEvents = (store, userId) =>
 const listAnswers = (store, userId) =>
   listRows(store.events).flatMap(({ id, title, start }) => {
     const row = store.answersByEventId.get(id)?.get(userId);
-    return row ? { title, start, answer: row.answer, note: row.note ?? '' } : [];
+    return row ? { title, start, answer: row.answer, note: row.note } : [];
   });
 
 const listPayments = (store, userId) =>

@@ -66,10 +66,7 @@ test('the account takes the earlier joining date', async () => {
 
 test('an answer moves with its note', async () => {
   const club = await createClub();
-  await club.setAnswer(club.listed, { answer: 'yes' });
-  await db.execute(
-    sql`UPDATE attendance SET note = 'From 19:30' WHERE user_id = ${club.listed.id}`,
-  );
+  await club.setAnswer(club.listed, { answer: 'yes', note: 'From 19:30' });
   const [{ answer, note }] = (await linkAndExport(club)).answers;
   assert.deepEqual([answer, note], ['yes', 'From 19:30']);
 });

@@ -60,9 +60,10 @@ const SHARED_COLUMNS = [
 ];
 
 const NON_USER_COLUMNS = [
+  'attendance.outbox_id',
+  'events.series_id',
   'leagues.batch_id',
   'match_players.team_id',
-  'attendance.outbox_id',
   'payment_log.expense_id',
   'retained_payments.expense_id',
   'users.photo_id',

@@ -36,17 +36,14 @@ export const updateTeam = (db, { id, name, color, region }) =>
     WITH calendar AS (UPDATE calendars SET color = ${color} WHERE team_id = ${id})
     UPDATE teams SET name = ${name}, region = ${region} WHERE id = ${id}`);
 
-/** Also erases the names of the teams' visitors and members without accounts. */
+/** Also erases the names of the teams' members without accounts. */
 export const deleteTeams = (db, teamIds) =>
   db.execute(sql`
     WITH deleted_teams AS (DELETE FROM teams WHERE id = ANY (${teamIds}))
     UPDATE users u SET display_name = DEFAULT
     WHERE NOT EXISTS (SELECT FROM accounts WHERE user_id = u.id) AND u.id IN (
       SELECT user_id FROM memberships WHERE team_id = ANY (${teamIds})
-      UNION SELECT user_id FROM payment_log WHERE team_id = ANY (${teamIds})
-      UNION SELECT v.user_id FROM visitors v
-      JOIN events e ON e.id = v.event_id JOIN calendars c ON c.id = e.calendar_id
-      WHERE c.team_id = ANY (${teamIds}))`);
+      UNION SELECT user_id FROM payment_log WHERE team_id = ANY (${teamIds}))`);
 
 export const updateInvite = (db, teamId, { inviteCode, inviteExpiresAt }) =>
   db.execute(sql`
