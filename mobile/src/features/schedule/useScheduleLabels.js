@@ -29,17 +29,21 @@ export const useScheduleLabels = () => {
     return joinParts(withDay && formatFullDay(firstDay), time);
   };
 
-  const formatTally = ({ tally, visitorCount }) =>
+  const formatTally = (tally) =>
+    listTallyParts(tally)
+      .map(({ key, count }) => t(`schedule.tally.${key}`, { total: count }))
+      .join(' / ');
+
+  const formatAttendance = ({ tally, visitorCount }) =>
     joinParts(
-      listTallyParts(tally)
-        .map(({ key, count }) => t(`schedule.tally.${key}`, { total: count }))
-        .join(' / '),
+      formatTally(tally),
       visitorCount > 0 && t('schedule.visitors.count', { count: visitorCount }),
     );
 
   return {
     getHolidayName,
     formatEventTime,
+    formatTally,
     formatDayHeading: (day, isToday) =>
       joinParts(isToday && t('calendar.today'), formatFullDay(day), getHolidayName(day)),
     formatTitle: ({ title, cancelledAt }) =>
@@ -48,7 +52,7 @@ export const useScheduleLabels = () => {
     formatStatus: (event) =>
       event.cancelledAt
         ? joinParts(t('schedule.cancellation.cancelled'), event.cancelReason)
-        : event.tally && formatTally(event),
+        : event.tally && formatAttendance(event),
     getCalendarName: ({ teamId, name }) => (teamId ? name : t('calendar.personal')),
   };
 };

@@ -27,8 +27,9 @@ const DayButton = ({ marking, isOutsideMonth, onPress, style, children }) => {
     >
       <DayNumber
         day={day}
-        isFilled={isCheckbox ? isChecked : isToday}
-        isOutlined={isCheckbox ? isToday : isSelected}
+        isToday={isToday}
+        isSelected={isSelected}
+        isChecked={isChecked}
         isOutsideMonth={isOutsideMonth}
       />
       {children}

@@ -13,8 +13,11 @@ const getDayColor = ({ day, isFilled, isOutsideMonth }) => {
   return getHolidayKey(day) ? 'bad' : (WEEKEND_COLORS[getWeekday(day)] ?? 'text');
 };
 
-const DayNumber = ({ day, isFilled, isOutlined, isOutsideMonth }) => {
+/** `isChecked` is defined only in a date picker, where the fill marks it and today is outlined. */
+const DayNumber = ({ day, isToday, isSelected, isChecked, isOutsideMonth }) => {
   const styles = useStyles();
+  const isFilled = isChecked ?? isToday;
+  const isOutlined = isSelected || isToday;
   return (
     <View style={[styles.frame, isOutlined && styles.outlined, isFilled && styles.filled]}>
       <AppText
