@@ -68,6 +68,11 @@ EXCEPTION WHEN foreign_key_violation THEN
   RETURN NULL;
 END $$;
 
+-- Deleting a users row checks each of these foreign keys.
+CREATE INDEX ON events (created_by);
+CREATE INDEX ON attendance (answered_by);
+CREATE INDEX ON visitors (added_by);
+
 -- Deferred, so that it runs after the cascades from a deleted event or team.
 CREATE CONSTRAINT TRIGGER delete_user AFTER DELETE ON visitors
 DEFERRABLE INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION delete_visitor_user();
