@@ -50,6 +50,7 @@ const SHARED_COLUMNS = [
   'leagues.created_by',
   'matches.recorded_by',
   'messages.recipient_id',
+  'monthly_dues.created_by',
   'payment_log.changed_by',
   'payments.marked_by',
   'reports.reported_user_id',

@@ -3,7 +3,6 @@ import { after, beforeEach, test } from 'node:test';
 import { buildAttendanceTable } from '@takkyu/core/attendanceTable/table.js';
 import { createClubWithPractice, PRACTICE } from '../../../../test/support/practices.js';
 import { startTestServer } from '../../../../test/support/server.js';
-import sql from 'sql-template-tag';
 
 const server = await startTestServer();
 const startTime = server.clock.now().toISOString();
@@ -57,11 +56,9 @@ test('an event belongs to the month of its start in TIME_ZONE', async () => {
 });
 
 test('cancelled events and events without attendance have no column', async () => {
-  const { event, createEvent, getTable } = await createClub();
+  const { admin, eventPath, createEvent, getTable } = await createClub();
   await createEvent({ attendanceEnabled: false });
-  await server.context.db.execute(
-    sql`UPDATE events SET cancelled_at = now() WHERE id = ${event.id}`,
-  );
+  await admin.put(`${eventPath}/cancellation`, {});
   assert.deepEqual((await getTable()).events, []);
 });
 

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import ICAL from 'ical.js';
-import sql from 'sql-template-tag';
 import { createClubWithPractice, PRACTICE } from '../../../../test/support/practices.js';
 import { startTestServer } from '../../../../test/support/server.js';
 
@@ -68,9 +67,8 @@ test('an edit keeps the UID and increases the sequence', async () => {
 });
 
 test('a cancelled event has the cancelled status and the reason', async () => {
-  const { event, path } = await createClubWithFeed();
-  await server.context.db.execute(sql`
-    UPDATE events SET cancelled_at = now(), cancel_reason = 'Snow' WHERE id = ${event.id}`);
+  const { admin, eventPath, path } = await createClubWithFeed();
+  await admin.put(`${eventPath}/cancellation`, { reason: 'Snow' });
   const [{ component, summary, description }] = await readEvents(path);
   assert.deepEqual(
     [component.getFirstPropertyValue('status'), summary, description],
