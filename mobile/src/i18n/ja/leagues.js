@@ -17,8 +17,8 @@ export default {
     tablesEach: '各リーグの台数',
     splitMethod: '分け方',
     methods: {
-      level: { label: 'レベル別', hint: 'レーティングの高い人からAリーグに入ります' },
-      mixed: { label: '実力を均等に', hint: 'どのリーグも同じくらいの強さになります' },
+      level: { label: 'レベル別', hint: 'レーティング順に分けます' },
+      mixed: { label: '実力を均等に', hint: '各リーグの強さをそろえます' },
     },
     size: '全{{matchCount}}試合・{{roundCount}}回戦',
     start: '開始する',

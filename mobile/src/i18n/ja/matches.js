@@ -13,7 +13,7 @@ export default {
   guest: 'ゲスト',
   pairSeparator: '・',
   lineUp: '{{a}} 対 {{b}}',
-  keepOutsideLeague: '通常の試合にする',
+  keepOutsideLeague: '別試合で保存',
   recordedBy: '記録：{{name}}',
   personalHint: 'この試合は自分だけに表示されます。',
   offline: 'オフラインです。記録は接続後に送信します。',

@@ -4,7 +4,6 @@ import { chooseServer, getService } from '@takkyu/core/scoreboard/service.js';
 import { useTranslation } from 'react-i18next';
 import Column from '../../../components/Column';
 import SelectInput from '../../../components/form/SelectInput';
-import Row from '../../../components/Row';
 import { useFormat } from '../../../i18n/useFormat';
 import { getSlotPlayer } from '../../matches/editor/formValues';
 
@@ -37,7 +36,7 @@ const OpeningChoices = ({ match, board, onUpdate }) => {
   };
 
   return (
-    <Row>
+    <>
       {renderChoice({
         label: t('scoreboard.firstServer'),
         sides: isFirstGame ? SIDES : [server.side],
@@ -52,7 +51,7 @@ const OpeningChoices = ({ match, board, onUpdate }) => {
           selectedSlot: receiver,
           onSelect: ({ index }) => onUpdate((current) => ({ ...current, receiverIndex: index })),
         })}
-    </Row>
+    </>
   );
 };
 

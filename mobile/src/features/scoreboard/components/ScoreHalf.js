@@ -51,7 +51,7 @@ const ScoreHalf = ({ names, points, gamesWon, serviceRole, highlighted, onPress 
           </AppText>
         ))}
       </Column>
-      <AppText variant="hero" color="secondary" allowFontScaling={false} centered>
+      <AppText variant="figure" color="secondary" compact centered>
         {gamesWon}
       </AppText>
       <View onLayout={fitPoints} style={styles.points}>
@@ -93,10 +93,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.lg,
   },
-  names: { minHeight: 66, justifyContent: 'flex-end' },
+  names: { minHeight: 50, justifyContent: 'flex-end' },
   name: { alignSelf: 'stretch' },
   points: { flex: 1, justifyContent: 'center' },
-  service: { minHeight: 62 },
+  service: { minHeight: 50 },
 });
 
 export default ScoreHalf;

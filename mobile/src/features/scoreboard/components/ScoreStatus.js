@@ -34,9 +34,15 @@ const ScoreStatus = ({ match, board }) => {
           <Badge key={index} tone="text" label={formatGame(game)} />
         ))}
       </Row>
-      <AppText variant="heading" color="accentText" centered compact numberOfLines={2}>
-        {statusText}
-      </AppText>
+      {board.rallies.length === 0 ? (
+        <AppText variant="detail" color="secondary" centered compact>
+          {t('scoreboard.hint')}
+        </AppText>
+      ) : (
+        <AppText variant="heading" color="accentText" centered compact numberOfLines={2}>
+          {statusText}
+        </AppText>
+      )}
     </Column>
   );
 };

@@ -5,12 +5,12 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Column from '../../../components/Column';
 import { useFeedback } from '../../../components/FeedbackProvider';
 import Header from '../../../components/Header';
 import IconButton from '../../../components/IconButton';
+import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import { useDevice } from '../../../services/context';
 import { spacing } from '../../../theme/tokens';
@@ -54,30 +54,26 @@ const Scoreboard = ({ match, board }) => {
           board={board}
           onPoint={(side) => updateBoard((current) => addRally(current, side))}
         />
-        <Column style={styles.prompt}>
-          {winner && (
-            <Button
-              icon="check"
-              label={t('scoreboard.save')}
-              onPress={() => saveMatch().catch(showError)}
-            />
+        <Row style={styles.actions}>
+          {board.rallies.length > 0 && (
+            <Column fill>
+              <Button
+                variant="secondary"
+                icon="undo"
+                label={t('scoreboard.undo')}
+                onPress={() => updateBoard(undoRally)}
+              />
+            </Column>
           )}
           {hasOpeningChoice && (
             <OpeningChoices match={match} board={board} onUpdate={updateBoard} />
           )}
-          {!winner && !hasOpeningChoice && (
-            <AppText variant="detail" color="secondary" centered compact>
-              {t('scoreboard.hint')}
-            </AppText>
+          {winner && (
+            <Column fill>
+              <Button label={t('scoreboard.save')} onPress={() => saveMatch().catch(showError)} />
+            </Column>
           )}
-        </Column>
-        <Button
-          variant="secondary"
-          icon="undo"
-          label={t('scoreboard.undo')}
-          disabled={board.rallies.length === 0}
-          onPress={() => updateBoard(undoRally)}
-        />
+        </Row>
       </Column>
     </>
   );
@@ -102,7 +98,7 @@ const ScoreboardScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   body: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  prompt: { minHeight: 76, justifyContent: 'center' },
+  actions: { alignItems: 'flex-end', paddingTop: spacing.sm },
 });
 
 export default ScoreboardScreen;
