@@ -78,6 +78,7 @@ test('two phones run a five-player league from an event into the rankings', asyn
 
   await test.step('both phones fill the table, with a three-way tie for second', async () => {
     for (const loser of [MEI, HARU, REN]) await recordWin(aoiPage, AOI, loser);
+    await expect(getButton(meiPage, `${AOI} vs ${REN}: 2–0`)).toBeVisible();
     for (const winner of [KENJI, MEI, HARU]) await recordWin(meiPage, winner, REN);
     await recordWin(meiPage, MEI, KENJI, 2);
     await recordWin(aoiPage, KENJI, HARU, 5);

@@ -7,8 +7,9 @@ import { addLeagueResult, addListedMatch } from './matchCache';
 
 const sendMatch = async (api, payload) => {
   const match = await (payload.leagueId ? createLeagueMatch : createMatch)(api, payload);
+  if (!payload.isEdited) return match;
   // The version before the edit may have reached the server, which then ignores a second create.
-  return payload.isEdited ? updateMatch(api, payload) : match;
+  return updateMatch(api, payload.leagueId ? { id: match.id, games: payload.games } : payload);
 };
 
 /** The outbox sender of a new match with its `id`. Its players also carry a `displayName`. */
