@@ -1,3 +1,4 @@
+import { DAY_MS } from '../common/dates.js';
 import { handlesFees } from '../teams/roles.js';
 import { feeErrors } from './errors.js';
 
@@ -27,6 +28,10 @@ export const applyPaymentChanges = (payment, changes, actor) => {
   const hasCustomAmount = payment.hasCustomAmount || amount !== payment.amount;
   const changed = { ...payment, status, note, amount, hasCustomAmount };
   if (status !== 'paid') return { ...changed, paidAt: null, method: null, markedBy: null };
+  // The margin allows any time of today, which is how a form sends a day.
+  if (changes.paidAt && Date.parse(changes.paidAt) > actor.now.getTime() + DAY_MS) {
+    throw feeErrors.paidInFuture();
+  }
   return {
     ...changed,
     paidAt: changes.paidAt ?? payment.paidAt ?? actor.now.toISOString(),

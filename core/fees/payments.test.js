@@ -57,3 +57,8 @@ for (const [expense, expected] of [
     assert.equal(getExpenseBadge(expense), expected);
   });
 }
+
+test('a payment date in the future is refused', () => {
+  const changes = { paidAt: '2028-01-05T03:00:00.000Z' };
+  assert.throws(() => applyPaymentChanges(PAID, changes, ACTOR), { code: 'paidInFuture' });
+});

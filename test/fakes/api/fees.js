@@ -52,7 +52,7 @@ const listExpenses = ({ store }, { userId, query }) => {
     .reverse()
     .filter((detail) => !sortKey || formatSortKey(detail) < formatSortKey(sortKey))
     .map(({ payments, attendeeIds, membersWithoutLine, ...item }) => item);
-  const summary = summarizePayments(details.flatMap(({ payments }) => payments));
+  const summary = sortKey ? null : summarizePayments(details.flatMap(({ payments }) => payments));
   return { ...toPage(items, query.limit, sortKeySchema), summary };
 };
 

@@ -87,6 +87,7 @@ export default {
   },
   errors: {
     confirmationNeeded: 'Some members have already paid. Confirm to delete their records.',
+    paidInFuture: 'The payment date cannot be in the future.',
     nothingToSplit:
       'No one is left to share it. Everyone has paid, is waived or has their own amount.',
     splitTooSmall: 'The total must be at least ¥{{minTotal}}.',

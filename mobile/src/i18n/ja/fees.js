@@ -86,6 +86,7 @@ export default {
   },
   errors: {
     confirmationNeeded: '支払済の人がいます。記録を削除してよいか確認してください。',
+    paidInFuture: '支払日に未来の日付は指定できません。',
     nothingToSplit: '割り勘にできる人がいません。全員が支払済・免除・個別の金額のいずれかです。',
     splitTooSmall: '合計金額は{{minTotal}}円以上にしてください。',
     eventHasExpense: 'この予定にはすでに集金があります。前の画面で確認してください。',

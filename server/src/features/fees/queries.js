@@ -30,10 +30,15 @@ const selectFilteredExpenses = (userId, { teamId, from, to }) => sql`
   AND x.due_date BETWEEN ${from ?? '-infinity'} AND ${to ?? 'infinity'}
   ${teamId ? sql`AND m.team_id = ${teamId}` : empty}`;
 
-/** `filterVisiblePayments` in SQL, for the `selectExpenses` row aliased as x. */
+/**
+ * `filterVisiblePayments` in SQL, for the `selectExpenses` row aliased as x. With OR instead of
+ * UNION ALL, a plain member's request would read every teammate's line.
+ */
 const selectVisiblePayments = (userId) => sql`
+  SELECT status, amount FROM payments WHERE expense_id = x.id AND x.role = ANY(${FEE_ROLES})
+  UNION ALL
   SELECT status, amount FROM payments
-  WHERE expense_id = x.id AND (x.role = ANY(${FEE_ROLES}) OR user_id = ${userId})`;
+  WHERE expense_id = x.id AND x.role <> ALL(${FEE_ROLES}) AND user_id = ${userId}`;
 
 export const findExpense = (db, userId, expenseId) =>
   db.queryRow(sql`

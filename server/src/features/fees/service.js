@@ -49,7 +49,8 @@ export const listExpenses = async ({ db, settings }, userId, filter) => {
   if (filter.teamId) await requireRole(db, userId, filter.teamId, isMember);
   const [rows, summary] = await Promise.all([
     queries.listExpenses(db, userId, filter, sortKey),
-    queries.summarizeExpenses(db, userId, filter),
+    // The summary reads every line of the period, so later pages omit it.
+    sortKey ? null : queries.summarizeExpenses(db, userId, filter),
   ]);
   const expenses = rows.map((row) => resolveEventDate(row, settings));
   return { ...toPage(expenses, filter.limit, sortKeySchema), summary };
