@@ -15,6 +15,13 @@ export const waiveEventLines = async (tx, eventId, actor) => {
   return expense.id;
 };
 
+/** Waives the line of `userId` if it is unpaid. The caller holds the team's lock. */
+export const waiveLine = async (tx, expense, userId, actor) => {
+  const changes = { waivedUserIds: [userId], restoredUserIds: [] };
+  const payments = applyWaiverChanges(await listPayments(tx, expense), changes);
+  await savePayments(tx, payments, { teamId: expense.teamId, action: 'updated', actor });
+};
+
 export const changeWaivers = async (context, userId, expenseId, changes) => {
   const actor = { userId, now: context.clock.now() };
   await context.db.runTransaction(async (tx) => {

@@ -1,6 +1,7 @@
 import { commonErrors, requireFound } from '@takkyu/core/common/errors.js';
 import { assertCanAddVisitor, canRemoveVisitor } from '@takkyu/core/schedule/visitors.js';
 import { createOnce } from '../../platform/createOnce.js';
+import { waiveLine } from '../fees/waivers.js';
 import { lockTeam } from '../teams/queries.js';
 import { findEvent } from './queries.js';
 import { getEvent } from './service.js';
@@ -35,6 +36,12 @@ export const removeVisitor = async (context, userId, eventId, visitorId) => {
     const visitor = requireFound(visitors.find((candidate) => candidate.userId === visitorId));
     if (!canRemoveVisitor(event, visitor, userId)) throw commonErrors.forbidden();
     await deleteVisitor(tx, eventId, visitorId);
+    if (!event.expenseId) return;
+    // A plain member may remove a visitor, so the line stays where a treasurer can restore it.
+    const expense = { id: event.expenseId, teamId: event.teamId };
+    await waiveLine(tx, expense, visitorId, { userId, now: context.clock.now() });
   });
-  return getAndAnnounceEvent(context, userId, eventId);
+  const detail = await getAndAnnounceEvent(context, userId, eventId);
+  if (detail.expenseId) context.live.notifyTeam(detail.teamId, 'fees', detail.expenseId);
+  return detail;
 };

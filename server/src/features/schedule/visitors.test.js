@@ -61,3 +61,20 @@ test('a visitor above the limit is refused', async () => {
   for (let count = 1; count < MAX_VISITORS; count += 1) await addVisitor(member);
   await assert.rejects(addVisitor(member), { code: 'tooManyVisitors' });
 });
+
+for (const [status, expectedStatus] of [
+  ['unpaid', 'waived'],
+  ['paid', 'paid'],
+]) {
+  test(`a removed visitor's ${status} line is ${expectedStatus}`, async () => {
+    const { admin, visitorId, visitorPath, expensePath } = await createPracticeWithVisitor();
+    await admin.post(`${expensePath}/payments`, { userId: visitorId });
+    await admin.put(`${expensePath}/payments/${visitorId}`, { status });
+    const { expense } = await admin.delete(visitorPath);
+    assert.equal(
+      expense.payments.find(({ userId }) => userId === visitorId).status,
+      expectedStatus,
+    );
+    assert.equal(expense.outstanding, 3000);
+  });
+}
