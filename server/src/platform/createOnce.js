@@ -14,3 +14,8 @@ export const createOnce = async (db, givenId, create) => {
   });
   return id;
 };
+
+/** Records the server-generated ids of `rows`, so that `createOnce` never accepts one of them. */
+export const reserveIds = (tx, rows) =>
+  tx.execute(sql`
+    INSERT INTO used_ids SELECT unnest(${rows.map(({ id }) => id)}::uuid[]) ON CONFLICT DO NOTHING`);

@@ -7,7 +7,7 @@ import {
 } from '@takkyu/core/schedule/events.js';
 import { applySeriesChanges, buildSeries } from '@takkyu/core/schedule/series.js';
 import { buildRoster, countAnswers } from '@takkyu/core/schedule/tally.js';
-import { createOnce } from '../../platform/createOnce.js';
+import { createOnce, reserveIds } from '../../platform/createOnce.js';
 import { toSinglePage } from '../../platform/pagination.js';
 import { findExpenseDetail } from '../fees/service.js';
 import { waiveEventLines } from '../fees/waivers.js';
@@ -55,6 +55,7 @@ export const createEvent = async (context, userId, input) => {
     const scope = await beginCalendarWrite(tx, context, userId, input.calendarId);
     const events = buildSeries({ ...input, id }, scope, randomUUID);
     const revisions = events.map((after) => ({ after }));
+    await reserveIds(tx, events);
     await saveEvents(tx, events, scope);
     await checkMonthCapacity(tx, events, scope);
     await saveEventExpenses(tx, events, input.expense, scope);
