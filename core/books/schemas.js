@@ -1,5 +1,6 @@
 import {
   day,
+  defineRule,
   id,
   instant,
   integer,
@@ -11,7 +12,7 @@ import {
   required,
 } from '../common/fields.js';
 import { LANGUAGES } from '../common/languages.js';
-import { typedYen, yen } from '../fees/amounts.js';
+import { MAX_AMOUNT, typedYen, yen } from '../fees/amounts.js';
 import { clearableText } from '../fees/schemas.js';
 import { ENTRY_KINDS } from './kinds.js';
 
@@ -20,7 +21,7 @@ const MAX_OPENING_BALANCE = 100_000_000;
 const requireIfPresent = ([sibling], field) => (sibling ? required(field) : field);
 
 /** Either `from` and `to`, or a fiscal `year`, which defaults to the current one. */
-const periodSchema = record({ year: queryInteger(1970, 2198) }).shape(
+export const periodSchema = record({ year: queryInteger(1970, 2198) }).shape(
   {
     from: periodFields.from.when('to', requireIfPresent),
     to: periodFields.to.when('from', requireIfPresent),
@@ -52,3 +53,10 @@ export const entrySchema = record({
 });
 
 export const entryFormSchema = entrySchema.shape({ amount: required(typedYen()) });
+
+/** An entry without a kind. A negative `amount` is spending. */
+export const signedEntrySchema = entrySchema.pick(['id', 'date', 'label']).shape({
+  amount: required(integer(-MAX_AMOUNT, MAX_AMOUNT)).test(
+    defineRule('invalid', (amount) => amount !== 0),
+  ),
+});

@@ -3,7 +3,7 @@ import { defineRule, integer } from '../common/fields.js';
 import { normalizeNumericText, normalizeWidth } from '../common/text.js';
 
 const MIN_AMOUNT = 1;
-const MAX_AMOUNT = 1_000_000;
+export const MAX_AMOUNT = 1_000_000;
 
 // Japanese fonts on Windows render U+005C as ¥, and receipts end an amount with a dash.
 const CURRENCY_MARKS = /^[¥\\]|(円|-)$/g;

@@ -1,3 +1,4 @@
+import { getDirection } from '@takkyu/core/books/kinds.js';
 import { assertNotStale, requireFound } from '@takkyu/core/common/errors.js';
 import { getNextUpdatedAt } from '@takkyu/core/fees/expenses.js';
 import { handlesFees } from '@takkyu/core/teams/roles.js';
@@ -15,6 +16,17 @@ export const createEntry = async ({ db, clock, live }, userId, teamId, input) =>
   });
   live.notifyTeam(teamId, 'books', teamId);
   return requireFound(await queries.findEntry(db, teamId, entryId));
+};
+
+/** Like `createEntry`, with the direction in the sign of `amount`, in the result too. */
+export const createSignedEntry = async (context, userId, teamId, { amount, ...input }) => {
+  const kind = amount < 0 ? 'otherSpending' : 'otherIncome';
+  const entry = await createEntry(context, userId, teamId, {
+    ...input,
+    kind,
+    amount: Math.abs(amount),
+  });
+  return getDirection(entry.kind) === 'spending' ? { ...entry, amount: -entry.amount } : entry;
 };
 
 export const updateEntry = async ({ db, clock, live }, userId, { teamId, id }, input) => {

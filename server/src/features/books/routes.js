@@ -1,8 +1,11 @@
+import { basename } from 'node:path';
 import {
   booksQuerySchema,
   booksSettingsSchema,
   csvQuerySchema,
   entrySchema,
+  periodSchema,
+  signedEntrySchema,
 } from '@takkyu/core/books/schemas.js';
 import { ids } from '@takkyu/core/common/fields.js';
 import { replyWithCsv } from '../../platform/csv.js';
@@ -14,7 +17,8 @@ const entryParams = ids('teamId', 'id');
 
 const CSV_FILES = {
   'statement.csv': service.listStatementCsvRows,
-  'payments.csv': service.listPaymentCsvRows,
+  'books/statement.csv': service.listStatementCsvRows,
+  'books/payments.csv': service.listPaymentCsvRows,
 };
 
 export const routes = (app, context) => {
@@ -24,12 +28,26 @@ export const routes = (app, context) => {
     ({ userId, params, query }) => service.getBooks(context, userId, params.teamId, query),
   );
 
-  for (const [fileName, listRows] of Object.entries(CSV_FILES)) {
+  app.get(
+    '/teams/:teamId/statement',
+    { schema: { params: teamParams, querystring: periodSchema } },
+    ({ userId, params, query }) =>
+      service.getStatementTotals(context, userId, params.teamId, query),
+  );
+
+  app.post(
+    '/teams/:teamId/cashbook',
+    { schema: { params: teamParams, body: signedEntrySchema } },
+    async ({ userId, params, body }, reply) =>
+      reply.code(201).send(await entries.createSignedEntry(context, userId, params.teamId, body)),
+  );
+
+  for (const [path, listRows] of Object.entries(CSV_FILES)) {
     app.get(
-      `/teams/:teamId/books/${fileName}`,
+      `/teams/:teamId/${path}`,
       { schema: { params: teamParams, querystring: csvQuerySchema } },
       async ({ userId, params, query }, reply) =>
-        replyWithCsv(reply, fileName, await listRows(context, userId, params.teamId, query)),
+        replyWithCsv(reply, basename(path), await listRows(context, userId, params.teamId, query)),
     );
   }
 

@@ -45,6 +45,12 @@ export const getBooks = async (context, userId, teamId, query) => {
   return { settings: scope.settings, statement, ...toPage(rows, query.limit, sortKeySchema) };
 };
 
+export const getStatementTotals = async (context, userId, teamId, query) => {
+  const scope = await resolveScope(context, userId, teamId, query);
+  const { from, to, opening, income, spending, closing } = await loadStatement(context, scope);
+  return { from, to, opening, income: income.total, spending: spending.total, closing };
+};
+
 export const listStatementCsvRows = async (context, userId, teamId, query) => {
   const scope = await resolveScope(context, userId, teamId, query);
   const [statement, ledger] = await Promise.all([
