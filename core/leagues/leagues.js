@@ -1,5 +1,5 @@
 import { commonErrors } from '../common/errors.js';
-import { isGuest } from '../matches/players.js';
+import { getPlayerKey, isGuest } from '../matches/players.js';
 import { isAdmin } from '../teams/roles.js';
 import { GROUP_LABELS } from './groups.js';
 import { countPairings } from './orderOfPlay.js';
@@ -15,10 +15,13 @@ export const canDeleteForfeit = (league, { recordedBy }, userId) =>
   recordedBy === userId || canDeleteLeague(league, userId);
 
 /** Throws unless the members and the event of `input`, from `newLeaguesSchema`, belong to its team. */
-export const assertLeagueReferences = ({ groups, eventId }, { memberIds, isEventInCalendar }) => {
+export const assertLeagueReferences = (
+  { groups, players, eventId },
+  { memberIds, isEventInCalendar },
+) => {
   const fields = {};
   if (!groups.flat().every((player) => isGuest(player) || memberIds.includes(player.userId))) {
-    fields.groups = { code: 'playerNotMember' };
+    fields[players ? 'players' : 'groups'] = { code: 'playerNotMember' };
   }
   if (eventId && !isEventInCalendar) fields.eventId = { code: 'eventUnavailable' };
   if (Object.keys(fields).length > 0) throw commonErrors.invalidInput({ fields });
@@ -43,3 +46,15 @@ export const getPairingMatch = ({ teamId, eventId, players }, { indexA, indexB }
   sideA: [players[indexA]],
   sideB: [players[indexB]],
 });
+
+/** Returns the pairing of `match`, which must be singles between two players of `league`. */
+export const getMatchPairing = (league, { teamId, format, sideA, sideB }) => {
+  const playerKeys = league.players.map(getPlayerKey);
+  const indexA = playerKeys.indexOf(getPlayerKey(sideA[0]));
+  const indexB = playerKeys.indexOf(getPlayerKey(sideB[0]));
+  const isOtherTeam = teamId !== null && teamId !== league.teamId;
+  if (isOtherTeam || format !== 'singles' || indexA === -1 || indexB === -1) {
+    throw commonErrors.invalidInput({ fields: { leagueId: { code: 'invalid' } } });
+  }
+  return { indexA, indexB };
+};

@@ -6,6 +6,7 @@ CREATE TABLE leagues (
   batch_id uuid NOT NULL,
   -- A, B, ... within a batch of several leagues.
   label text,
+  name text NOT NULL DEFAULT '',
   team_id uuid NOT NULL REFERENCES teams ON DELETE CASCADE,
   event_id uuid REFERENCES events ON DELETE SET NULL,
   date date NOT NULL,

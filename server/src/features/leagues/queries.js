@@ -3,7 +3,7 @@ import { PLAYER_JSON } from '../matches/queries.js';
 
 /** The leagues l that `userId` may see and that meet `condition`, newest first. */
 const selectLeagues = (userId, condition) => sql`
-  SELECT l.id, l.seq, l.label, l.team_id AS "teamId", l.event_id AS "eventId", l.date,
+  SELECT l.id, l.seq, l.label, l.name, l.team_id AS "teamId", l.event_id AS "eventId", l.date,
     l.best_of AS "bestOf", l.table_count AS "tableCount", l.created_by AS "createdBy", caller.role,
     (SELECT title FROM events WHERE id = l.event_id) AS "eventTitle",
     (SELECT json_agg(${PLAYER_JSON} ORDER BY p.player_index)
@@ -40,11 +40,12 @@ export const insertLeagues = (db, leagues) =>
     WITH input AS (
       SELECT * FROM json_to_recordset(${JSON.stringify(leagues)}) AS league(id uuid,
         "batchId" uuid, label text, "teamId" uuid, "eventId" uuid, date date, "bestOf" int,
-        "tableCount" int, "createdBy" uuid, players json)
+        "tableCount" int, "createdBy" uuid, name text, players json)
     ), inserted_leagues AS (
       INSERT INTO leagues (id, batch_id, label, team_id, event_id, date, best_of, table_count,
-        created_by)
-      SELECT id, "batchId", label, "teamId", "eventId", date, "bestOf", "tableCount", "createdBy"
+        created_by, name)
+      SELECT id, "batchId", label, "teamId", "eventId", date, "bestOf", "tableCount", "createdBy",
+        name
       FROM input ORDER BY label DESC
     )
     INSERT INTO league_players (league_id, player_index, user_id, guest_name, guest_style)

@@ -1,5 +1,6 @@
 import { ids } from '@takkyu/core/common/fields.js';
 import * as schemas from '@takkyu/core/leagues/schemas.js';
+import { createMatch } from '../matches/service.js';
 import * as service from './service.js';
 
 const idParams = ids('id');
@@ -11,9 +12,11 @@ export const routes = (app, context) => {
 
   app.post(
     '/leagues',
-    { schema: { body: schemas.newLeaguesSchema } },
-    async ({ userId, body }, reply) =>
-      reply.code(201).send(await service.createLeagues(context, userId, body)),
+    { schema: { body: schemas.leagueRequestSchema } },
+    async ({ userId, body }, reply) => {
+      const create = body.players ? service.createLeague : service.createLeagues;
+      return reply.code(201).send(await create(context, userId, body));
+    },
   );
 
   app.get('/leagues/:id', { schema: { params: idParams } }, ({ userId, params }) =>
@@ -26,6 +29,15 @@ export const routes = (app, context) => {
     async ({ userId, params }, reply) => {
       await service.deleteLeague(context, userId, params.id);
       return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/matches',
+    { schema: { body: schemas.matchRequestSchema } },
+    async ({ userId, body }, reply) => {
+      const create = body.leagueId ? service.createLeagueMatchFromSides : createMatch;
+      return reply.code(201).send(await create(context, userId, body));
     },
   );
 

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { commonErrors, requireFound } from '@takkyu/core/common/errors.js';
 import * as rules from '@takkyu/core/leagues/leagues.js';
 import { assertPairingOpen } from '@takkyu/core/leagues/results.js';
+import { listStandings } from '@takkyu/core/leagues/standings.js';
 import { buildMatch } from '@takkyu/core/matches/matches.js';
 import { matchSortKeySchema } from '@takkyu/core/matches/schemas.js';
 import { isMember } from '@takkyu/core/teams/roles.js';
-import { createOnce } from '../../platform/createOnce.js';
+import { createOnce, reserveIds } from '../../platform/createOnce.js';
 import { decodeCursor, toPage, toSinglePage } from '../../platform/pagination.js';
 import { lockMatchEvent, saveMatch } from '../matches/queries.js';
 import { getMatch } from '../matches/service.js';
@@ -16,14 +17,23 @@ import * as queries from './queries.js';
 /** Omits `seq`, which only cursors carry. */
 const serializeLeague = ({ seq, ...league }) => league;
 
-export const getLeague = async ({ db }, userId, leagueId) =>
-  serializeLeague(requireFound(await queries.findLeague(db, userId, leagueId)));
+const requireLeague = async (db, userId, leagueId) =>
+  requireFound(await queries.findLeague(db, userId, leagueId));
+
+export const getLeague = async ({ db }, userId, leagueId) => {
+  const league = await requireLeague(db, userId, leagueId);
+  const standings = listStandings(league).map((row) => ({
+    ...row,
+    player: league.players[row.playerIndex],
+  }));
+  return { ...serializeLeague(league), standings };
+};
 
 const lockLeague = async (tx, userId, leagueId) => {
-  const { teamId } = await getLeague({ db: tx }, userId, leagueId);
+  const { teamId } = await requireLeague(tx, userId, leagueId);
   await lockTeamAs(tx, userId, teamId, isMember);
   // Another write may have committed before the lock was granted.
-  return getLeague({ db: tx }, userId, leagueId);
+  return requireLeague(tx, userId, leagueId);
 };
 
 export const listLeagues = async ({ db }, userId, query) => {
@@ -34,17 +44,34 @@ export const listLeagues = async ({ db }, userId, query) => {
   return { items: items.map(serializeLeague), next };
 };
 
+const lockAndCheckReferences = async (tx, userId, input) => {
+  await lockTeamAs(tx, userId, input.teamId, isMember);
+  rules.assertLeagueReferences(input, {
+    memberIds: (await listMembers(tx, input.teamId)).map((member) => member.userId),
+    isEventInCalendar: input.eventId && (await lockMatchEvent(tx, input)),
+  });
+};
+
+/** Creates one league of `input.players`. */
+export const createLeague = async (context, userId, input) => {
+  const values = { ...input, groups: [input.players] };
+  const leagueId = await createOnce(context.db, input.id, async (tx, id) => {
+    await lockAndCheckReferences(tx, userId, values);
+    const leagues = rules.buildLeagues(values, { batchId: id, userId, createId: () => id });
+    await queries.insertLeagues(tx, leagues);
+  });
+  const league = await getLeague(context, userId, leagueId);
+  context.live.notifyTeam(league.teamId, 'leagues', leagueId);
+  return league;
+};
+
+/** Creates one league for each of `input.groups`. */
 export const createLeagues = async ({ db, live }, userId, input) => {
   const batchId = await createOnce(db, input.id, async (tx, id) => {
-    await lockTeamAs(tx, userId, input.teamId, isMember);
-    rules.assertLeagueReferences(input, {
-      memberIds: (await listMembers(tx, input.teamId)).map((member) => member.userId),
-      isEventInCalendar: input.eventId && (await lockMatchEvent(tx, input)),
-    });
-    await queries.insertLeagues(
-      tx,
-      rules.buildLeagues(input, { batchId: id, userId, createId: randomUUID }),
-    );
+    await lockAndCheckReferences(tx, userId, input);
+    const newLeagues = rules.buildLeagues(input, { batchId: id, userId, createId: randomUUID });
+    await reserveIds(tx, newLeagues);
+    await queries.insertLeagues(tx, newLeagues);
   });
   const leagues = await queries.listBatchLeagues(db, userId, batchId);
   const { id, teamId } = requireFound(leagues[0]);
@@ -62,18 +89,27 @@ export const deleteLeague = async ({ db, live }, userId, leagueId) => {
   live.notifyTeam(teamId, 'leagues', leagueId);
 };
 
-export const createLeagueMatch = async (context, userId, leagueId, input) => {
+const recordMatch = async (context, userId, leagueId, input, getPairing) => {
   const matchId = await createOnce(context.db, input.id, async (tx, id) => {
     const league = await lockLeague(tx, userId, leagueId);
-    assertPairingOpen(league, input);
-    const values = { ...input, ...rules.getPairingMatch(league, input), id };
+    const pairing = getPairing(league, input);
+    assertPairingOpen(league, pairing);
+    const values = { ...input, ...rules.getPairingMatch(league, pairing), id };
     await saveMatch(tx, buildMatch(values, { userId, now: context.clock.now() }));
-    await queries.insertResult(tx, leagueId, { ...input, id, matchId: id, recordedBy: userId });
+    await queries.insertResult(tx, leagueId, { ...pairing, id, matchId: id, recordedBy: userId });
   });
   const match = await getMatch(context, userId, matchId);
   context.live.notifyTeam(match.teamId, 'matches', matchId);
   return match;
 };
+
+/** `input` identifies the players by `indexA` and `indexB`. */
+export const createLeagueMatch = (context, userId, leagueId, { indexA, indexB, ...input }) =>
+  recordMatch(context, userId, leagueId, input, () => ({ indexA, indexB }));
+
+/** `input` identifies the players by `sideA` and `sideB`. */
+export const createLeagueMatchFromSides = (context, userId, { leagueId, ...input }) =>
+  recordMatch(context, userId, leagueId, input, rules.getMatchPairing);
 
 export const createForfeit = async (context, userId, leagueId, input) => {
   await createOnce(context.db, input.id, async (tx, id) => {

@@ -5,16 +5,10 @@ import * as statistics from './statistics.js';
 
 const idParams = ids('id');
 
+/** POST /matches takes a `leagueId`, so the leagues feature registers it. */
 export const routes = (app, context) => {
   app.get('/matches', { schema: { querystring: schemas.matchQuerySchema } }, ({ userId, query }) =>
     service.listMatches(context, userId, query),
-  );
-
-  app.post(
-    '/matches',
-    { schema: { body: schemas.newMatchSchema } },
-    async ({ userId, body }, reply) =>
-      reply.code(201).send(await service.createMatch(context, userId, body)),
   );
 
   app.get('/matches/:id', { schema: { params: idParams } }, ({ userId, params }) =>
