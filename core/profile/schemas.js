@@ -38,3 +38,11 @@ export const profileSchema = equipmentSchema.shape({
   discoverable: boolean(),
   language: oneOf(LANGUAGES),
 });
+
+/** The body of PATCH /me. `equipment` is ignored beside `racket` or `rubber`, which derive it. */
+export const profileRequestSchema = profileSchema.shape({
+  pushEnabled: boolean(),
+  equipment: text(MAX_EQUIPMENT_LENGTH).when(['racket', 'rubber'], (values, field) =>
+    values.every((value) => value === undefined) ? field : field.transform(() => undefined),
+  ),
+});

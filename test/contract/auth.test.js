@@ -40,6 +40,7 @@ testContract('sign-up returns an empty profile that is not discoverable', async 
     photoUrl: null,
     playStyle: null,
     racket: '',
+    equipment: '',
     rubber: '',
     region: null,
     regionDetail: '',

@@ -11,6 +11,7 @@ testContract('PATCH /me stores every profile field', async ({ signUp }) => {
     displayName: '山田 太郎🏓',
     playStyle: 'penhold_attack',
     racket: "Cypress'); --",
+    equipment: "Cypress'); -- / <b>Tenergy 05</b>",
     rubber: '<b>Tenergy 05</b>',
     region: 'JP-11',
     regionDetail: 'さいたま市',

@@ -9,6 +9,7 @@ const DELETED_PROFILE = {
   discoverable: false,
   displayName: '',
   racket: '',
+  equipment: '',
   rubber: '',
   regionDetail: '',
   region: null,

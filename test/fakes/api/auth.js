@@ -18,6 +18,7 @@ const EMPTY_PROFILE = {
   photoUrl: null,
   playStyle: null,
   racket: '',
+  equipment: '',
   rubber: '',
   region: null,
   regionDetail: '',

@@ -60,6 +60,7 @@ const markNoticesRead = ({ store, live }, { userId, body: { keys } }) => {
 
 const getSettings = ({ store }, { userId }) => ({
   ...(store.notificationSettingsByUserId.get(userId) ?? DEFAULT_SETTINGS),
+  pushEnabled: store.users.get(userId).pushEnabled,
   emailConfirmed: store.confirmedUserIds.has(userId),
 });
 

@@ -25,11 +25,12 @@ const toProfile = ({
   displayName,
   photoUrl,
   playStyle,
+  equipment,
   racket,
   rubber,
   region,
   regionDetail,
-}) => ({ id, displayName, photoUrl, playStyle, racket, rubber, region, regionDetail });
+}) => ({ id, displayName, photoUrl, playStyle, equipment, racket, rubber, region, regionDetail });
 
 export const requirePlayer = (store, userId, playerId) => {
   const user = requireFound(store.users.get(playerId));

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { validateInput } from '@takkyu/core/common/validation.js';
+import { expandEquipment } from '@takkyu/core/profile/equipment.js';
 import { profileErrors } from '@takkyu/core/profile/errors.js';
-import { equipmentSchema, profileSchema } from '@takkyu/core/profile/schemas.js';
+import { equipmentSchema, profileRequestSchema } from '@takkyu/core/profile/schemas.js';
 import { listTeams } from './memberships.js';
 
 const saveProfile = ({ store, live }, userId, changes) => {
@@ -14,8 +15,10 @@ const saveProfile = ({ store, live }, userId, changes) => {
 const getMe = ({ store }, { userId }) => store.users.get(userId);
 
 const updateProfile = (context, { userId, body }) => {
-  validateInput(equipmentSchema, { ...context.store.users.get(userId), ...body });
-  return saveProfile(context, userId, body);
+  const profile = { ...context.store.users.get(userId), ...expandEquipment(body) };
+  validateInput(equipmentSchema, profile);
+  const equipment = [profile.racket, profile.rubber].filter(Boolean).join(' / ');
+  return saveProfile(context, userId, { ...profile, equipment });
 };
 
 // The file is not decoded or stored, so any multipart upload is accepted.
@@ -28,7 +31,7 @@ const removePhoto = (context, { userId }) => saveProfile(context, userId, { phot
 
 export const profileRoutes = {
   'GET /me': { handle: getMe },
-  'PATCH /me': { handle: updateProfile, bodySchema: profileSchema },
+  'PATCH /me': { handle: updateProfile, bodySchema: profileRequestSchema },
   'PUT /me/photo': { handle: setPhoto },
   'DELETE /me/photo': { handle: removePhoto },
 };

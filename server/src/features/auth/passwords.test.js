@@ -4,6 +4,9 @@ import sql from 'sql-template-tag';
 import { requestResetCode } from '../../../../test/support/mail.js';
 import { startTestServer } from '../../../../test/support/server.js';
 import { PASSWORD } from '../../../../test/support/users.js';
+import { waitUntil } from '../../../../test/support/waitUntil.js';
+import { updatePassword } from './queries.js';
+import { hashSecret } from './secrets.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -70,4 +73,34 @@ test("the reset mail is in the account's language", async () => {
   const { email } = await server.signUp('森 葵', { language: 'ja' });
   await server.anonymous.post('/auth/reset-code', { email });
   assert.equal((await server.takeMail(email)).subject, '【卓球日和】パスワード再設定の確認コード');
+});
+
+test('a password reset revokes the calendar feed', async () => {
+  const user = await server.signUp();
+  const { pathname } = new URL((await user.post('/me/feed')).url);
+  const code = await requestResetCode(server, user.email);
+  await server.anonymous.post('/auth/reset', {
+    email: user.email,
+    code,
+    password: 'backhand-flick',
+  });
+  await assert.rejects(server.anonymous.get(pathname), { status: 404 });
+});
+
+test('a password change does not overwrite a concurrent reset', async () => {
+  const { db } = server.context;
+  const user = await server.signUp();
+  let changeRequest;
+  await db.runTransaction(async (tx) => {
+    await updatePassword(tx, user.id, await hashSecret('set-by-the-reset'));
+    changeRequest = user.http.post('/auth/password', {
+      currentPassword: PASSWORD,
+      password: 'set-by-the-change',
+    });
+    await waitUntil(() =>
+      db.execute(sql`
+        SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`),
+    );
+  });
+  assert.equal((await changeRequest).status, 401);
 });

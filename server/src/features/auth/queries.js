@@ -5,12 +5,16 @@ import sql, { raw } from 'sql-template-tag';
 /** The path of the photo of the `users` row called `alias`, or null. */
 export const selectPhotoUrl = (alias) => raw(`'/photos/' || ${alias}.photo_id`);
 
+/** The racket and rubber of the `users` row aliased `u`, as `expandEquipment` parses them. */
+export const EQUIPMENT = sql`concat_ws(' / ', nullif(u.racket, ''), nullif(u.rubber, ''))`;
+
 /** A person as only they may see themselves, e-mail address included. */
 export const findOwnUser = (db, userId) =>
   db.queryRow(sql`
     SELECT u.id, a.email, u.display_name AS "displayName", ${selectPhotoUrl('u')} AS "photoUrl",
       u.play_style AS "playStyle", u.racket, u.rubber, u.region, u.region_detail AS "regionDetail",
-      u.discoverable, a.push_enabled AS "pushEnabled", u.language, u.created_at AS "createdAt"
+      u.discoverable, a.push_enabled AS "pushEnabled", u.language, u.created_at AS "createdAt",
+      ${EQUIPMENT} AS equipment
     FROM users u JOIN accounts a ON a.user_id = u.id
     WHERE u.id = ${userId}`);
 
@@ -42,8 +46,14 @@ export const holdPassword = (db, { userId, passwordHash }) =>
   db.execute(sql`
     SELECT FROM accounts WHERE user_id = ${userId} AND password_hash = ${passwordHash} FOR SHARE`);
 
-export const updatePassword = (db, userId, passwordHash) =>
-  db.execute(sql`UPDATE accounts SET password_hash = ${passwordHash} WHERE user_id = ${userId}`);
+/** Resolves to 0 if `previousHash` is given and is no longer the stored hash. */
+export const updatePassword = (db, userId, passwordHash, previousHash = null) =>
+  db.execute(sql`
+    UPDATE accounts SET password_hash = ${passwordHash}
+    WHERE user_id = ${userId} AND password_hash = coalesce(${previousHash}, password_hash)`);
+
+export const deleteFeed = (db, userId) =>
+  db.execute(sql`DELETE FROM feeds WHERE user_id = ${userId}`);
 
 export const markEmailConfirmed = (db, userId) =>
   db.execute(sql`UPDATE accounts SET email_confirmed = true WHERE user_id = ${userId}`);

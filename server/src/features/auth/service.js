@@ -71,20 +71,31 @@ export const confirmPassword = async (context, userId, password) => {
   if (!(await isRightPassword(context, account.email, account, password))) {
     throw authErrors.wrongPassword();
   }
+  return account;
 };
 
-const replacePassword = async ({ db, live }, userId, password, keptSessionId) => {
+const replacePassword = async (
+  { db, live },
+  userId,
+  password,
+  { keptSessionId, previousHash } = {},
+) => {
   const passwordHash = await hashSecret(password);
   const endedSessionIds = await db.runTransaction(async (tx) => {
-    await queries.updatePassword(tx, userId, passwordHash);
+    const isUpdated = await queries.updatePassword(tx, userId, passwordHash, previousHash);
+    if (!isUpdated) throw authErrors.wrongPassword();
     return endOtherSessions(tx, userId, keptSessionId);
   });
   live.closeSessions(endedSessionIds);
 };
 
 export const changePassword = async (context, userId, sessionId, { currentPassword, password }) => {
-  await confirmPassword(context, userId, currentPassword);
-  await replacePassword(context, userId, password, sessionId);
+  const { passwordHash } = await confirmPassword(context, userId, currentPassword);
+  // A reset that commits while the hashes are computed must not be overwritten.
+  await replacePassword(context, userId, password, {
+    keptSessionId: sessionId,
+    previousHash: passwordHash,
+  });
 };
 
 export const requestResetCode = (context, { email }) => requestCode(context, email, 'reset');
@@ -92,6 +103,8 @@ export const requestResetCode = (context, { email }) => requestCode(context, ema
 export const resetPassword = async (context, { email, code, password }) => {
   const userId = await redeemCode(context, email, 'reset', code);
   await replacePassword(context, userId, password);
+  // Whoever held one of the ended sessions could have copied the feed's URL.
+  await queries.deleteFeed(context.db, userId);
   await context.limits.forget(WRONG_PASSWORDS, email);
 };
 

@@ -17,9 +17,6 @@ export const saveFeed = (db, userId, secret) =>
     ON CONFLICT (user_id) DO UPDATE SET secret = excluded.secret
     RETURNING secret`);
 
-export const deleteFeed = (db, userId) =>
-  db.execute(sql`DELETE FROM feeds WHERE user_id = ${userId}`);
-
 export const listEvents = (db, userId, { from, to }) =>
   db.queryRows(sql`
     SELECT e.id, e.title, e.place, e.note, t.name AS "teamName",

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '@takkyu/core/common/dates.js';
 import { requireFound } from '@takkyu/core/common/errors.js';
+import { deleteFeed } from '../auth/queries.js';
 import * as queries from './queries.js';
 import { serializeFeed } from './serializeFeed.js';
 
@@ -23,7 +24,7 @@ export const createFeed = async ({ db, live, settings }, userId) => {
 };
 
 export const revokeFeed = async ({ db, live }, userId) => {
-  await queries.deleteFeed(db, userId);
+  await deleteFeed(db, userId);
   live.notifyUser(userId, 'feed', userId);
 };
 

@@ -1,10 +1,11 @@
 import sql, { empty } from 'sql-template-tag';
-import { selectPhotoUrl } from '../auth/queries.js';
+import { EQUIPMENT, selectPhotoUrl } from '../auth/queries.js';
 
 // These fragments describe the `users` row aliased `u`.
 const profileColumns = sql`
   u.id, u.display_name AS "displayName", ${selectPhotoUrl('u')} AS "photoUrl",
-  u.play_style AS "playStyle", u.racket, u.rubber, u.region, u.region_detail AS "regionDetail"`;
+  u.play_style AS "playStyle", u.racket, u.rubber, u.region, u.region_detail AS "regionDetail",
+  ${EQUIPMENT} AS equipment`;
 
 const hasAccount = sql`EXISTS (SELECT FROM accounts WHERE user_id = u.id)`;
 

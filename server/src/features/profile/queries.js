@@ -13,6 +13,9 @@ export const updateProfile = (db, profile) =>
       language = ${profile.language}, search_text = ${buildSearchText(profile)}
     WHERE id = ${profile.id}`);
 
+export const updatePushEnabled = (db, userId, pushEnabled) =>
+  db.execute(sql`UPDATE accounts SET push_enabled = ${pushEnabled} WHERE user_id = ${userId}`);
+
 export const listTeamIds = async (db, userId) => {
   const rows = await db.queryRows(sql`
     SELECT team_id AS id FROM memberships WHERE user_id = ${userId} AND status = 'active'`);

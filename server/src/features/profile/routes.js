@@ -1,7 +1,7 @@
 import multipart from '@fastify/multipart';
 import { ids } from '@takkyu/core/common/fields.js';
 import { PHOTO_LIMITS, profileErrors } from '@takkyu/core/profile/errors.js';
-import { profileSchema } from '@takkyu/core/profile/schemas.js';
+import { profileRequestSchema } from '@takkyu/core/profile/schemas.js';
 import * as service from './service.js';
 
 const readUpload = async (request) => {
@@ -18,7 +18,7 @@ export const routes = (app, context) => {
 
   app.get('/me', ({ userId }) => service.getMe(context, userId));
 
-  app.patch('/me', { schema: { body: profileSchema } }, ({ userId, body }) =>
+  app.patch('/me', { schema: { body: profileRequestSchema } }, ({ userId, body }) =>
     service.updateProfile(context, userId, body),
   );
 

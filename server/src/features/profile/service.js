@@ -1,7 +1,9 @@
 import { validateInput } from '@takkyu/core/common/validation.js';
 import { requireFound } from '@takkyu/core/common/errors.js';
+import { expandEquipment } from '@takkyu/core/profile/equipment.js';
 import { equipmentSchema } from '@takkyu/core/profile/schemas.js';
 import { findOwnUser } from '../auth/queries.js';
+import { requireAccount } from '../auth/service.js';
 import { toAvatar } from './avatar.js';
 import * as queries from './queries.js';
 
@@ -15,14 +17,17 @@ const announceProfile = async ({ db, live }, userId) => {
   return findOwnUser(db, userId);
 };
 
-export const updateProfile = async (context, userId, changes) => {
+export const updateProfile = async (context, userId, { pushEnabled, ...changes }) => {
   await context.db.runTransaction(async (tx) => {
     await queries.lockUser(tx, userId);
-    const profile = { ...(await findOwnUser(tx, userId)), ...changes };
+    await requireAccount(tx, userId);
+    const profile = { ...(await findOwnUser(tx, userId)), ...expandEquipment(changes) };
     // Racket and rubber share one limit, and a change may bring only one of them.
     validateInput(equipmentSchema, profile);
     await queries.updateProfile(tx, profile);
+    if (pushEnabled !== undefined) await queries.updatePushEnabled(tx, userId, pushEnabled);
   });
+  if (pushEnabled !== undefined) context.live.notifyUser(userId, 'notificationSettings', userId);
   return announceProfile(context, userId);
 };
 
