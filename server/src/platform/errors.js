@@ -7,7 +7,8 @@ export const toApiError = (error, log) => {
   if (error instanceof ApiError) return error;
   if (error.statusCode === 413) return commonErrors.tooLarge();
   if (error.statusCode >= 400 && error.statusCode < 500) return commonErrors.invalidInput();
-  log.error({ err: error });
+  // Without a message of its own, pino would copy error.message past the serializer.
+  log.error({ err: error }, 'Request failed');
   return isDatabaseUnavailable(error) ? commonErrors.unavailable() : commonErrors.serverFault();
 };
 

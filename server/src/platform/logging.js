@@ -1,9 +1,15 @@
+// SQLSTATE class 22. Its message quotes the rejected value.
+const DATA_EXCEPTION = /^22\w{3}$/;
+
+/** Omits a database error's other fields, which quote the row and so users' text. */
+const serializeError = ({ name, code, message, stack }) =>
+  DATA_EXCEPTION.test(code)
+    ? { type: name, code, stack: stack.replace(message, 'data exception') }
+    : { type: name, code, message, stack };
+
 export const loggerOptions = ({ LOG_LEVEL }) => ({
   level: LOG_LEVEL,
-  serializers: {
-    // A database error's other fields quote the row, which may be someone's message.
-    err: ({ name, code, message, stack }) => ({ type: name, code, message, stack }),
-  },
+  serializers: { err: serializeError },
 });
 
 /** One line a request. It names the route, since an address can hold a secret or a search. */
