@@ -7,6 +7,7 @@ CREATE TABLE teams (
   created_by uuid NOT NULL REFERENCES users,
   created_at timestamptz(3) NOT NULL
 );
+CREATE INDEX ON teams (created_by);
 
 CREATE TABLE memberships (
   team_id uuid NOT NULL REFERENCES teams ON DELETE CASCADE,

@@ -11,6 +11,7 @@ CREATE TABLE expenses (
   updated_at timestamptz(3) NOT NULL
 );
 CREATE INDEX ON expenses (team_id, due_date, id);
+CREATE INDEX ON expenses (created_by);
 
 CREATE TABLE payments (
   expense_id uuid NOT NULL REFERENCES expenses ON DELETE CASCADE,
@@ -27,6 +28,7 @@ CREATE TABLE payments (
   CHECK ((status = 'paid') = (paid_at IS NOT NULL))
 );
 CREATE INDEX ON payments (user_id);
+CREATE INDEX ON payments (marked_by) WHERE marked_by IS NOT NULL;
 CREATE INDEX ON payments (paid_at) WHERE status = 'paid';
 CREATE INDEX ON payments (expense_id, user_id) WHERE status = 'unpaid';
 
@@ -44,6 +46,7 @@ CREATE TABLE retained_payments (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY
 );
 CREATE INDEX ON retained_payments (team_id);
+CREATE INDEX ON retained_payments (user_id);
 
 -- The state of a line after each change. expense_id has no foreign key, so that the log outlives
 -- a deleted expense.
@@ -62,6 +65,8 @@ CREATE TABLE payment_log (
   changed_at timestamptz(3) NOT NULL
 );
 CREATE INDEX ON payment_log (team_id, expense_id);
+CREATE INDEX ON payment_log (user_id);
+CREATE INDEX ON payment_log (changed_by);
 
 CREATE FUNCTION reject_payment_log_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -85,3 +90,4 @@ CREATE TABLE monthly_dues (
   created_by uuid NOT NULL REFERENCES users
 );
 CREATE INDEX ON monthly_dues (team_id);
+CREATE INDEX ON monthly_dues (created_by);

@@ -62,6 +62,8 @@ CREATE TABLE reports (
   messages jsonb NOT NULL,
   created_at timestamptz(3) NOT NULL
 );
+CREATE INDEX ON reports (reporter_id);
+CREATE INDEX ON reports (reported_user_id);
 
 -- Sent messages go with the account, and a send that races the deletion cannot commit.
 ALTER TABLE messages ADD FOREIGN KEY (sender_id) REFERENCES accounts ON DELETE CASCADE;

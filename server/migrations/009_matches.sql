@@ -17,6 +17,7 @@ CREATE TABLE matches (
 CREATE INDEX ON matches (team_id, date, seq);
 CREATE INDEX ON matches (owner_id, date, seq) WHERE owner_id IS NOT NULL;
 CREATE INDEX ON matches (event_id) WHERE event_id IS NOT NULL;
+CREATE INDEX ON matches (recorded_by);
 
 -- The rows of listPlayerResults in core/matches/results.js, replaced on every write of the match.
 CREATE TABLE match_players (

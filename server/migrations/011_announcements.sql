@@ -7,6 +7,7 @@ CREATE TABLE announcements (
   created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX ON announcements (team_id, seq);
+CREATE INDEX ON announcements (created_by);
 
 CREATE TABLE announcement_reads (
   announcement_id uuid NOT NULL REFERENCES announcements ON DELETE CASCADE,

@@ -16,6 +16,7 @@ CREATE TABLE leagues (
 );
 CREATE INDEX ON leagues (team_id, date, seq);
 CREATE INDEX ON leagues (batch_id);
+CREATE INDEX ON leagues (created_by);
 CREATE INDEX ON leagues (event_id) WHERE event_id IS NOT NULL;
 
 -- Results refer to player_index, so replacing user_id keeps a player's results.
@@ -44,3 +45,4 @@ CREATE TABLE league_results (
 );
 CREATE UNIQUE INDEX ON league_results
   (league_id, least(index_a, index_b), greatest(index_a, index_b));
+CREATE INDEX ON league_results (recorded_by);
