@@ -3,7 +3,7 @@ import { validateInput } from '@takkyu/core/common/validation.js';
 import { countGamesWon, getWinnerPoints } from '@takkyu/core/matches/games.js';
 import { newMatchSchema } from '@takkyu/core/matches/schemas.js';
 import { createMatch } from '../../../server/src/features/matches/service.js';
-import { listEvents } from '../../../server/src/features/schedule/service.js';
+import { listEventsAsJson } from '../../../server/src/features/schedule/service.js';
 import { pickOption } from '../pickOption.js';
 import { toJapanInstant } from '../timeline.js';
 import { listMembersBefore, MAIN_TEAM } from './teams.js';
@@ -47,7 +47,7 @@ const pickDistinctOptions = (options, count, seed) => {
 
 export const findAfternoonEvent = async (context, userId, { teamId, date }) => {
   const range = { from: toJapanInstant(date, '15:00'), to: toJapanInstant(date, '16:00') };
-  const { items: events } = await listEvents(context, userId, range);
+  const { items: events } = JSON.parse(await listEventsAsJson(context, userId, range));
   return events.find((event) => event.teamId === teamId);
 };
 

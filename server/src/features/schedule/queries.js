@@ -39,18 +39,28 @@ const selectEvents = (userId, eventsOfCalendar) => sql`
     WHERE x.event_id = e.id
   ) fee`;
 
-export const listEvents = (db, userId, { from, to }) => {
+/** Resolves to the response body as JSON text, which saves parsing and serializing each row. */
+export const listEventsAsJson = async (db, userId, range) => {
+  // Subqueries hide the values from the planner. It then keeps its generic plan instead of
+  // planning each request, which costs a third of the statement's time.
+  const from = sql`(SELECT ${range.from}::timestamptz)`;
+  const to = sql`(SELECT ${range.to}::timestamptz)`;
   // OVERLAPS cannot use an index, which leaves each branch one bounded index scan.
-  const overlapsRange = sql`(starts_at, ends_at) OVERLAPS (${from}, ${to}::timestamptz)`;
+  const overlapsRange = sql`(starts_at, ends_at) OVERLAPS (${from}, ${to})`;
   const overlappingEvents = sql`
     SELECT * FROM events
     WHERE calendar_id = c.id AND ends_at - starts_at <= ${LONG_EVENT_DURATION} AND ${overlapsRange}
-      AND starts_at BETWEEN ${from}::timestamptz - ${LONG_EVENT_DURATION} AND ${to}
+      AND starts_at BETWEEN ${from} - ${LONG_EVENT_DURATION} AND ${to}
     UNION ALL
     SELECT * FROM events
     WHERE calendar_id = c.id AND ends_at - starts_at > ${LONG_EVENT_DURATION} AND ${overlapsRange}
       AND ends_at > ${from}`;
-  return db.queryRows(sql`${selectEvents(userId, overlappingEvents)} ORDER BY e.starts_at, e.id`);
+  const { json } = await db.queryRow(sql`
+    SELECT '{"items":[' || array_to_string(ARRAY(
+      SELECT row_to_json(item)
+      FROM (${selectEvents(userId, overlappingEvents)} ORDER BY e.starts_at, e.id) item
+    ), ',') || '],"next":null}' AS json`);
+  return json;
 };
 
 export const findEvent = (db, userId, eventId) =>

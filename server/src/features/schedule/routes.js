@@ -28,9 +28,10 @@ export const routes = (app, context) => {
     ({ userId, params, body }) => calendars.updateCalendar(context, userId, params.id, body),
   );
 
-  app.get('/events', { schema: { querystring: eventRangeSchema } }, ({ userId, query }) =>
-    service.listEvents(context, userId, query),
-  );
+  app.get('/events', { schema: { querystring: eventRangeSchema } }, ({ userId, query }, reply) => {
+    reply.type('application/json; charset=utf-8');
+    return service.listEventsAsJson(context, userId, query);
+  });
 
   app.post('/events', { schema: { body: newEventSchema } }, async ({ userId, body }, reply) =>
     reply.code(201).send(await service.createEvent(context, userId, body)),

@@ -8,7 +8,6 @@ import {
 import { applySeriesChanges, buildSeries } from '@takkyu/core/schedule/series.js';
 import { buildRoster, countAnswers } from '@takkyu/core/schedule/tally.js';
 import { createOnce, reserveIds } from '../../platform/createOnce.js';
-import { toSinglePage } from '../../platform/pagination.js';
 import { findExpenseDetail } from '../fees/service.js';
 import { waiveEventLines } from '../fees/waivers.js';
 import { listMemberAnswers } from './attendanceQueries.js';
@@ -36,8 +35,8 @@ const getAttendance = async ({ db, settings }, event) => {
   return { roster, tally: countAnswers(roster) };
 };
 
-export const listEvents = async ({ db }, userId, range) =>
-  toSinglePage(await queries.listEvents(db, userId, range));
+export const listEventsAsJson = ({ db }, userId, range) =>
+  queries.listEventsAsJson(db, userId, range);
 
 export const getEvent = async (context, userId, eventId) => {
   const event = requireFound(await queries.findEvent(context.db, userId, eventId));
