@@ -27,8 +27,8 @@ const rankRows = (rows, compareRows) => {
   });
 };
 
-const rankByRating = (rows, outcomes) => {
-  const ratingsById = calculateRatings(outcomes);
+const rankByRating = (rows, { outcomes, checkpoint }) => {
+  const ratingsById = calculateRatings(outcomes, checkpoint);
   const ratedRows = rows
     .filter(({ userId }) => ratingsById.has(userId))
     .map((row) => ({ ...row, rating: ratingsById.get(row.userId) }));
@@ -41,7 +41,7 @@ const rankPlayers = (results, playersById, { minMatches, order }) => {
   const rows = Array.from(playersById.values())
     .map((player) => ({ ...player, ...sumResults(resultsById.get(player.userId) ?? []) }))
     .filter((row) => getSampleSize(row) >= minMatches);
-  return order === 'rating' ? rankByRating(rows, results.outcomes) : rankRows(rows, compareTotals);
+  return order === 'rating' ? rankByRating(rows, results) : rankRows(rows, compareTotals);
 };
 
 // A match between two players of one style says nothing about that style.
@@ -71,7 +71,8 @@ const rankPairs = (results, playersById) =>
 /**
  * Builds a team's rankings for its active `members`. `results.players` holds every result in the
  * period, and `results.outsiders`, `.styles` and `.pairs` hold those of that `breakdown`.
- * The order "rating" also needs `results.outcomes`, from the first match to the period's end.
+ * The order "rating" also needs `results.outcomes`, up to the period's end. They start after
+ * `results.checkpoint` if there is one, or else at the first match.
  */
 export const buildRankings = (members, results, query) => {
   const playersById = new Map(

@@ -52,3 +52,22 @@ CREATE INDEX ON match_players (team_id, breakdown, date)
   INCLUDE (format, user_id, partner_id, opponent_id, opponent_guest_style, wins, losses,
     game_difference, deuce_wins, deuce_losses, deciding_wins, deciding_losses)
   WHERE breakdown IS NOT NULL;
+
+-- A cache of replayOutcomes in core/matches/ratings.js, for the team's matches up to date.
+CREATE TABLE rating_checkpoints (
+  team_id uuid PRIMARY KEY REFERENCES teams ON DELETE CASCADE,
+  date date NOT NULL,
+  checkpoint json NOT NULL
+);
+
+CREATE FUNCTION invalidate_rating_checkpoint() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF 'styles' IN (OLD.breakdown, NEW.breakdown) THEN
+    DELETE FROM rating_checkpoints
+    WHERE team_id = coalesce(NEW.team_id, OLD.team_id) AND date >= least(NEW.date, OLD.date);
+  END IF;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER invalidate_ratings AFTER INSERT OR UPDATE OR DELETE ON match_players
+FOR EACH ROW EXECUTE FUNCTION invalidate_rating_checkpoint();

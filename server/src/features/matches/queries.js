@@ -2,6 +2,7 @@ import { GUEST_APPEARANCE_COUNT, RECENT_MATCH_COUNT } from '@takkyu/core/matches
 import { listPlayerResults } from '@takkyu/core/matches/results.js';
 import sql, { empty } from 'sql-template-tag';
 import { selectPhotoUrl } from '../auth/queries.js';
+import { refreshRatingCheckpoint } from './ratingQueries.js';
 
 /** The match_players row p, left-joined to its users row u, as the API's player. */
 export const PLAYER_JSON = sql`
@@ -102,6 +103,7 @@ export const saveMatch = async (tx, match) => {
     SET event_id = excluded.event_id, date = excluded.date, format = excluded.format,
       games = excluded.games, updated_at = excluded.updated_at`);
   await insertPlayerResults(tx, listPlayerResults(match));
+  if (match.teamId) await refreshRatingCheckpoint(tx, match.teamId, match.updatedAt);
 };
 
 export const deleteMatch = (db, matchId) =>

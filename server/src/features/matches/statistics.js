@@ -11,6 +11,7 @@ import { isMember } from '@takkyu/core/teams/roles.js';
 import { toZonedDay } from '../../platform/timeZone.js';
 import { requireRole } from '../teams/access.js';
 import { listMembers } from '../teams/queries.js';
+import { listRatedTeams } from './ratingQueries.js';
 import * as queries from './statisticsQueries.js';
 
 export const getRankings = async ({ db }, userId, teamId, query) => {
@@ -18,9 +19,9 @@ export const getRankings = async ({ db }, userId, teamId, query) => {
   const [members, results, [ratedTeam]] = await Promise.all([
     listMembers(db, teamId),
     queries.sumTeamResults(db, teamId, query),
-    query.order === 'rating' ? queries.listRatedOutcomes(db, [teamId], query.to) : [],
+    query.order === 'rating' ? listRatedTeams(db, [teamId], query.to) : [],
   ]);
-  return buildRankings(members, { ...results, outcomes: ratedTeam?.outcomes ?? [] }, query);
+  return buildRankings(members, { ...results, ...ratedTeam }, query);
 };
 
 export const getRecord = async ({ db, clock, settings }, userId, playerId, { teamId }) => {
@@ -31,7 +32,7 @@ export const getRecord = async ({ db, clock, settings }, userId, playerId, { tea
   const months = listRecordMonths(toZonedDay(now, timeZone));
   const [results, ratedTeams, practices] = await Promise.all([
     queries.listResults(db, playerId, scope),
-    queries.listRatedOutcomes(db, scope.teamIds),
+    listRatedTeams(db, scope.teamIds),
     scope.ownerId && queries.listPractices(db, userId, { firstDay: months[0], now, timeZone }),
   ]);
   return {

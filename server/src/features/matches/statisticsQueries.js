@@ -37,18 +37,6 @@ export const sumTeamResults = (db, teamId, { from, to, format }) => {
       ${selectJsonList(styles)} AS styles, ${selectJsonList(pairs)} AS pairs`);
 };
 
-/** Resolves to `{teamId, teamName, outcomes}` for each of `teamIds`, up to the day `to` if given. */
-export const listRatedOutcomes = (db, teamIds, to) =>
-  db.queryRows(sql`
-    SELECT t.id AS "teamId", t.name AS "teamName", array_to_json(ARRAY(
-      SELECT json_build_object('date', p.date, 'winnerId', p.user_id, 'loserId', p.opponent_id)
-      FROM match_players p JOIN matches m ON m.id = p.match_id AND m.team_id = t.id
-      WHERE p.team_id = t.id AND p.breakdown = 'styles' AND p.wins = 1
-        AND p.date <= ${to ?? 'infinity'}
-      ORDER BY m.date, m.seq
-    )) AS outcomes
-    FROM teams t WHERE t.id = ANY(${teamIds}) ORDER BY t.name, t.id`);
-
 /** Resolves to the player, with the `sharedTeamIds` in which both they and `userId` are active. */
 export const findPlayer = (db, userId, playerId) =>
   db.queryRow(sql`
