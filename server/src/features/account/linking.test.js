@@ -119,7 +119,7 @@ test('only the append-only log still refers to the linked member', async () => {
   const { admin, member, treasurer, listed, event } = club;
   await club.setAnswer(listed, { answer: 'yes' });
   await club.markPaid(listed);
-  await retainPaidPayments(db, event.expenseId);
+  await retainPaidPayments(db, [event.expenseId]);
   await club.recordMatch([listed], [admin]);
   await club.recordMatch([admin, member], [treasurer, listed]);
   await insertLeague(club, [listed, admin, member]);

@@ -39,18 +39,14 @@ export const listUnpaidLines = (db, teamId, userId) =>
     WHERE line.user_id = ${userId}
     ORDER BY line.due_date, line.label, line.expense_id`);
 
-/** The `data` of an unpaidFees notice for each person in arrears, with equal ones grouped. */
-export const listReminderGroups = (db, teamId, today) =>
+/** Resolves to `{userId, data}` of an unpaidFees notice for each person in arrears. */
+export const listReminders = (db, teamId, today) =>
   db.queryRows(sql`
-    SELECT data, array_agg(user_id) AS "userIds"
-    FROM (
-      SELECT DISTINCT ON (user_id) user_id,
-        jsonb_build_object('expenseId', expense_id, 'label', label, 'amount', amount,
-          'dueDate', due_date, 'otherCount', count(*) OVER (PARTITION BY user_id) - 1) AS data
-      FROM (${selectUnpaidLines(teamId)}) line WHERE due_date <= ${today}
-      ORDER BY user_id, due_date, expense_id
-    ) earliest
-    GROUP BY data`);
+    SELECT DISTINCT ON (user_id) user_id AS "userId",
+      jsonb_build_object('expenseId', expense_id, 'label', label, 'amount', amount,
+        'dueDate', due_date, 'otherCount', count(*) OVER (PARTITION BY user_id) - 1) AS data
+    FROM (${selectUnpaidLines(teamId)}) line WHERE due_date <= ${today}
+    ORDER BY user_id, due_date, expense_id`);
 
 /** `start` is inclusive and `end` is exclusive. */
 export const sumCollectedByMethod = (db, teamId, { start, end }) =>

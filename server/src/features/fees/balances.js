@@ -58,11 +58,9 @@ export const sendPaymentReminders = async (context, userId, teamId) => {
   // A person receives a key once, which limits reminders to one a day.
   const notice = { teamId, kind: 'unpaidFees', key: `paymentReminder:${teamId}:${today}` };
   const remindedCount = await runAsFeeHandler(context.db, userId, teamId, async (tx) => {
-    let addedCount = 0;
-    for (const group of await queries.listReminderGroups(tx, teamId, today)) {
-      addedCount += await addNotices(tx, { ...notice, ...group }, actor);
-    }
-    return addedCount;
+    const reminders = await queries.listReminders(tx, teamId, today);
+    const dataByUserId = Object.fromEntries(reminders.map((row) => [row.userId, row.data]));
+    return addNotices(tx, { ...notice, dataByUserId, userIds: Object.keys(dataByUserId) }, actor);
   });
   if (remindedCount > 0) context.live.notifyTeam(teamId, 'notices', teamId);
   return { remindedCount };

@@ -1,4 +1,7 @@
-/** Writes shared by the expense routes and the event routes. The caller holds the team's lock. */
+/**
+ * Writes shared by the expense routes and the event routes. `expenses` is a non-empty list from
+ * one team, whose lock the caller holds.
+ */
 import {
   assertDeletionConfirmed,
   buildPayment,
@@ -7,31 +10,44 @@ import {
 import { listMembers } from '../teams/queries.js';
 import {
   deletePayments,
-  listPayments,
+  listPaymentsOfExpenses,
   retainPaidPayments,
   savePayments,
 } from './paymentQueries.js';
-import { deleteExpense, findExpenseAmount, saveExpense } from './queries.js';
+import { deleteExpenses, listRepricedExpenses, saveExpenses } from './queries.js';
 
-export const insertExpenseWithPayments = async (tx, expense, actor) => {
-  await saveExpense(tx, expense);
-  const members = await listMembers(tx, expense.teamId);
-  const payments = members.map(({ userId }) => buildPayment(expense, userId));
-  await savePayments(tx, payments, { teamId: expense.teamId, action: 'created', actor });
+const listIds = (expenses) => expenses.map(({ id }) => id);
+
+export const insertExpensesWithPayments = async (tx, expenses, actor) => {
+  const [{ teamId }] = expenses;
+  await saveExpenses(tx, expenses);
+  const members = await listMembers(tx, teamId);
+  const payments = expenses.flatMap((expense) =>
+    members.map(({ userId }) => buildPayment(expense, userId)),
+  );
+  await savePayments(tx, payments, { teamId, action: 'created', actor });
 };
 
-export const updateExpenseWithPayments = async (tx, expense, actor) => {
-  const previousAmount = await findExpenseAmount(tx, expense.id);
-  await saveExpense(tx, expense);
+export const updateExpensesWithPayments = async (tx, expenses, actor) => {
+  const [{ teamId }] = expenses;
   // The shares of a split differ from the expense's amount, and must survive other edits.
-  if (expense.amount === previousAmount) return;
-  const payments = repricePayments(await listPayments(tx, expense), expense.amount);
-  await savePayments(tx, payments, { teamId: expense.teamId, action: 'repriced', actor });
+  const repricedExpenses = await listRepricedExpenses(tx, expenses);
+  await saveExpenses(tx, expenses);
+  if (repricedExpenses.length === 0) return;
+  const stored = await listPaymentsOfExpenses(tx, teamId, listIds(repricedExpenses));
+  const payments = repricedExpenses.flatMap(({ id, amount }) => {
+    const ownPayments = stored.filter(({ expenseId }) => expenseId === id);
+    return repricePayments(ownPayments, amount);
+  });
+  await savePayments(tx, payments, { teamId, action: 'repriced', actor });
 };
 
-export const deleteExpenseWithPayments = async (tx, expense, actor, { confirm, refunded }) => {
-  assertDeletionConfirmed(await listPayments(tx, expense), confirm);
-  if (!refunded) await retainPaidPayments(tx, expense.id);
-  await deletePayments(tx, expense, actor);
-  await deleteExpense(tx, expense.id);
+/** One confirmation covers the paid lines of all `expenses`. */
+export const deleteExpensesWithPayments = async (tx, expenses, actor, { confirm, refunded }) => {
+  const [{ teamId }] = expenses;
+  const expenseIds = listIds(expenses);
+  assertDeletionConfirmed(await listPaymentsOfExpenses(tx, teamId, expenseIds), confirm);
+  if (!refunded) await retainPaidPayments(tx, expenseIds);
+  await deletePayments(tx, teamId, expenseIds, actor);
+  await deleteExpenses(tx, expenseIds);
 };

@@ -4,14 +4,13 @@ import { requireFound } from '@takkyu/core/common/errors.js';
 import { buildExpense } from '@takkyu/core/fees/expenses.js';
 import { buildDuesInput } from '@takkyu/core/fees/monthlyDues.js';
 import { handlesFees } from '@takkyu/core/teams/roles.js';
-import { createOnce } from '../../platform/createOnce.js';
+import { createOnce, reserveIds } from '../../platform/createOnce.js';
 import { toSinglePage } from '../../platform/pagination.js';
 import { lockTeamAs, requireRole } from '../teams/access.js';
 import { lockTeam } from '../teams/queries.js';
 import { runAsFeeHandler } from './access.js';
-import { insertExpenseWithPayments } from './expenseWrites.js';
+import { insertExpensesWithPayments } from './expenseWrites.js';
 import * as queries from './monthlyDuesQueries.js';
-import { reserveExpenseId } from './queries.js';
 import { getToday } from './today.js';
 
 /**
@@ -24,8 +23,9 @@ const billTeamDues = async (context, tx, teamId) => {
     const actor = { userId: dues.createdBy, now: context.clock.now() };
     for (let month = dues.nextMonth; month <= today; month = getMonthStart(month, 1)) {
       const input = { ...buildDuesInput(dues, month), id: randomUUID() };
-      await reserveExpenseId(tx, input.id);
-      await insertExpenseWithPayments(tx, buildExpense(input, null, actor), actor);
+      const expenses = [buildExpense(input, null, actor)];
+      await reserveIds(tx, expenses);
+      await insertExpensesWithPayments(tx, expenses, actor);
     }
     await queries.setNextMonth(tx, dues.id, getMonthStart(today, 1));
   }

@@ -12,6 +12,9 @@ const selectPayments = (teamId) => sql`
   LEFT JOIN users marker ON marker.id = p.marked_by
   LEFT JOIN memberships m ON m.team_id = x.team_id AND m.user_id = p.user_id`;
 
+export const listPaymentsOfExpenses = (db, teamId, expenseIds) =>
+  db.queryRows(sql`${selectPayments(teamId)} WHERE p.expense_id = ANY(${expenseIds})`);
+
 export const listPayments = (db, expense) =>
   db.queryRows(sql`
     ${selectPayments(expense.teamId)} WHERE p.expense_id = ${expense.id}
@@ -61,15 +64,15 @@ export const savePayments = (db, payments, { teamId, action, actor }) => {
   return executeWithLog(db, statement, { teamId, action, actor });
 };
 
-export const deletePayments = (db, expense, actor) => {
-  const statement = sql`DELETE FROM payments WHERE expense_id = ${expense.id}`;
-  return executeWithLog(db, statement, { teamId: expense.teamId, action: 'deleted', actor });
+export const deletePayments = (db, teamId, expenseIds, actor) => {
+  const statement = sql`DELETE FROM payments WHERE expense_id = ANY(${expenseIds})`;
+  return executeWithLog(db, statement, { teamId, action: 'deleted', actor });
 };
 
-export const retainPaidPayments = (db, expenseId) =>
+export const retainPaidPayments = (db, expenseIds) =>
   db.execute(sql`
     INSERT INTO retained_payments
       (team_id, expense_id, label, kind, due_date, user_id, amount, paid_at, method)
     SELECT x.team_id, x.id, x.label, x.kind, x.due_date, p.user_id, p.amount, p.paid_at, p.method
     FROM expenses x JOIN payments p ON p.expense_id = x.id
-    WHERE x.id = ${expenseId} AND p.status = 'paid'`);
+    WHERE x.id = ANY(${expenseIds}) AND p.status = 'paid'`);

@@ -40,10 +40,14 @@ const selectVisiblePayments = (userId) => sql`
   SELECT status, amount FROM payments
   WHERE expense_id = x.id AND x.role <> ALL(${FEE_ROLES}) AND user_id = ${userId}`;
 
+const selectExpenseRows = (userId) =>
+  sql`SELECT ${EXPENSE_COLUMNS} FROM (${selectExpenses(userId)}) x ${EXPENSE_JOINS}`;
+
 export const findExpense = (db, userId, expenseId) =>
-  db.queryRow(sql`
-    SELECT ${EXPENSE_COLUMNS} FROM (${selectExpenses(userId)}) x ${EXPENSE_JOINS}
-    WHERE x.id = ${expenseId}`);
+  db.queryRow(sql`${selectExpenseRows(userId)} WHERE x.id = ${expenseId}`);
+
+export const listExpensesByIds = (db, userId, expenseIds) =>
+  db.queryRows(sql`${selectExpenseRows(userId)} WHERE x.id = ANY(${expenseIds})`);
 
 /** Resolves to up to `filter.limit + 1` rows that sort after `sortKey`, latest due date first. */
 export const listExpenses = (db, userId, filter, sortKey) =>
@@ -70,23 +74,27 @@ export const summarizeExpenses = (db, userId, filter) =>
     FROM (${selectFilteredExpenses(userId, filter)}) x
     CROSS JOIN LATERAL (${selectVisiblePayments(userId)}) p`);
 
-export const saveExpense = (db, expense) =>
+export const saveExpenses = (db, expenses) =>
   db.execute(sql`
     INSERT INTO expenses (id, team_id, event_id, label, amount, kind, due_date,
       due_date_follows_event, created_by, updated_at)
-    VALUES (${expense.id}, ${expense.teamId}, ${expense.eventId}, ${expense.label},
-      ${expense.amount}, ${expense.kind}, ${expense.dueDate}, ${expense.dueDateFollowsEvent},
-      ${expense.createdBy}, ${expense.updatedAt})
+    SELECT * FROM json_to_recordset(${JSON.stringify(expenses)}) AS expense (id uuid,
+      "teamId" uuid, "eventId" uuid, label text, amount integer, kind text, "dueDate" date,
+      "dueDateFollowsEvent" boolean, "createdBy" uuid, "updatedAt" timestamptz)
     ON CONFLICT (id) DO UPDATE
     SET label = excluded.label, amount = excluded.amount, kind = excluded.kind,
       due_date = excluded.due_date, due_date_follows_event = excluded.due_date_follows_event,
       updated_at = excluded.updated_at`);
 
-export const deleteExpense = (db, expenseId) =>
-  db.execute(sql`DELETE FROM expenses WHERE id = ${expenseId}`);
+export const deleteExpenses = (db, expenseIds) =>
+  db.execute(sql`DELETE FROM expenses WHERE id = ANY(${expenseIds})`);
 
-export const findExpenseAmount = async (db, expenseId) =>
-  (await db.queryRow(sql`SELECT amount FROM expenses WHERE id = ${expenseId}`)).amount;
+/** Resolves to the `{id, amount}` of those `expenses` whose amount differs from the stored one. */
+export const listRepricedExpenses = (db, expenses) =>
+  db.queryRows(sql`
+    SELECT edited.*
+    FROM json_to_recordset(${JSON.stringify(expenses)}) AS edited (id uuid, amount integer)
+    WHERE edited.amount <> (SELECT amount FROM expenses WHERE id = edited.id)`);
 
 /** The visitors of the expense's event, and the active members who answered Yes. */
 export const listAttendees = (db, { teamId, eventId }) =>
@@ -118,7 +126,3 @@ export const findTeamEvent = (db, { teamId, eventId }) =>
 
 export const setEventUpdatedAt = (db, eventId, updatedAt) =>
   db.execute(sql`UPDATE events SET updated_at = ${updatedAt} WHERE id = ${eventId}`);
-
-/** Records a server-generated id, so that `createOnce` never accepts it for another expense. */
-export const reserveExpenseId = (db, expenseId) =>
-  db.execute(sql`INSERT INTO used_ids VALUES (${expenseId})`);

@@ -93,7 +93,7 @@ export const createExpense = async (context, userId, input) => {
     await lockTeamAs(tx, userId, input.teamId, handlesFees);
     const eventDate = input.eventId && (await getAttachableEventDate(tx, input, settings));
     const expense = buildExpense({ ...input, id: newId }, eventDate, actor);
-    await expenseWrites.insertExpenseWithPayments(tx, expense, actor);
+    await expenseWrites.insertExpensesWithPayments(tx, [expense], actor);
     await bumpEventVersion(tx, expense, actor.now);
   });
   return publishExpense(context, userId, expenseId);
@@ -105,7 +105,7 @@ export const updateExpense = async (context, userId, expenseId, changes) => {
     const stored = await lockExpense(tx, userId, expenseId);
     const expense = applyExpenseChanges(stored, changes, actor.now);
     if (expense === stored) return;
-    await expenseWrites.updateExpenseWithPayments(tx, expense, actor);
+    await expenseWrites.updateExpensesWithPayments(tx, [expense], actor);
     await bumpEventVersion(tx, expense, actor.now);
   });
   return publishExpense(context, userId, expenseId);
@@ -115,7 +115,7 @@ export const deleteExpense = async (context, userId, expenseId, options) => {
   const actor = { userId, now: context.clock.now() };
   const deleted = await context.db.runTransaction(async (tx) => {
     const expense = await lockExpense(tx, userId, expenseId);
-    await expenseWrites.deleteExpenseWithPayments(tx, expense, actor, options);
+    await expenseWrites.deleteExpensesWithPayments(tx, [expense], actor, options);
     await bumpEventVersion(tx, expense, actor.now);
     return expense;
   });

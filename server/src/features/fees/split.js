@@ -2,7 +2,7 @@ import { getNextUpdatedAt } from '@takkyu/core/fees/expenses.js';
 import { isWaived, repricePayments } from '@takkyu/core/fees/payments.js';
 import { splitPayments } from '@takkyu/core/fees/split.js';
 import { listPayments, savePayments } from './paymentQueries.js';
-import { saveExpense } from './queries.js';
+import { saveExpenses } from './queries.js';
 import { bumpEventVersion, lockExpense, publishExpense } from './service.js';
 
 /** The smallest share becomes the expense's amount, and the amount of a line restored later. */
@@ -14,7 +14,8 @@ export const splitExpense = async (context, userId, expenseId, { total }) => {
     const shares = splitPayments(stored, total);
     const { amount } = shares.at(-1);
     const payments = [...shares, ...repricePayments(stored.filter(isWaived), amount)];
-    await saveExpense(tx, { ...expense, amount, updatedAt: getNextUpdatedAt(expense, actor.now) });
+    const updatedAt = getNextUpdatedAt(expense, actor.now);
+    await saveExpenses(tx, [{ ...expense, amount, updatedAt }]);
     await savePayments(tx, payments, { teamId: expense.teamId, action: 'repriced', actor });
     await bumpEventVersion(tx, expense, actor.now);
   });

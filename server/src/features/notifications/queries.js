@@ -15,12 +15,19 @@ export const IS_READ = sql`(n.is_read OR EXISTS (
 
 /**
  * Adds a notice for the active members of `teamId` who have an account, except the actor.
- * `userIds`, if given, narrows the recipients. Resolves to the number added.
+ * `userIds`, if given, narrows the recipients, and `dataByUserId` overrides `data` for each user
+ * in it. Resolves to the number added.
  */
-export const addNotices = (tx, { teamId, key, kind, data, userIds = null }, actor) =>
+export const addNotices = (
+  tx,
+  { teamId, key, kind, data, dataByUserId = {}, userIds = null },
+  actor,
+) =>
   tx.execute(sql`
     INSERT INTO notices (user_id, key, team_id, kind, data, created_at)
-    SELECT m.user_id, ${key}, m.team_id, ${kind}, ${JSON.stringify(data)}, ${actor.now}
+    SELECT m.user_id, ${key}, m.team_id, ${kind},
+      coalesce(${JSON.stringify(dataByUserId)}::jsonb -> m.user_id::text, ${JSON.stringify(data)}),
+      ${actor.now}
     FROM memberships m JOIN accounts a ON a.user_id = m.user_id
     WHERE m.team_id = ${teamId} AND m.status = 'active'
       AND m.user_id IS DISTINCT FROM ${actor.userId}

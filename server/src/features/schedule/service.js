@@ -11,12 +11,8 @@ import { createOnce, reserveIds } from '../../platform/createOnce.js';
 import { findExpenseDetail } from '../fees/service.js';
 import { waiveEventLines } from '../fees/waivers.js';
 import { listMemberAnswers } from './attendanceQueries.js';
-import {
-  addEventNotices,
-  checkMonthCapacity,
-  saveEventExpenses,
-  saveEvents,
-} from './eventWrites.js';
+import { saveEventExpenses } from './eventExpenses.js';
+import { addEventNotices, checkMonthCapacity, saveEvents } from './eventWrites.js';
 import * as queries from './queries.js';
 import { listVisitors } from './visitorQueries.js';
 import { beginCalendarWrite, beginEventWrite } from './writeScope.js';
