@@ -1,11 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/tokens';
 import AppText from './AppText';
 import Column from './Column';
-import Row from './Row';
 
 /** Figures side by side. `stats` is a list of `{label, value, color?}`. */
 const StatRow = ({ stats, style }) => (
-  <Row wrap style={[styles.row, style]}>
+  <View style={[styles.row, style]}>
     {stats.map(({ label, value, color }) => (
       <Column key={label} centered accessible style={styles.stat}>
         <AppText variant="figure" color={color} compact>
@@ -16,13 +16,14 @@ const StatRow = ({ stats, style }) => (
         </AppText>
       </Column>
     ))}
-  </Row>
+  </View>
 );
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
+  // Four figures fill the line, so a column gap would wrap the fourth.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', rowGap: spacing.sm },
   // Sized by content, so that a long figure takes width from the others or wraps, and is never cut.
-  stat: { flexGrow: 1, minWidth: '25%', maxWidth: '100%' },
+  stat: { flexGrow: 1, minWidth: '24%', maxWidth: '100%', paddingHorizontal: spacing.xs },
 });
 
 export default StatRow;

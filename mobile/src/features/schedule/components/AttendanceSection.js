@@ -1,6 +1,5 @@
 import { canAnswer } from '@takkyu/core/schedule/attendance.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Row from '../../../components/Row';
@@ -49,7 +48,7 @@ const AttendanceSection = ({ event: storedEvent }) => {
     <>
       {!event.cancelledAt && <OwnAnswer event={event} pendingUserIds={pendingUserIds} />}
       <Card>
-        <StatRow stats={stats} style={styles.tally} />
+        <StatRow stats={stats} />
         {event.visitorCount > 0 && (
           <AppText variant="label" color="info" centered>
             {t('schedule.visitors.count', { count: event.visitorCount })}
@@ -62,10 +61,5 @@ const AttendanceSection = ({ event: storedEvent }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  // Each figure takes a quarter of the width, so any gap would wrap the fourth.
-  tally: { columnGap: 0 },
-});
 
 export default AttendanceSection;
