@@ -2,8 +2,12 @@ import { ApiError } from '@takkyu/core/common/ApiError.js';
 import { commonErrors } from '@takkyu/core/common/errors.js';
 import axios from 'axios';
 import { createEmitter } from '../utils/createEmitter';
+import { createResponseCache } from './responseCache';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const NOT_MODIFIED = 304;
+
+const validateStatus = (status) => (status >= 200 && status < 300) || status === NOT_MODIFIED;
 
 const toApiError = (error) => {
   if (!axios.isAxiosError(error)) return error;
@@ -18,7 +22,13 @@ const toApiError = (error) => {
 /** Each request method resolves to the response body or rejects with an ApiError. */
 export const createApiClient = ({ serverUrl, tokenStore, network, adapter }) => {
   const sessionExpiry = createEmitter();
-  const http = axios.create({ baseURL: serverUrl, timeout: REQUEST_TIMEOUT_MS, adapter });
+  const http = axios.create({
+    baseURL: serverUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    validateStatus,
+    adapter,
+  });
+  let session;
 
   const addBearerToken = (config) => {
     const token = tokenStore.getToken();
@@ -29,24 +39,46 @@ export const createApiClient = ({ serverUrl, tokenStore, network, adapter }) => 
 
   const sendRequest = async (config) => {
     const token = tokenStore.getToken();
-    const { data, error } = await http
+    const { error, ...response } = await http
       .request(config)
       .catch((cause) => ({ error: toApiError(cause) }));
     // A response for a previous session must not reach the current account's cache.
     if (token !== tokenStore.getToken()) throw commonErrors.signedOut();
-    if (!error) return data;
+    if (!error) return response;
     if (error.code === 'signedOut') sessionExpiry.emit();
     if (error.status === 0) network.checkReachability();
     throw error;
   };
 
+  const getResponseCache = () => {
+    const token = tokenStore.getToken();
+    if (session?.token !== token) session = { token, responseCache: createResponseCache() };
+    return session.responseCache;
+  };
+
+  const sendConditionalGet = async (url, params) => {
+    const { findResponse, storeResponse } = getResponseCache();
+    const fullUrl = http.getUri({ url, params });
+    const cached = findResponse(fullUrl);
+    const { status, headers, data } = await sendRequest({
+      method: 'GET',
+      url,
+      params,
+      headers: cached && { 'If-None-Match': cached.etag },
+    });
+    const response = status === NOT_MODIFIED ? cached : { etag: headers.get('etag'), data };
+    storeResponse(fullUrl, response);
+    return response.data;
+  };
+
   const createWriteMethod = (method) => async (url, data, params) => {
     if (!network.isOnline()) throw commonErrors.offline();
-    return sendRequest({ method, url, data: data ?? {}, params });
+    const response = await sendRequest({ method, url, data: data ?? {}, params });
+    return response.data;
   };
 
   return {
-    get: (url, params) => sendRequest({ method: 'GET', url, params }),
+    get: sendConditionalGet,
     post: createWriteMethod('POST'),
     put: createWriteMethod('PUT'),
     patch: createWriteMethod('PATCH'),
