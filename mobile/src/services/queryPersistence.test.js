@@ -67,3 +67,35 @@ test('the oldest entry is dropped when there are more than 400', async () => {
   expect(await readAfterRestart(['event', 0])).toBeUndefined();
   expect(await readAfterRestart(['event', 1])).toBe(1);
 });
+
+test.each([
+  ['within an hour is not written again', 60_000, 1],
+  ['after an hour is written again', 3_700_000, 2],
+])('equal data that arrives %s', async (_name, updatedAt, expectedWriteCount) => {
+  const writeEntries = jest.spyOn(storage, 'writeEntries');
+  queryClient.setQueryData(QUERY_KEY, ['Urawa TTC'], { updatedAt: 1 });
+  await jest.advanceTimersByTimeAsync(0);
+  queryClient.setQueryData(QUERY_KEY, ['Urawa TTC'], { updatedAt });
+  await stopPersisting();
+  expect(writeEntries).toHaveBeenCalledTimes(expectedWriteCount);
+});
+
+describe('when large entries exceed ten million characters', () => {
+  const LARGE_DATA = 'a'.repeat(490_000);
+
+  beforeEach(() => {
+    for (let index = 0; index <= 20; index += 1) {
+      queryClient.setQueryData(['event', index], LARGE_DATA, { updatedAt: index + 2 });
+    }
+  });
+
+  test('the oldest large entry is dropped', async () => {
+    expect(await readAfterRestart(['event', 0])).toBeUndefined();
+    expect(await readAfterRestart(['event', 1])).toBe(LARGE_DATA);
+  });
+
+  test('an older small entry is kept', async () => {
+    queryClient.setQueryData(QUERY_KEY, ['Urawa TTC'], { updatedAt: 1 });
+    expect(await readAfterRestart()).toEqual(['Urawa TTC']);
+  });
+});
