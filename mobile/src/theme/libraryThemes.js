@@ -1,22 +1,22 @@
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme } from 'react-native-paper';
 import { fontSizes } from './tokens';
 
-export const toPaperTheme = ({ colorScheme, colors, fonts }) => {
-  const baseTheme = colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
-  return {
-    ...baseTheme,
-    fonts: { ...baseTheme.fonts, labelLarge: { fontFamily: fonts.bold, fontSize: fontSizes.md } },
-    colors: {
-      ...baseTheme.colors,
-      primary: colors.accentText,
-      surface: colors.card,
-      onSurface: colors.text,
-      inverseSurface: colors.text,
-      inversePrimary: colors.page,
-      backdrop: colors.backdrop,
-    },
-  };
-};
+// Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it bundles every component.
+export const toPaperTheme = ({ colorScheme, colors, fonts }) => ({
+  ...DefaultTheme,
+  dark: colorScheme === 'dark',
+  fonts: { ...DefaultTheme.fonts, labelLarge: { fontFamily: fonts.bold, fontSize: fontSizes.md } },
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.accentText,
+    surface: colors.card,
+    onSurface: colors.text,
+    inverseSurface: colors.text,
+    inverseOnSurface: colors.page,
+    inversePrimary: colors.page,
+    backdrop: colors.backdrop,
+  },
+});
 
 export const toNavigationTheme = ({ colorScheme, colors, fonts }) => ({
   dark: colorScheme === 'dark',
