@@ -2,14 +2,15 @@ import { toLocalDate, toLocalDay, toLocalTime } from '@takkyu/core/common/dates.
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { createContext, useContext } from 'react';
 
 const DATE_LOCALES = { en: enUS, ja };
 // Both languages group digits in threes with a comma.
 const numberFormat = new Intl.NumberFormat('en-US');
 
 export const createFormatters = (t, language) => {
+  const partSeparator = t('common.partSeparator');
+
   /** `style` is a key of `common.dateFormats`. A day outside the current year shows its year. */
   const formatDay = (day, style = 'monthDay') => {
     const date = toLocalDate(day);
@@ -30,14 +31,14 @@ export const createFormatters = (t, language) => {
     formatRange: (from, to) => t('common.range', { from, to }),
     formatYen: (amount) => `${amount < 0 ? '−' : ''}¥${numberFormat.format(Math.abs(amount))}`,
     /** Joins the non-empty `parts` with a middle dot. */
-    joinParts: (...parts) => parts.filter(Boolean).join(t('common.partSeparator')),
+    joinParts: (...parts) => parts.filter(Boolean).join(partSeparator),
     formatError: (error) => t([`errors.${error.code}`, 'errors.unknown'], { ...error.details }),
     formatFieldError: ({ code, ...values }) =>
       t([`fieldErrors.${code}`, 'fieldErrors.invalid'], values),
   };
 };
 
-export const useFormat = () => {
-  const { t, i18n } = useTranslation();
-  return useMemo(() => createFormatters(t, i18n.language), [t, i18n.language]);
-};
+// Shared by all components, because useTranslation copies the i18next instance on every mount.
+export const FormatContext = createContext(null);
+
+export const useFormat = () => useContext(FormatContext);

@@ -5,6 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import Column from '../../../components/Column';
 import { createI18n } from '../../../i18n/createI18n';
+import { createFormatters, FormatContext } from '../../../i18n/useFormat';
 import { useDevice } from '../../../services/context';
 import { toPaperTheme } from '../../../theme/libraryThemes';
 import { createTheme, ThemeContext } from '../../../theme/theme';
@@ -20,6 +21,10 @@ const DisplayProvider = ({ children }) => {
   const colorScheme = appearance === 'system' ? systemScheme : appearance;
 
   const i18n = useMemo(() => createI18n(language), [language]);
+  const formatters = useMemo(
+    () => createFormatters(i18n.getFixedT(language), language),
+    [i18n, language],
+  );
   const theme = useMemo(() => createTheme(colorScheme, language), [colorScheme, language]);
   const paperTheme = useMemo(() => toPaperTheme(theme), [theme]);
 
@@ -29,14 +34,16 @@ const DisplayProvider = ({ children }) => {
 
   return (
     <I18nextProvider i18n={i18n}>
-      <ThemeContext value={theme}>
-        <PaperProvider theme={paperTheme}>
-          <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
-          <Column fill style={{ backgroundColor: theme.colors.page }}>
-            {children}
-          </Column>
-        </PaperProvider>
-      </ThemeContext>
+      <FormatContext value={formatters}>
+        <ThemeContext value={theme}>
+          <PaperProvider theme={paperTheme}>
+            <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
+            <Column fill style={{ backgroundColor: theme.colors.page }}>
+              {children}
+            </Column>
+          </PaperProvider>
+        </ThemeContext>
+      </FormatContext>
     </I18nextProvider>
   );
 };
