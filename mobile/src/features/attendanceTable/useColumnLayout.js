@@ -6,7 +6,7 @@ export const ROW_HEIGHT = 52;
 
 const MIN_COLUMN_WIDTH = 56;
 // Columns are mounted a page at a time, so that scrolling seldom re-renders the rows.
-const COLUMNS_PER_PAGE = 8;
+const COLUMNS_PER_PAGE = 3;
 
 /** Returns the horizontal ScrollView's `onScroll`, and the `layout` that every TableRow shares. */
 export const useColumnLayout = (columnCount) => {

@@ -1,14 +1,11 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
-import Touchable from '../../../components/Touchable';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAccount } from '../../../services/context';
-import { spacing } from '../../../theme/tokens';
 import { ROW_HEIGHT } from '../useColumnLayout';
-import AnswerIcon from './AnswerIcon';
+import AnswerCell from './AnswerCell';
 import TableRow from './TableRow';
 
 /** Without `onSelectCell({member, event, answer})`, the cells are read-only. */
@@ -19,28 +16,24 @@ const MemberRow = ({ row, events, layout, pendingAnswers, onSelectCell }) => {
   const { ratePercent, yesCount, eventCount } = row;
   const name = formatName(row.displayName);
 
-  const renderCell = (event, index) => {
-    const answer = row.cells[index];
-    const isPending = pendingAnswers.some(
-      ({ eventId, userId }) => eventId === event.id && userId === row.userId,
-    );
-    const answerLabel = answer ? t(`schedule.answers.${answer}`) : t('attendanceTable.notJoined');
-    const label = joinParts(name, event.label, answerLabel, isPending && t('common.pending'));
-    const Cell = onSelectCell ? Touchable : View;
-    const cellProps = onSelectCell
-      ? { onPress: () => onSelectCell({ member: row, event, answer }) }
-      : { accessible: true, role: 'img' };
-    return (
-      <Cell aria-label={label} style={styles.cell} {...cellProps}>
-        {answer && <AnswerIcon answer={answer} size={answer === 'noReply' ? 16 : 24} />}
-        {isPending && (
-          <View style={styles.pendingMark}>
-            <Icon name="clock-outline" size={12} color="secondary" />
-          </View>
-        )}
-      </Cell>
-    );
-  };
+  const formatAnswer = (answer) =>
+    answer ? t(`schedule.answers.${answer}`) : t('attendanceTable.notJoined');
+  const isPending = (event) =>
+    pendingAnswers.some(({ eventId, userId }) => eventId === event.id && userId === row.userId);
+
+  const renderCell = (event, index) => (
+    <AnswerCell
+      member={row}
+      event={event}
+      answer={row.cells[index]}
+      statusLabel={joinParts(
+        formatAnswer(row.cells[index]),
+        isPending(event) && t('common.pending'),
+      )}
+      isPending={isPending(event)}
+      onSelect={onSelectCell}
+    />
+  );
 
   return (
     <TableRow events={events} layout={layout} renderCell={renderCell} style={styles.row}>
@@ -58,8 +51,6 @@ const MemberRow = ({ row, events, layout, pendingAnswers, onSelectCell }) => {
 
 const styles = StyleSheet.create({
   row: { height: ROW_HEIGHT },
-  cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  pendingMark: { position: 'absolute', top: spacing.xs, left: '50%', marginLeft: spacing.md },
 });
 
 export default memo(MemberRow);
