@@ -1,7 +1,7 @@
-import { FlatList } from 'react-native';
 import QueryState from './QueryState';
 import Skeleton from './Skeleton';
 import { useScrollProps } from './useScrollProps';
+import WindowedList from './WindowedList';
 
 const NEXT_PAGE_SKELETON = [80];
 
@@ -15,7 +15,7 @@ const QueryList = ({ query, items, emptyState, skeletonHeights, hasFloatingButto
   };
 
   return (
-    <FlatList
+    <WindowedList
       {...useScrollProps({ onRefresh: query.refetch, hasFloatingButton })}
       data={items}
       onEndReached={loadNextPage}

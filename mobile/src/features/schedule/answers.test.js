@@ -120,3 +120,16 @@ test('an admin answers for a member after the deadline, and the roster says so',
   await fireEventAsync.press(screen.getAllByRole('radio', { name: 'No' }).at(-1));
   expect(await screen.findByText('Answered by Aoi Mori')).toBeOnTheScreen();
 });
+
+test('an admin answers for a member in the whole roster', async () => {
+  for (const name of ['Haru Sano', 'Ren Abe', 'Yui Ito']) await club.join(name);
+  await launchApp(server, club.admin);
+  await pressButton('Practice');
+  await pressButton('Show all 6');
+  await pressButton('Yui Ito');
+  await fireEventAsync.press(screen.getAllByRole('radio', { name: 'No' }).at(-1));
+  await waitUntilSent();
+  expect((await club.admin.get(club.eventPath)).roster).toContainEqual(
+    expect.objectContaining({ displayName: 'Yui Ito', answer: 'no' }),
+  );
+});

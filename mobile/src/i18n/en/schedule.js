@@ -93,7 +93,7 @@ export default {
     answeredBy: 'Answered by {{name}}',
     editHint: 'Tap a member to answer for them.',
     showAll: 'Show all {{total}}',
-    showFewer: 'Show fewer',
+    title: 'Everyone’s answers',
   },
   refused: {
     own: 'Your “{{answer}}” for {{eventTitle}} was not saved. {{reason}}',

@@ -87,7 +87,7 @@ export default {
     answeredBy: '{{name}}さんが代理で回答',
     editHint: '名前をタップすると代理で回答できます。',
     showAll: '{{total}}人全員を表示',
-    showFewer: '一部だけ表示',
+    title: '全員の出欠',
   },
   refused: {
     own: '「{{eventTitle}}」への回答（{{answer}}）は登録できませんでした。{{reason}}',

@@ -1,7 +1,7 @@
 import { isWaived } from '@takkyu/core/fees/payments.js';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Column from '../../../components/Column';
@@ -9,6 +9,7 @@ import Divider from '../../../components/Divider';
 import ErrorText from '../../../components/ErrorText';
 import Row from '../../../components/Row';
 import Sheet from '../../../components/Sheet';
+import WindowedList from '../../../components/WindowedList';
 import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme/tokens';
 import { useSelection } from '../useSelection';
@@ -58,7 +59,7 @@ const LineSelectionSheet = ({
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <FlatList
+      <WindowedList
         data={payments}
         keyExtractor={({ userId }) => userId}
         renderItem={renderRow}

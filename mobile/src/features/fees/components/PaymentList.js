@@ -16,9 +16,6 @@ import WaiverSheet from './WaiverSheet';
 // Rendered beside the list, because a FlatList inside its header would not scroll by itself.
 const ACTION_SHEETS = { bulk: BulkPaymentSheet, waive: WaiverSheet, split: SplitSheet };
 
-// Each row has an animated toggle, and FlatList's default of 21 screens would mount hundreds.
-const MOUNTED_SCREEN_COUNT = 7;
-
 /** The lines of a loaded `expenseQuery`, followed by the members who have none. */
 const PaymentList = ({ expenseQuery }) => {
   const { t } = useTranslation();
@@ -48,7 +45,6 @@ const PaymentList = ({ expenseQuery }) => {
         items={[...expense.payments, ...expense.membersWithoutLine]}
         keyExtractor={({ userId }) => userId}
         renderItem={renderRow}
-        windowSize={MOUNTED_SCREEN_COUNT}
         ListHeaderComponent={
           <ExpenseOverview expense={expense} onSelectAction={setSelectedAction} />
         }

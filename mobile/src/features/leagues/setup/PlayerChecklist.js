@@ -1,11 +1,11 @@
 import { getPlayerKey, isGuest, removeDuplicatePlayers } from '@takkyu/core/matches/players.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
 import PersonRow from '../../../components/PersonRow';
 import { useScrollProps } from '../../../components/useScrollProps';
+import WindowedList from '../../../components/WindowedList';
 import { usePlayerOptions } from '../../matches/editor/usePlayerOptions';
 import GuestSheet from './GuestSheet';
 
@@ -48,7 +48,7 @@ const PlayerChecklist = ({ teamId, eventId, players, onChange }) => {
 
   return (
     <>
-      <FlatList
+      <WindowedList
         {...scrollProps}
         data={options}
         keyExtractor={getPlayerKey}

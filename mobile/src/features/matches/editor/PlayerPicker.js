@@ -1,7 +1,7 @@
 import { getPlayerKey, isGuest, normalizePlayerName } from '@takkyu/core/matches/players.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';
@@ -11,6 +11,7 @@ import PersonRow from '../../../components/PersonRow';
 import ScrollBody from '../../../components/ScrollBody';
 import Sheet from '../../../components/Sheet';
 import { useScrollProps } from '../../../components/useScrollProps';
+import WindowedList from '../../../components/WindowedList';
 import { useFormat } from '../../../i18n/useFormat';
 import { useProfileLabels } from '../../profile/useProfileLabels';
 import GuestFields, { useGuestForm } from './GuestFields';
@@ -75,7 +76,7 @@ const PlayerPicker = ({ players, currentPlayer, onSelect, onClose }) => {
   }
   return (
     <Sheet title={t('matches.picker.title')} onClose={onClose}>
-      <FlatList
+      <WindowedList
         {...scrollProps}
         data={players.filter(matchesSearch)}
         keyExtractor={getPlayerKey}

@@ -21,6 +21,9 @@ import MonthGrid from './MonthGrid';
 import { listAgendaDays } from './periods';
 import WeekStrip from './WeekStrip';
 
+// Enough cards to fill a tall phone below the week strip.
+const INITIAL_CARD_COUNT = 6;
+
 const getRowKey = ({ event }) => event.id;
 
 /** A compact month or week, by `unit`, above the events from `day` onwards. */
@@ -81,6 +84,7 @@ const ListView = ({ query, events, day, today, unit, swipe, onSelectDay }) => {
         items={listAgendaRows(filter.events, days)}
         keyExtractor={getRowKey}
         renderItem={renderRow}
+        initialNumToRender={INITIAL_CARD_COUNT}
         hasFloatingButton
         emptyState={emptyState}
         ListFooterComponent={

@@ -5,11 +5,14 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Divider from '../../../components/Divider';
 import PersonRow from '../../../components/PersonRow';
+import Sheet from '../../../components/Sheet';
+import { useScrollProps } from '../../../components/useScrollProps';
+import WindowedList from '../../../components/WindowedList';
 import { useFormat } from '../../../i18n/useFormat';
 import AnswerBadge from './AnswerBadge';
 import MemberAnswerSheet from './MemberAnswerSheet';
 
-const COLLAPSED_ROW_COUNT = 5;
+const PREVIEW_ROW_COUNT = 5;
 const ANSWER_ORDER = ['yes', 'maybe', 'no', null];
 
 const compareByAnswer = (a, b) => ANSWER_ORDER.indexOf(a.answer) - ANSWER_ORDER.indexOf(b.answer);
@@ -18,7 +21,8 @@ const compareByAnswer = (a, b) => ANSWER_ORDER.indexOf(a.answer) - ANSWER_ORDER.
 const Roster = ({ event, pendingUserIds }) => {
   const { t } = useTranslation();
   const { formatName, joinParts } = useFormat();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const scrollProps = useScrollProps();
+  const [isListOpen, setIsListOpen] = useState(false);
   const [editedUserId, setEditedUserId] = useState(null);
   const editedMember = event.roster.find(({ userId }) => userId === editedUserId);
   const canEdit = isAdmin(event.role) && !event.cancelledAt;
@@ -33,6 +37,20 @@ const Roster = ({ event, pendingUserIds }) => {
     );
   };
 
+  const renderMember = (member) => (
+    <PersonRow
+      key={member.userId}
+      person={member}
+      subtitle={joinParts(member.note, getAnswerStatus(member))}
+      trailing={<AnswerBadge answer={member.answer} />}
+      onPress={canEdit ? () => setEditedUserId(member.userId) : undefined}
+    />
+  );
+
+  const answerSheet = editedMember && (
+    <MemberAnswerSheet event={event} member={editedMember} onClose={() => setEditedUserId(null)} />
+  );
+
   return (
     <>
       <Divider />
@@ -41,33 +59,28 @@ const Roster = ({ event, pendingUserIds }) => {
           {t('schedule.roster.editHint')}
         </AppText>
       )}
-      {(isExpanded ? members : members.slice(0, COLLAPSED_ROW_COUNT)).map((member) => (
-        <PersonRow
-          key={member.userId}
-          person={member}
-          subtitle={joinParts(member.note, getAnswerStatus(member))}
-          trailing={<AnswerBadge answer={member.answer} />}
-          onPress={canEdit ? () => setEditedUserId(member.userId) : undefined}
-        />
-      ))}
-      {members.length > COLLAPSED_ROW_COUNT && (
+      {members.slice(0, PREVIEW_ROW_COUNT).map(renderMember)}
+      {members.length > PREVIEW_ROW_COUNT && (
         <Button
           small
           variant="text"
-          label={
-            isExpanded
-              ? t('schedule.roster.showFewer')
-              : t('schedule.roster.showAll', { total: members.length })
-          }
-          onPress={() => setIsExpanded(!isExpanded)}
+          label={t('schedule.roster.showAll', { total: members.length })}
+          onPress={() => setIsListOpen(true)}
         />
       )}
-      {editedMember && (
-        <MemberAnswerSheet
-          event={event}
-          member={editedMember}
-          onClose={() => setEditedUserId(null)}
-        />
+      {isListOpen ? (
+        <Sheet title={t('schedule.roster.title')} onClose={() => setIsListOpen(false)}>
+          <WindowedList
+            {...scrollProps}
+            data={members}
+            keyExtractor={({ userId }) => userId}
+            renderItem={({ item }) => renderMember(item)}
+          />
+          {/* iOS presents a second modal only from inside the first. */}
+          {answerSheet}
+        </Sheet>
+      ) : (
+        answerSheet
       )}
     </>
   );
