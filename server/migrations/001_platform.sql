@@ -17,3 +17,9 @@ CREATE TABLE socket_io_attachments (
   created_at timestamptz NOT NULL DEFAULT now(),
   payload bytea
 );
+
+-- One row for each connection that listens for broadcasts. The connection holds an advisory lock on
+-- its id and a clean shutdown deletes the row, so an unlocked row means that broadcasts were lost.
+CREATE TABLE broadcast_listeners (
+  id integer GENERATED ALWAYS AS IDENTITY PRIMARY KEY
+);

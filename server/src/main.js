@@ -1,12 +1,24 @@
 import { serve } from './serve.js';
 
+const SHUTDOWN_TIMEOUT_MS = 45_000;
+
+const printError = (error) => console.error(error.message);
+
+const abortShutdown = () => {
+  console.error(`Shutdown did not finish within ${SHUTDOWN_TIMEOUT_MS} ms`);
+  process.exit(1);
+};
+
 try {
-  const { stop } = await serve(process.env);
+  const { context, stop } = await serve(process.env);
+  // Not fatal: the API must start during an SMTP outage, and mail stays queued.
+  context.mailer.verifyConnection().catch(printError);
   await new Promise((resolve) => {
     process.on('SIGTERM', resolve).on('SIGINT', resolve);
   });
+  setTimeout(abortShutdown, SHUTDOWN_TIMEOUT_MS).unref();
   await stop();
 } catch (error) {
-  console.error(error.message);
+  printError(error);
   process.exitCode = 1;
 }

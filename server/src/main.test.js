@@ -68,10 +68,22 @@ test("the log has a calendar feed's route and not its secret", async (t) => {
   assert.ok(!log.includes(pathname.split('/')[2]));
 });
 
+test('a failing SMTP server is reported in one line, and the API still serves', async (t) => {
+  // The mail catcher does not support STARTTLS.
+  const child = spawnServer(t, { SMTP_URL: `${catcher.url}?requireTLS=true` });
+  const [[line], url] = await Promise.all([
+    once(createInterface(child.stderr), 'line'),
+    waitForUrl(child),
+  ]);
+  assert.match(line, /^SMTP_URL: /);
+  assert.equal((await fetch(`${url}/health`)).status, 204);
+});
+
 for (const [description, name, value] of [
   ['a missing setting', 'MAIL_FROM', undefined],
   ['a missing database', 'DATABASE_URL', database.url.replace('_test_', '_missing_')],
   ['a port in use', 'PORT', new URL(catcher.url).port],
+  ['an address of no local interface', 'HOST', '192.0.2.1'],
   ['a proxy that is not an address', 'TRUST_PROXY', 'true'],
 ]) {
   test(`${description} exits with one line that names ${name}`, async (t) => {

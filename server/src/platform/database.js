@@ -3,6 +3,9 @@ import { raw } from 'sql-template-tag';
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 5000;
+// How long after `timeoutMs` PostgreSQL may take to report that it cancelled the statement.
+const CANCELLATION_MARGIN_MS = 1000;
+const READ_TIMEOUT_MESSAGE = 'Query read timeout';
 // JIT compilation takes many times longer than these short queries take to run.
 const SESSION_OPTIONS = '-c jit=off';
 
@@ -39,17 +42,37 @@ const createQueryMethods = (connection) => {
 // The in-flight query rejects on its own. An unhandled "error" event would crash the process.
 const ignoreError = () => {};
 
+/** pg keeps a connection after `query_timeout`, and later queries wait behind the unanswered one. */
+class CloseOnTimeoutClient extends pg.Client {
+  query(...queryArguments) {
+    const result = super.query(...queryArguments);
+    // `result` is undefined for pool.query, which passes a callback and closes the connection itself.
+    result?.catch((error) => error.message === READ_TIMEOUT_MESSAGE && this.end());
+    return result;
+  }
+}
+
+const getTimeoutOptions = (timeoutMs) => ({
+  statement_timeout: timeoutMs,
+  // Releases the locks of a process that stopped responding inside a transaction.
+  idle_in_transaction_session_timeout: timeoutMs,
+  query_timeout: timeoutMs + CANCELLATION_MARGIN_MS,
+});
+
 const createPool = (options) =>
   new pg.Pool({
     ...options,
+    Client: CloseOnTimeoutClient,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     options: SESSION_OPTIONS,
   })
     .on('error', ignoreError)
     .on('connect', (client) => client.on('error', ignoreError));
 
-export const openDatabase = (url) => {
-  const pool = createPool({ connectionString: url, max: POOL_SIZE, types });
+/** `timeoutMs` limits each statement. Without it, as for migrations, there is no limit. */
+export const openDatabase = (url, { poolSize = POOL_SIZE, timeoutMs } = {}) => {
+  const options = { connectionString: url, ...(timeoutMs && getTimeoutOptions(timeoutMs)) };
+  const pool = createPool({ ...options, max: poolSize, types });
   return {
     ...createQueryMethods(pool),
     pool,
@@ -57,7 +80,7 @@ export const openDatabase = (url) => {
      * For libraries with long-lived connections, which must not starve requests. It keeps pg's
      * default type parsers, since graphile-worker compares timestamps as Dates.
      */
-    createDedicatedPool: (size) => createPool({ connectionString: url, max: size }),
+    createDedicatedPool: (size) => createPool({ ...options, max: size }),
     runTransaction: async (callback) => {
       const client = await pool.connect();
       try {
@@ -76,13 +99,15 @@ export const openDatabase = (url) => {
   };
 };
 
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const UNAVAILABLE_STATES = /^(08|53|57P|55000)/;
+// SQLSTATE classes: connection exception, insufficient resources, operator intervention (which
+// includes statement_timeout). 25P03 is idle_in_transaction_session_timeout.
+const UNAVAILABLE_STATES = /^(08|53|57|55000|25P03)/;
 const UNAVAILABLE_MESSAGES = /^(Connection terminated|timeout exceeded|Client .* not queryable)/;
 const NETWORK_ERROR_CODES = /^E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)/;
 
 export const isDatabaseUnavailable = ({ code, message, syscall }) =>
   syscall === 'connect' ||
+  message === READ_TIMEOUT_MESSAGE ||
   NETWORK_ERROR_CODES.test(code) ||
   UNAVAILABLE_STATES.test(code) ||
   UNAVAILABLE_MESSAGES.test(message);

@@ -1,12 +1,12 @@
 import { fileURLToPath } from 'node:url';
 import { Logger, runMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
+import { openDatabase } from './database.js';
 
 const MIGRATIONS = fileURLToPath(new URL('../../migrations', import.meta.url));
 const quiet = () => {};
 
-/** Applies pending migrations, ours and the job queue's. Processes starting together take turns. */
-export const migrate = async ({ pool }) => {
+const applyMigrations = async (pool) => {
   const client = await pool.connect();
   try {
     await client.query("SELECT pg_advisory_lock(hashtext('takkyu_biyori_migrations'))");
@@ -24,4 +24,10 @@ export const migrate = async ({ pool }) => {
     // Ending the connection is what frees the lock.
     client.release(true);
   }
+};
+
+/** Applies pending migrations, ours and the job queue's, under an advisory lock. */
+export const migrate = (databaseUrl) => {
+  const { pool, close } = openDatabase(databaseUrl);
+  return applyMigrations(pool).finally(close);
 };

@@ -45,6 +45,10 @@ const assertProxyAddresses = (addresses) => {
 const getDefaultPublicUrl = ({ HOST, PORT }) =>
   `http://${isIPv6(HOST) ? `[${HOST}]` : HOST}:${PORT}`;
 
+/** Returns an error whose one-line message attributes `cause` to the setting `name`. */
+export const createSettingError = (name, cause) =>
+  new Error(`${name}: ${cause.message || cause.code}`.replace(/\s+/g, ' '), { cause });
+
 /** Throws an error whose one-line message names the missing or invalid settings. */
 export const readSettings = (environment) => {
   const settings = envSchema({ schema, data: environment, env: false });

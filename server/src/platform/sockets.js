@@ -3,7 +3,10 @@ import { Server } from 'socket.io';
 import { toApiError } from './errors.js';
 import { createFanOut } from './fanOut.js';
 import { rooms } from './live.js';
+import { createPromiseTracker } from './promiseTracker.js';
 import { resumeSession } from './sessions.js';
+
+const DROP_TRANSPORTS_EVENT = 'dropTransports';
 
 /** Attaches Socket.IO to the app's HTTP server, and closes it with the app. */
 export const openSockets = (app, db) => {
@@ -16,16 +19,25 @@ export const openSockets = (app, db) => {
   const dropTransports = () => {
     for (const socket of io.sockets.sockets.values()) socket.conn.close();
   };
-  const fanOut = createFanOut({ db, log: app.log, onGap: dropTransports });
+  const dropTransportsOnAllProcesses = () => {
+    io.serverSideEmit(DROP_TRANSPORTS_EVENT);
+    dropTransports();
+  };
+  const fanOut = createFanOut({
+    db,
+    log: app.log,
+    onReconnect: dropTransports,
+    onProcessLost: dropTransportsOnAllProcesses,
+  });
   io.adapter(fanOut.adapter);
+  io.on(DROP_TRANSPORTS_EVENT, dropTransports);
+  io.runningHandlers = createPromiseTracker();
 
   app.addHook('preClose', async () => {
     io.engine.close();
+    await io.runningHandlers.waitForAll();
   });
-  app.addHook('onClose', async () => {
-    await io.sockets.adapter.close();
-    await fanOut.close();
-  });
+  app.addHook('onClose', async () => fanOut.close(io.sockets.adapter));
   return io;
 };
 
@@ -87,7 +99,7 @@ export const handleSocketEvents = (io, context, features) => {
         return handle(context, userId, validateInput(schema, payload));
       });
       lastEvent = Promise.allSettled([result]);
-      return result;
+      return io.runningHandlers.trackPromise(result);
     };
 
     for (const [event, handler] of handlers) {

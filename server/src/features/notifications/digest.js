@@ -13,10 +13,13 @@ const getDueRange = (now) => ({
   to: new Date(now - MAIL_DELAY_MINUTES * MINUTE_MS),
 });
 
-/** Adds one job for each recipient, so that a refused address delays no other. */
+/**
+ * Adds one job for each recipient, so that a refused address delays no other. Replacing an existing
+ * job would reset its backoff or, if it is running, send the mail twice.
+ */
 export const queueDigests = async ({ db, clock }) => {
   for (const { userId } of await queries.listDueRecipients(db, getDueRange(clock.now()))) {
-    await addJob(db, 'mailDigest', { userId }, { key: `mailDigest ${userId}` });
+    await addJob(db, 'mailDigest', { userId }, { key: `mailDigest ${userId}`, keepExisting: true });
   }
 };
 
