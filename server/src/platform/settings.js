@@ -35,8 +35,12 @@ const assertUrl = (name, url) => {
   if (!URL.canParse(url)) throw new Error(`env/${name} must be a valid URL`);
 };
 
+const isAddressOrRange = (entry) => {
+  const [, address, prefixLength = 1] = /^(.*?)(?:\/([1-9]\d*))?$/s.exec(entry.trim());
+  return isIP(address) && Number(prefixLength) <= (isIPv6(address) ? 128 : 32);
+};
+
 const assertProxyAddresses = (addresses) => {
-  const isAddressOrRange = (entry) => isIP(entry.trim().replace(/\/\d+$/, ''));
   if (addresses && !addresses.split(',').every(isAddressOrRange)) {
     throw new Error(`env/TRUST_PROXY must list IP addresses or CIDR ranges, not "${addresses}"`);
   }

@@ -26,6 +26,11 @@ test('the default PUBLIC_URL brackets an IPv6 HOST', () => {
   assert.equal(readSettings({ ...REQUIRED_SETTINGS, HOST: '::1' }).PUBLIC_URL, 'http://[::1]:4000');
 });
 
+test('TRUST_PROXY accepts addresses and ranges', () => {
+  const TRUST_PROXY = '127.0.0.1, 10.0.0.0/8, fd00::/64';
+  assert.equal(readSettings({ ...REQUIRED_SETTINGS, TRUST_PROXY }).TRUST_PROXY, TRUST_PROXY);
+});
+
 test('one line names every missing setting', () => {
   assert.throws(() => readSettings({}), { message: /^.*DATABASE_URL.*SMTP_URL.*MAIL_FROM.*$/ });
 });
@@ -35,6 +40,8 @@ for (const [name, value] of [
   ['SMTP_URL', 'mail.example.com'],
   ['SMTP_URL', 'smtp://mail.example.com:port'],
   ['PORT', 'eighty'],
+  ['TRUST_PROXY', '10.0.0.0/33'],
+  ['TRUST_PROXY', '0.0.0.0/0'],
   ['TIME_ZONE', 'Tokyo'],
   ['REQUESTS_PER_MINUTE', '0'],
 ]) {
