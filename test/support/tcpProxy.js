@@ -57,6 +57,7 @@ export const startTcpProxy = async (target) => {
   };
   return {
     port: listener.address().port,
+    countConnections: () => connections.size,
     enable: () => {
       isEnabled = true;
       forwarding = FORWARD_ALL;
