@@ -8,6 +8,7 @@ import { fileURLToPath } from 'node:url';
 import { startMailCatcher } from '../../dev/mailCatcher.js';
 import { createThrowawayDatabase } from '../../dev/postgres.js';
 import { createUserFactory } from '../../test/support/users.js';
+import { waitForServerUrl } from '../../test/support/waitForServerUrl.js';
 import { waitUntil } from '../../test/support/waitUntil.js';
 
 const MAIN_PATH = fileURLToPath(new URL('main.js', import.meta.url));
@@ -32,34 +33,26 @@ const spawnServer = (t, settings) => {
   return child;
 };
 
-const waitForUrl = async (child) => {
-  for await (const line of createInterface(child.stdout)) {
-    const match = /listening at (http:[^"]+)/.exec(line);
-    if (match) return match[1];
-  }
-  throw new Error(`The server exited before listening: ${await text(child.stderr)}`);
-};
-
 test('two processes migrate an empty database concurrently', async (t) => {
   const emptyDatabase = await createThrowawayDatabase();
   const settings = { DATABASE_URL: emptyDatabase.url };
   const children = [spawnServer(t, settings), spawnServer(t, settings)];
   t.after(emptyDatabase.drop);
-  for (const url of await Promise.all(children.map(waitForUrl))) {
+  for (const url of await Promise.all(children.map(waitForServerUrl))) {
     assert.equal((await fetch(`${url}/health`)).status, 204);
   }
 });
 
 test('SIGTERM stops the process with exit code 0', async (t) => {
   const child = spawnServer(t);
-  await fetch(`${await waitForUrl(child)}/health`);
+  await fetch(`${await waitForServerUrl(child)}/health`);
   child.kill('SIGTERM');
   assert.deepEqual(await once(child, 'exit'), [0, null]);
 });
 
 test("the log has a calendar feed's route and not its secret", async (t) => {
   const child = spawnServer(t);
-  const { anonymous, signUp } = createUserFactory({ baseURL: await waitForUrl(child) });
+  const { anonymous, signUp } = createUserFactory({ baseURL: await waitForServerUrl(child) });
   let log = '';
   child.stdout.on('data', (chunk) => (log += chunk)).resume();
   const { pathname } = new URL((await (await signUp()).post('/me/feed')).url);
@@ -73,7 +66,7 @@ test('a failing SMTP server is reported in one line, and the API still serves', 
   const child = spawnServer(t, { SMTP_URL: `${catcher.url}?requireTLS=true` });
   const [[line], url] = await Promise.all([
     once(createInterface(child.stderr), 'line'),
-    waitForUrl(child),
+    waitForServerUrl(child),
   ]);
   assert.match(line, /^SMTP_URL: /);
   assert.equal((await fetch(`${url}/health`)).status, 204);

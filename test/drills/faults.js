@@ -33,12 +33,12 @@ export const defineFaultTests = ({ cluster, clubs, clients, reportIds }, { waits
   test('writes commit while their acknowledgements are discarded', async () => {
     await waitForConnectedClients();
     const initialCounts = await db.queryRow(COUNT_WRITES);
-    for (const { proxy } of servers) proxy.discardResponses();
+    for (const { clientProxy } of servers) clientProxy.discardResponses();
     await retryUntilSuccess(async () => {
       const counts = await db.queryRow(COUNT_WRITES);
       for (const name of Object.keys(counts)) assert.ok(counts[name] > initialCounts[name], name);
     });
-    for (const { proxy } of servers) resetProxy(proxy);
+    for (const { clientProxy } of servers) resetProxy(clientProxy);
   });
 
   test('one process keeps serving when the other gets SIGKILL during jobs', async () => {
@@ -51,13 +51,15 @@ export const defineFaultTests = ({ cluster, clubs, clients, reportIds }, { waits
   test('SIGTERM finishes a running request and exits with code 0', async () => {
     const [server] = servers;
     const [{ idleUser }] = clubs;
-    // The row lock keeps the request running until the server has stopped listening.
+    const [client] = clients;
+    await retryUntilSuccess(() => assert.ok(client.isConnected()));
+    // The row lock keeps the request running until the shutdown has closed the sockets.
     const [response, exitCode] = await db.runTransaction(async (tx) => {
       await tx.execute(sql`SELECT FROM users WHERE id = ${idleUser.id} FOR NO KEY UPDATE`);
       const pendingResponse = idleUser.patch('/me', { racket: 'Carbon' });
       await waitUntil(() => tx.execute(SELECT_BLOCKED_LOCKS));
       const pendingExitCode = server.sendSignal('SIGTERM');
-      await waitUntil(async () => (await server.getHealthStatus()) === null);
+      await waitUntil(() => !client.isConnected());
       return [pendingResponse, pendingExitCode];
     });
     assert.equal((await response).racket, 'Carbon');

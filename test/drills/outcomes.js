@@ -4,9 +4,9 @@ import { test } from 'node:test';
 import sql from 'sql-template-tag';
 import { createThrowawayDatabase } from '../../dev/postgres.js';
 import { readClubResponses, runDocumentedRestore } from './backup.js';
-import { startServerProcess } from './cluster.js';
 import { listUnfinishedJobs } from './jobs.js';
 import { retryUntilSuccess } from './recovery.js';
+import { startServerProcess } from './serverProcess.js';
 import { retryTimedOutItems } from './workload.js';
 
 const listIds = (items) => items.map(({ id }) => id);

@@ -34,7 +34,7 @@ export const startClubClients = (servers, club) =>
   Promise.all(
     club.users.map((user, index) => {
       const partner = club.users[index % 2 === 0 ? index + 1 : index - 1];
-      return startClient({ serverUrl: servers[index % 2].proxyUrl, club, user, partner });
+      return startClient({ serverUrl: servers[index % 2].clientUrl, club, user, partner });
     }),
   );
 

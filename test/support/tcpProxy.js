@@ -13,8 +13,8 @@ const createFilter = (shouldForward) =>
   });
 
 /**
- * A loopback proxy to `target` (options for `net.connect`). Each fault affects the open connections
- * permanently, and new ones until `enable`:
+ * A loopback proxy to `target`: options for `net.connect`, or a function that returns them, or
+ * undefined to refuse. Each fault affects the open connections permanently, and new ones until `enable`:
  * - `disable` closes them.
  * - `freeze` keeps them open and discards all data, like an unreachable host.
  * - `discardResponses` forwards only the data sent to `target`.
@@ -25,12 +25,13 @@ export const startTcpProxy = async (target) => {
   let forwarding = FORWARD_ALL;
 
   const listener = createServer({ noDelay: true }, (socket) => {
-    if (!isEnabled) {
+    const connectOptions = typeof target === 'function' ? target() : target;
+    if (!isEnabled || !connectOptions) {
       socket.destroy();
       return;
     }
     const connection = { socket, ...forwarding };
-    const upstream = connect({ ...target, noDelay: true });
+    const upstream = connect({ ...connectOptions, noDelay: true });
     connections.add(connection);
     socket.once('close', () => {
       connections.delete(connection);
