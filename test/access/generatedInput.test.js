@@ -5,6 +5,7 @@ import { generateMutations } from './support/arbitraries.js';
 import { startAccessFixture } from './support/fixture.js';
 import { listFields } from './support/requestFields.js';
 
+// Set both variables to search further than the default run does.
 const SEED = Number(process.env.INPUT_SEED ?? 1);
 const RUNS_PER_FIELD = Number(process.env.INPUT_RUNS_PER_FIELD ?? 4);
 
