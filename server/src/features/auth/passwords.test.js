@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import sql from 'sql-template-tag';
+import { waitForBlockedStatement } from '../../../../test/support/locks.js';
 import { requestResetCode } from '../../../../test/support/mail.js';
 import { startTestServer } from '../../../../test/support/server.js';
 import { PASSWORD } from '../../../../test/support/users.js';
-import { waitUntil } from '../../../../test/support/waitUntil.js';
 import { updatePassword } from './queries.js';
 import { hashSecret } from './secrets.js';
 
@@ -97,10 +97,7 @@ test('a password change does not overwrite a concurrent reset', async () => {
       currentPassword: PASSWORD,
       password: 'set-by-the-change',
     });
-    await waitUntil(() =>
-      db.execute(sql`
-        SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`),
-    );
+    await waitForBlockedStatement(db);
   });
   assert.equal((await changeRequest).status, 401);
 });

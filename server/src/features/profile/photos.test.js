@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
+import sql from 'sql-template-tag';
+import { waitForBlockedStatement } from '../../../../test/support/locks.js';
 import { createImage, uploadPhoto } from '../../../../test/support/photos.js';
 import { startTestServer } from '../../../../test/support/server.js';
+import { lockUser } from './queries.js';
 
 const jpeg = await createImage().jpeg().toBuffer();
 const server = await startTestServer();
@@ -96,4 +99,17 @@ test('removing a photo invalidates its URL', async () => {
   const previousProfile = await uploadPhoto(user, jpeg);
   await user.delete('/me/photo');
   assert.equal((await downloadPhoto(previousProfile)).status, 404);
+});
+
+test("an upload during the account's deletion gets 401", async () => {
+  const { db } = server.context;
+  const user = await server.signUp();
+  let upload;
+  await db.runTransaction(async (tx) => {
+    await lockUser(tx, user.id);
+    await tx.execute(sql`DELETE FROM accounts WHERE user_id = ${user.id}`);
+    upload = uploadPhoto(user, jpeg).catch((error) => error);
+    await waitForBlockedStatement(db);
+  });
+  assert.equal((await upload).status, 401);
 });

@@ -17,10 +17,16 @@ const announceProfile = async ({ db, live }, userId) => {
   return findOwnUser(db, userId);
 };
 
-export const updateProfile = async (context, userId, { pushEnabled, ...changes }) => {
-  await context.db.runTransaction(async (tx) => {
+/** Runs `write(tx)` under the lock that an account deletion takes, unless that came first. */
+const runProfileWrite = (db, userId, write) =>
+  db.runTransaction(async (tx) => {
     await queries.lockUser(tx, userId);
     await requireAccount(tx, userId);
+    await write(tx);
+  });
+
+export const updateProfile = async (context, userId, { pushEnabled, ...changes }) => {
+  await runProfileWrite(context.db, userId, async (tx) => {
     const profile = { ...(await findOwnUser(tx, userId)), ...expandEquipment(changes) };
     // Racket and rubber share one limit, and a change may bring only one of them.
     validateInput(equipmentSchema, profile);
@@ -32,12 +38,13 @@ export const updateProfile = async (context, userId, { pushEnabled, ...changes }
 };
 
 export const setPhoto = async (context, userId, upload) => {
-  await queries.replacePhoto(context.db, userId, await toAvatar(upload));
+  const jpeg = await toAvatar(upload);
+  await runProfileWrite(context.db, userId, (tx) => queries.replacePhoto(tx, userId, jpeg));
   return announceProfile(context, userId);
 };
 
 export const removePhoto = async (context, userId) => {
-  await queries.deletePhoto(context.db, userId);
+  await runProfileWrite(context.db, userId, (tx) => queries.deletePhoto(tx, userId));
   return announceProfile(context, userId);
 };
 
