@@ -29,7 +29,7 @@ CREATE TABLE payments (
 );
 CREATE INDEX ON payments (user_id);
 CREATE INDEX ON payments (marked_by) WHERE marked_by IS NOT NULL;
-CREATE INDEX ON payments (paid_at) WHERE status = 'paid';
+CREATE INDEX ON payments (expense_id, paid_at) INCLUDE (amount) WHERE status = 'paid';
 CREATE INDEX ON payments (expense_id, user_id) WHERE status = 'unpaid';
 
 -- The paid lines of deleted expenses whose money was not refunded. They stay in the books.

@@ -28,9 +28,10 @@ export const listMonthlyTotals = (db, period) =>
   db.queryRows(sql`
     SELECT date_trunc('month', date::timestamp)::date AS month, kind, sum(amount) AS amount
     FROM (
-      SELECT CASE WHEN ${isPaidWithin(period)} THEN ${selectPaidDate(period)} END AS date, kind, amount
+      SELECT CASE WHEN ${isPaidWithin(period)} THEN ${selectPaidDate(period)} END AS date, kind,
+        sum(amount) AS amount
       FROM (${selectCollectedPayments(period.teamId)}) collected
-      WHERE paid_at < ${getEndInstant(period)}
+      WHERE paid_at < ${getEndInstant(period)} GROUP BY 1, 2
       UNION ALL
       SELECT CASE WHEN date >= ${period.from} THEN date END, kind, amount
       FROM cashbook_entries WHERE team_id = ${period.teamId} AND date <= ${period.to}
@@ -43,7 +44,7 @@ export const sumArrears = async (db, period, today) => {
     SELECT coalesce(sum(p.amount), 0) AS arrears
     FROM expenses x JOIN payments p ON p.expense_id = x.id
     WHERE x.team_id = ${period.teamId} AND x.due_date <= least(${period.to}::date, ${today}::date)
-      AND (p.status = 'unpaid' OR p.paid_at >= ${getEndInstant(period)})`);
+      AND (p.status = 'unpaid' OR (p.status = 'paid' AND p.paid_at >= ${getEndInstant(period)}))`);
   return arrears;
 };
 
