@@ -7,6 +7,7 @@ import { dropDatabase, getDatabaseUrl, hasDatabase } from './postgres.js';
 import { startDevPreview } from './preview/server.js';
 import { createSampleDatabase } from './sample/database.js';
 import { getEmail, PASSWORD, PROFILES } from './sample/people.js';
+import { runScript } from './script.js';
 
 const DATABASE_NAME = 'takkyu_biyori_dev';
 const PORT = Number(process.env.PORT || 4000);
@@ -38,23 +39,14 @@ const assertPortAvailable = async (settingName, port) => {
   await once(probe.close(), 'close');
 };
 
-const shutdown = new AbortController();
-process.on('SIGINT', () => shutdown.abort()).on('SIGTERM', () => shutdown.abort());
-
-const runningServices = [];
-
-const trackService = (service) => {
-  runningServices.unshift(service);
-  return service;
-};
-
-try {
+await runScript(async ({ signal, addCleanup }) => {
   const { values } = parseArgs({ options: { reset: { type: 'boolean' } } });
   // Checked first, so that --reset does not drop the database of an instance on the same ports.
   await assertPortAvailable('PORT', PORT);
   await assertPortAvailable('PREVIEW_PORT', PREVIEW_PORT);
 
-  const mailCatcher = trackService(await startMailCatcher(printMail));
+  const mailCatcher = await startMailCatcher(printMail);
+  addCleanup(mailCatcher.stop);
   const environment = {
     SMTP_URL: mailCatcher.url,
     MAIL_FROM: 'Takkyu Biyori <hello@example.com>',
@@ -64,23 +56,14 @@ try {
   if (values.reset) await dropDatabase(DATABASE_NAME);
   if (!(await hasDatabase(DATABASE_NAME))) {
     console.log(`Seeding the sample club in ${DATABASE_NAME}…`);
-    await createSampleDatabase(DATABASE_NAME, { environment, signal: shutdown.signal });
+    await createSampleDatabase(DATABASE_NAME, { environment, signal });
   }
 
-  const server = trackService(
-    await serve({ ...environment, DATABASE_URL: getDatabaseUrl(DATABASE_NAME), PORT }),
-  );
-  const preview = trackService(
-    await startDevPreview({ port: PREVIEW_PORT, serverUrl: server.url }),
-  );
-  shutdown.signal.throwIfAborted();
+  const server = await serve({ ...environment, DATABASE_URL: getDatabaseUrl(DATABASE_NAME), PORT });
+  addCleanup(server.stop);
+  const preview = await startDevPreview({ port: PREVIEW_PORT, serverUrl: server.url });
+  addCleanup(preview.stop);
+  signal.throwIfAborted();
   printInstructions(preview.url);
-  await once(shutdown.signal, 'abort');
-} catch (error) {
-  if (error !== shutdown.signal.reason) {
-    console.error(error.message);
-    process.exitCode = 1;
-  }
-} finally {
-  for (const service of runningServices) await service.stop();
-}
+  await once(signal, 'abort');
+});
