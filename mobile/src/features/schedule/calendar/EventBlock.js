@@ -17,7 +17,7 @@ const EventBlock = ({ event: row, isWide, frame }) => {
   const { formatEventTime, formatStatus, formatTitle } = useScheduleLabels();
   const { event } = useOwnPendingAnswer(row);
   const textProps = { color: event.cancelledAt ? 'secondary' : 'onAccent', compact: true };
-  const status = formatStatus(event);
+  const status = isWide && formatStatus(event);
 
   return (
     <Touchable
