@@ -15,7 +15,7 @@ const startDrill = async ({ clubCount, clientsPerClub, writeIntervalMs }, addCle
   const clients = (await Promise.all(clubs.map((club) => startClubClients(servers, club)))).flat();
   for (const client of clients) addCleanup(client.stop);
   const stopWorkload = startWorkload(clients, writeIntervalMs);
-  return { cluster, clubs, clients, stopWorkload, reportIds: [] };
+  return { cluster, clubs, clients, stopWorkload, mailRecipients: [] };
 };
 
 /**

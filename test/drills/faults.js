@@ -14,8 +14,11 @@ const COUNT_WRITES = sql`
 const SELECT_BLOCKED_LOCKS = sql`
   SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))`;
 
-/** Adds the id of each report that must be mailed to `reportIds`. */
-export const defineFaultTests = ({ cluster, clubs, clients, reportIds }, { waitsForTimeouts }) => {
+/** Adds the address of each mail that must be delivered to `mailRecipients`. */
+export const defineFaultTests = (
+  { cluster, clubs, clients, mailRecipients },
+  { waitsForTimeouts },
+) => {
   const { servers, db, databaseProxy, mailProxy } = cluster;
   const listHealthStatuses = () => Promise.all(servers.map((server) => server.getHealthStatus()));
 
@@ -42,7 +45,7 @@ export const defineFaultTests = ({ cluster, clubs, clients, reportIds }, { waits
   });
 
   test('one process keeps serving when the other gets SIGKILL during jobs', async () => {
-    reportIds.push(...(await blockWorkersOnMail(cluster, clubs[0])));
+    mailRecipients.push(...(await blockWorkersOnMail(cluster, clubs[0])));
     await servers[1].sendSignal('SIGKILL');
     assert.deepEqual(await listHealthStatuses(), [204, null]);
     resetProxy(mailProxy);
@@ -72,7 +75,7 @@ export const defineFaultTests = ({ cluster, clubs, clients, reportIds }, { waits
   });
 
   test('without database and mail connections, both processes respond 503 and recover', async () => {
-    reportIds.push(...(await blockWorkersOnMail(cluster, clubs[0])));
+    mailRecipients.push(...(await blockWorkersOnMail(cluster, clubs[1])));
     // In this order, the running jobs fail while their failure cannot be recorded.
     databaseProxy.disable();
     mailProxy.disable();

@@ -24,20 +24,14 @@ const addScheduledJobs = async (db) => {
   }
 };
 
-/**
- * Freezes the mail server and files reports until every worker is blocked on mailing one.
- * Resolves to the ids of the reports.
- */
-export const blockWorkersOnMail = async ({ db, mailProxy }, { admin, idleUser }) => {
+/** Freezes the mail server and blocks every worker on a mail. Resolves to the recipients. */
+export const blockWorkersOnMail = async ({ db, mailProxy }, { users }) => {
   mailProxy.freeze();
-  const reportIds = [];
-  while (reportIds.length < WORKER_COUNT) {
-    const report = await idleUser.post('/reports', { userId: admin.id, reason: 'other' });
-    reportIds.push(report.id);
-  }
+  const recipients = users.slice(0, WORKER_COUNT).map(({ email }) => email);
+  for (const email of recipients) await addJob(db, 'mailCode', { email, purpose: 'reset' });
   await waitUntil(() => mailProxy.countConnections() >= WORKER_COUNT);
   await addScheduledJobs(db);
-  return reportIds;
+  return recipients;
 };
 
 /** Backdates the current job locks, in place of waiting two minutes for them to expire. */

@@ -38,10 +38,11 @@ export const startClubClients = (servers, club) =>
     }),
   );
 
-/** Does what the Retry button does for a message whose acknowledgement timed out. */
+/** Retries the messages that timed out, as the Retry button does, and resolves to their ids. */
 export const retryTimedOutItems = async ({ outbox }) => {
   const timedOutItems = outbox.listItems().filter(({ error }) => error?.code === 'timeout');
   for (const item of timedOutItems) await outbox.retryItem(item);
+  return timedOutItems.map(({ key }) => key);
 };
 
 const enqueueWrites = async ({ club, user, partner, outbox }, roundIndex, writes) => {
