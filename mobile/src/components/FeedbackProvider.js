@@ -4,9 +4,9 @@ import { Snackbar } from 'react-native-paper';
 import { useFormat } from '../i18n/useFormat';
 import { radii } from '../theme/tokens';
 import { createId } from '../utils/ids';
+import ActionDialog from './ActionDialog';
 import AppText from './AppText';
 import Column from './Column';
-import ConfirmDialog from './ConfirmDialog';
 
 const TOAST_DURATION_MS = 6000;
 // Clears both the tab bar and a form's footer.
@@ -15,6 +15,8 @@ const TOAST_BOTTOM_OFFSET = 80;
 const FeedbackContext = createContext(null);
 
 /**
+ * - `chooseAction({title, message, actions: [{value, label, destructive?}], cancelLabel?})`
+ *   resolves to the chosen `value`, or to null when cancelled.
  * - `confirmAction({title, message, confirmLabel, cancelLabel?, destructive?})` resolves to a boolean.
  * - `showToast(message, action?)`, where `action` is `{label, onPress}`.
  * - `showError(error)` shows the translated error as a toast.
@@ -28,16 +30,21 @@ const FeedbackProvider = ({ children }) => {
 
   const feedback = useMemo(() => {
     const showToast = (message, action) => setToast({ id: createId(), message, action });
-    const confirmAction = (options) =>
+    const chooseAction = (options) =>
       new Promise((resolve) => {
-        const onResult = (isConfirmed) => {
+        const onResult = (value) => {
           setDialogProps(null);
-          resolve(isConfirmed);
+          resolve(value);
         };
         Keyboard.dismiss();
         setDialogProps({ ...options, onResult });
       });
-    return { confirmAction, showToast, showError: (error) => showToast(formatError(error)) };
+    const confirmAction = async ({ confirmLabel, destructive, ...options }) => {
+      const actions = [{ value: 'confirm', label: confirmLabel, destructive }];
+      return (await chooseAction({ ...options, actions })) !== null;
+    };
+    const showError = (error) => showToast(formatError(error));
+    return { chooseAction, confirmAction, showToast, showError };
   }, [formatError]);
 
   return (
@@ -45,7 +52,7 @@ const FeedbackProvider = ({ children }) => {
       <Column fill collapsable={false} aria-hidden={dialogProps !== null}>
         {children}
       </Column>
-      {dialogProps && <ConfirmDialog {...dialogProps} />}
+      {dialogProps && <ActionDialog {...dialogProps} />}
       {toast && (
         <Snackbar
           key={toast.id}

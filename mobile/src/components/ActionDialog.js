@@ -6,7 +6,8 @@ import { radii, spacing } from '../theme/tokens';
 import AppText from './AppText';
 import Button from './Button';
 
-const ConfirmDialog = ({ title, message, confirmLabel, cancelLabel, destructive, onResult }) => {
+/** `onResult` receives the `value` of the chosen action, or null when the dialog is cancelled. */
+const ActionDialog = ({ title, message, actions, cancelLabel, onResult }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -14,7 +15,7 @@ const ConfirmDialog = ({ title, message, confirmLabel, cancelLabel, destructive,
       <Modal
         visible
         overlayAccessibilityLabel={t('common.close')}
-        onDismiss={() => onResult(false)}
+        onDismiss={() => onResult(null)}
         contentContainerStyle={styles.dialog}
       >
         <ScrollView>
@@ -25,15 +26,18 @@ const ConfirmDialog = ({ title, message, confirmLabel, cancelLabel, destructive,
             <AppText color="secondary" style={styles.message}>
               {message}
             </AppText>
-            <Button
-              variant={destructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              onPress={() => onResult(true)}
-            />
+            {actions.map(({ value, label, destructive }) => (
+              <Button
+                key={label}
+                variant={destructive ? 'danger' : 'primary'}
+                label={label}
+                onPress={() => onResult(value)}
+              />
+            ))}
             <Button
               variant="secondary"
               label={cancelLabel ?? t('common.cancel')}
-              onPress={() => onResult(false)}
+              onPress={() => onResult(null)}
             />
           </View>
         </ScrollView>
@@ -55,4 +59,4 @@ const useStyles = createStylesHook(({ colors }) => ({
   message: { marginBottom: spacing.sm },
 }));
 
-export default ConfirmDialog;
+export default ActionDialog;
