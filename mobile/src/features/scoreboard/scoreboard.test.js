@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
 import { createTestClock } from '../../../../test/support/clock.js';
@@ -39,6 +39,16 @@ test('a match scored offline is saved as an ordinary match', async () => {
   expect((await club.member.get(club.matchesPath)).items).toMatchObject([
     { games: parseGames('11-2') },
   ]);
+});
+
+test('two taps before a re-render count as two points', async () => {
+  await startSingles(3);
+  const half = await screen.findByRole('button', { name: /^Kenji Ono, points/ });
+  await act(async () => {
+    fireEvent.press(half);
+    fireEvent.press(half);
+  });
+  expect(screen.getByLabelText(/^Kenji Ono, points 2,/)).toBeOnTheScreen();
 });
 
 test('undo goes back into the previous game', async () => {

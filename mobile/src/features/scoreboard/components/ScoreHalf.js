@@ -1,30 +1,32 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import Row from '../../../components/Row';
-import { fontSizes, radii, spacing } from '../../../theme/tokens';
+import { radii, spacing } from '../../../theme/tokens';
+import PointsFigure from './PointsFigure';
 
-// Two digits of the figure font fit a half at these ratios of its size.
-const FONT_SIZE_PER_WIDTH = 0.7;
-const FONT_SIZE_PER_HEIGHT = 0.75;
-const LINE_HEIGHT_RATIO = 1.25;
-
-/** One side of the scoreboard. `serviceRole` is `{isServer, label, name?}`, or null. */
-const ScoreHalf = ({ names, points, gamesWon, serviceRole, highlighted, onPress }) => {
+/**
+ * One side of the scoreboard. `leadingPoints` is the higher of both sides' points.
+ * `serviceRole` is `{isServer, label, name?}`, or null.
+ */
+const ScoreHalf = ({
+  names,
+  points,
+  leadingPoints,
+  gamesWon,
+  serviceRole,
+  highlighted,
+  onPress,
+}) => {
   const { t } = useTranslation();
-  const [fontSize, setFontSize] = useState(fontSizes.hero);
-  const fitPoints = ({ nativeEvent: { layout } }) =>
-    setFontSize(Math.min(layout.width * FONT_SIZE_PER_WIDTH, layout.height * FONT_SIZE_PER_HEIGHT));
   const label = t('scoreboard.half', {
     name: names.join(t('matches.pairSeparator')),
     points,
     gamesWon,
   });
-  const pointsSize = Math.max(fontSize, fontSizes.hero);
 
   return (
     <Card
@@ -51,20 +53,10 @@ const ScoreHalf = ({ names, points, gamesWon, serviceRole, highlighted, onPress 
           </AppText>
         ))}
       </Column>
-      <AppText variant="figure" color="secondary" compact centered>
+      <AppText variant="hero" color="secondary" allowFontScaling={false} centered>
         {gamesWon}
       </AppText>
-      <View onLayout={fitPoints} style={styles.points}>
-        <AppText
-          variant="hero"
-          color={highlighted ? 'accentText' : 'text'}
-          allowFontScaling={false}
-          centered
-          style={{ fontSize: pointsSize, lineHeight: pointsSize * LINE_HEIGHT_RATIO }}
-        >
-          {points}
-        </AppText>
-      </View>
+      <PointsFigure points={points} leadingPoints={leadingPoints} highlighted={highlighted} />
       <Column gap="xs" centered style={styles.service}>
         {serviceRole && (
           <Row>
@@ -90,12 +82,12 @@ const styles = StyleSheet.create({
     flex: 1,
     alignSelf: 'stretch',
     gap: 0,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.sm,
     borderRadius: radii.lg,
   },
   names: { minHeight: 50, justifyContent: 'flex-end' },
-  name: { alignSelf: 'stretch' },
-  points: { flex: 1, justifyContent: 'center' },
+  name: { alignSelf: 'stretch', paddingHorizontal: spacing.xs },
   service: { minHeight: 50 },
 });
 

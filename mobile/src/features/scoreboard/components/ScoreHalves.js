@@ -31,6 +31,7 @@ const ScoreHalves = ({ match, board, onPoint }) => {
           key={side}
           names={listNames(side)}
           points={points[POINT_FIELDS[side]]}
+          leadingPoints={Math.max(points.a, points.b)}
           gamesWon={gamesWon[side]}
           serviceRole={winner ? null : getServiceRole(side)}
           highlighted={side === (winner ?? server.side)}

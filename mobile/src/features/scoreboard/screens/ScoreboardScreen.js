@@ -97,8 +97,8 @@ const ScoreboardScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-  body: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  actions: { alignItems: 'flex-end', paddingTop: spacing.sm },
+  body: { paddingHorizontal: spacing.sm, paddingBottom: spacing.md },
+  actions: { alignItems: 'flex-end' },
 });
 
 export default ScoreboardScreen;
