@@ -12,10 +12,9 @@ import {
 import { removeDuplicatePlayers } from '../matches/players.js';
 import { matchValuesSchema, newMatchSchema, playerSchema } from '../matches/schemas.js';
 import { bestOf } from '../scoreboard/schemas.js';
+import { DEFAULT_BEST_OF } from '../scoreboard/score.js';
 import { GROUP_LABELS, MAX_PLAYER_COUNT, MIN_PLAYER_COUNT } from './groups.js';
 import { getMaxTableCount } from './orderOfPlay.js';
-
-const DEFAULT_BEST_OF = 5;
 
 const playerListSchema = arrayOf(playerSchema, MIN_PLAYER_COUNT, MAX_PLAYER_COUNT);
 const groupListSchema = arrayOf(required(playerListSchema), 1, GROUP_LABELS.length);

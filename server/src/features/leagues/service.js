@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { commonErrors, requireFound } from '@takkyu/core/common/errors.js';
 import * as rules from '@takkyu/core/leagues/leagues.js';
 import { assertPairingOpen } from '@takkyu/core/leagues/results.js';
-import { listStandings } from '@takkyu/core/leagues/standings.js';
 import { buildMatch } from '@takkyu/core/matches/matches.js';
 import { matchSortKeySchema } from '@takkyu/core/matches/schemas.js';
 import { isMember } from '@takkyu/core/teams/roles.js';
@@ -13,21 +12,13 @@ import { getMatch } from '../matches/service.js';
 import { lockTeamAs, requireRole } from '../teams/access.js';
 import { listMembers } from '../teams/queries.js';
 import * as queries from './queries.js';
-
-/** Omits `seq`, which only cursors carry. */
-const serializeLeague = ({ seq, ...league }) => league;
+import { serializeLeague, serializeLeagueWithStandings } from './serializeLeague.js';
 
 const requireLeague = async (db, userId, leagueId) =>
   requireFound(await queries.findLeague(db, userId, leagueId));
 
-export const getLeague = async ({ db }, userId, leagueId) => {
-  const league = await requireLeague(db, userId, leagueId);
-  const standings = listStandings(league).map((row) => ({
-    ...row,
-    player: league.players[row.playerIndex],
-  }));
-  return { ...serializeLeague(league), standings };
-};
+export const getLeague = async ({ db }, userId, leagueId) =>
+  serializeLeagueWithStandings(await requireLeague(db, userId, leagueId));
 
 const lockLeague = async (tx, userId, leagueId) => {
   const { teamId } = await requireLeague(tx, userId, leagueId);
