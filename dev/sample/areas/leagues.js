@@ -9,7 +9,7 @@ import { MAIN_TEAM } from './teams.js';
 const LOGINS = ['organiser', 'treasurer', 'member', 'tanaka'];
 const GUEST = { guestName: '藤田 修', playStyle: 'shakehand_attack' };
 
-const planLeague = ({ context, timeline, userIds, teams }, { date, playedRoundCount }) =>
+const planLeague = ({ context, timeline, userIds, teams }, { name, date, playedRoundCount }) =>
   timeline.addAction(date, '16:30', async () => {
     const userId = userIds.organiser;
     const teamId = teams[MAIN_TEAM.key].id;
@@ -18,6 +18,7 @@ const planLeague = ({ context, timeline, userIds, teams }, { date, playedRoundCo
     const input = validateInput(newLeaguesSchema, {
       teamId,
       eventId: event?.id,
+      name,
       date,
       bestOf: 5,
       tableCount: 2,
@@ -34,6 +35,6 @@ const planLeague = ({ context, timeline, userIds, teams }, { date, playedRoundCo
 export const planLeagues = (sample) => {
   const { today } = sample.timeline;
   const lastSaturday = addDays(today, -getWeekday(today) - 1);
-  planLeague(sample, { date: addDays(lastSaturday, -7), playedRoundCount: 5 });
+  planLeague(sample, { name: '会長杯', date: addDays(lastSaturday, -7), playedRoundCount: 5 });
   planLeague(sample, { date: lastSaturday, playedRoundCount: 3 });
 };

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, pressRole } from '../../../../test/screens/actions';
+import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
 import { createTestClock } from '../../../../test/support/clock.js';
 import { buildLeagueMatch, createLeagueClub } from '../../../../test/support/leagues.js';
@@ -95,6 +95,17 @@ test('two players cannot start a league', async () => {
   await pressButton('New round robin');
   for (const name of [/Aoi Mori/, /Mei Kudo/]) await pressRole('checkbox', name);
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
+
+test('a league is titled with the name that it was given', async () => {
+  await openLeagues();
+  await pressButton('New round robin');
+  for (const name of [/Aoi/, /Kenji/, /Mei/]) await pressRole('checkbox', name);
+  await pressButton('Next');
+  await fillField('Name (optional)', 'New Year Cup');
+  await screen.findByText('3 matches in 3 rounds');
+  await pressButton('Start');
+  expect(await screen.findByRole('heading', { name: 'New Year Cup' })).toBeOnTheScreen();
 });
 
 test('a split by level follows the ratings', async () => {

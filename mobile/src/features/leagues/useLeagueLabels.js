@@ -9,7 +9,8 @@ import { formatScore } from '../matches/useMatchLabels';
 export const useLeagueLabels = (league) => {
   const { t } = useTranslation();
   const { formatDay, formatName, joinParts } = useFormat();
-  const title = league.label ? t('leagues.labelled', { label: league.label }) : t('leagues.title');
+  const groupName = league.label && t('leagues.labelled', { label: league.label });
+  const title = joinParts(league.name, groupName) || t('leagues.title');
   const subtitle = joinParts(formatDay(league.date, 'weekdayMonthDay'), league.eventTitle);
   const progress = t('leagues.progress', {
     played: league.results.length,

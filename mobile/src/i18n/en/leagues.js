@@ -13,6 +13,8 @@ export default {
     tooMany: 'Choose at most {{max}} players.',
     next: 'Next',
     changePlayers: 'Change players',
+    name: 'Name (optional)',
+    nameExample: 'e.g. New Year Cup',
     groupCount: 'Leagues',
     tables: 'Tables',
     tablesEach: 'Tables each',

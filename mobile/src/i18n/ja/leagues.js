@@ -12,6 +12,8 @@ export default {
     tooMany: '選べるのは{{max}}人までです。',
     next: '次へ',
     changePlayers: '参加者を選び直す',
+    name: '大会名（任意）',
+    nameExample: '例：新春部内リーグ',
     groupCount: 'リーグ数',
     tables: '台数',
     tablesEach: '各リーグの台数',

@@ -11,6 +11,7 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import ErrorText from '../../../components/ErrorText';
 import Footer from '../../../components/Footer';
+import Field from '../../../components/form/Field';
 import { useAppForm } from '../../../components/form/useAppForm';
 import { useFormValues } from '../../../components/form/useFormValues';
 import { useLeaveGuard } from '../../../components/form/useLeaveGuard';
@@ -26,7 +27,7 @@ import { toLeaguesInput } from './setupValues';
 
 const RATING_FILTER = { order: 'rating' };
 
-/** Two steps: who plays, then how they are split and how long a match is. */
+/** Two steps: who plays, then the name, the split and the length of a match. */
 const LeagueSetupForm = ({ defaultValues, onSuccess }) => {
   const { teamId, eventId } = defaultValues;
   const { t } = useTranslation();
@@ -92,6 +93,12 @@ const LeagueSetupForm = ({ defaultValues, onSuccess }) => {
         />
       ) : (
         <ScrollBody>
+          <Field
+            form={form}
+            name="name"
+            label={t('leagues.setup.name')}
+            placeholder={t('leagues.setup.nameExample')}
+          />
           <QueryState query={ratingsQuery}>
             {() => (
               <LeagueSettings values={values} input={toInput(values)} onChange={changeValues} />

@@ -1,21 +1,12 @@
 import { isDayInRange } from '@takkyu/core/common/periods.js';
 import { listGroupCounts, splitPlayers } from '@takkyu/core/leagues/groups.js';
 import { getMaxTableCount } from '@takkyu/core/leagues/orderOfPlay.js';
-import { removeDuplicatePlayers } from '@takkyu/core/matches/players.js';
 import { INITIAL_RATING } from '@takkyu/core/matches/ratings.js';
 import { getEventDays } from '@takkyu/core/schedule/layout.js';
 import { DEFAULT_BEST_OF } from '@takkyu/core/scoreboard/score.js';
+import { listAttendees } from '../../matches/editor/attendees';
 
 const DEFAULT_TABLE_COUNT = 2;
-
-/** A visitor is not a member, so plays as a guest. */
-const listAttendees = ({ roster, visitors }) =>
-  removeDuplicatePlayers([
-    ...roster
-      .filter(({ answer }) => answer === 'yes')
-      .map(({ userId, displayName, photoUrl }) => ({ userId, displayName, photoUrl })),
-    ...visitors.map(({ displayName }) => ({ guestName: displayName, displayName })),
-  ]);
 
 const getLeagueDate = (event, today) => {
   const { firstDay, lastDay } = getEventDays(event);
@@ -27,8 +18,9 @@ export const getSetupValues = ({ id, teamId, today, event }) => ({
   id,
   teamId,
   eventId: event?.id ?? null,
+  name: '',
   date: event ? getLeagueDate(event, today) : today,
-  players: event ? listAttendees(event) : [],
+  players: listAttendees(event),
   groupCount: 1,
   splitMethod: 'level',
   tableCount: DEFAULT_TABLE_COUNT,

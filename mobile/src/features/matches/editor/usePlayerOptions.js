@@ -1,9 +1,15 @@
-import { isGuest, listPlayers, removeDuplicatePlayers } from '@takkyu/core/matches/players.js';
+import {
+  getPlayerKey,
+  isGuest,
+  listPlayers,
+  removeDuplicatePlayers,
+} from '@takkyu/core/matches/players.js';
 import { useOutboxItems } from '../../../services/context';
 import { useMe } from '../../profile/queries';
 import { useEvent } from '../../schedule/queries';
 import { useMembers } from '../../teams/queries';
 import { useRecentPlayers } from '../queries';
+import { listAttendees } from './attendees';
 
 export const useOwnPlayer = () => {
   const { id: userId, displayName, photoUrl, playStyle } = useMe().data;
@@ -15,18 +21,16 @@ export const usePlayerOptions = (teamId, eventId) => {
   const ownPlayer = useOwnPlayer();
   const members = useMembers(teamId).data ?? [ownPlayer];
   const recentPlayers = useRecentPlayers(teamId).data ?? [];
-  const roster = useEvent(eventId).data?.roster ?? [];
+  const attendees = listAttendees(useEvent(eventId).data);
   const queuedPlayers = useOutboxItems('match')
     .filter(({ payload }) => payload.teamId === teamId)
     .flatMap(({ payload }) => listPlayers(payload))
     .reverse();
   const memberIds = new Set(members.map(({ userId }) => userId));
-  const attendeeIds = new Set(
-    roster.filter(({ answer }) => answer === 'yes').map(({ userId }) => userId),
-  );
+  const attendeeKeys = new Set(attendees.map(getPlayerKey));
 
-  return removeDuplicatePlayers([...queuedPlayers, ...recentPlayers, ...members])
+  return removeDuplicatePlayers([...queuedPlayers, ...recentPlayers, ...members, ...attendees])
     .filter((player) => isGuest(player) || memberIds.has(player.userId))
-    .map((player) => ({ ...player, isAttending: attendeeIds.has(player.userId) }))
+    .map((player) => ({ ...player, isAttending: attendeeKeys.has(getPlayerKey(player)) }))
     .sort((left, right) => right.isAttending - left.isAttending);
 };
