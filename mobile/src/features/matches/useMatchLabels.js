@@ -16,16 +16,21 @@ export const getWinPercent = (totals) =>
 export const formatWinRate = (totals) =>
   getWinPercent(totals) === null ? NO_VALUE : `${getWinPercent(totals)}%`;
 
-/** The figure that a ranking `row` is ordered by. It has a `rating` only in that order. */
-export const formatRankFigure = (row) => String(row.rating ?? formatWinRate(row));
+const roundToTenths = (value) => Number(value.toFixed(1));
+
+/**
+ * The figure that a ranking `row` is ordered by. It has a `rating` only in that order. A win rate
+ * keeps one decimal place, or 64.7% and 64.5% would read as a tie.
+ */
+export const formatRankFigure = (row) =>
+  String(row.rating ?? `${roundToTenths(100 * getWinRate(row))}%`);
 
 export const formatDifference = (difference) => {
   if (difference === 0) return '±0';
   return difference > 0 ? `+${difference}` : `−${-difference}`;
 };
 
-/** Rounds to one decimal place. */
-export const toHours = (minutes) => Number((minutes / 60).toFixed(1));
+export const toHours = (minutes) => roundToTenths(minutes / 60);
 
 export const useMatchLabels = () => {
   const { t } = useTranslation();

@@ -21,11 +21,16 @@ export default {
     title: 'No matches yet',
     message: 'Record a score and your win rate, form and rivals appear here.',
   },
+  emptyPersonal: {
+    title: 'No personal matches yet',
+    message: 'Only you see the matches recorded here. They do not count in team rankings.',
+  },
   editor: {
     newTitle: 'Record match',
     editTitle: 'Edit match',
     changeTeam: 'Change team',
     date: 'Date',
+    futureDate: 'This date is in the future. Check it before you save.',
     noEvent: 'No event',
     slot: 'Side {{side}}, player {{number}}',
     points: 'Game {{number}}, Side {{side}}',

@@ -21,11 +21,16 @@ export default {
     title: 'まだ試合がありません',
     message: 'スコアを記録すると、勝率や最近の調子、相手別の成績が分かります。',
   },
+  emptyPersonal: {
+    title: '個人の試合はありません',
+    message: 'ここに記録した試合は自分だけに表示され、チームのランキングには入りません。',
+  },
   editor: {
     newTitle: '試合を記録',
     editTitle: '試合を編集',
     changeTeam: '記録先を変更',
     date: '日付',
+    futureDate: '今日より先の日付です。間違いがないかご確認ください。',
     noEvent: '予定なし',
     slot: '{{side}}側 {{number}}人目',
     points: '第{{number}}ゲーム {{side}}側の得点',

@@ -20,8 +20,7 @@ export default {
   hours: '{{hours}}h',
   practiceThisMonth: '今月の練習',
   practiceByMonth: '月別の練習時間',
-  practiceHint:
-    '「練習として記録」がオンの終わった予定のうち、個人の予定と、参加と回答した予定の合計です。',
+  practiceHint: '「練習として記録」した予定の合計です。チームの予定は、参加した分だけ数えます。',
   headToHead: '相手別の対戦成績',
   strength: '得意',
   weakness: '苦手',

@@ -15,7 +15,7 @@ const SKELETON_HEIGHTS = [150, 150, 150];
 const renderMatch = ({ item }) => <MatchCard match={item} />;
 
 /** The matches of `teamId`, or the personal ones if it is null. */
-const MatchList = ({ teamId }) => {
+const MatchList = ({ teamId, hasTeams }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useMatches(teamId);
@@ -23,6 +23,7 @@ const MatchList = ({ teamId }) => {
   // Caches the editor's players, so that it can offer them offline.
   usePlayerOptions(teamId, null);
   const isEmpty = query.data !== undefined && matches.length === 0;
+  const isPersonalBesideTeams = teamId === null && hasTeams;
   const openEditor = () => navigation.navigate('MatchEditor', { preset: { teamId } });
 
   return (
@@ -37,8 +38,10 @@ const MatchList = ({ teamId }) => {
         emptyState={
           <EmptyState
             icon="table-tennis"
-            title={t('matches.empty.title')}
-            message={t('matches.empty.message')}
+            title={t(isPersonalBesideTeams ? 'matches.emptyPersonal.title' : 'matches.empty.title')}
+            message={t(
+              isPersonalBesideTeams ? 'matches.emptyPersonal.message' : 'matches.empty.message',
+            )}
           >
             <Button icon="plus" label={t('matches.record')} onPress={openEditor} />
           </EmptyState>

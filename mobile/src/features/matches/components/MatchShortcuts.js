@@ -2,18 +2,32 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import Button from '../../../components/Button';
+import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import IconDisc from '../../../components/IconDisc';
 import ListRow from '../../../components/ListRow';
 import Row from '../../../components/Row';
+import Touchable from '../../../components/Touchable';
 import { useAccount } from '../../../services/context';
+import { spacing } from '../../../theme/tokens';
 import { selectScoredMatch } from '../scoredMatchSlice';
 import { useMatchLabels } from '../useMatchLabels';
 
-const Shortcut = (buttonProps) => (
-  <Button small variant="secondary" style={styles.shortcut} {...buttonProps} />
+const Shortcut = ({ icon, label, onPress }) => (
+  <Touchable aria-label={label} onPress={onPress} style={styles.shortcut}>
+    <IconDisc icon={icon} color="text" />
+    <AppText
+      variant="caption"
+      centered
+      compact
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={styles.label}
+    >
+      {label}
+    </AppText>
+  </Touchable>
 );
 
 /** The links above the matches of `teamId`, or above the personal ones if it is null. */
@@ -28,26 +42,26 @@ const MatchShortcuts = ({ teamId }) => {
 
   return (
     <Column gap="sm">
-      {teamId && (
-        <Row>
-          <Shortcut
-            icon="table-large"
-            label={t('leagues.title')}
-            onPress={() => navigate('Leagues', { teamId })}
-          />
-          <Shortcut
-            icon="podium"
-            label={t('records.rankings.link')}
-            onPress={() => navigate('Rankings', { teamId })}
-          />
-        </Row>
-      )}
-      <Row>
+      <Row style={styles.shortcuts}>
         <Shortcut
           icon="scoreboard-outline"
           label={t('scoreboard.title')}
           onPress={openScoreboard}
         />
+        {teamId && (
+          <>
+            <Shortcut
+              icon="table-large"
+              label={t('leagues.title')}
+              onPress={() => navigate('Leagues', { teamId })}
+            />
+            <Shortcut
+              icon="podium"
+              label={t('records.rankings.link')}
+              onPress={() => navigate('Rankings', { teamId })}
+            />
+          </>
+        )}
         <Shortcut
           icon="chart-bar"
           label={t('records.own')}
@@ -68,7 +82,9 @@ const MatchShortcuts = ({ teamId }) => {
 };
 
 const styles = StyleSheet.create({
-  shortcut: { flex: 1, alignSelf: 'stretch' },
+  shortcuts: { gap: 0 },
+  shortcut: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  label: { alignSelf: 'stretch' },
 });
 
 export default MatchShortcuts;

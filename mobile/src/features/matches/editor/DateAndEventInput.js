@@ -1,11 +1,13 @@
 import { groupEventsByDay } from '@takkyu/core/schedule/layout.js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
 import ErrorText from '../../../components/ErrorText';
 import DateTimeInput from '../../../components/form/DateTimeInput';
 import SelectInput from '../../../components/form/SelectInput';
 import Row from '../../../components/Row';
+import { useToday } from '../../../utils/useClock';
 import { useMonthEvents } from '../../schedule/queries';
 import { useScheduleLabels } from '../../schedule/useScheduleLabels';
 
@@ -20,6 +22,7 @@ const DateAndEventInput = ({ form, values, onChange }) => {
   const { setValue } = form;
   const { teamId, date, eventId, eventTitle, isEventAutomatic } = values;
   const [now] = useState(Date.now);
+  const today = useToday();
   const monthEvents = useMonthEvents(date).data ?? [];
   const [{ events }] = groupEventsByDay(
     monthEvents.filter((event) => event.teamId === teamId && !event.cancelledAt),
@@ -71,6 +74,11 @@ const DateAndEventInput = ({ form, values, onChange }) => {
           />
         </Column>
       </Row>
+      {date > today && (
+        <AppText variant="detail" color="accentText">
+          {t('matches.editor.futureDate')}
+        </AppText>
+      )}
       <ErrorText message={form.formState.errors.eventId?.message} />
     </Column>
   );

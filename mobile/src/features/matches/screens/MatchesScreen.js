@@ -32,7 +32,7 @@ const MatchesScreen = () => {
         )}
       </Header>
       {selected ? (
-        <MatchList teamId={selected.value} />
+        <MatchList teamId={selected.value} hasTeams={Boolean(firstTeam)} />
       ) : (
         <ScrollBody>
           <QueryState query={calendarsQuery} />
