@@ -40,7 +40,6 @@ export const useMatchLabels = () => {
     players.map(({ displayName }) => formatName(displayName)).join(t('matches.pairSeparator'));
 
   return {
-    formatName,
     formatPlayers,
     formatSide: (match, side) => formatPlayers(match[SIDE_FIELDS[side]]),
     formatLineUp: ({ sideA, sideB }) =>

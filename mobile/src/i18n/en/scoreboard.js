@@ -6,6 +6,8 @@ export default {
   bestOf: 'Best of {{bestOf}}',
   gamesToWin_one: 'One game decides',
   gamesToWin_other: 'First to {{count}} games',
+  gameUnit_one: 'game',
+  gameUnit_other: 'games',
   firstServer: 'First server',
   firstReceiver: 'First receiver',
   serve: 'Serve',

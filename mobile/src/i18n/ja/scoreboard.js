@@ -5,6 +5,7 @@ export default {
   matchLength: 'ゲーム数',
   bestOf: '{{bestOf}}ゲームマッチ',
   gamesToWin_other: '{{count}}ゲーム先取',
+  gameUnit_other: 'ゲーム',
   firstServer: '最初のサーバー',
   firstReceiver: '最初のレシーバー',
   serve: 'サーブ',

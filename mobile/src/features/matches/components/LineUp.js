@@ -9,13 +9,14 @@ import IconDisc from '../../../components/IconDisc';
 import Row from '../../../components/Row';
 import SectionLabel from '../../../components/SectionLabel';
 import Touchable from '../../../components/Touchable';
+import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme/tokens';
-import { formatScore, useMatchLabels } from '../useMatchLabels';
+import { formatScore } from '../useMatchLabels';
 import PlayerAvatar from './PlayerAvatar';
 
 const PlayerSlot = ({ label, player, avatarSize, onPress }) => {
   const { t } = useTranslation();
-  const { formatName } = useMatchLabels();
+  const { formatName } = useFormat();
   const Container = onPress ? Touchable : View;
   const name = player ? formatName(player.displayName) : t('matches.picker.title');
   return (

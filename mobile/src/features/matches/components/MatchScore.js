@@ -10,7 +10,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useAccount } from '../../../services/context';
 import { createStylesHook } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
-import { formatScore, useMatchLabels } from '../useMatchLabels';
+import { formatScore } from '../useMatchLabels';
 import PlayerAvatar from './PlayerAvatar';
 
 const StatusBadge = ({ match }) => {
@@ -34,8 +34,7 @@ const StatusBadge = ({ match }) => {
 
 /** The content of a match's card: when it was played, both sides, and the games. */
 const MatchScore = ({ match }) => {
-  const { formatDay, joinParts } = useFormat();
-  const { formatName } = useMatchLabels();
+  const { formatDay, formatName, joinParts } = useFormat();
   const styles = useStyles();
   const gamesWon = countGamesWon(match.games);
   const winner = getMatchWinner(match.games);

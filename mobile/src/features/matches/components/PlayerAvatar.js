@@ -1,8 +1,8 @@
 import Avatar from '../../../components/Avatar';
-import { useMatchLabels } from '../useMatchLabels';
+import { useFormat } from '../../../i18n/useFormat';
 
 const PlayerAvatar = ({ player, size }) => {
-  const { formatName } = useMatchLabels();
+  const { formatName } = useFormat();
   return <Avatar name={formatName(player.displayName)} photoUrl={player.photoUrl} size={size} />;
 };
 

@@ -14,15 +14,13 @@ import GameTable from '../components/GameTable';
 import LineUp from '../components/LineUp';
 import { useMatch } from '../queries';
 import { useMatchActions } from '../useMatchActions';
-import { useMatchLabels } from '../useMatchLabels';
 
 const SKELETON_HEIGHTS = [130, 140];
 
 const MatchDetailScreen = ({ navigation, route }) => {
   const { matchId } = route.params;
   const { t } = useTranslation();
-  const { formatDay, joinParts } = useFormat();
-  const { formatName } = useMatchLabels();
+  const { formatDay, formatName, joinParts } = useFormat();
   const { userId } = useAccount();
   const query = useMatch(matchId);
   const match = query.data;

@@ -14,8 +14,8 @@ const getRecordColor = ({ wins, losses }) => {
 
 const HeadToHeadRow = ({ row: { opponent, ...totals } }) => {
   const { t } = useTranslation();
-  const { joinParts } = useFormat();
-  const { formatName, formatWinsAndLosses } = useMatchLabels();
+  const { formatName, joinParts } = useFormat();
+  const { formatWinsAndLosses } = useMatchLabels();
   const { formatPlayStyle } = useProfileLabels();
   return (
     <ListRow

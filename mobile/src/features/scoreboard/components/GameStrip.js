@@ -33,7 +33,8 @@ const GameStrip = ({ bestOf, scores, currentIndex }) => {
 
 const useStyles = createStylesHook(({ colors }) => ({
   cell: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     paddingVertical: spacing.xs,
     borderRadius: radii.full,
     borderWidth: 1,

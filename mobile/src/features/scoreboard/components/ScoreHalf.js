@@ -53,9 +53,14 @@ const ScoreHalf = ({
           </AppText>
         ))}
       </Column>
-      <AppText variant="hero" color="secondary" allowFontScaling={false} centered>
-        {gamesWon}
-      </AppText>
+      <Row gap="xs" style={styles.gamesWon}>
+        <AppText variant="hero" color="secondary" allowFontScaling={false}>
+          {gamesWon}
+        </AppText>
+        <AppText variant="caption" color="secondary" compact>
+          {t('scoreboard.gameUnit', { count: gamesWon })}
+        </AppText>
+      </Row>
       <PointsFigure points={points} leadingPoints={leadingPoints} highlighted={highlighted} />
       <Column gap="xs" centered style={styles.service}>
         {serviceRole && (
@@ -88,6 +93,7 @@ const styles = StyleSheet.create({
   },
   names: { minHeight: 50, justifyContent: 'flex-end' },
   name: { alignSelf: 'stretch', paddingHorizontal: spacing.xs },
+  gamesWon: { justifyContent: 'center', alignItems: 'baseline' },
   service: { minHeight: 50 },
 });
 
