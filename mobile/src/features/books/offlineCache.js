@@ -1,7 +1,7 @@
 import { eraseQueries } from '../../services/queryCache';
-import { subscribeToTeamAccess } from '../teams/teamAccess';
+import { subscribeToFeeAccess } from '../fees/feeAccess';
 
 export const startBooksCache = ({ queryClient }) =>
-  subscribeToTeamAccess(queryClient, ({ isFormerTeam }) =>
-    eraseQueries(queryClient, 'books', (_books, [, teamId]) => isFormerTeam(teamId)),
+  subscribeToFeeAccess(queryClient, ({ hasLostAccess }) =>
+    eraseQueries(queryClient, 'books', (_books, [, teamId]) => hasLostAccess(teamId)),
   );

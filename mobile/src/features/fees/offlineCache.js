@@ -1,7 +1,7 @@
 import { toDetailPrefetch } from '../../services/detailPrefetch';
 import { eraseQueries } from '../../services/queryCache';
 import { combineCleanups } from '../../utils/combineCleanups';
-import { subscribeToTeamAccess } from '../teams/teamAccess';
+import { subscribeToFeeAccess } from './feeAccess';
 import { getExpenseQuery, getExpensesQuery } from './queries';
 
 const MAX_DETAIL_COUNT = 20;
@@ -18,20 +18,21 @@ export const startFeesCache = ({ api, prefetcher, queryClient }) => {
       .slice(0, MAX_DETAIL_COUNT)
       .map((row) => toDetailPrefetch(getExpenseQuery(api, row.id), row));
 
-  const eraseFormerTeams = ({ isFormerTeam, hasLostTeam }) => {
-    const isOfFormerTeam = ({ teamId }) => isFormerTeam(teamId);
-    eraseQueries(queryClient, 'expense', isOfFormerTeam);
+  const eraseInaccessibleFees = ({ hasLostAccess, hasLostAnyAccess }) => {
+    eraseQueries(queryClient, 'expense', ({ teamId }) => hasLostAccess(teamId));
+    // An event detail embeds its expense with every line.
+    eraseQueries(queryClient, 'event', ({ expense }) => hasLostAccess(expense?.teamId));
     for (const name of TEAM_QUERY_NAMES) {
-      eraseQueries(queryClient, name, (_data, [, teamId]) => isFormerTeam(teamId));
+      eraseQueries(queryClient, name, (_data, [, teamId]) => hasLostAccess(teamId));
     }
     // The summary of a list without a teamId includes every team.
-    eraseQueries(queryClient, 'expenses', (_list, [, filter]) =>
-      filter.teamId ? isOfFormerTeam(filter) : hasLostTeam,
+    eraseQueries(queryClient, 'expenses', (_list, [, { teamId }]) =>
+      teamId ? hasLostAccess(teamId) : hasLostAnyAccess,
     );
   };
 
   return combineCleanups([
     prefetcher.addSources(() => [expensesQuery], listUnpaidDetailQueries),
-    subscribeToTeamAccess(queryClient, eraseFormerTeams),
+    subscribeToFeeAccess(queryClient, eraseInaccessibleFees),
   ]);
 };
