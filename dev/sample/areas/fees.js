@@ -2,12 +2,12 @@ import { addDays, getMonthStart } from '@takkyu/core/common/dates.js';
 import { getMonthRange } from '@takkyu/core/common/periods.js';
 import { validateInput } from '@takkyu/core/common/validation.js';
 import { newExpenseSchema, paymentChangesSchema } from '@takkyu/core/fees/schemas.js';
-import { setPaymentNote } from '../../../server/src/features/fees/balances.js';
+import { getMemberBalance, setPaymentNote } from '../../../server/src/features/fees/balances.js';
 import {
   billMonthlyDues,
   createMonthlyDues,
 } from '../../../server/src/features/fees/monthlyDues.js';
-import { updatePayment } from '../../../server/src/features/fees/payments.js';
+import { addPayment, updatePayment } from '../../../server/src/features/fees/payments.js';
 import {
   createExpense,
   getExpense,
@@ -19,12 +19,14 @@ import { listMembersBefore, MAIN_TEAM } from './teams.js';
 
 // The long delays leave a few lines of recent expenses unpaid.
 const PAYMENT_DELAY_DAYS = [0, 0, 0, 0, 0, 0, 0, 3, 3, 7, 14, 45];
-const PAYMENT_NOTES = ['', '', '', '', '', '', '練習のときに手渡し'];
+const PAYMENT_NOTES = [...Array(14).fill(''), '領収書お渡し済み', 'ご家族が代わりにお支払い'];
 const PAYMENT_METHODS = ['cash', 'cash', 'cash', 'paypay', 'transfer'];
 const MONTHLY_DUES = { label: '会費', amount: 1500, dueDay: 31, start: 'thisMonth' };
 const PAYMENT_NOTE = '練習のときに現金で会計へお渡しください。PayPayや振込でも受け付けています。';
 // Older months are paid in full with one settlement, which keeps seeding fast.
 const OPEN_MONTH_COUNT = 3;
+// By this day, the newest member and those without accounts have joined the main team.
+const LATE_JOINER_DAY_OFFSET = -9;
 
 export const PAST_MONTH_COUNT = 12;
 
@@ -85,6 +87,30 @@ const planDuesMonth = (sample, monthOffset) => {
   });
 };
 
+/** Adds the newest members to each expense not yet due, and a week later settles their arrears. */
+const planLateJoiners = ({ context, timeline, userIds, teams }) => {
+  const day = addDays(timeline.today, LATE_JOINER_DAY_OFFSET);
+  const lateJoinerIds = new Set();
+  timeline.addAction(day, '10:00', async () => {
+    const filter = { teamId: teams.main.id, from: day, limit: 200 };
+    const { items } = await listExpenses(context, userIds.treasurer, filter);
+    for (const { id } of items) {
+      const { membersWithoutLine } = await getExpense(context, userIds.treasurer, id);
+      for (const { userId } of membersWithoutLine) {
+        await addPayment(context, userIds.treasurer, id, userId);
+        lateJoinerIds.add(userId);
+      }
+    }
+  });
+  timeline.addAction(addDays(day, 7), '21:30', async () => {
+    const teamId = teams.main.id;
+    for (const userId of lateJoinerIds) {
+      const { due } = await getMemberBalance(context, userIds.treasurer, teamId, userId);
+      await settleLines(context, userIds.treasurer, teamId, { lines: due, method: 'cash' });
+    }
+  });
+};
+
 export const planFees = (sample) => {
   const { context, timeline, userIds, teams } = sample;
   const { today } = timeline;
@@ -101,4 +127,5 @@ export const planFees = (sample) => {
     kind: 'other',
     dueDate: addDays(today, 9),
   });
+  planLateJoiners(sample);
 };
