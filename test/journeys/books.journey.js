@@ -58,7 +58,7 @@ test("a practice's collection reaches the year's statement and its CSV", async (
     await tapButton(page, 'Books settings');
     await fillField(page, 'Opening balance', '１０，０００円');
     await tapButton(page, 'Save');
-    await tapButton(page, 'New entry');
+    await tapButton(page, 'Add spending or income');
     await fillField(page, 'Amount', '2400');
     await checkScreen(page, 'entry-editor');
     await tapButton(page, 'Save');

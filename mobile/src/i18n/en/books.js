@@ -13,9 +13,9 @@ export default {
   outsideBalance: '{{label}} (not in the balance)',
   paymentCount_one: '{{count}} payment',
   paymentCount_other: '{{count}} payments',
-  deletedExpense: 'Expense deleted',
+  deletedExpense: 'Fee deleted',
   empty:
-    'Nothing in this period. Collected fees appear here by themselves. Tap + to add spending or other income.',
+    'Nothing in this period. Collected fees appear here by themselves. Add gym hire, balls or other income below.',
   chart: { title: 'By month', month: '{{month}}: income {{income}}, spending {{spending}}' },
   csv: {
     statement: { label: 'Share the statement (CSV)', fileName: 'statement_{{from}}_{{to}}.csv' },
@@ -29,7 +29,7 @@ export default {
     fiscalStartMonth: 'Fiscal year starts in',
   },
   entry: {
-    create: 'New entry',
+    create: 'Add spending or income',
     edit: 'Edit entry',
     direction: 'Spending or income',
     kind: 'Category',

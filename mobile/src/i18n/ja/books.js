@@ -14,7 +14,7 @@ export default {
   paymentCount_other: '{{count}}人分',
   deletedExpense: '削除済みの集金',
   empty:
-    'この期間の記録はありません。集金は自動で記帳されます。支出やその他の収入は「＋」から追加してください。',
+    'この期間の記録はありません。集金は自動で記帳されます。支出やその他の収入は下のボタンから追加してください。',
   chart: { title: '月別の収支', month: '{{month}}：収入 {{income}}、支出 {{spending}}' },
   csv: {
     statement: { label: '収支報告を共有（CSV）', fileName: '収支報告_{{from}}_{{to}}.csv' },
@@ -27,7 +27,7 @@ export default {
     fiscalStartMonth: '年度の開始月',
   },
   entry: {
-    create: '収支を記帳',
+    create: '支出・収入を記帳',
     edit: '記帳を編集',
     direction: '支出・収入',
     kind: '科目',

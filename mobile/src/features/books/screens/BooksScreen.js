@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
 import Column from '../../../components/Column';
-import FloatingButton from '../../../components/FloatingButton';
+import Footer from '../../../components/Footer';
 import Header from '../../../components/Header';
 import IconButton from '../../../components/IconButton';
 import QueryList from '../../../components/QueryList';
@@ -39,8 +40,14 @@ const BooksScreen = ({ navigation, route }) => {
   // The statement view lists no rows, so reaching its end must not load their next page.
   const viewProps = view === 'cashbook' ? { items, emptyState } : { items: [], onEndReached: null };
 
+  const footer = (
+    <Footer>
+      <Button icon="plus" label={t('books.entry.create')} onPress={createEntry} />
+    </Footer>
+  );
+
   return (
-    <Screen>
+    <Screen footer={footer}>
       <Header title={t('books.title')} subtitle={team?.name}>
         {settings && (
           <IconButton
@@ -56,7 +63,6 @@ const BooksScreen = ({ navigation, route }) => {
         keyExtractor={({ date, id }) => `${date} ${id}`}
         renderItem={({ item }) => <LedgerRow teamId={teamId} row={item} />}
         skeletonHeights={SKELETON_HEIGHTS}
-        hasFloatingButton
         ListHeaderComponent={
           <Column gap="md">
             <BooksPeriodPicker period={period} statement={statement} onChange={setPeriod} />
@@ -71,7 +77,6 @@ const BooksScreen = ({ navigation, route }) => {
           </Column>
         }
       />
-      <FloatingButton label={t('books.entry.create')} onPress={createEntry} />
       {areSettingsOpen && settings && (
         <BooksSettingsSheet
           teamId={teamId}

@@ -8,7 +8,8 @@ const SegmentedInput = ({ options, getLabel, value, onChange, ...frameProps }) =
       label={frameProps.label}
       options={options.map((option) => ({ value: option, label: getLabel(option) }))}
       value={value}
-      onChange={onChange}
+      // A tap on the selected option must not reset the values that depend on it.
+      onChange={(option) => option !== value && onChange(option)}
     />
   </InputFrame>
 );
