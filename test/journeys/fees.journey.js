@@ -71,14 +71,14 @@ test('acceptance check 6: a plain member sees only their own status', async ({
   const page = await openPhone(member);
   await openTab(page, 'Fees');
   await expect(getText(page, 'You owe')).toBeVisible();
-  await expect(getButton(page, 'New expense')).toBeHidden();
+  await expect(getButton(page, 'New fee')).toBeHidden();
   await checkScreen(page, 'fees-member');
   await tapButton(page, /^Gym fee/);
 
   await expect(getText(page, 'Mei Kudo')).toBeVisible();
   await expect(getText(page, /Aoi Mori|Kenji Ono/)).toHaveCount(0);
   await expect(page.getByRole('switch')).toHaveCount(0);
-  await expect(getButton(page, 'Edit expense')).toBeHidden();
+  await expect(getButton(page, 'Edit fee')).toBeHidden();
   await checkScreen(page, 'expense-detail-member');
 });
 
@@ -88,7 +88,7 @@ test('a treasurer creates a standalone expense', async ({ server, openPhone }) =
   await openTab(page, 'Fees');
   await expect(getText(page, 'No fees yet')).toBeVisible();
   await checkScreen(page, 'fees-empty');
-  await tapButton(page, 'New expense');
+  await tapButton(page, 'New fee');
   await fillField(page, 'Label', 'April dues');
   await fillField(page, 'Amount', '￥１，０００');
   await pickDateTime(page, 'Due date', '2027-04-30');

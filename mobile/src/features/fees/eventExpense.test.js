@@ -21,7 +21,7 @@ const openEvent = async (user) => {
 test('a treasurer attaches an expense whose due date follows the event', async () => {
   const { treasurer, eventPath } = await createClubWithPractice(server);
   await openEvent(treasurer);
-  await pressButton('Add an expense');
+  await pressButton('Add a fee');
   await fillField('Label', 'Balls');
   await fillField('Amount', '300');
   await pressButton('Save');

@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 const submitNewExpense = async (typedAmount) => {
-  await pressButton('New expense');
+  await pressButton('New fee');
   await fillField('Label', 'Dues');
   await fillField('Amount', typedAmount);
   await pressButton('Save');
@@ -24,7 +24,7 @@ const submitNewExpense = async (typedAmount) => {
 
 const openEditor = async () => {
   await pressButton(/Gym fee/);
-  await pressButton('Edit expense');
+  await pressButton('Edit fee');
 };
 
 const submitStaleEdit = async () => {
@@ -86,24 +86,40 @@ test('a declined stale edit keeps the typed text and saves nothing', async () =>
   expect(await club.admin.get(club.expensePath)).toMatchObject({ label: 'Gym fee' });
 });
 
-test('deleting paid lines asks with their count and sum', async () => {
+test('deleting a paid expense states the count and sum of its payments', async () => {
   await openEditor();
-  await pressButton('Delete expense');
-  await pressButton('Delete');
-  expect(await screen.findByText(/^1 member has already paid ¥1,000/)).toBeOnTheScreen();
-  await pressButton('No, the team keeps it');
-  await pressButton('Delete anyway');
-  expect(await screen.findByText('No fees yet')).toBeOnTheScreen();
+  await pressButton('Delete fee');
+  expect(await screen.findByText(/^1 person has already paid ¥1,000/)).toBeOnTheScreen();
 });
 
-test('declining the paid-lines confirmation keeps the expense', async () => {
+test.each([
+  ['Delete, keep in the books', false],
+  ['Delete, it was handed back', true],
+])('"%s" deletes the expense with refunded=%s', async (buttonName, refunded) => {
+  const deleteRequest = jest.spyOn(phone.api, 'delete');
   await openEditor();
-  await pressButton('Delete expense');
-  await pressButton('Delete');
-  await pressButton('Yes, it was handed back');
-  await screen.findByText(/removed from the books/);
+  await pressButton('Delete fee');
+  await pressButton(buttonName);
+  await screen.findByText('No fees yet');
+  expect(deleteRequest).toHaveBeenCalledWith(club.expensePath, undefined, {
+    confirm: true,
+    refunded,
+  });
+});
+
+test('cancelling the deletion of a paid expense keeps it', async () => {
+  await openEditor();
+  await pressButton('Delete fee');
   await pressButton('Cancel');
   expect(await club.admin.get(club.expensePath)).toMatchObject({ paidCount: 1 });
+});
+
+test('an expense without payments is deleted after a plain confirmation', async () => {
+  await openEditor();
+  await act(() => club.admin.put(club.getPaymentPath(club.member), { status: 'unpaid' }));
+  await pressButton('Delete fee');
+  await pressButton('Delete');
+  expect(await screen.findByText('No fees yet')).toBeOnTheScreen();
 });
 
 test.each(['expensePath', 'eventPath'])(

@@ -93,7 +93,7 @@ test('an offline toggle fails immediately and is not sent on reconnect', async (
 
 test('a note is saved without changing the status', async () => {
   await openExpense();
-  await pressButton('Details for Mei Kudo');
+  await pressButton(/Mei Kudo/);
   await fillField('Note', 'Pays next week');
   await pressButton('Save');
   expect(await screen.findByText(/Pays next week/)).toBeOnTheScreen();
@@ -116,7 +116,7 @@ test('another treasurer’s mark appears without a refresh', async () => {
 
 test('a waived line leaves the count and has no toggle', async () => {
   await openExpense();
-  await pressButton('Details for Mei Kudo');
+  await pressButton(/Mei Kudo/);
   await pressRole('radio', 'Waived');
   await pressButton('Save');
   expect(await screen.findByText('0/2')).toBeOnTheScreen();
@@ -125,7 +125,7 @@ test('a waived line leaves the count and has no toggle', async () => {
 
 test('a line is saved with its own amount and method', async () => {
   await openExpense();
-  await pressButton('Details for Mei Kudo');
+  await pressButton(/Mei Kudo/);
   await pressRole('radio', 'Paid');
   await pressRole('radio', 'PayPay');
   await fillField('Amount', '５００円');

@@ -4,7 +4,7 @@ import { SUBMIT_CANCELLED } from '../../components/form/useAppForm';
 import { useFormat } from '../../i18n/useFormat';
 import { useNewId } from '../../utils/ids';
 import { useCreateExpense, useDeleteExpense, useExpense, useUpdateExpense } from './queries';
-import { usePaidLinesConfirmation } from './usePaidLinesConfirmation';
+import { usePaidLinesConfirmation, useRefundChoice } from './usePaidLinesConfirmation';
 
 /** The writes to one expense. Each resolves to `SUBMIT_CANCELLED` if the user declines a dialog. */
 export const useExpenseActions = ({ id, label }) => {
@@ -12,6 +12,7 @@ export const useExpenseActions = ({ id, label }) => {
   const { formatDay, formatYen, joinParts } = useFormat();
   const { confirmAction } = useFeedback();
   const runWithConfirmation = usePaidLinesConfirmation();
+  const runWithRefundChoice = useRefundChoice();
   const { refetch: refetchExpense } = useExpense(id);
   const newId = useNewId();
   const createMutation = useCreateExpense();
@@ -62,17 +63,21 @@ export const useExpenseActions = ({ id, label }) => {
     }
   };
 
+  const sendDeletion = (confirmation) => deleteMutation.mutateAsync({ id, ...confirmation });
+
   const deleteExpense = async () => {
+    // The dialog must state the current count and sum, not the cached ones.
+    const { data: latest } = await refetchExpense({ throwOnError: true });
+    const { paidCount, collected: paidAmount } = latest;
+    if (paidCount > 0) return runWithRefundChoice({ paidCount, paidAmount }, sendDeletion);
+
     const isConfirmed = await confirmAction({
       title: t('fees.delete.title', { label }),
       message: t('fees.delete.message'),
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (!isConfirmed) return SUBMIT_CANCELLED;
-    return runWithConfirmation((confirmation) =>
-      deleteMutation.mutateAsync({ id, ...confirmation }),
-    );
+    return isConfirmed ? runWithConfirmation(sendDeletion) : SUBMIT_CANCELLED;
   };
 
   return { saveChanges, recreateExpense, deleteExpense };

@@ -4,43 +4,42 @@ import { SUBMIT_CANCELLED } from '../../components/form/useAppForm';
 import { useFormat } from '../../i18n/useFormat';
 
 /**
- * Returns `runWithConfirmation(sendRequest)`, which calls `sendRequest({confirm, refunded})` with
- * both false. If that would delete paid lines, it asks whether the money was refunded, asks for
- * confirmation, and repeats the request. It resolves to the request's result, or to
- * `SUBMIT_CANCELLED` if the user declines.
+ * Returns `runWithRefundChoice({paidCount, paidAmount}, sendRequest)`, which asks whether the money
+ * was refunded and then calls `sendRequest({confirm: true, refunded})`. It resolves to the
+ * request's result, or to `SUBMIT_CANCELLED` if the user cancels.
  */
-export const usePaidLinesConfirmation = () => {
+export const useRefundChoice = () => {
   const { t } = useTranslation();
   const { formatYen } = useFormat();
-  const { confirmAction } = useFeedback();
+  const { chooseAction } = useFeedback();
 
-  const askConfirmation = async ({ paidCount, paidAmount }) => {
-    const amount = formatYen(paidAmount);
-    // Asked first, so that the last dialog states the outcome and can still cancel it.
-    const refunded = await confirmAction({
-      title: t('fees.paidLines.refundTitle'),
-      message: t('fees.paidLines.refundMessage', { count: paidCount, amount }),
-      confirmLabel: t('fees.paidLines.refunded'),
-      cancelLabel: t('fees.paidLines.retained'),
-    });
-    const confirm = await confirmAction({
+  return async ({ paidCount, paidAmount }, sendRequest) => {
+    const choice = await chooseAction({
       title: t('fees.paidLines.title'),
-      message: refunded
-        ? t('fees.paidLines.refundedOutcome', { amount })
-        : t('fees.paidLines.retainedOutcome', { amount }),
-      confirmLabel: t('fees.paidLines.confirm'),
-      destructive: true,
+      message: t('fees.paidLines.message', { count: paidCount, amount: formatYen(paidAmount) }),
+      actions: [
+        { value: 'retained', label: t('fees.paidLines.retained'), destructive: true },
+        { value: 'refunded', label: t('fees.paidLines.refunded'), destructive: true },
+      ],
     });
-    return { confirm, refunded };
+    if (choice === null) return SUBMIT_CANCELLED;
+    return sendRequest({ confirm: true, refunded: choice === 'refunded' });
   };
+};
+
+/**
+ * Returns `runWithConfirmation(sendRequest)`, which calls `sendRequest({confirm, refunded})` with
+ * both false. If that would delete paid lines, it repeats the request through `useRefundChoice`.
+ */
+export const usePaidLinesConfirmation = () => {
+  const runWithRefundChoice = useRefundChoice();
 
   return async (sendRequest) => {
     try {
       return await sendRequest({ confirm: false, refunded: false });
     } catch (error) {
       if (error.code !== 'confirmationNeeded') throw error;
-      const confirmation = await askConfirmation(error.details);
-      return confirmation.confirm ? sendRequest(confirmation) : SUBMIT_CANCELLED;
+      return runWithRefundChoice(error.details, sendRequest);
     }
   };
 };

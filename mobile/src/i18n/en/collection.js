@@ -23,10 +23,10 @@ export default {
   split: {
     title: 'Split a total',
     total: 'Total',
-    hint: 'The lines add up to exactly this. Paid amounts and amounts set by hand stay, and the others share the rest.',
+    hint: 'The shares add up to exactly this. Paid amounts and amounts set by hand stay, and the others share the rest.',
     submit: 'Split among {{total}}',
   },
-  history: { title: 'History', created: 'Added to the expense', repriced: 'Amount changed' },
+  history: { title: 'History', created: 'Asked to pay', repriced: 'Amount changed' },
   settle: {
     all: 'Settle all · {{amount}}',
     selected: 'Settle ticked · {{amount}}',
@@ -46,7 +46,11 @@ export default {
     memberships: { removed: 'Left the team', visitor: 'Visitor' },
     empty: 'Everyone has paid.',
   },
-  member: { ownTitle: 'What to pay', empty: 'Nothing is left to pay.' },
+  member: {
+    ownTitle: 'What to pay',
+    ownSummary: 'Your total and how to pay it',
+    empty: 'Nothing is left to pay.',
+  },
   howToPay: {
     title: 'How to pay',
     label: 'Note for every member',

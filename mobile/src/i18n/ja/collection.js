@@ -44,7 +44,11 @@ export default {
     memberships: { removed: '退会済', visitor: 'ビジター' },
     empty: '未払いの人はいません。',
   },
-  member: { ownTitle: 'お支払いのご案内', empty: '未払いはありません。' },
+  member: {
+    ownTitle: 'お支払いのご案内',
+    ownSummary: '未払いの合計と支払い方法',
+    empty: '未払いはありません。',
+  },
   howToPay: {
     title: '支払い方法の案内',
     label: 'メンバー全員に表示する案内',

@@ -42,7 +42,6 @@ export default {
     markFailed: '{{name}}さんの変更を保存できませんでした。{{reason}}',
     none: 'あなたはこの集金の対象ではありません。',
     note: 'メモ',
-    detailsFor: '{{name}}さんの詳細',
     noteHint: '{{name}}さん本人と、管理者・会計が読めます。',
     notIncluded: '途中入会・未登録',
     visitorNotIncluded: 'ビジター・未登録',
@@ -76,13 +75,10 @@ export default {
   },
   paidLines: {
     title: '支払済の人がいる集金を削除しますか？',
-    refundTitle: '集めたお金は返金しましたか？',
-    refundMessage_other: 'すでに{{count}}人が支払済です（合計{{amount}}）。',
-    refunded: '返金した',
-    retained: '返金していない',
-    refundedOutcome: '返金した{{amount}}は、帳簿の収入から除かれます。',
-    retainedOutcome: '集めた{{amount}}は、帳簿に収入として残ります。',
-    confirm: '削除する',
+    message_other:
+      'すでに{{count}}人が支払済です（合計{{amount}}）。このお金は帳簿に残しますか？返金した場合は、帳簿の収入からも除きます。',
+    retained: '帳簿に残して削除',
+    refunded: '返金済として削除',
   },
   errors: {
     confirmationNeeded: '支払済の人がいます。記録を削除してよいか確認してください。',

@@ -37,7 +37,6 @@ const ExpensePreview = ({ event, onOpen }) => {
       {expense.payments.slice(0, PREVIEW_LINE_COUNT).map((payment) => (
         <PaymentRow
           key={payment.userId}
-          compact
           payment={payment}
           expenseAmount={expense.amount}
           onMark={canManage ? markPayment : undefined}

@@ -5,66 +5,75 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
-import Divider from '../../../components/Divider';
 import Row from '../../../components/Row';
 import SectionLabel from '../../../components/SectionLabel';
 import SettingsRow from '../../../components/SettingsRow';
-import StatRow from '../../../components/StatRow';
 import { useFormat } from '../../../i18n/useFormat';
+import Amount from './Amount';
 import CollectionActions from './CollectionActions';
 import ExpenseProgress from './ExpenseProgress';
 import FeeBadge from './FeeBadge';
+
+const Total = ({ label, amount, color }) => (
+  <Row gap="xs" accessible>
+    <AppText variant="caption" color="secondary">
+      {label}
+    </AppText>
+    <Amount value={amount} color={color} />
+  </Row>
+);
 
 /** Everything above the payment lines on Expense detail. */
 const ExpenseOverview = ({ expense, onSelectAction }) => {
   const { t } = useTranslation();
   const { formatDay, formatYen, joinParts } = useFormat();
   const navigation = useNavigation();
-  const { eventId, collected, outstanding } = expense;
+  const { teamId, eventId, collected, outstanding } = expense;
   const canManage = handlesFees(expense.role);
-  const stats = [
-    { label: t('fees.summary.team.collected'), value: formatYen(collected), color: 'good' },
-    { label: t('fees.summary.team.outstanding'), value: formatYen(outstanding) },
-  ];
 
   return (
-    <Column gap="md">
-      <Column>
-        <Card stripeColor={expense.teamColor}>
-          <Column accessible>
-            <Row spread>
-              <AppText variant="figure" color="accentText">
-                {formatYen(expense.amount)}
-              </AppText>
-              {!canManage && <FeeBadge kind={getExpenseBadge(expense)} />}
-            </Row>
-            <AppText variant="detail" color="secondary">
-              {joinParts(
-                t(`fees.kinds.${expense.kind}`),
-                t('fees.dueOn', { day: formatDay(expense.dueDate, 'weekdayMonthDay') }),
-              )}
+    <Column gap="sm">
+      <Card stripeColor={expense.teamColor}>
+        <Column accessible>
+          <Row spread>
+            <AppText variant="figure" color="accentText">
+              {formatYen(expense.amount)}
             </AppText>
-          </Column>
-          {canManage && (
-            <>
-              <ExpenseProgress expense={expense} />
-              <Divider />
-              <StatRow stats={stats} />
-            </>
-          )}
-        </Card>
-        {eventId && (
-          <SettingsRow
-            icon="calendar"
-            title={expense.eventTitle}
-            subtitle={joinParts(
-              formatDay(expense.eventDate, 'weekdayMonthDay'),
-              t('fees.openEvent'),
+            {!canManage && <FeeBadge kind={getExpenseBadge(expense)} />}
+          </Row>
+          <AppText variant="detail" color="secondary">
+            {joinParts(
+              t(`fees.kinds.${expense.kind}`),
+              t('fees.dueOn', { day: formatDay(expense.dueDate, 'weekdayMonthDay') }),
             )}
-            onPress={() => navigation.navigate('EventDetail', { eventId }, { pop: true })}
-          />
+          </AppText>
+        </Column>
+        {canManage && (
+          <>
+            <ExpenseProgress expense={expense} />
+            <Row spread wrap>
+              <Total label={t('fees.summary.team.collected')} amount={collected} color="good" />
+              <Total label={t('fees.summary.team.outstanding')} amount={outstanding} />
+            </Row>
+          </>
         )}
-      </Column>
+      </Card>
+      {eventId && (
+        <SettingsRow
+          icon="calendar"
+          title={expense.eventTitle}
+          subtitle={joinParts(formatDay(expense.eventDate, 'weekdayMonthDay'), t('fees.openEvent'))}
+          onPress={() => navigation.navigate('EventDetail', { eventId }, { pop: true })}
+        />
+      )}
+      {!canManage && expense.unpaid && (
+        <SettingsRow
+          icon="cash-multiple"
+          title={t('collection.member.ownTitle')}
+          subtitle={t('collection.member.ownSummary')}
+          onPress={() => navigation.navigate('OwnBalance', { teamId }, { pop: true })}
+        />
+      )}
       {canManage ? (
         <CollectionActions expense={expense} onSelect={onSelectAction} />
       ) : (

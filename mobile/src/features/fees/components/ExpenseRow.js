@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { handlesFees } from '@takkyu/core/teams/roles.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import ListRow from '../../../components/ListRow';
 import { useFormat } from '../../../i18n/useFormat';
+import Amount from './Amount';
 import ExpenseProgress from './ExpenseProgress';
 
 const ExpenseRow = ({ expense, showsTeam }) => {
   const { t } = useTranslation();
-  const { formatDay, formatYen, joinParts } = useFormat();
+  const { formatDay, joinParts } = useFormat();
   const navigation = useNavigation();
   const { eventTitle, eventDate, dueDate } = expense;
   // A member's own line keeps the amount that they paid when the expense is repriced.
@@ -30,9 +30,10 @@ const ExpenseRow = ({ expense, showsTeam }) => {
           dueDate !== eventDate && t('fees.dueOn', { day: formatDay(dueDate) }),
         )}
         trailing={
-          <AppText variant="smallFigure" color="accentText" compact>
-            {formatYen(handlesFees(expense.role) ? expense.amount : ownAmount)}
-          </AppText>
+          <Amount
+            value={handlesFees(expense.role) ? expense.amount : ownAmount}
+            color="accentText"
+          />
         }
       />
       <ExpenseProgress expense={expense} />

@@ -1,14 +1,13 @@
 import { EXPENSE_KINDS } from '@takkyu/core/fees/schemas.js';
 import { useTranslation } from 'react-i18next';
-import SegmentedInput from './SegmentedInput';
+import SelectInput from '../../../components/form/SelectInput';
 
 const KindInput = (inputProps) => {
   const { t } = useTranslation();
   return (
-    <SegmentedInput
+    <SelectInput
       label={t('fees.kind')}
-      options={EXPENSE_KINDS}
-      getLabel={(kind) => t(`fees.kinds.${kind}`)}
+      options={EXPENSE_KINDS.map((kind) => ({ value: kind, label: t(`fees.kinds.${kind}`) }))}
       {...inputProps}
     />
   );

@@ -2,6 +2,7 @@ import { handlesFees } from '@takkyu/core/teams/roles.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
+import Divider from '../../../components/Divider';
 import QueryList from '../../../components/QueryList';
 import { usePaymentMarks } from '../usePaymentMarks';
 import AddPaymentRow from './AddPaymentRow';
@@ -45,6 +46,7 @@ const PaymentList = ({ expenseQuery }) => {
         items={[...expense.payments, ...expense.membersWithoutLine]}
         keyExtractor={({ userId }) => userId}
         renderItem={renderRow}
+        ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           <ExpenseOverview expense={expense} onSelectAction={setSelectedAction} />
         }

@@ -1,23 +1,24 @@
 import { toLocalDay } from '@takkyu/core/common/dates.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
+import Avatar from '../../../components/Avatar';
 import Column from '../../../components/Column';
-import IconButton from '../../../components/IconButton';
-import PersonRow from '../../../components/PersonRow';
+import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import Toggle from '../../../components/Toggle';
+import Touchable from '../../../components/Touchable';
 import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme/tokens';
 
-/** One member's line. It is read-only without `onMark`. `compact` omits the marker and the note. */
-const PaymentRow = ({ payment, expenseAmount, compact, onMark, onOpen }) => {
+/** One member's line. It has no switch without `onMark`, and is not a button without `onOpen`. */
+const PaymentRow = ({ payment, expenseAmount, onMark, onOpen }) => {
   const { t } = useTranslation();
   const { formatDay, formatName, formatYen, joinParts } = useFormat();
   const { status, amount, paidAt, method, markedBy, markedByName, note, isSaving } = payment;
   const name = formatName(payment.displayName);
+  const Container = onOpen ? Touchable : View;
 
   const formatStatus = () => {
     if (isSaving) return t('fees.payment.saving');
@@ -29,20 +30,31 @@ const PaymentRow = ({ payment, expenseAmount, compact, onMark, onOpen }) => {
     method && method !== 'cash' && t(`collection.methods.${method}`),
     status !== 'waived' && amount !== expenseAmount && formatYen(amount),
   );
-  const markerText = markedBy && t('fees.payment.markedBy', { name: formatName(markedByName) });
-  const subtitle = markerText && !compact ? `${statusText}\n${markerText}` : statusText;
 
-  const controls = (
+  return (
     <Row gap="xs">
-      {onOpen && (
-        <IconButton
-          icon={onMark ? 'dots-horizontal' : 'history'}
-          color="secondary"
-          background="transparent"
-          label={onMark ? t('fees.payment.detailsFor', { name }) : t('collection.history.title')}
-          onPress={() => onOpen(payment)}
-        />
-      )}
+      <Container accessible onPress={onOpen && (() => onOpen(payment))} style={styles.person}>
+        <Avatar name={name} photoUrl={payment.photoUrl} size={32} />
+        <Column fill>
+          <Row gap="xs">
+            <AppText variant="strong" color={status === 'waived' ? 'secondary' : 'text'}>
+              {name}
+            </AppText>
+            {onOpen && <Icon name="chevron-right" size={18} color="secondary" />}
+          </Row>
+          <View style={styles.status}>
+            <AppText variant="caption" color={status === 'paid' ? 'good' : 'secondary'}>
+              {statusText}
+            </AppText>
+            {markedBy && (
+              <AppText variant="caption" color="secondary">
+                {t('fees.payment.markedBy', { name: formatName(markedByName) })}
+              </AppText>
+            )}
+          </View>
+          {note ? <AppText variant="caption">{note}</AppText> : null}
+        </Column>
+      </Container>
       {onMark && status !== 'waived' && (
         <Toggle
           label={t('fees.payment.toggle', { name })}
@@ -54,29 +66,19 @@ const PaymentRow = ({ payment, expenseAmount, compact, onMark, onOpen }) => {
       )}
     </Row>
   );
-
-  return (
-    <Column>
-      <PersonRow
-        person={payment}
-        titleColor={status === 'waived' ? 'secondary' : 'text'}
-        subtitle={subtitle}
-        trailing={controls}
-        style={!compact && styles.row}
-      />
-      {note && !compact ? (
-        <Card style={styles.note}>
-          <AppText variant="detail">{note}</AppText>
-        </Card>
-      ) : null}
-    </Column>
-  );
 };
 
 const styles = StyleSheet.create({
-  // Reserves the marker's line, so that a saved mark does not move the toggles below it.
-  row: { minHeight: 70 },
-  note: { marginLeft: 52, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  person: {
+    flex: 1,
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  // The marker shares the status line, so that a saved mark does not move the switches below it.
+  status: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });
 
 export default memo(PaymentRow);
