@@ -1,12 +1,30 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../theme/theme';
 import { radii, spacing } from '../theme/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Row from './Row';
+
+const SLIDE_TIMING = { duration: 250, easing: Easing.out(Easing.cubic) };
+
+// Modal's own "slide" animation would move the backdrop too.
+const useSlideInStyle = () => {
+  const translateY = useSharedValue(useWindowDimensions().height);
+  useEffect(() => {
+    translateY.set(withTiming(0, SLIDE_TIMING));
+  }, [translateY]);
+  return useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
+};
 
 /**
  * A bottom sheet, open while mounted. Put a ScrollBody or a list inside. It is a native modal that
@@ -16,6 +34,7 @@ const Sheet = ({ title, onClose, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const slideInStyle = useSlideInStyle();
   return (
     <Modal
       transparent
@@ -27,11 +46,12 @@ const Sheet = ({ title, onClose, children }) => {
     >
       <Pressable accessible={false} focusable={false} onPress={onClose} style={styles.backdrop} />
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <View
+        <Animated.View
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             { marginTop: insets.top + spacing.xxxl, paddingBottom: insets.bottom },
+            slideInStyle,
           ]}
         >
           <View style={styles.handle} />
@@ -42,7 +62,7 @@ const Sheet = ({ title, onClose, children }) => {
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
           {children}
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
   );
