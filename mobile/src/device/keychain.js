@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -8,6 +9,17 @@ import {
 const SERVICE = 'jp.takkyubiyori.app.session';
 const USERNAME = 'token';
 const INSTALL_MARKER_KEY = 'keychain:initialized';
+
+const waitUntilAppIsActive = async () => {
+  if (AppState.currentState === 'active') return;
+  await new Promise((resolve) => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') return;
+      subscription.remove();
+      resolve();
+    });
+  });
+};
 
 /**
  * Stores the session token. iOS keeps keychain entries after an uninstall but erases `storage`,
@@ -28,8 +40,16 @@ export const createKeychain = (storage) => {
     return credentials ? credentials.password : null;
   };
 
-  // Android can invalidate the Keystore key that encrypts the entry; signing in replaces it.
-  const getToken = () => readToken().catch(() => null);
+  const getToken = async () => {
+    try {
+      return await readToken();
+    } catch {
+      // A read can fail while the phone is locked. An active app implies an unlocked phone.
+      await waitUntilAppIsActive();
+      // Android can invalidate the Keystore key that encrypts the entry; signing in replaces it.
+      return readToken().catch(() => null);
+    }
+  };
 
   const setToken = async (token) => {
     const result = await setGenericPassword(USERNAME, token, {

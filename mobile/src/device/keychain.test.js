@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import {
   getGenericPassword,
   resetGenericPassword,
@@ -23,6 +24,7 @@ const createStorage = () => {
 let entries;
 
 beforeEach(() => {
+  AppState.currentState = 'active';
   entries = new Map();
   getGenericPassword.mockImplementation(async ({ service }) => entries.get(service) ?? false);
   resetGenericPassword.mockImplementation(async ({ service }) => {
@@ -70,6 +72,29 @@ test('returns null when the entry cannot be decrypted', async () => {
   getGenericPassword.mockRejectedValue(new Error('Decryption failed'));
 
   expect(await keychain.getToken()).toBeNull();
+});
+
+test('returns the token after one transient read error', async () => {
+  const keychain = createKeychain(createStorage());
+  await keychain.setToken('token-1');
+  getGenericPassword.mockRejectedValueOnce(new Error('Keystore operation failed'));
+
+  expect(await keychain.getToken()).toBe('token-1');
+});
+
+test('a launch on a locked phone returns the token once the app is active', async () => {
+  const keychain = createKeychain(createStorage());
+  await keychain.setToken('token-1');
+  AppState.currentState = 'background';
+  getGenericPassword.mockRejectedValue(new Error('User interaction is not allowed.'));
+  const tokenPromise = keychain.getToken();
+  await jest.runAllTimersAsync();
+
+  getGenericPassword.mockResolvedValue({ password: 'token-1' });
+  const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+  handleAppStateChange('active');
+
+  expect(await tokenPromise).toBe('token-1');
 });
 
 test('restricts the token to this device', async () => {
