@@ -1,6 +1,5 @@
 import { eraseQueries, subscribeToQueryData } from '../../services/queryCache';
 import { combineCleanups } from '../../utils/combineCleanups';
-import { subscribeToTeamAccess } from '../teams/teamAccess';
 import {
   CONVERSATIONS_QUERY_KEY,
   getConversationsQuery,
@@ -46,12 +45,18 @@ export const startMessagesCache = ({ api, prefetcher, queryClient }) => {
     );
   };
 
+  // A thread without messages holds only a copy of a profile, which no prefetch would update.
+  const removeEmptyThreads = (list) =>
+    queryClient.removeQueries({
+      queryKey: ['thread'],
+      type: 'inactive',
+      predicate: ({ queryKey: [, playerId], state }) =>
+        state.data?.messages.length === 0 && !findConversation(listPageItems(list), playerId),
+    });
+
   return combineCleanups([
     prefetcher.addSources(() => [getConversationsQuery(api)], listThreadQueries),
     subscribeToQueryData(queryClient, CONVERSATIONS_QUERY_KEY, eraseRevisedThreads),
-    // A profile may have been visible only through the lost team.
-    subscribeToTeamAccess(queryClient, ({ hasLostTeam }) =>
-      eraseQueries(queryClient, 'player', () => hasLostTeam),
-    ),
+    subscribeToQueryData(queryClient, CONVERSATIONS_QUERY_KEY, removeEmptyThreads),
   ]);
 };

@@ -15,7 +15,8 @@ import {
   listPageItems,
 } from './queries';
 
-const SEARCH_CACHE_TIME_MS = 60_000;
+// Profiles are cached briefly and never persisted, since their owners may hide or delete them.
+const PROFILE_CACHE_TIME_MS = 60_000;
 
 const getPlayerQueryKey = (playerId) => ['player', playerId];
 
@@ -43,8 +44,12 @@ export const usePlayer = (playerId) => {
   const { data, error, refetch } = useQuery({
     queryKey: getPlayerQueryKey(playerId),
     queryFn: () => playersApi.getPlayer(api, playerId),
+    gcTime: PROFILE_CACHE_TIME_MS,
     meta: {
-      isAffectedBy: ({ area, id }) => ['blocks', 'profile'].includes(area) && id === playerId,
+      persist: false,
+      // A profile may have been visible only through a shared team.
+      isAffectedBy: ({ area, id }) =>
+        area === 'teams' || (['blocks', 'profile'].includes(area) && id === playerId),
     },
   });
   return { data: usePlayerFallback(playerId, data), error, refetch };
@@ -57,7 +62,7 @@ export const usePlayerSearch = (filters) => {
     queryKey: ['players', filters],
     queryFn: ({ pageParam }) => playersApi.searchPlayers(api, filters, pageParam),
     placeholderData: keepPreviousData,
-    gcTime: SEARCH_CACHE_TIME_MS,
+    gcTime: PROFILE_CACHE_TIME_MS,
     meta: { persist: false, isAffectedBy: matchAreas('blocks') },
   });
 };
