@@ -8,12 +8,13 @@ export default {
   appearances: { dark: 'Dark', light: 'Light', system: 'Same as phone' },
   phoneLanguage: 'Phone’s language',
   privacy: 'Account and privacy',
+  privacyHint: 'Password, blocked players, your data',
   signedInAs: 'Signed in as',
   about: 'About this app',
   yourData: 'Your data',
   export: {
     title: 'Export my data',
-    hint: 'Save or share it as one JSON file',
+    hint: 'Save or share it as one file',
     busy: 'Preparing the file…',
   },
   delete: {

@@ -12,6 +12,8 @@ export default {
     title: 'Join with code',
     hint: 'Eight characters from an admin',
     prompt: 'Type the code from your team’s admin, or paste the whole invite.',
+    linkPrompt: 'Your invite’s code is filled in. Once you join, the team can see your profile.',
+    invalidHint: 'Check the code, or ask your team’s admin for a new one.',
     submit: 'Join',
     done: 'You joined {{name}}.',
   },

@@ -8,12 +8,13 @@ export default {
   appearances: { dark: 'ダーク', light: 'ライト', system: '端末に合わせる' },
   phoneLanguage: '端末の言語',
   privacy: 'アカウントとプライバシー',
+  privacyHint: 'パスワード・ブロック・退会',
   signedInAs: 'ログイン中のアドレス',
   about: 'このアプリについて',
   yourData: '自分のデータ',
   export: {
     title: 'データを書き出す',
-    hint: 'JSONファイルで保存・共有できます',
+    hint: 'ファイルで保存・共有できます',
     busy: 'ファイルを準備しています…',
   },
   delete: {

@@ -80,7 +80,7 @@ const MeScreen = ({ navigation }) => {
           <SettingsRow
             icon="shield-account-outline"
             title={t('account.privacy')}
-            subtitle={meQuery.data.email}
+            subtitle={t('account.privacyHint')}
             onPress={() => navigation.navigate('Account')}
           />
           <SettingsRow

@@ -41,7 +41,7 @@ const NewMessageScreen = ({ navigation }) => {
       />
       {team && (
         <>
-          <Row spread>
+          <Row spread wrap>
             <SectionLabel>{t('messages.picker.teammates')}</SectionLabel>
             {teams.length > 1 && (
               <SelectChip

@@ -41,7 +41,7 @@ const PlayerSearchScreen = ({ navigation }) => {
         error={fieldError && formatFieldError(fieldError)}
         onChange={setSearchText}
       />
-      <Row>
+      <Row wrap>
         <SelectChip
           label={t('profile.region')}
           options={[

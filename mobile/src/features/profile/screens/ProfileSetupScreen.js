@@ -12,7 +12,7 @@ const ProfileSetupScreen = () => {
   return (
     <ProfileForm
       header={
-        <Header root title={t('profile.setup.title')}>
+        <Header root largeTitle={false} title={t('profile.setup.title')}>
           <Button small variant="text" label={t('auth.signOut.label')} onPress={signOut} />
         </Header>
       }

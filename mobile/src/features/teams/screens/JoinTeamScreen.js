@@ -16,9 +16,10 @@ const JoinTeamScreen = ({ navigation, route }) => {
   const { showToast } = useFeedback();
   const dispatch = useDispatch();
   const joinTeam = useJoinTeam();
+  const linkedCode = route.params?.code;
   const form = useAppForm({
     schema: joinSchema,
-    defaultValues: { code: route.params?.code ?? '' },
+    defaultValues: { code: linkedCode ?? '' },
     onSubmit: joinTeam.mutateAsync,
     onSuccess: ({ name }) => {
       showToast(t('teams.join.done', { name }));
@@ -33,7 +34,9 @@ const JoinTeamScreen = ({ navigation, route }) => {
       header={<Header title={t('teams.join.title')} />}
       submitLabel={t('teams.join.submit')}
     >
-      <AppText color="secondary">{t('teams.join.prompt')}</AppText>
+      <AppText color="secondary">
+        {t(linkedCode ? 'teams.join.linkPrompt' : 'teams.join.prompt')}
+      </AppText>
       <Field
         form={form}
         name="code"
@@ -43,6 +46,7 @@ const JoinTeamScreen = ({ navigation, route }) => {
         autoCorrect={false}
         onSubmitEditing={form.submitForm}
       />
+      {joinTeam.error?.code === 'inviteInvalid' && <AppText>{t('teams.join.invalidHint')}</AppText>}
     </FormScreen>
   );
 };
