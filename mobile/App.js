@@ -15,7 +15,7 @@ import { getCacheStorage } from './src/services/openAccount';
 import { createQueryClient } from './src/services/queryClient';
 import { createStore } from './src/store/createStore';
 
-/** `services` is `{api, chat, device, network, storage, tokenStore}`, built by the entry point. */
+/** The entry point builds `services` with `createServices`. */
 const App = ({ services }) => {
   const [{ store, persistor }] = useState(() => createStore(services.storage));
   const [queryClient] = useState(() => createQueryClient(services.network));

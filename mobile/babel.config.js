@@ -5,7 +5,11 @@ module.exports = {
   plugins: [
     [
       'module:react-native-dotenv',
-      { path: path.join(__dirname, '.env'), allowlist: ['SERVER_URL'], quiet: true },
+      {
+        path: path.join(__dirname, '.env'),
+        allowlist: ['SERVER_URL', 'OPERATOR_NAME', 'OPERATOR_CONTACT'],
+        quiet: true,
+      },
     ],
     'react-native-worklets/plugin',
   ],

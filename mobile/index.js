@@ -1,5 +1,5 @@
 import 'react-native-get-random-values';
-import { SERVER_URL } from '@env';
+import { OPERATOR_CONTACT, OPERATOR_NAME, SERVER_URL } from '@env';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { AppRegistry } from 'react-native';
 import App from './App';
@@ -12,7 +12,8 @@ startCrashReporting();
 
 const storage = createAsyncStorage('takkyu-biyori');
 const device = createPhoneDevice({ storage });
-const services = createServices({ serverUrl: SERVER_URL, storage, device });
+const operator = { name: OPERATOR_NAME, contact: OPERATOR_CONTACT };
+const services = createServices({ serverUrl: SERVER_URL, operator, storage, device });
 
 const PhoneApp = () => <App services={services} />;
 

@@ -33,14 +33,14 @@ const storeSession = (storage, userId) =>
   storage.setItem('persist:settings', JSON.stringify({ session: JSON.stringify({ userId }) }));
 
 /** Renders the whole app against `server` from `createFakeServer`, signed in as `user` if given. */
-export const launchApp = async (server, user, deviceOptions) => {
+export const launchApp = async (server, user, { operator = {}, ...deviceOptions } = {}) => {
   const storage = createFakeStorage();
   const network = createFakeNetwork();
   const device = createFakeDevice({ token: user?.token, ...deviceOptions });
   const tokenStore = createTokenStore(device.keychain);
   const api = createApiClient({ serverUrl: '', tokenStore, network, adapter: server.adapter });
   const chat = createFakeChat({ fakeApi: server, network, getUserId: () => user?.id });
-  const services = { api, chat, device, network, storage, tokenStore };
+  const services = { api, chat, device, network, operator, storage, tokenStore };
 
   const renderApp = async () => {
     render(<App services={services} />);

@@ -3,8 +3,11 @@ import { createChatConnection } from './chatConnection';
 import { createNetworkMonitor } from './networkMonitor';
 import { createTokenStore } from './tokenStore';
 
-/** Builds the `services` prop of App for the server at `serverUrl`. */
-export const createServices = ({ serverUrl, storage, device }) => {
+/**
+ * Builds the `services` prop of App for the server at `serverUrl`.
+ * `operator` is `{name?, contact?}`, for the legal pages.
+ */
+export const createServices = ({ serverUrl, operator = {}, storage, device }) => {
   if (!serverUrl) throw new Error('SERVER_URL is not set. Copy mobile/.env.example to .env.');
   const baseUrl = serverUrl.replace(/\/$/, '');
   const tokenStore = createTokenStore(device.keychain);
@@ -14,6 +17,7 @@ export const createServices = ({ serverUrl, storage, device }) => {
     chat: createChatConnection({ serverUrl: baseUrl, tokenStore }),
     device,
     network,
+    operator,
     storage,
     tokenStore,
   };

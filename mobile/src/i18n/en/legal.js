@@ -1,4 +1,6 @@
 export default {
+  operator: 'Operator',
+  contact: 'Contact',
   terms: {
     title: 'Terms of use',
     service: {

@@ -1,4 +1,6 @@
 export default {
+  operator: '運営者',
+  contact: 'お問い合わせ先',
   terms: {
     title: '利用規約',
     service: {
