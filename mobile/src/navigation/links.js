@@ -1,8 +1,8 @@
 import { getStateFromPath, StackActions, useNavigation } from '@react-navigation/native';
 import { LINK_PREFIX } from '@takkyu/core/common/links.js';
-import { createContext, useContext, useEffect, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { features } from '../features';
-import { useDevice } from '../services/context';
+import { PendingLinkContext, useDevice } from '../services/context';
 
 const LINK_CONFIG = { screens: Object.assign({}, ...features.map((feature) => feature.links)) };
 // Other apps can open any URL. Paths hold only codes and ids, so the rest is ignored.
@@ -12,8 +12,6 @@ const parseLink = (url) => {
   const path = LINK_PATTERN.exec(url)?.[1];
   return path && getStateFromPath(path, LINK_CONFIG)?.routes[0];
 };
-
-const PendingLinkContext = createContext(null);
 
 /** Holds the route of the last opened link until sign-in and profile setup are complete. */
 export const PendingLinkProvider = ({ children }) => {

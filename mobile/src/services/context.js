@@ -2,6 +2,7 @@ import { createContext, useContext, useMemo, useSyncExternalStore } from 'react'
 
 export const ServicesContext = createContext(null);
 export const AccountContext = createContext(null);
+export const PendingLinkContext = createContext(null);
 
 export const useServices = () => useContext(ServicesContext);
 
@@ -12,6 +13,12 @@ export const useDevice = () => useServices().device;
 export const useIsOnline = () => {
   const { network } = useServices();
   return useSyncExternalStore(network.subscribe, network.isOnline);
+};
+
+/** The route of an opened link that is waiting for sign-in, or null. */
+export const usePendingRoute = () => {
+  const [pendingRoute] = useContext(PendingLinkContext);
+  return pendingRoute;
 };
 
 /** The signed-in account from `openAccount`. */

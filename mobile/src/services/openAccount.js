@@ -14,9 +14,12 @@ export const getCacheStorage = (storage, userId) =>
  * Each feature may have `createSenders(context)`, which returns outbox senders by kind, and
  * `startService(context)`, which returns a stop function. `context` is the services plus
  * `userId`, `queryClient`, `store` and, for `startService`, `outbox` and `prefetcher`.
+ *
+ * A feature's `unsavedWork` is `{labelKey, selectCount(state)}`, for user input that exists only
+ * in the Redux store. The sign-out confirmation lists it.
  */
 export const openAccount = async (context, features) => {
-  const { userId, storage, queryClient } = context;
+  const { userId, storage, queryClient, store } = context;
   const cacheStorage = getCacheStorage(storage, userId);
   const outboxStorage = scopeStorage(storage, `account/${userId}/outbox/`);
   const senders = Object.assign({}, ...features.map((feature) => feature.createSenders?.(context)));
@@ -52,6 +55,11 @@ export const openAccount = async (context, features) => {
     userId,
     outbox,
     close,
+    /** Returns `{labelKey, count}` for each kind of `unsavedWork` that features declare. */
+    listUnsavedWork: () =>
+      features
+        .flatMap((feature) => feature.unsavedWork ?? [])
+        .map(({ labelKey, selectCount }) => ({ labelKey, count: selectCount(store.getState()) })),
     /** Closes the account and deletes its data from the device. */
     eraseData: async ({ keepOutbox }) => {
       await close();

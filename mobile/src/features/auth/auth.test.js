@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, pressRole, submitSignIn } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
 
@@ -13,6 +13,32 @@ beforeEach(async () => {
 test('the app starts in Japanese on a Japanese phone', async () => {
   await launchApp(server, null, { locale: 'ja-JP' });
   expect(screen.getByLabelText('メールアドレス')).toBeOnTheScreen();
+});
+
+test('the prompt for new users switches the form to sign-up', async () => {
+  await launchApp(server);
+  await pressButton(/New here/);
+  expect(screen.getByRole('button', { name: 'Create account' })).toBeOnTheScreen();
+});
+
+test('an invite link opened while signed out is explained', async () => {
+  const { device } = await launchApp(server);
+  await act(async () => device.links.emitUrl('takkyubiyori://join/ABCD2345'));
+  expect(screen.getByText('You are invited to a team')).toBeOnTheScreen();
+});
+
+test.each(['Terms of use', 'Privacy'])('%s shows the configured operator', async (title) => {
+  await launchApp(server, null, { operator: { name: 'Urawa TTC', contact: 'help@example.com' } });
+  await pressButton(title);
+  expect(await screen.findByText('Urawa TTC')).toBeOnTheScreen();
+  expect(screen.getByText('help@example.com')).toBeOnTheScreen();
+});
+
+test('a legal page omits an operator that is not configured', async () => {
+  await launchApp(server, null, { operator: { name: '', contact: undefined } });
+  await pressButton('Privacy');
+  await screen.findByText('What is stored');
+  expect(screen.queryByText(/^(Operator|Contact)$/)).toBeNull();
 });
 
 test.each([

@@ -35,15 +35,23 @@ export const useClearSession = () => {
 export const useSignOut = () => {
   const { t } = useTranslation();
   const { api } = useServices();
-  const { outbox } = useAccount();
+  const { outbox, listUnsavedWork } = useAccount();
   const { confirmAction, showError } = useFeedback();
   const clearSession = useClearSession();
 
+  const formatWarning = () => {
+    const unsentItems = { labelKey: 'auth.signOut.unsent', count: outbox.countUserItems() };
+    const lines = [unsentItems, ...listUnsavedWork()]
+      .filter(({ count }) => count > 0)
+      .map(({ labelKey, count }) => `• ${t(labelKey, { count })}`);
+    if (lines.length === 0) return t('auth.signOut.message');
+    return [t('auth.signOut.unsavedWork'), ...lines].join('\n');
+  };
+
   return async () => {
-    const count = outbox.countUserItems();
     const isConfirmed = await confirmAction({
       title: t('auth.signOut.title'),
-      message: count > 0 ? t('auth.signOut.unsent', { count }) : t('auth.signOut.message'),
+      message: formatWarning(),
       confirmLabel: t('auth.signOut.label'),
       destructive: true,
     });

@@ -1,5 +1,5 @@
 import { combineCleanups } from '../../utils/combineCleanups';
-import { messagesSlice } from './messagesSlice';
+import { messagesSlice, selectDraftCount } from './messagesSlice';
 import { createMessageSender, createReadMarkerSender, startMessageSync } from './messageSync';
 import { startMessagesCache } from './offlineCache';
 import BlockedPlayersScreen from './screens/BlockedPlayersScreen';
@@ -28,6 +28,7 @@ export const messages = {
     Report: ReportScreen,
   },
   slices: [messagesSlice],
+  unsavedWork: { labelKey: 'auth.signOut.drafts', selectCount: selectDraftCount },
   createSenders: (context) => ({
     message: createMessageSender(context),
     readMarker: createReadMarkerSender(context),

@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { isBlank } from '@takkyu/core/common/text.js';
 
 export const messagesSlice = createSlice({
   name: 'messages',
@@ -9,8 +10,12 @@ export const messagesSlice = createSlice({
       else draftsByPlayerId[playerId] = text;
     },
   },
-  selectors: { selectDraft: ({ draftsByPlayerId }, playerId) => draftsByPlayerId[playerId] ?? '' },
+  selectors: {
+    selectDraft: ({ draftsByPlayerId }, playerId) => draftsByPlayerId[playerId] ?? '',
+    selectDraftCount: ({ draftsByPlayerId }) =>
+      Object.values(draftsByPlayerId).filter((text) => !isBlank(text)).length,
+  },
 });
 
 export const { draftChanged } = messagesSlice.actions;
-export const { selectDraft } = messagesSlice.selectors;
+export const { selectDraft, selectDraftCount } = messagesSlice.selectors;

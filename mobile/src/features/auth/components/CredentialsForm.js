@@ -15,13 +15,14 @@ import { radii, spacing } from '../../../theme/tokens';
 import { useStartSession } from '../session';
 import EmailInput from './EmailInput';
 import PasswordInput from './PasswordInput';
+import SignUpPrompt from './SignUpPrompt';
 
 const MODES = {
   signIn: { schema: signInSchema, sendRequest: signIn },
   signUp: { schema: signUpSchema, sendRequest: signUp },
 };
 
-const CredentialsForm = () => {
+const CredentialsForm = ({ isReturningUser }) => {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const api = useApi();
@@ -49,6 +50,9 @@ const CredentialsForm = () => {
         value={mode}
         onChange={changeMode}
       />
+      {mode === 'signIn' && !isReturningUser && (
+        <SignUpPrompt onPress={() => changeMode('signUp')} />
+      )}
       <Field
         form={form}
         name="email"

@@ -10,6 +10,7 @@ import ErrorText from '../../../components/ErrorText';
 import Logo from '../../../components/Logo';
 import Screen from '../../../components/Screen';
 import { useScrollProps } from '../../../components/useScrollProps';
+import { usePendingRoute } from '../../../services/context';
 import { sizes, spacing } from '../../../theme/tokens';
 import CredentialsForm from '../components/CredentialsForm';
 import LegalLinks from '../components/LegalLinks';
@@ -23,6 +24,7 @@ const SignInScreen = () => {
   const { t, i18n } = useTranslation();
   const dispatch = useDispatch();
   const isSessionExpired = useSelector(selectIsSessionExpired);
+  const isInvited = usePendingRoute()?.name === 'JoinTeam';
   const otherLanguage = LANGUAGES.find((language) => language !== i18n.language);
 
   return (
@@ -37,12 +39,17 @@ const SignInScreen = () => {
                 {t('auth.appNameEnd')}
               </AppText>
             </AppText>
+            {isInvited && (
+              <AppText variant="heading" centered>
+                {t('auth.invited.title')}
+              </AppText>
+            )}
             <AppText color="secondary" centered>
-              {t('auth.tagline')}
+              {t(isInvited ? 'auth.invited.message' : 'auth.tagline')}
             </AppText>
           </Column>
           <ErrorText message={isSessionExpired && t('errors.signedOut')} />
-          <CredentialsForm />
+          <CredentialsForm isReturningUser={isSessionExpired} />
           <Column>
             <LegalLinks />
             <Button
@@ -61,7 +68,7 @@ const SignInScreen = () => {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },
-  brand: { paddingVertical: spacing.lg },
+  brand: { paddingVertical: spacing.sm },
   name: { fontSize: 36, lineHeight: 52 },
 });
 
