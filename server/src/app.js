@@ -31,6 +31,11 @@ const dropEmptyBodyContentType = async ({ raw: { headers } }) => {
   if (!hasBody) delete headers['content-type'];
 };
 
+// A phone's HTTP cache would keep responses on disk after sign-out. The app revalidates in memory.
+const disableHttpCache = async (_request, reply) => {
+  reply.header('cache-control', 'no-store');
+};
+
 /** Builds HTTP, sockets and jobs. They start with `listen` and stop with `close`. */
 export const buildApp = ({ db, mailer, clock, settings }) => {
   const app = Fastify({
@@ -57,6 +62,7 @@ export const buildApp = ({ db, mailer, clock, settings }) => {
   });
   app.register(helmet);
   app.register(etag);
+  app.addHook('onRequest', disableHttpCache);
   app.addHook('onRequest', dropEmptyBodyContentType);
   app.addHook('onRequest', requireSession(context));
   app.addHook('onResponse', logRequest);

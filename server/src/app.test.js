@@ -17,6 +17,11 @@ test('GET and HEAD /health respond 204 without a session', async () => {
   assert.equal((await server.anonymous.http.head('/health')).status, 204);
 });
 
+test('a response may not be stored by an HTTP cache', async () => {
+  const { headers } = await admin.http.get('/me');
+  assert.equal(headers['cache-control'], 'no-store');
+});
+
 test('an unknown route responds 404', async () => {
   await assert.rejects(admin.get('/unknown'), { status: 404, code: 'notFound' });
 });

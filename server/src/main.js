@@ -10,7 +10,9 @@ const abortShutdown = () => {
 };
 
 try {
-  const { context, stop } = await serve(process.env);
+  const { url, context, stop } = await serve(process.env);
+  // Logged at every LOG_LEVEL, since the port is otherwise unknown when PORT is 0.
+  context.log.child({}, { level: 'info' }).info(`Ready and listening at ${url}`);
   // Not fatal: the API must start during an SMTP outage, and mail stays queued.
   context.mailer.verifyConnection().catch(printError);
   await new Promise((resolve) => {

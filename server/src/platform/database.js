@@ -6,8 +6,8 @@ const CONNECT_TIMEOUT_MS = 5000;
 // How long after `timeoutMs` PostgreSQL may take to report that it cancelled the statement.
 const CANCELLATION_MARGIN_MS = 1000;
 const READ_TIMEOUT_MESSAGE = 'Query read timeout';
-// JIT compilation takes many times longer than these short queries take to run.
-const SESSION_OPTIONS = '-c jit=off';
+// JIT compilation and starting parallel workers take longer than these short queries run.
+const SESSION_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0';
 
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 const types = new pg.TypeOverrides();

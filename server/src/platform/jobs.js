@@ -1,6 +1,7 @@
 import { Logger, parseCronItems, run } from 'graphile-worker';
 import sql from 'sql-template-tag';
 import { openDatabase } from './database.js';
+import { serializeError } from './logging.js';
 
 const CONCURRENCY = 2;
 // A job's statement may cover every team, so it gets longer than a request's.
@@ -30,6 +31,15 @@ export const addJob = (db, task, payload, { key = null, keepExisting = false } =
     SELECT FROM graphile_worker.add_job(${task}, ${JSON.stringify(payload)}::json,
       job_key := ${key}, job_key_mode := ${keepExisting ? 'unsafe_dedupe' : 'replace'})`);
 
+// graphile-worker logs and stores an error's message, which can quote a user's text.
+const runTask = async (context, task, payload) => {
+  try {
+    await task(context, payload);
+  } catch (error) {
+    throw Object.assign(new Error(`Task failed with code ${error.code}`), serializeError(error));
+  }
+};
+
 const buildRunnerOptions = (context, features) => {
   const tasks = features.flatMap((feature) => Object.entries(feature.tasks ?? {}));
   return {
@@ -40,12 +50,7 @@ const buildRunnerOptions = (context, features) => {
       if (level === 'error') context.log.error(message);
     }),
     taskList: Object.fromEntries(
-      tasks.map(([name, task]) => [
-        name,
-        async (payload) => {
-          await task(context, payload);
-        },
-      ]),
+      tasks.map(([name, task]) => [name, (payload) => runTask(context, task, payload)]),
     ),
     parsedCronItems: parseCronItems(features.flatMap((feature) => feature.cron ?? [])),
   };

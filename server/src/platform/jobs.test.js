@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import sql from 'sql-template-tag';
 import { startTestServer } from '../../../test/support/server.js';
 import { waitUntil } from '../../../test/support/waitUntil.js';
-import { addJob } from './jobs.js';
+import { addJob, startJobs } from './jobs.js';
 
 const server = await startTestServer();
 const { db } = server.context;
@@ -33,4 +33,16 @@ test('only a job that exhausted its attempts over a week ago is deleted', async 
   await waitUntil(async () => !(await findJob('expired')));
   assert.ok(await findJob('recent'));
   assert.ok(await findJob('retryable'));
+});
+
+test("a task's failed cast is logged without the rejected value", async (t) => {
+  const messages = [];
+  const log = { error: (message) => messages.push(message) };
+  const castText = (context, { text }) => context.db.execute(sql`SELECT ${text}::integer`);
+  t.after(await startJobs({ ...server.context, log }, [{ tasks: { castText } }]));
+  await addJob(db, 'castText', { text: 'private text' });
+
+  const message = await waitUntil(() => messages[0]);
+  assert.match(message, /22P02/);
+  assert.doesNotMatch(message, /private text/);
 });

@@ -2,7 +2,7 @@
 const DATA_EXCEPTION = /^22\w{3}$/;
 
 /** Omits a database error's other fields, which quote the row and so users' text. */
-const serializeError = ({ name, code, message, stack }) =>
+export const serializeError = ({ name, code, message, stack }) =>
   DATA_EXCEPTION.test(code)
     ? { type: name, code, stack: stack.replace(message, 'data exception') }
     : { type: name, code, message, stack };
