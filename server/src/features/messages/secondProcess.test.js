@@ -17,7 +17,7 @@ test('2,000 emoji arrive whole through a second server process', async (testCont
   server.clock.set(new Date().toISOString());
   const [aoi, mei] = await createStrangers(server);
   const addCleanup = (cleanup) => testContext.after(cleanup);
-  const url = await startServerProcess(ENTRY_FILE, server.environment, { addCleanup });
+  const { url } = await startServerProcess(ENTRY_FILE, server.environment, { addCleanup });
   const socket = io(url, {
     auth: { token: aoi.token },
     transports: ['websocket'],
