@@ -15,7 +15,7 @@ const NEGATIVE_NUMBER = /^-¥?\d/;
 const DECIMAL_NUMBER = /^[\d,]*[.。]\d+$/;
 
 /** Parses typed text such as `￥１，０００`. Returns `{amount}`, or `{errorCode}` with the cause. */
-export const parseYen = (typedText) => {
+const parseYen = (typedText) => {
   const groupedText = normalizeWidth(typedText).replace(SPACE_BETWEEN_DIGITS, '$1,');
   const numberText = normalizeNumericText(groupedText).replace(CURRENCY_MARKS, '');
   if (WHOLE_NUMBER.test(numberText)) return { amount: Number(numberText.replace(/\D/g, '')) };

@@ -6,7 +6,8 @@ const FULL_NAME_HEADER =
   /^(氏名|お?名前|(会員|選手|部員|メンバー)(氏?名)?|(full|member|player)?names?|members?|players?)$/;
 const NAME_PART_HEADER = /^(姓|名|名字|苗字|(first|last|family|given|sur)name)$/;
 const BULLET = /^[-－‐–—*＊・･•●○◯◎■□◆◇★☆▪✓✔✅☑@＠①-⑳㉑-㉟㊱-㊿]\uFE0F? ?/;
-const LIST_NUMBER = /^[(（]?[\d０-９]{1,3}[.．)）、:： ] ?/;
+const LIST_NUMBER = /^(no[.．]? ?|№ ?)?[(（]?[\d０-９]{1,6}[.．)）、:： ](?![\d０-９]) ?/i;
+const LEADING_TIME = /^\d{1,2}:\d\d/;
 const HEADING = /^【[^】]*】$|:$/;
 const DIGITS_AND_SYMBOLS = /^[\d -/:-@○◯×△年月日]*$/;
 const EMOJI_JOINER = '\u200D';
@@ -47,7 +48,7 @@ const parseRows = (pastedText) => {
 const removeListMarker = (cell) => cell.replace(LIST_NUMBER, '').replace(BULLET, '');
 
 const isName = (text) =>
-  ![HEADING, DIGITS_AND_SYMBOLS, EMAIL_ADDRESS].some((pattern) =>
+  ![HEADING, LEADING_TIME, DIGITS_AND_SYMBOLS, EMAIL_ADDRESS].some((pattern) =>
     pattern.test(normalizeWidth(text)),
   );
 

@@ -9,6 +9,8 @@ const EQUIVALENT_PASTES = {
   'CRLF and blank lines': '\r\n山田 太郎\r\n　\r\n佐藤 花子\r\n',
   'full-width and invisible characters': '\uFEFF　山田　太郎\u200B\n佐藤\u00A0 花子　',
   'a numbered list': '1. 山田 太郎\n２）佐藤 花子',
+  'membership numbers': 'No.3 山田 太郎\n1001 佐藤 花子',
+  'a meeting time above the names': '19:00 集合\n山田 太郎\n佐藤 花子',
   'circled numbers': '①山田 太郎\n② 佐藤 花子',
   'bullets under a heading': '【参加者】\n・山田 太郎\n- 佐藤 花子',
   'mentions under a label': 'メンバー：\n@山田 太郎\n@佐藤 花子',
