@@ -4,6 +4,7 @@ import { QueryCache, QueryClient } from '@tanstack/react-query';
 // Change events invalidate queries, so this matters only while the socket is down.
 const STALE_TIME_MS = 60_000;
 const MAX_RETRY_COUNT = 2;
+const FAILED_QUERY_POLL_MS = 15_000;
 
 // A deleted resource, or one that the user lost access to, must not stay readable from the cache.
 const dropInaccessibleData = (error, query) => {
@@ -17,6 +18,10 @@ export const createQueryClient = (network) => {
     isTransientError(error) &&
     error.code !== 'timeout';
 
+  // After a server outage no reconnect follows, so a failed query on screen must recover by itself.
+  const getRefetchInterval = ({ state: { error } }) =>
+    error && network.isOnline() && isTransientError(error) ? FAILED_QUERY_POLL_MS : false;
+
   return new QueryClient({
     queryCache: new QueryCache({ onError: dropInaccessibleData }),
     defaultOptions: {
@@ -26,6 +31,7 @@ export const createQueryClient = (network) => {
         // Offline reads need unused data. queryPersistence prunes it at launch.
         gcTime: Infinity,
         retry: shouldRetry,
+        refetchInterval: getRefetchInterval,
       },
       // The default networkMode would pause an offline write and run it later.
       mutations: { networkMode: 'always', gcTime: 0 },
