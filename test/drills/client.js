@@ -1,5 +1,5 @@
 /** A phone without screens: the app's API client, chat connection, outbox, cache and sync. */
-import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
+import { environmentManager, InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
 import { createFakeStorage } from '../fakes/storage.js';
 import { importAppModule } from './appModules.js';
 
@@ -16,6 +16,9 @@ const { openOutbox } = await importAppModule('services/outbox/outbox');
 const { createQueryClient } = await importAppModule('services/queryClient');
 const { scopeStorage } = await importAppModule('services/scopeStorage');
 const { startSync } = await importAppModule('services/sync');
+
+// Without a window, React Query assumes server rendering and disables its refetch timers.
+environmentManager.setIsServer(() => false);
 
 // The device stays online, so only the socket and the outbox's retries can trigger a recovery.
 const network = { isOnline: () => true, checkReachability: () => {}, subscribe: () => () => {} };
