@@ -13,6 +13,7 @@ export const canEditMatch = ({ recordedBy, role }, userId) =>
 export const buildMatch = (input, { userId, now }) => ({
   ...input,
   recordedBy: userId,
+  createdAt: now.toISOString(),
   updatedAt: now.toISOString(),
 });
 

@@ -11,6 +11,7 @@ CREATE TABLE matches (
   -- [{a, b}] in the order played.
   games jsonb NOT NULL,
   recorded_by uuid NOT NULL REFERENCES users,
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
   updated_at timestamptz(3) NOT NULL,
   CHECK (num_nonnulls(team_id, owner_id) = 1)
 );

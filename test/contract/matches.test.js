@@ -25,6 +25,15 @@ testParity('PATCH /matches/:id', async (backend) => {
   return admin.patch(matchPath, { games: parseGames('10-12') });
 });
 
+testContract('createdAt is accepted as updatedAt for the first edit only', async (backend) => {
+  const { admin, match, matchPath } = await createClubWithMatch(backend);
+  const games = parseGames('10-12');
+  const { createdAt } = await admin.patch(matchPath, { games, updatedAt: match.createdAt });
+  await assert.rejects(admin.patch(matchPath, { games, updatedAt: createdAt }), {
+    code: 'staleEdit',
+  });
+});
+
 testContract('an invalid match is rejected with the field and the cause', async ({ signUp }) => {
   const user = await signUp();
   for (const [overrides, field, expectedCode] of [

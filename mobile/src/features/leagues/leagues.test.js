@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
 import { createTestClock } from '../../../../test/support/clock.js';
@@ -74,6 +74,19 @@ test('a forfeit is a walkover for the opponent', async () => {
   await pressButton('Mei Kudo vs Aoi Mori: not played');
   await pressButton('Mei Kudo forfeits');
   expect(await screen.findByLabelText('Aoi Mori vs Mei Kudo: W/O')).toBeOnTheScreen();
+});
+
+test('removing a pending forfeit deletes the copy stored with its response lost', async () => {
+  await openLeague();
+  await pressButton('Mei Kudo vs Aoi Mori: not played');
+  server.setMode('timeout');
+  await pressButton('Mei Kudo forfeits');
+  await pressButton('Aoi Mori vs Mei Kudo: W/O · Pending');
+  const { url, body } = server.requests.findLast(({ method }) => method === 'POST');
+  server.setMode('online');
+  await act(() => club.member.post(url, body));
+  await pressButton('Remove');
+  await waitFor(async () => expect((await club.admin.get(club.leaguePath)).results).toEqual([]));
 });
 
 test('the shared text has the standings with what decided the tie', async () => {

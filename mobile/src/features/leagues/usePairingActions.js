@@ -51,9 +51,9 @@ export const usePairingActions = (league) => {
     const title = t('leagues.forfeit.removeTitle');
     if (!(await confirmAction({ title, message, confirmLabel: t('leagues.forfeit.remove') })))
       return;
-    const outboxItem = outbox.findItem('forfeit', forfeit.id);
-    if (outboxItem) await outbox.discardItem(outboxItem);
-    else await deleteMutation.mutateAsync({ leagueId, id: forfeit.id });
+    const { id, outboxItem } = forfeit;
+    if (outboxItem) await outbox.enqueueItem('forfeit', { id, leagueId, isDeleted: true });
+    else await deleteMutation.mutateAsync({ id, leagueId });
   };
 
   const openResult = (result) => {

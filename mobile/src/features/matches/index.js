@@ -1,6 +1,6 @@
 import { matchesSlice } from './matchesSlice';
+import { createMatchSender } from './matchSender';
 import { startMatchesCache } from './offlineCache';
-import { createMatchSender } from './queuedMatches';
 import { scoredMatchSlice } from './scoredMatchSlice';
 import MatchDetailScreen from './screens/MatchDetailScreen';
 import MatchEditorScreen from './screens/MatchEditorScreen';

@@ -38,16 +38,20 @@ export const addListedMatch = (queryClient, match) => {
   );
 };
 
-export const addLeagueResult = (
-  queryClient,
-  { id, leagueId, games, recordedBy },
-  { indexA, indexB },
-) =>
+const replaceLeagueResult = (queryClient, { id, leagueId }, newResults) =>
   queryClient.setQueryData(getLeagueQueryKey(leagueId), (league) => {
     if (!league) return league;
     const otherResults = league.results.filter((result) => result.id !== id);
-    return { ...league, results: [...otherResults, { id, indexA, indexB, games, recordedBy }] };
+    return { ...league, results: [...otherResults, ...newResults] };
   });
+
+export const addLeagueResult = (queryClient, match, { indexA, indexB }) => {
+  const { id, games, recordedBy } = match;
+  replaceLeagueResult(queryClient, match, [{ id, indexA, indexB, games, recordedBy }]);
+};
+
+export const removeLeagueResult = (queryClient, result) =>
+  replaceLeagueResult(queryClient, result, []);
 
 export const replaceCachedMatch = (queryClient, match) => {
   queryClient.setQueryData(getMatchQueryKey(match.id), match);

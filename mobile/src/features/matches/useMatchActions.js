@@ -46,11 +46,25 @@ export const useMatchActions = (match) => {
 
   const discardQueuedMatch = async () => {
     if (!(await confirmRemoval())) return;
-    // A pending match may have been sent while the dialog was open.
-    const outboxItem = outbox.findItem('match', match.id);
-    const removal = outboxItem ? outbox.discardItem(outboxItem) : deleteMutation.mutateAsync(match);
-    await removal.catch(showError);
+    const { id, teamId, leagueId } = match;
+    await outbox.enqueueItem('match', { id, teamId, leagueId, isDeleted: true }).catch(showError);
   };
 
-  return { saveChanges, deleteMatch, discardQueuedMatch, isDeleting: deleteMutation.isPending };
+  const discardRefusedEdit = async () => {
+    const isConfirmed = await confirmAction({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      destructive: true,
+    });
+    if (isConfirmed) await outbox.discardItem(match.outboxItem).catch(showError);
+  };
+
+  return {
+    saveChanges,
+    deleteMatch,
+    discardQueuedMatch,
+    discardRefusedEdit,
+    isDeleting: deleteMutation.isPending,
+  };
 };

@@ -22,7 +22,8 @@ const selectSide = (side) => sql`
 /** Those of `matchRows` that `userId` may see. */
 const selectVisibleMatches = (userId, matchRows) => sql`
   SELECT m.id, m.seq, m.team_id AS "teamId", m.event_id AS "eventId", m.date, m.format, m.games,
-    m.recorded_by AS "recordedBy", m.updated_at AS "updatedAt", caller.role,
+    m.recorded_by AS "recordedBy", m.created_at AS "createdAt", m.updated_at AS "updatedAt",
+    caller.role,
     (SELECT name FROM teams WHERE id = m.team_id) AS "teamName",
     (SELECT title FROM events WHERE id = m.event_id) AS "eventTitle",
     (SELECT league_id FROM league_results WHERE match_id = m.id) AS "leagueId",
@@ -95,10 +96,10 @@ export const saveMatch = async (tx, match) => {
   await tx.execute(sql`
     WITH deleted_players AS (DELETE FROM match_players WHERE match_id = ${match.id})
     INSERT INTO matches (id, team_id, owner_id, event_id, date, format, games, recorded_by,
-      updated_at)
+      created_at, updated_at)
     VALUES (${match.id}, ${match.teamId}, ${match.teamId ? null : match.recordedBy},
       ${match.eventId}, ${match.date}, ${match.format}, ${JSON.stringify(match.games)},
-      ${match.recordedBy}, ${match.updatedAt})
+      ${match.recordedBy}, ${match.createdAt}, ${match.updatedAt})
     ON CONFLICT (id) DO UPDATE
     SET event_id = excluded.event_id, date = excluded.date, format = excluded.format,
       games = excluded.games, updated_at = excluded.updated_at`);

@@ -14,11 +14,12 @@ const QueuedMatchActions = ({ match }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatError, formatFieldError } = useFormat();
-  const { discardQueuedMatch } = useMatchActions(match);
+  const { discardQueuedMatch, discardRefusedEdit } = useMatchActions(match);
   const { error, payload } = match.outboxItem;
   const [fieldError] = Object.values(error?.fields ?? {});
+  const isStaleEdit = error?.code === 'staleEdit';
   // The league would refuse the match again, so it can only be kept outside the league.
-  const isRefusedByLeague = Boolean(error && payload.leagueId);
+  const isRefusedByLeague = Boolean(error && payload.leagueId) && !isStaleEdit;
   const draft = isRefusedByLeague ? { ...payload, leagueId: null } : payload;
   return (
     <>
@@ -39,8 +40,8 @@ const QueuedMatchActions = ({ match }) => {
           <Button
             small
             variant="dangerText"
-            label={t('common.delete')}
-            onPress={discardQueuedMatch}
+            label={isStaleEdit ? t('common.discard.confirm') : t('common.delete')}
+            onPress={isStaleEdit ? discardRefusedEdit : discardQueuedMatch}
           />
         </Column>
       </Row>

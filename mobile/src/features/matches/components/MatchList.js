@@ -12,6 +12,8 @@ import MatchShortcuts from './MatchShortcuts';
 
 const SKELETON_HEIGHTS = [150, 150, 150];
 
+const getMatchKey = ({ id, outboxItem }) => (outboxItem ? `queued/${id}` : id);
+
 const renderMatch = ({ item }) => <MatchCard match={item} />;
 
 /** The matches of `teamId`, or the personal ones if it is null. */
@@ -31,6 +33,7 @@ const MatchList = ({ teamId, hasTeams }) => {
       <QueryList
         query={query}
         items={matches}
+        keyExtractor={getMatchKey}
         renderItem={renderMatch}
         skeletonHeights={SKELETON_HEIGHTS}
         hasFloatingButton

@@ -9,6 +9,7 @@ import { useMe } from '../../profile/queries';
 import { useEvent } from '../../schedule/queries';
 import { useMembers } from '../../teams/queries';
 import { useRecentPlayers } from '../queries';
+import { listQueuedResults } from '../queuedMatches';
 import { listAttendees } from './attendees';
 
 export const useOwnPlayer = () => {
@@ -22,9 +23,9 @@ export const usePlayerOptions = (teamId, eventId) => {
   const members = useMembers(teamId).data ?? [ownPlayer];
   const recentPlayers = useRecentPlayers(teamId).data ?? [];
   const attendees = listAttendees(useEvent(eventId).data);
-  const queuedPlayers = useOutboxItems('match')
-    .filter(({ payload }) => payload.teamId === teamId)
-    .flatMap(({ payload }) => listPlayers(payload))
+  const queuedPlayers = listQueuedResults(useOutboxItems('match'))
+    .filter((match) => match.teamId === teamId)
+    .flatMap(listPlayers)
     .reverse();
   const memberIds = new Set(members.map(({ userId }) => userId));
   const attendeeKeys = new Set(attendees.map(getPlayerKey));

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -12,6 +13,7 @@ import { useToday } from '../../../utils/useClock';
 import { getNewMatchValues, toFormValues } from '../editor/formValues';
 import MatchForm from '../editor/MatchForm';
 import { useOwnPlayer } from '../editor/usePlayerOptions';
+import { findListedMatch } from '../matchCache';
 import { teamSelected } from '../matchesSlice';
 import { useMatch } from '../queries';
 import { useMatchActions } from '../useMatchActions';
@@ -19,11 +21,19 @@ import { useMatchActions } from '../useMatchActions';
 const NewMatchEditor = ({ navigation, preset, draft }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const queryClient = useQueryClient();
   const { outbox } = useAccount();
   const { showToast } = useFeedback();
   const id = useNewId();
   const today = useToday();
   const ownPlayer = useOwnPlayer();
+
+  const enqueueMatch = (match) =>
+    outbox.enqueueItem('match', {
+      ...match,
+      isEdited: Boolean(draft),
+      updatedAt: findListedMatch(queryClient, match.id)?.updatedAt,
+    });
 
   const closeEditor = (_result, { teamId }) => {
     dispatch(teamSelected(teamId));
@@ -38,7 +48,7 @@ const NewMatchEditor = ({ navigation, preset, draft }) => {
       defaultValues={
         draft ? toFormValues(draft) : getNewMatchValues({ id, ownPlayer, today, preset })
       }
-      onSubmit={(match) => outbox.enqueueItem('match', { ...match, isEdited: Boolean(draft) })}
+      onSubmit={enqueueMatch}
       onSuccess={closeEditor}
     />
   );

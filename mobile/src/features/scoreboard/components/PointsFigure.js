@@ -8,7 +8,7 @@ const LINE_HEIGHT_RATIO = 1.25;
 /** The width in ems, with a margin, that fits any score up to `points` in the figure font. */
 const getWidthInEms = (points) => {
   if (points < 10) return 0.8;
-  return points < 20 ? 1.15 : 1.45;
+  return points < 20 ? 1.15 : 1.4;
 };
 
 /** `points` at the largest size that also fits `leadingPoints`, so that both halves match. */
