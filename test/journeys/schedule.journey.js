@@ -49,7 +49,7 @@ test('acceptance check 1: a personal event shows in every view in the personal c
     PERSONAL_RGB,
   );
   await selectRadio(page, 'Month');
-  await expect(getText(page, 'Lesson')).toHaveCSS('background-color', PERSONAL_RGB);
+  await expect(getText(page, 'Lesson').locator('..')).toHaveCSS('background-color', PERSONAL_RGB);
   await checkScreen(page, 'schedule-month');
   for (const view of ['Week', 'Day']) {
     await selectRadio(page, view);

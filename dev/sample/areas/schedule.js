@@ -65,7 +65,7 @@ const getPostingDay = ({ today }, day) => {
 const planAnswers = ({ context, timeline, userIds }, team, { getEventId, closingDay }) => {
   for (const login of listMembersBefore(timeline, team, closingDay)) {
     const seed = `${login} ${closingDay}`;
-    const answer = pickOption(ANSWERS, `answer ${seed}`);
+    const answer = login === team.admin ? 'yes' : pickOption(ANSWERS, `answer ${seed}`);
     const answerDay = addDays(closingDay, -pickOption(ANSWER_LEAD_DAYS, `day ${seed}`));
     if (answer && listMembersBefore(timeline, team, answerDay).includes(login)) {
       timeline.addAction(answerDay, pickOption(ANSWER_TIMES, `time ${seed}`), () =>

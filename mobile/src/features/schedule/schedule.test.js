@@ -59,6 +59,15 @@ test('a full month cell counts the events that its day sheet lists', async () =>
   expect(screen.getAllByRole('button', { name: 'All day' })).toHaveLength(3);
 });
 
+test('a row whose answers have closed shows the answer without buttons', async () => {
+  await club.member.put(club.getAnswerPath(club.member), { answer: 'maybe' });
+  jest.setSystemTime(new Date(club.event.start));
+  await launchApp(server, club.member);
+  await screen.findByText('Your answer');
+  expect(screen.getByText('Maybe')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'Maybe' })).toBeNull();
+});
+
 test('a holiday is named on its day', async () => {
   await launchApp(server, club.member);
   await pressRole('radio', 'Month');
@@ -69,7 +78,7 @@ test('a holiday is named on its day', async () => {
 
 test('the personal calendar takes the chosen colour', async () => {
   await launchApp(server, club.member);
-  await pressButton('Personal calendar colour');
+  await pressButton('More');
   await pressRole('radio', 'Pink');
   await waitFor(() => expect(screen.queryAllByRole('radio', { name: 'Pink' }).length).toBe(0));
   const { items } = await club.member.get('/calendars');

@@ -2,6 +2,7 @@ export default {
   title: 'Attendance table',
   hint: 'A month of answers at a glance',
   rateHeading: 'Attendance rate',
+  rateHint: 'The rate counts Yes answers to the events that have ended.',
   rate: '{{ratePercent}}% ({{yesCount}}/{{eventCount}})',
   notJoined: 'Not yet a member',
   csv: 'CSV',

@@ -22,10 +22,6 @@ export default {
   menu: {
     title: 'More',
     share: 'Share {{month}} as text',
-    table: 'Attendance table',
-    tableHint: 'Everyone’s answers for the month',
-    feed: 'Show in another calendar',
-    feedHint: 'Google Calendar or Apple Calendar',
   },
   empty: {
     answered: 'Nothing to answer on these days.',

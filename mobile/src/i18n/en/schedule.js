@@ -122,7 +122,7 @@ export default {
       hint: 'Without one, answers close at the start',
     },
     expense: 'Expense',
-    expenseHint: 'One line for each member',
+    expenseHint: 'Collect a fee from every member',
     suggestionHint: 'Fills the form from a recent event',
     defaultExpenseLabel: 'Participation fee',
   },
@@ -139,8 +139,7 @@ export default {
     thisOneTitle: 'Delete {{title}} on this date only?',
     andLaterTitle_one: 'Delete {{title}} and {{count}} later event?',
     andLaterTitle_other: 'Delete {{title}} and {{count}} later events?',
-    teamMessage:
-      'It is deleted for every member, with its answers and expense. This cannot be undone.',
+    teamMessage: 'It is deleted for every member, with its answers and fee. This cannot be undone.',
   },
   errors: {
     eventCancelled: 'This event has been cancelled.',

@@ -2,6 +2,7 @@ export default {
   title: '出欠表',
   hint: '1か月の出欠をひと目で',
   rateHeading: '参加率',
+  rateHint: '参加率は、終了した予定での「参加」の割合です。',
   rate: '{{ratePercent}}%（{{yesCount}}/{{eventCount}}）',
   notJoined: '入会前',
   csv: 'CSV',

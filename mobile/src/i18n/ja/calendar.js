@@ -22,10 +22,6 @@ export default {
   menu: {
     title: 'その他',
     share: '{{month}}をテキストで共有',
-    table: '出欠表',
-    tableHint: '1か月分の全員の出欠',
-    feed: 'ほかのカレンダーに表示',
-    feedHint: 'GoogleやiPhoneのカレンダー',
   },
   empty: {
     answered: 'この期間に未回答の予定はありません。',

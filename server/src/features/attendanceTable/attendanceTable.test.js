@@ -16,7 +16,8 @@ const createClub = async () => {
   return {
     ...club,
     path,
-    getTable: async () => buildAttendanceTable(await club.member.get(`${path}?month=2027-01-01`)),
+    getTable: async () =>
+      buildAttendanceTable(await club.member.get(`${path}?month=2027-01-01`), server.clock.now()),
     createEvent: (overrides) =>
       club.admin.post('/events', {
         ...PRACTICE,
@@ -27,6 +28,8 @@ const createClub = async () => {
   };
 };
 
+const AFTER_PRACTICE = '2027-01-12T12:00:00+09:00';
+const AFTER_CAMP = '2027-02-02T00:00:00+09:00';
 const CAMP = { title: 'Camp', allDay: true, start: '2027-01-30', end: '2027-02-02' };
 
 test("a column's totals equal the event's tally", async () => {
@@ -62,12 +65,27 @@ test('cancelled events and events without attendance have no column', async () =
   assert.deepEqual((await getTable()).events, []);
 });
 
+test('the rate excludes upcoming events', async () => {
+  const { member, getAnswerPath, createEvent, getTable } = await createClub();
+  await createEvent(CAMP);
+  await member.put(getAnswerPath(member), { answer: 'yes' });
+  server.clock.set(AFTER_PRACTICE);
+  const { rows } = await getTable();
+  assert.equal(rows.find(({ userId }) => userId === member.id).ratePercent, 100);
+});
+
+test('there is no rate until an event has ended', async () => {
+  const { getTable } = await createClub();
+  assert.equal((await getTable()).rows[0].ratePercent, null);
+});
+
 test('the rate excludes events that ended before the member joined', async () => {
   const { join, createEvent, getTable } = await createClub();
   const camp = await createEvent(CAMP);
-  server.clock.set('2027-01-12T12:00:00+09:00');
+  server.clock.set(AFTER_PRACTICE);
   const newcomer = await join('Haru Sano');
   await newcomer.put(`/events/${camp.id}/attendance/${newcomer.id}`, { answer: 'yes' });
+  server.clock.set(AFTER_CAMP);
   const { cells, ratePercent } = (await getTable()).rows.at(-1);
   assert.deepEqual({ cells, ratePercent }, { cells: [null, 'yes'], ratePercent: 100 });
 });
@@ -77,12 +95,13 @@ test('the CSV has symbols, rates and totals, and no formula', async () => {
   await createEvent(CAMP);
   await member.put(getAnswerPath(member), { answer: 'yes' });
   await member.patch('/me', { displayName: '=1+1', language: 'ja' });
+  server.clock.set(AFTER_PRACTICE);
   const csv = await member.get(`${path}.csv?month=2027-01-01`);
   assert.deepEqual(csv.trim().split('\r\n'), [
-    '"名前","2027-01-09 19:00 Practice","2027-01-30 Camp","参加回数","対象回数","参加率（%）"',
-    `"'=1+1","○",,1,2,50`,
-    '"Aoi Mori",,,0,2,0',
-    '"Kenji Ono",,,0,2,0',
+    '"名前","2027-01-09 19:00 Practice","2027-01-30 Camp","参加回数","開催済みの回数","参加率（%）"',
+    `"'=1+1","○",,1,1,100`,
+    '"Aoi Mori",,,0,1,0',
+    '"Kenji Ono",,,0,1,0',
     '"参加",1,0,,,',
     '"不参加",0,0,,,',
     '"未定",0,0,,,',

@@ -5,12 +5,12 @@ const ANSWER_SYMBOLS = { yes: '○', no: '×', maybe: '△' };
 const LABELS = {
   en: {
     name: 'Name',
-    summary: ['Yes', 'Events', 'Rate (%)'],
+    summary: ['Attended', 'Events held', 'Rate (%)'],
     totals: { yes: 'Yes', no: 'No', maybe: 'Maybe', noReply: 'No reply' },
   },
   ja: {
     name: '名前',
-    summary: ['参加回数', '対象回数', '参加率（%）'],
+    summary: ['参加回数', '開催済みの回数', '参加率（%）'],
     totals: { yes: '参加', no: '不参加', maybe: '未定', noReply: '未回答' },
   },
 };

@@ -32,7 +32,8 @@ export const getAttendance = async ({ db, settings }, userId, teamId, { month })
 };
 
 export const listCsvRows = async (context, userId, teamId, query) => {
-  const table = buildAttendanceTable(await getAttendance(context, userId, teamId, query));
+  const attendance = await getAttendance(context, userId, teamId, query);
+  const table = buildAttendanceTable(attendance, context.clock.now());
   const { language } = await findOwnUser(context.db, userId);
   return buildCsvRows(table, { language, timeZone: context.settings.TIME_ZONE });
 };

@@ -4,7 +4,7 @@ import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme/tokens';
-import AnswerIcon from './AnswerIcon';
+import AnswerIcon from '../../schedule/components/AnswerIcon';
 
 /** Memoized, so that a horizontal scroll renders only the columns that it adds. */
 const AnswerCell = ({ member, event, answer, statusLabel, isPending, onSelect }) => {

@@ -1,11 +1,19 @@
-import { applyAnswers, buildAttendanceTable } from '@takkyu/core/attendanceTable/table.js';
+import {
+  applyAnswers,
+  buildAttendanceTable,
+  getLastEndMs,
+} from '@takkyu/core/attendanceTable/table.js';
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Animated, FlatList, StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
 import { useScrollProps } from '../../../components/useScrollProps';
 import { useOutboxItems } from '../../../services/context';
+import { spacing } from '../../../theme/tokens';
+import { useClock } from '../../../utils/useClock';
+import MemberAnswerSheet from '../../schedule/components/MemberAnswerSheet';
 import { ROW_HEIGHT, useColumnLayout } from '../useColumnLayout';
 import { useEventLabels } from '../useEventLabels';
-import CellSheet from './CellSheet';
 import DatesRow from './DatesRow';
 import MemberRow from './MemberRow';
 import TotalsRow from './TotalsRow';
@@ -17,14 +25,17 @@ const WINDOW_SIZE = 3;
 const getRowLayout = (_rows, index) => ({ index, length: ROW_HEIGHT, offset: index * ROW_HEIGHT });
 
 const AttendanceGrid = ({ attendance, canEdit, onRefresh }) => {
+  const { t } = useTranslation();
   const answerItems = useOutboxItems('answer');
   const pendingAnswers = useMemo(
     () => answerItems.filter(({ status }) => status === 'pending').map(({ payload }) => payload),
     [answerItems],
   );
+  // Unlike the current time, this changes only when a rate does.
+  const lastEndMs = useClock((now) => getLastEndMs(attendance.events, now));
   const table = useMemo(
-    () => buildAttendanceTable(applyAnswers(attendance, pendingAnswers)),
-    [attendance, pendingAnswers],
+    () => buildAttendanceTable(applyAnswers(attendance, pendingAnswers), lastEndMs),
+    [attendance, pendingAnswers, lastEndMs],
   );
   const events = useEventLabels(table.events);
   const { layout, onScroll } = useColumnLayout(events.length);
@@ -65,7 +76,16 @@ const AttendanceGrid = ({ attendance, canEdit, onRefresh }) => {
           <TotalsRow events={events} layout={layout} />
         </View>
       </Animated.ScrollView>
-      {selectedCell && <CellSheet cell={selectedCell} onClose={() => setSelectedCell(null)} />}
+      <AppText variant="caption" color="secondary" compact style={styles.hint}>
+        {t('attendanceTable.rateHint')}
+      </AppText>
+      {selectedCell && (
+        <MemberAnswerSheet
+          {...selectedCell}
+          subtitle={selectedCell.event.label}
+          onClose={() => setSelectedCell(null)}
+        />
+      )}
     </>
   );
 };
@@ -73,6 +93,7 @@ const AttendanceGrid = ({ attendance, canEdit, onRefresh }) => {
 const styles = StyleSheet.create({
   // The totals follow the last row of a short list.
   rows: { flexGrow: 0 },
+  hint: { flexShrink: 0, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });
 
 export default AttendanceGrid;

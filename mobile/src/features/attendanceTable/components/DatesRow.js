@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { toLocalDay } from '@takkyu/core/common/dates.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Touchable from '../../../components/Touchable';
 import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme/tokens';
-import { useClock } from '../../../utils/useClock';
+import { useToday } from '../../../utils/useClock';
+import CellLabel from '../../schedule/calendar/CellLabel';
 import DayNumber from '../../schedule/calendar/DayNumber';
 import TableRow from './TableRow';
 
@@ -18,7 +18,7 @@ const DatesRow = ({ events, layout, memberCount }) => {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
   const navigation = useNavigation();
-  const today = useClock(toLocalDay);
+  const today = useToday();
 
   const renderCell = ({ id, day, time, title, label }) => (
     <Touchable
@@ -29,7 +29,7 @@ const DatesRow = ({ events, layout, memberCount }) => {
       <CellText>{formatDay(day, 'weekday')}</CellText>
       <DayNumber day={day} isToday={day === today} />
       <CellText>{time}</CellText>
-      <CellText color="text">{title}</CellText>
+      <CellLabel centered>{title}</CellLabel>
     </Touchable>
   );
 
@@ -46,7 +46,7 @@ const DatesRow = ({ events, layout, memberCount }) => {
 };
 
 const styles = StyleSheet.create({
-  cell: { padding: spacing.xs },
+  cell: { paddingVertical: spacing.xs },
 });
 
 export default DatesRow;

@@ -5,8 +5,8 @@ import Column from '../../../components/Column';
 import Row from '../../../components/Row';
 import { spacing } from '../../../theme/tokens';
 import { ANSWER_COLORS } from '../../schedule/components/AnswerBadge';
+import AnswerIcon from '../../schedule/components/AnswerIcon';
 import { useScheduleLabels } from '../../schedule/useScheduleLabels';
-import AnswerIcon from './AnswerIcon';
 import TableRow from './TableRow';
 
 const TALLY_KEYS = ['yes', 'no', 'maybe', 'noReply'];

@@ -1,23 +1,16 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Chip from '../../../components/Chip';
-import IconButton from '../../../components/IconButton';
 import { sizes, spacing } from '../../../theme/tokens';
 import { useCalendars } from '../queries';
 import { calendarHidden, calendarShown, selectScheduleSettings } from '../scheduleSlice';
 import { useScheduleLabels } from '../useScheduleLabels';
-import PersonalColorSheet from './PersonalColorSheet';
 
 const CalendarChips = () => {
-  const { t } = useTranslation();
   const dispatch = useDispatch();
   const { getCalendarName } = useScheduleLabels();
   const { hiddenCalendarIds } = useSelector(selectScheduleSettings);
-  const [isPickingColor, setIsPickingColor] = useState(false);
   const calendars = useCalendars().data ?? [];
-  const personalCalendar = calendars.find(({ teamId }) => !teamId);
 
   const renderChip = (calendar) => {
     const isHidden = hiddenCalendarIds.includes(calendar.id);
@@ -38,30 +31,19 @@ const CalendarChips = () => {
   };
 
   return (
-    <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
-        {calendars.map(renderChip)}
-        {personalCalendar && (
-          <IconButton
-            icon="palette-outline"
-            size={36}
-            label={t('calendar.personalColor')}
-            onPress={() => setIsPickingColor(true)}
-          />
-        )}
-      </ScrollView>
-      {isPickingColor && (
-        <PersonalColorSheet calendar={personalCalendar} onClose={() => setIsPickingColor(false)} />
-      )}
-    </>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.chips}
+    >
+      {calendars.map(renderChip)}
+    </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0, marginVertical: 2 },
   chips: { minHeight: sizes.touchTarget, gap: spacing.sm, paddingHorizontal: spacing.lg },
 });
 

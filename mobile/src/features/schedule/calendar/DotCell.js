@@ -27,7 +27,7 @@ const DotCell = ({ date, state, marking, onPress, style }) => (
 );
 
 const styles = StyleSheet.create({
-  cell: { minHeight: 36 },
+  cell: { minHeight: 34 },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: 2, marginTop: 1 },
   dash: { width: 8, height: 2, marginVertical: 2 },
 });

@@ -4,8 +4,8 @@ import { spacing } from '../../../theme/tokens';
 import SwipeArea from './SwipeArea';
 
 /** The swipeable card around a compact month or week. */
-const GridCard = ({ swipe, children }) => (
-  <Card style={styles.card}>
+const GridCard = ({ swipe, style, children }) => (
+  <Card style={[styles.card, style]}>
     <SwipeArea swipe={swipe}>{children}</SwipeArea>
   </Card>
 );

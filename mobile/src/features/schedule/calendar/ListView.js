@@ -14,12 +14,9 @@ import { sizes, spacing } from '../../../theme/tokens';
 import EventCard from '../components/EventCard';
 import { useScheduleLabels } from '../useScheduleLabels';
 import { useUnansweredFilter } from '../useUnansweredFilter';
-import DotCell from './DotCell';
+import CollapsibleGrid from './CollapsibleGrid';
 import EmptyAgenda from './EmptyAgenda';
-import GridCard from './GridCard';
-import MonthGrid from './MonthGrid';
 import { listAgendaDays } from './periods';
-import WeekStrip from './WeekStrip';
 
 // Enough cards to fill a tall phone below the week strip.
 const INITIAL_CARD_COUNT = 6;
@@ -33,7 +30,6 @@ const ListView = ({ query, events, day, today, unit, swipe, onSelectDay }) => {
   const { formatDayHeading } = useScheduleLabels();
   const days = listAgendaDays(day);
   const nextDay = addDays(days.at(-1), 1);
-  const gridProps = { day, selectedDay: day, today, events, onDayPress: onSelectDay };
   const filter = useUnansweredFilter(listAgendaRows(events, days).map(({ event }) => event));
 
   const filterChip = (filter.isActive || filter.unansweredCount > 0) && (
@@ -53,7 +49,7 @@ const ListView = ({ query, events, day, today, unit, swipe, onSelectDay }) => {
       {row.isFirstOfDay && (
         <Row spread style={index === 0 && styles.firstHeading}>
           <SectionLabel>{formatDayHeading(row.day, row.day === today)}</SectionLabel>
-          {index === 0 && filterChip}
+          {index === 0 && <Column>{filterChip}</Column>}
         </Row>
       )}
       <EventCard event={row.event} />
@@ -66,18 +62,22 @@ const ListView = ({ query, events, day, today, unit, swipe, onSelectDay }) => {
       {filterChip}
     </Row>
   ) : (
-    <EmptyAgenda days={days} unfilteredEvents={query.data} />
+    <Column style={styles.empty}>
+      <EmptyAgenda days={days} unfilteredEvents={query.data} />
+    </Column>
   );
 
   return (
     <>
-      <GridCard swipe={swipe}>
-        {unit === 'month' ? (
-          <MonthGrid {...gridProps} dayComponent={DotCell} />
-        ) : (
-          <WeekStrip {...gridProps} />
-        )}
-      </GridCard>
+      <CollapsibleGrid
+        isExpanded={unit === 'month'}
+        swipe={swipe}
+        day={day}
+        selectedDay={day}
+        today={today}
+        events={events}
+        onDayPress={onSelectDay}
+      />
       <QueryList
         key={day}
         query={query}
@@ -103,7 +103,8 @@ const ListView = ({ query, events, day, today, unit, swipe, onSelectDay }) => {
 };
 
 const styles = StyleSheet.create({
-  firstHeading: { minHeight: sizes.touchTarget, marginBottom: -spacing.sm },
+  empty: { paddingTop: spacing.sm },
+  firstHeading: { minHeight: sizes.touchTarget, marginTop: -spacing.xs, marginBottom: -spacing.sm },
 });
 
 export default ListView;

@@ -14,6 +14,7 @@ import { useCalendars } from '../queries';
 import { useScheduleLabels } from '../useScheduleLabels';
 import { useShareText } from '../useShareText';
 import { listMonthDays } from './periods';
+import PersonalColorInput from './PersonalColorInput';
 
 /** Actions for the month of `day`. Each calendar is shared alone, so no other leaks into a chat. */
 const ScheduleMenu = ({ day, events, onClose }) => {
@@ -25,6 +26,7 @@ const ScheduleMenu = ({ day, events, onClose }) => {
   const { getCalendarName } = useScheduleLabels();
   const { formatMonthText } = useShareText();
   const calendars = useCalendars().data ?? [];
+  const personalCalendar = calendars.find(({ teamId }) => !teamId);
   const month = getMonthStart(day);
   const monthEvents = listAgendaRows(events, listMonthDays(month)).map(({ event }) => event);
   const listCalendarEvents = (id) => monthEvents.filter(({ calendarId }) => calendarId === id);
@@ -48,15 +50,15 @@ const ScheduleMenu = ({ day, events, onClose }) => {
           {calendars.some(({ teamId }) => teamId) && (
             <SettingsRow
               icon="table-account"
-              title={t('calendar.menu.table')}
-              subtitle={t('calendar.menu.tableHint')}
+              title={t('attendanceTable.title')}
+              subtitle={t('attendanceTable.hint')}
               onPress={() => openScreen('AttendanceTable', { month })}
             />
           )}
           <SettingsRow
             icon="calendar-sync"
-            title={t('calendar.menu.feed')}
-            subtitle={t('calendar.menu.feedHint')}
+            title={t('feed.title')}
+            subtitle={t('feed.hint')}
             onPress={() => openScreen('CalendarFeed')}
           />
         </Column>
@@ -76,6 +78,7 @@ const ScheduleMenu = ({ day, events, onClose }) => {
             ))}
           </Column>
         )}
+        {personalCalendar && <PersonalColorInput calendar={personalCalendar} onSaved={onClose} />}
       </ScrollBody>
     </Sheet>
   );

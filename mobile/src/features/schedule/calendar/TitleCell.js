@@ -1,24 +1,19 @@
 import { useWindowDimensions } from 'react-native';
-import AppText from '../../../components/AppText';
 import { createStylesHook } from '../../../theme/theme';
-import { COMPACT_FONT_SCALE } from '../../../theme/tokens';
 import { useCancelledStyles } from '../cancelledStyles';
 import { useScheduleLabels } from '../useScheduleLabels';
+import CellLabel, { getLineHeight } from './CellLabel';
 import DayButton from './DayButton';
 
 const DAY_NUMBER_HEIGHT = 30;
-const LINE_HEIGHT = 17;
-const MIN_LINE_COUNT = 2;
+const LABEL_GAP = 2;
+const MIN_ROW_COUNT = 2;
+const WRAPPED_LINE_COUNT = 2;
 
-const getLineHeight = (fontScale) =>
-  Math.ceil(LINE_HEIGHT * Math.min(fontScale, COMPACT_FONT_SCALE));
+const getRowHeight = (fontScale) => getLineHeight(fontScale) + LABEL_GAP;
 
 export const getMinCellHeight = (fontScale) =>
-  DAY_NUMBER_HEIGHT + MIN_LINE_COUNT * getLineHeight(fontScale);
-
-const CellLine = (textProps) => (
-  <AppText variant="cell" compact numberOfLines={1} ellipsizeMode="clip" {...textProps} />
-);
+  DAY_NUMBER_HEIGHT + MIN_ROW_COUNT * getRowHeight(fontScale);
 
 /** A `dayComponent` with as many titles as fit in `marking.height`, and a count of the rest. */
 const TitleCell = ({ date, state, marking, onPress }) => {
@@ -27,9 +22,12 @@ const TitleCell = ({ date, state, marking, onPress }) => {
   const { fontScale } = useWindowDimensions();
   const { day, events, height } = marking;
   const holidayName = useScheduleLabels().getHolidayName(day);
-  const lineCount = Math.floor((height - DAY_NUMBER_HEIGHT) / getLineHeight(fontScale));
-  const shownEvents = events.length > lineCount ? events.slice(0, lineCount - 1) : events;
+  const rowCount = Math.floor((height - DAY_NUMBER_HEIGHT) / getRowHeight(fontScale));
+  const shownEvents = events.length > rowCount ? events.slice(0, rowCount - 1) : events;
   const overflowCount = events.length - shownEvents.length;
+  const showsHoliday = Boolean(holidayName) && events.length < rowCount;
+  const labelCount = showsHoliday ? events.length + 1 : events.length;
+  const maxLineCount = labelCount * WRAPPED_LINE_COUNT <= rowCount ? WRAPPED_LINE_COUNT : 1;
 
   return (
     <DayButton
@@ -38,38 +36,35 @@ const TitleCell = ({ date, state, marking, onPress }) => {
       onPress={() => onPress(date)}
       style={[styles.cell, { height }]}
     >
-      {holidayName && events.length < lineCount && (
-        <CellLine color="bad" centered>
+      {showsHoliday && (
+        <CellLabel color="bad" centered maxLineCount={maxLineCount}>
           {holidayName}
-        </CellLine>
+        </CellLabel>
       )}
       {shownEvents.map(({ id, title, calendarColor, cancelledAt }) => (
-        <CellLine
+        <CellLabel
           key={id}
           color="onAccent"
-          style={[
-            styles.title,
-            { backgroundColor: calendarColor },
-            cancelledAt && [cancelledStyles.block, cancelledStyles.text],
-          ]}
+          maxLineCount={maxLineCount}
+          style={[{ backgroundColor: calendarColor }, cancelledAt && cancelledStyles.block]}
+          textStyle={cancelledAt && cancelledStyles.text}
         >
           {title}
-        </CellLine>
+        </CellLabel>
       ))}
-      {overflowCount > 0 && <CellLine color="secondary" centered>{`+${overflowCount}`}</CellLine>}
+      {overflowCount > 0 && <CellLabel color="secondary" centered>{`+${overflowCount}`}</CellLabel>}
     </DayButton>
   );
 };
 
 const useStyles = createStylesHook(({ colors }) => ({
   cell: {
-    gap: 2,
+    gap: LABEL_GAP,
     paddingTop: 2,
     paddingHorizontal: 1,
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },
-  title: { paddingHorizontal: 3, borderRadius: 4, overflow: 'hidden' },
 }));
 
 export default TitleCell;

@@ -18,9 +18,9 @@ const AnswerButtons = ({ event, small }) => {
 
   if (!isEditable) {
     return (
-      <Row spread accessible>
+      <Row spread={!small} accessible>
         <AppText variant="detail" color="secondary">
-          {t('schedule.finalAnswer')}
+          {small ? t('schedule.yourAnswer') : t('schedule.finalAnswer')}
         </AppText>
         <AnswerBadge answer={event.myAnswer} />
       </Row>

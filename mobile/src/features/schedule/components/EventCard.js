@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { getFeeBadge } from '@takkyu/core/fees/payments.js';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
@@ -8,7 +9,7 @@ import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
 import { useFormat } from '../../../i18n/useFormat';
-import { spacing } from '../../../theme/tokens';
+import { sizes, spacing } from '../../../theme/tokens';
 import FeeBadge from '../../fees/components/FeeBadge';
 import { useOwnPendingAnswer } from '../answers';
 import { useCancelledStyles } from '../cancelledStyles';
@@ -18,15 +19,36 @@ import CancellationLine from './CancellationLine';
 import DeadlineBadge from './DeadlineBadge';
 import PendingMark from './PendingMark';
 
+const TallyLine = ({ event: { tally, visitorCount } }) => {
+  const { t } = useTranslation();
+  const { formatTally } = useScheduleLabels();
+  return (
+    <Row wrap style={styles.wrappingRow}>
+      <Row style={styles.tally}>
+        <Icon name="account-group" size={16} color="accentText" />
+        <AppText variant="detail" color="secondary">
+          {formatTally(tally)}
+        </AppText>
+      </Row>
+      {visitorCount > 0 && (
+        <AppText variant="detail" color="info" style={styles.visitors}>
+          {t('schedule.visitors.count', { count: visitorCount })}
+        </AppText>
+      )}
+    </Row>
+  );
+};
+
 /** An event in a list. `onNavigate`, optional, runs before its detail opens. */
 const EventCard = ({ event: row, onNavigate }) => {
   const navigation = useNavigation();
   const { joinParts } = useFormat();
-  const { formatEventTime, formatStatus, getCalendarName } = useScheduleLabels();
+  const { formatEventTime, getCalendarName } = useScheduleLabels();
   const { event, isPending } = useOwnPendingAnswer(row);
   const cancelledStyles = useCancelledStyles();
   const textStyle = event.cancelledAt && cancelledStyles.text;
   const hasAnswers = event.attendanceEnabled && !event.cancelledAt;
+  const hasDeadline = hasAnswers && Boolean(event.responseDeadline);
 
   const openDetail = () => {
     onNavigate?.();
@@ -40,11 +62,11 @@ const EventCard = ({ event: row, onNavigate }) => {
         onPress={openDetail}
         style={styles.summary}
       >
-        <Row spread>
+        <Row spread wrap style={styles.wrappingRow}>
           <AppText variant="detail" color="secondary" numberOfLines={2} style={textStyle}>
             {joinParts(formatEventTime(event), event.place)}
           </AppText>
-          {isPending && <PendingMark />}
+          {isPending ? <PendingMark /> : hasDeadline && <DeadlineBadge event={event} />}
         </Row>
         <Row spread>
           <AppText variant="strong" style={textStyle}>
@@ -53,19 +75,7 @@ const EventCard = ({ event: row, onNavigate }) => {
           <FeeBadge kind={getFeeBadge(event)} />
         </Row>
         {event.cancelledAt && <CancellationLine event={event} />}
-        {hasAnswers && (
-          <Row>
-            <Icon name="account-group" size={16} color="accentText" />
-            <AppText variant="detail" color="secondary">
-              {formatStatus(event)}
-            </AppText>
-          </Row>
-        )}
-        {hasAnswers && event.responseDeadline && (
-          <Row>
-            <DeadlineBadge event={event} />
-          </Row>
-        )}
+        {hasAnswers && <TallyLine event={event} />}
       </Touchable>
       {hasAnswers && <AnswerButtons event={event} small />}
     </Card>
@@ -74,6 +84,10 @@ const EventCard = ({ event: row, onNavigate }) => {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.md },
+  wrappingRow: { rowGap: 2 },
+  tally: { flexShrink: 1 },
+  // Wraps to the next line instead of running under the floating button.
+  visitors: { marginRight: sizes.floatingButton - spacing.md },
   summary: { gap: 2, justifyContent: 'center' },
 });
 

@@ -1,33 +1,42 @@
 import { ANSWERS } from '@takkyu/core/schedule/schemas.js';
 import { useTranslation } from 'react-i18next';
-import RadioGroup from '../../../components/RadioGroup';
+import AppText from '../../../components/AppText';
+import Column from '../../../components/Column';
+import RadioRow from '../../../components/RadioRow';
 import ScrollBody from '../../../components/ScrollBody';
 import Sheet from '../../../components/Sheet';
 import { useFormat } from '../../../i18n/useFormat';
 import { useSubmitAnswer } from '../answers';
-import AnswerNoteButton from './AnswerNoteButton';
+import AnswerIcon from './AnswerIcon';
 
-/** Lets an admin set the answer or the note of `member`, a roster entry. */
-const MemberAnswerSheet = ({ event, member, onClose }) => {
+/** Lets an admin change the `answer` of `member`. `children` go below the choices. */
+const MemberAnswerSheet = ({ event, member, answer, subtitle, onClose, children }) => {
   const { t } = useTranslation();
+  const { formatName } = useFormat();
   const submitAnswer = useSubmitAnswer(event);
-  const title = t('schedule.answerFor', { name: useFormat().formatName(member.displayName) });
+  const title = t('schedule.answerFor', { name: formatName(member.displayName) });
 
-  const selectAnswer = (answer) => {
+  const selectAnswer = (newAnswer) => {
     onClose();
-    submitAnswer(answer, member);
+    if (newAnswer !== answer) submitAnswer(newAnswer, member);
   };
 
   return (
     <Sheet title={title} onClose={onClose}>
       <ScrollBody>
-        <RadioGroup
-          label={title}
-          options={ANSWERS.map((value) => ({ value, label: t(`schedule.answers.${value}`) }))}
-          value={member.answer}
-          onChange={selectAnswer}
-        />
-        {member.answer && <AnswerNoteButton event={event} member={member} />}
+        {subtitle ? <AppText color="secondary">{subtitle}</AppText> : null}
+        <Column role="radiogroup" aria-label={title}>
+          {ANSWERS.map((option) => (
+            <RadioRow
+              key={option}
+              leading={<AnswerIcon answer={option} />}
+              title={t(`schedule.answers.${option}`)}
+              selected={option === answer}
+              onPress={() => selectAnswer(option)}
+            />
+          ))}
+        </Column>
+        {children}
       </ScrollBody>
     </Sheet>
   );

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
 import { useFeedback } from '../../../components/FeedbackProvider';
+import SettingsRow from '../../../components/SettingsRow';
 import { useRestoreEvent } from '../queries';
 import CancelSheet from './CancelSheet';
 
@@ -26,29 +26,24 @@ const OrganiserActions = ({ event }) => {
 
   return (
     <>
-      <Button
-        small
-        variant="text"
+      <SettingsRow
         icon="content-copy"
-        label={t('schedule.duplicate')}
+        title={t('schedule.duplicate')}
         onPress={() => navigation.navigate('EventEditor', { sourceEventId: event.id })}
       />
       {event.cancelledAt && (
-        <Button
-          small
-          variant="text"
+        <SettingsRow
           icon="restore"
-          label={t('schedule.restore.action')}
-          busy={restoreMutation.isPending}
+          title={t('schedule.restore.action')}
+          disabled={restoreMutation.isPending}
           onPress={restoreEvent}
         />
       )}
       {event.teamId && !event.cancelledAt && (
-        <Button
-          small
-          variant="dangerText"
+        <SettingsRow
+          destructive
           icon="cancel"
-          label={t('schedule.cancellation.action')}
+          title={t('schedule.cancellation.action')}
           onPress={() => setIsCancelling(true)}
         />
       )}

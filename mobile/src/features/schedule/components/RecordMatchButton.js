@@ -15,6 +15,7 @@ const RecordMatchButton = ({ event }) => {
   const preset = { teamId: event.teamId, eventId: event.id, eventTitle: event.title, date };
   return (
     <Button
+      small
       variant="secondary"
       icon="table-tennis"
       label={t('schedule.recordMatch')}

@@ -10,6 +10,7 @@ import { useScrollProps } from '../../../components/useScrollProps';
 import WindowedList from '../../../components/WindowedList';
 import { useFormat } from '../../../i18n/useFormat';
 import AnswerBadge from './AnswerBadge';
+import AnswerNoteButton from './AnswerNoteButton';
 import MemberAnswerSheet from './MemberAnswerSheet';
 
 const PREVIEW_ROW_COUNT = 5;
@@ -48,7 +49,14 @@ const Roster = ({ event, pendingUserIds }) => {
   );
 
   const answerSheet = editedMember && (
-    <MemberAnswerSheet event={event} member={editedMember} onClose={() => setEditedUserId(null)} />
+    <MemberAnswerSheet
+      event={event}
+      member={editedMember}
+      answer={editedMember.answer}
+      onClose={() => setEditedUserId(null)}
+    >
+      {editedMember.answer && <AnswerNoteButton event={event} member={editedMember} />}
+    </MemberAnswerSheet>
   );
 
   return (

@@ -1,18 +1,14 @@
 import { canEditEvents } from '@takkyu/core/schedule/events.js';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
 import { useFeedback } from '../../../components/FeedbackProvider';
+import Footer from '../../../components/Footer';
 import Header from '../../../components/Header';
 import IconButton from '../../../components/IconButton';
 import QueryState from '../../../components/QueryState';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
 import { useDevice } from '../../../services/context';
-import EventExpenseCard from '../../fees/components/EventExpenseCard';
-import AttendanceSection from '../components/AttendanceSection';
-import DetailPlaceholder from '../components/DetailPlaceholder';
-import EventSummaryCard from '../components/EventSummaryCard';
-import OrganiserActions from '../components/OrganiserActions';
+import EventSections from '../components/EventSections';
 import RecordMatchButton from '../components/RecordMatchButton';
 import RefusedAnswerNotice from '../components/RefusedAnswerNotice';
 import { useEventOrCachedRow } from '../queries';
@@ -29,8 +25,14 @@ const EventDetailScreen = ({ navigation, route }) => {
   const query = useEventOrCachedRow(eventId);
   const event = query.data;
 
+  const footer = event && !event.cancelledAt && (
+    <Footer>
+      <RecordMatchButton event={event} />
+    </Footer>
+  );
+
   return (
-    <Screen>
+    <Screen footer={footer}>
       <Header
         title={event?.title ?? t('schedule.event')}
         subtitle={event && getCalendarName({ teamId: event.teamId, name: event.calendarName })}
@@ -52,29 +54,7 @@ const EventDetailScreen = ({ navigation, route }) => {
       </Header>
       <RefusedAnswerNotice eventId={eventId} />
       <ScrollBody onRefresh={query.refetch}>
-        <QueryState query={query}>
-          {() => (
-            <>
-              <EventSummaryCard event={event} />
-              {event.attendanceEnabled && <AttendanceSection event={event} />}
-              {!event.cancelledAt && <RecordMatchButton event={event} />}
-              {event.teamId && !event.cancelledAt && (
-                <Button
-                  variant="secondary"
-                  icon="table-large"
-                  label={t('schedule.league')}
-                  onPress={() => navigation.navigate('Leagues', { teamId: event.teamId, eventId })}
-                />
-              )}
-              {event.roster ? (
-                <EventExpenseCard event={event} />
-              ) : (
-                <DetailPlaceholder query={query} />
-              )}
-              {event.roster && canEditEvents(event) && <OrganiserActions event={event} />}
-            </>
-          )}
-        </QueryState>
+        <QueryState query={query}>{() => <EventSections event={event} query={query} />}</QueryState>
       </ScrollBody>
     </Screen>
   );

@@ -2,8 +2,10 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import Column from '../../../components/Column';
 import FloatingButton from '../../../components/FloatingButton';
 import IconButton from '../../../components/IconButton';
+import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import SegmentedControl from '../../../components/SegmentedControl';
 import { spacing } from '../../../theme/tokens';
@@ -22,17 +24,19 @@ import { useSwipe } from '../calendar/SwipeArea';
 import WeekView from '../calendar/WeekView';
 import RefusedAnswerNotice from '../components/RefusedAnswerNotice';
 import { useMonthEvents } from '../queries';
-import { gridExpansionChanged, selectScheduleSettings, viewChanged } from '../scheduleSlice';
+import { selectScheduleSettings, viewChanged } from '../scheduleSlice';
 
 const VIEWS = { month: MonthView, week: WeekView, day: DayView, list: ListView };
 // In a shorter window, a whole month would push the first event's answer buttons off the screen.
 const EXPANDED_GRID_MIN_HEIGHT = 740;
+// In a narrower window, the menu button would make the views' labels wrap.
+const MENU_BESIDE_VIEWS_MIN_WIDTH = 300;
 
 /** `route.params.day` is the selected day. Without it, the selection follows today. */
 const ScheduleScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { view, hiddenCalendarIds, isGridExpanded } = useSelector(selectScheduleSettings);
   const [openDay, setOpenDay] = useState(null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -52,39 +56,39 @@ const ScheduleScreen = ({ navigation, route }) => {
   );
   const swipe = useSwipe((offset) => selectDay(shiftPeriod(period, offset)));
   const CalendarView = VIEWS[view];
+  const isMenuBesideViews = width / fontScale >= MENU_BESIDE_VIEWS_MIN_WIDTH;
+  const menuButton = (
+    <IconButton
+      icon="dots-horizontal"
+      label={t('calendar.menu.title')}
+      onPress={() => setIsMenuOpen(true)}
+    />
+  );
 
   return (
     <Screen>
       <PeriodHeader {...period} view={view} onShift={swipe.slidePeriod} onSelectDay={selectDay} />
       <PinnedAnnouncements />
-      <View style={styles.views}>
-        <SegmentedControl
-          label={t('calendar.view')}
-          options={Object.keys(VIEWS).map((value) => ({
-            value,
-            label: t(`calendar.views.${value}`),
-          }))}
-          value={view}
-          onChange={(value) => dispatch(viewChanged(value))}
-        />
-      </View>
-      <View style={styles.filters}>
-        <CalendarChips />
-        {view === 'list' && (
-          <IconButton
-            icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-            size={36}
-            label={isExpanded ? t('calendar.collapseGrid') : t('calendar.expandGrid')}
-            onPress={() => dispatch(gridExpansionChanged(!isExpanded))}
+      <Row gap="xs" style={[styles.views, isMenuBesideViews && styles.menuInset]}>
+        <Column fill>
+          <SegmentedControl
+            label={t('calendar.view')}
+            options={Object.keys(VIEWS).map((value) => ({
+              value,
+              label: t(`calendar.views.${value}`),
+            }))}
+            value={view}
+            onChange={(value) => dispatch(viewChanged(value))}
           />
-        )}
-        <IconButton
-          icon="dots-horizontal"
-          size={36}
-          label={t('calendar.menu.title')}
-          onPress={() => setIsMenuOpen(true)}
-        />
-      </View>
+        </Column>
+        {isMenuBesideViews && menuButton}
+      </Row>
+      <Row gap="xs" style={!isMenuBesideViews && styles.menuInset}>
+        <Column fill>
+          <CalendarChips />
+        </Column>
+        {!isMenuBesideViews && menuButton}
+      </Row>
       {!openDay && <RefusedAnswerNotice />}
       <EmailOffer />
       <View style={styles.body}>
@@ -118,8 +122,8 @@ const ScheduleScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-  views: { paddingHorizontal: spacing.lg },
-  filters: { flexDirection: 'row', paddingVertical: spacing.xs, paddingRight: spacing.md },
+  views: { paddingLeft: spacing.lg, paddingRight: spacing.lg },
+  menuInset: { paddingRight: spacing.md },
   body: { flex: 1, overflow: 'hidden' },
 });
 

@@ -1,0 +1,32 @@
+import { canAnswer } from '@takkyu/core/schedule/attendance.js';
+import { useTranslation } from 'react-i18next';
+import Row from '../../../components/Row';
+import SectionLabel from '../../../components/SectionLabel';
+import { useAccount } from '../../../services/context';
+import { useClock } from '../../../utils/useClock';
+import { usePendingAnswers } from '../answers';
+import AnswerButtons from './AnswerButtons';
+import AnswerNoteButton from './AnswerNoteButton';
+import DeadlineBadge from './DeadlineBadge';
+import PendingMark from './PendingMark';
+
+const OwnAnswer = ({ event: storedEvent }) => {
+  const { t } = useTranslation();
+  const { userId } = useAccount();
+  const { event, pendingUserIds } = usePendingAnswers(storedEvent);
+  const isEditable = useClock((now) => canAnswer(event, now));
+  const ownEntry = event.roster?.find((member) => member.userId === userId);
+  return (
+    <>
+      <Row spread wrap>
+        <SectionLabel>{t('schedule.yourAnswer')}</SectionLabel>
+        <DeadlineBadge event={event} />
+      </Row>
+      <AnswerButtons event={event} />
+      {isEditable && ownEntry?.answer && <AnswerNoteButton event={event} member={ownEntry} />}
+      {pendingUserIds.includes(userId) && <PendingMark />}
+    </>
+  );
+};
+
+export default OwnAnswer;
