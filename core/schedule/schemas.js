@@ -31,6 +31,14 @@ const MAX_RANGE_DAYS = 400;
 const isAtOrBefore = (first, second) => Date.parse(first) <= Date.parse(second);
 const isRangeTooLong = (from, to) => Date.parse(to) - Date.parse(from) > MAX_RANGE_DAYS * DAY_MS;
 
+const isTimeZone = (timeZone) => {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+};
+
 const title = () => text(60);
 const place = () => clearableText(100);
 const note = () => clearableText(500);
@@ -87,7 +95,10 @@ export const eventChangesSchema = record({
   updatedAt: instant(),
 });
 
-export const eventWriteQuerySchema = confirmationQuerySchema.shape({ andLater: queryBoolean() });
+export const eventWriteQuerySchema = confirmationQuerySchema.shape({
+  andLater: queryBoolean(),
+  timeZone: text(64).test(defineRule('invalid', isTimeZone)),
+});
 
 export const cancellationSchema = record({
   reason: clearableText(100).default(''),

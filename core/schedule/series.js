@@ -35,13 +35,14 @@ const moveToDay = (event, day, zone) => {
 
 /**
  * Returns `laterEvent` with the `changes` that turned an earlier event from `before` into `after`.
- * It keeps its own date, and takes a time of day or a deadline only if that was changed.
+ * It keeps its own date in `scope.callerZone`, where the caller chose the times, and takes a time
+ * of day or a deadline only if that was changed.
  */
 const applyToLaterEvent = (laterEvent, { before, after, changes }, scope) => {
   const { allDay, start, end, responseDeadline, updatedAt, ...laterChanges } = changes;
-  const day = getEventDate(laterEvent, scope.zone);
-  const previous = moveToDay(before, day, scope.zone);
-  const next = moveToDay(after, day, scope.zone);
+  const day = getEventDate(laterEvent, scope.callerZone);
+  const previous = moveToDay(before, day, scope.callerZone);
+  const next = moveToDay(after, day, scope.callerZone);
   if (next.period.start !== previous.period.start || next.period.end !== previous.period.end) {
     Object.assign(laterChanges, next.period);
   }

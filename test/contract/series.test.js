@@ -96,6 +96,24 @@ testContract('andLater applies a new time of day and keeps each later date', asy
   ]);
 });
 
+testContract("andLater keeps each later date in the caller's timeZone", async (backend) => {
+  const { admin, paths } = await createClubWithSeries(backend);
+  // 16:00 in London is 01:00 on the next day in Tokyo.
+  await admin.patch(`${paths[1]}?andLater=true&timeZone=Europe/London`, {
+    start: '2027-01-13T16:00:00Z',
+    end: '2027-01-13T18:00:00Z',
+  });
+  assert.equal((await admin.get(paths[2])).start, '2027-01-23T16:00:00.000Z');
+});
+
+for (const timeZone of ['Mars/Olympus', '']) {
+  testContract(`andLater refuses the timeZone "${timeZone}"`, async (backend) => {
+    const { admin, paths } = await createClubWithSeries(backend);
+    const path = `${paths[1]}?andLater=true&timeZone=${timeZone}`;
+    await assert.rejects(admin.patch(path, { title: 'Doubles' }), { code: 'invalidInput' });
+  });
+}
+
 testContract('andLater sets each deadline relative to its own date', async (backend) => {
   const { admin, paths } = await createClubWithSeries(backend);
   await admin.patch(`${paths[1]}?andLater=true`, { responseDeadline: '2027-01-11T12:00:00Z' });

@@ -4,7 +4,7 @@ export const getEvent = (api, eventId) => api.get(`/events/${eventId}`);
 
 export const createEvent = (api, event) => api.post('/events', event);
 
-/** `options` is `{andLater}` and the confirmation for paid lines. */
+/** `options` is `{andLater, timeZone}` and the confirmation for paid lines. */
 export const updateEvent = (api, { id, changes, options }) =>
   api.patch(`/events/${id}`, changes, options);
 

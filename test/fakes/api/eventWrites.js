@@ -11,6 +11,7 @@ import {
 } from '@takkyu/core/schedule/events.js';
 import { buildEventNotice } from '@takkyu/core/schedule/notices.js';
 import { applySeriesChanges, buildSeries } from '@takkyu/core/schedule/series.js';
+import { createZone } from '../../../server/src/features/schedule/zone.js';
 import { getEventDetail, listLaterEvents, requireCalendar } from './eventRows.js';
 import {
   findEventExpense,
@@ -22,7 +23,7 @@ import {
 } from './expenseRows.js';
 import { addNotices } from './notifications.js';
 import { createOnce, listRows } from './store.js';
-import { zone } from './zone.js';
+import { TIME_ZONE, zone } from './zone.js';
 
 /** Returns the `{calendar, zone, actor}` that the event rules take, or throws 404 or 403. */
 export const getWriteScope = ({ store, clock }, userId, calendarId) => {
@@ -88,10 +89,12 @@ const checkExpenseDeletion = (store, events, { confirm }) => {
   );
 };
 
-const beginSeriesWrite = (context, { userId, params, query: { andLater, ...confirmation } }) => {
+const beginSeriesWrite = (context, { userId, params, query }) => {
+  const { andLater, timeZone = TIME_ZONE, ...confirmation } = query;
+  const callerZone = createZone({ TIME_ZONE: timeZone });
   const stored = requireFound(context.store.events.get(params.id));
   return {
-    scope: { ...getWriteScope(context, userId, stored.calendarId), confirmation },
+    scope: { ...getWriteScope(context, userId, stored.calendarId), confirmation, callerZone },
     events: [stored, ...(andLater ? listLaterEvents(context.store, stored) : [])],
   };
 };

@@ -7,6 +7,12 @@ import { usePaidLinesConfirmation } from '../fees/usePaidLinesConfirmation';
 import { pickChangedFields, toEventInput, toFormValues } from './eventForm';
 import { useDeleteEvent, useUpdateEvent } from './queries';
 
+// With `timeZone`, later events keep the dates that this phone shows.
+const getSeriesOptions = () => ({
+  andLater: true,
+  timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+});
+
 /** Saving and deleting, with their confirmations. `event` is the copy that the editor opened. */
 export const useEventActions = (event, andLater) => {
   const { t } = useTranslation();
@@ -16,9 +22,10 @@ export const useEventActions = (event, andLater) => {
   const deleteMutation = useDeleteEvent();
 
   const runMutation = (mutation, changes) =>
-    runWithConfirmation((confirmation) =>
-      mutation.mutateAsync({ id: event.id, changes, options: { ...confirmation, andLater } }),
-    );
+    runWithConfirmation((confirmation) => {
+      const options = { ...confirmation, ...(andLater && getSeriesOptions()) };
+      return mutation.mutateAsync({ id: event.id, changes, options });
+    });
 
   const confirmStaleEdit = () =>
     confirmAction({

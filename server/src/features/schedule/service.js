@@ -62,10 +62,12 @@ export const createEvent = async (context, userId, input) => {
 };
 
 /** Like `beginEventWrite`. `events` are the event and, with `andLater`, the rest of its series. */
-const beginSeriesWrite = async (tx, context, userId, eventId, { andLater, ...confirmation }) => {
+const beginSeriesWrite = async (tx, context, userId, eventId, options) => {
+  const { andLater, timeZone = context.settings.TIME_ZONE, ...confirmation } = options;
+  const callerZone = createZone({ TIME_ZONE: timeZone });
   const { scope, stored } = await beginEventWrite(tx, context, userId, eventId);
   const laterEvents = andLater ? await queries.listLaterEvents(tx, userId, eventId) : [];
-  return { scope: { ...scope, confirmation }, events: [stored, ...laterEvents] };
+  return { scope: { ...scope, confirmation, callerZone }, events: [stored, ...laterEvents] };
 };
 
 export const updateEvent = async (context, userId, eventId, changes, options = {}) => {
