@@ -24,12 +24,13 @@ export const mailCode = async ({ db, clock, mailer }, { email, purpose }) => {
   const account = await queries.findAccountByEmail(db, email);
   if (!account) return;
   const { code, expiresAt } = createMailedCode(randomInt, clock.now());
-  await queries.replaceCode(db, {
+  const isStored = await queries.replaceCode(db, {
     userId: account.userId,
     purpose,
     codeHash: await hashSecret(code),
     expiresAt,
   });
+  if (!isStored) return;
   await mailer.send({ to: email, ...codeMail(purpose, account.language, code) });
 };
 

@@ -58,10 +58,12 @@ export const deleteFeed = (db, userId) =>
 export const markEmailConfirmed = (db, userId) =>
   db.execute(sql`UPDATE accounts SET email_confirmed = true WHERE user_id = ${userId}`);
 
+/** Resolves to 0 after a concurrent deletion of the account. */
 export const replaceCode = (db, { userId, purpose, codeHash, expiresAt }) =>
   db.execute(sql`
     INSERT INTO mailed_codes (user_id, purpose, code_hash, expires_at)
-    VALUES (${userId}, ${purpose}, ${codeHash}, ${expiresAt})
+    SELECT user_id, ${purpose}, ${codeHash}, ${expiresAt}
+    FROM accounts WHERE user_id = ${userId} FOR KEY SHARE
     ON CONFLICT (user_id, purpose) DO UPDATE
     SET code_hash = excluded.code_hash, expires_at = excluded.expires_at, tries = 0`);
 

@@ -76,9 +76,11 @@ export const listBlockedPlayers = (db, userId, page) =>
     FROM blocks b JOIN users u ON u.id = b.blocked_user_id
     WHERE b.user_id = ${userId} ${paginateByName(page)}`);
 
+/** Does nothing after a concurrent deletion of the account of `userId`. */
 export const insertBlock = (db, userId, playerId) =>
   db.execute(sql`
-    INSERT INTO blocks (user_id, blocked_user_id) VALUES (${userId}, ${playerId})
+    INSERT INTO blocks (user_id, blocked_user_id)
+    SELECT user_id, ${playerId} FROM accounts WHERE user_id = ${userId} FOR KEY SHARE
     ON CONFLICT DO NOTHING`);
 
 export const deleteBlock = (db, userId, playerId) =>

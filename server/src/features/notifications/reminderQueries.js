@@ -16,12 +16,16 @@ const EARLIEST_UNPAID = sql`
 export const findEarliestUnpaid = (db, userId) =>
   db.queryRow(sql`SELECT data FROM (${EARLIEST_UNPAID}) unpaid WHERE user_id = ${userId}`);
 
+/** The locks skip a team or an account that is being deleted, in the order of an account deletion. */
 export const addUnpaidNotices = (db, key, now) =>
   db.queryRows(sql`
     INSERT INTO notices (user_id, key, team_id, kind, data, created_at)
     SELECT user_id, ${key}, team_id, 'unpaidFees', data, ${now}
-    FROM (${EARLIEST_UNPAID}) unpaid JOIN accounts a USING (user_id)
+    FROM (${EARLIEST_UNPAID}) unpaid
+    JOIN teams t ON t.id = unpaid.team_id
+    JOIN accounts a USING (user_id)
     WHERE a.unpaid_reminder
+    FOR KEY SHARE OF t, a
     ON CONFLICT DO NOTHING
     RETURNING user_id AS "userId"`);
 

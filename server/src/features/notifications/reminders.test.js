@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import sql from 'sql-template-tag';
+import { raceOperations } from '../../../../test/support/locks.js';
 import { listNotices } from '../../../../test/support/notifications.js';
 import { startTestServer } from '../../../../test/support/server.js';
 import { waitUntil } from '../../../../test/support/waitUntil.js';
@@ -56,6 +57,22 @@ test('a member who turned the reminder off is not reminded', async () => {
   await runTick(MONDAY_TICK);
   assert.deepEqual(await listNotices(member), []);
 });
+
+const DELETIONS = {
+  'an account': ({ member }) => sql`DELETE FROM accounts WHERE user_id = ${member.id}`,
+  'a team': ({ team }) => sql`DELETE FROM teams WHERE id = ${team.id}`,
+};
+
+for (const [description, buildDeletion] of Object.entries(DELETIONS)) {
+  test(`a concurrent deletion of ${description} does not stop other reminders`, async () => {
+    const deletion = buildDeletion(await createClubWithDues());
+    const { member } = await createClubWithDues();
+    await raceOperations(server.context.db, (tx) => tx.execute(deletion), [
+      () => runTick(MONDAY_TICK),
+    ]);
+    assert.equal((await listNotices(member)).length, 1);
+  });
+}
 
 test('the reminder stays at 09:00 across a daylight saving transition', () => {
   const { at } = getNextUnpaidReminder(new Date('2027-03-10T00:00:00Z'), 'America/New_York');

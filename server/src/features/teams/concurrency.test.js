@@ -2,30 +2,16 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import sql from 'sql-template-tag';
+import { raceOperations } from '../../../../test/support/locks.js';
 import { startTestServer } from '../../../../test/support/server.js';
-import { waitUntil } from '../../../../test/support/waitUntil.js';
 import { listMembers, lockTeam } from './queries.js';
 
 const server = await startTestServer();
 const { db } = server.context;
 after(server.stop);
 
-const countBlockedQueries = () =>
-  db.execute(sql`
-    SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`);
-
-/** Queues each request on the team's row lock, in order, then releases the lock. */
-const raceRequests = async (team, requestSenders) => {
-  const responses = [];
-  await db.runTransaction(async (tx) => {
-    await lockTeam(tx, team.id);
-    for (const sendRequest of requestSenders) {
-      responses.push(sendRequest());
-      await waitUntil(async () => (await countBlockedQueries()) === responses.length);
-    }
-  });
-  return (await Promise.all(responses)).map(({ status }) => status);
-};
+const raceRequests = (team, requests) =>
+  raceOperations(db, (tx) => lockTeam(tx, team.id), requests);
 
 const getMemberPath = (team, user) => `/teams/${team.id}/members/${user.id}`;
 
@@ -37,29 +23,29 @@ const createTeamWithTwoAdmins = async () => {
 
 test('only one of two admins can leave', async () => {
   const { team, first, second } = await createTeamWithTwoAdmins();
-  const statuses = await raceRequests(team, [
-    () => first.http.delete(getMemberPath(team, first)),
-    () => second.http.delete(getMemberPath(team, second)),
+  const outcomes = await raceRequests(team, [
+    () => first.delete(getMemberPath(team, first)),
+    () => second.delete(getMemberPath(team, second)),
   ]);
-  assert.deepEqual(statuses, [204, 409]);
+  assert.deepEqual(outcomes, ['ok', 'lastAdmin']);
 });
 
 test('two admins cannot demote each other', async () => {
   const { team, first, second } = await createTeamWithTwoAdmins();
-  const statuses = await raceRequests(team, [
-    () => first.http.patch(getMemberPath(team, second), { role: 'member' }),
-    () => second.http.patch(getMemberPath(team, first), { role: 'member' }),
+  const outcomes = await raceRequests(team, [
+    () => first.patch(getMemberPath(team, second), { role: 'member' }),
+    () => second.patch(getMemberPath(team, first), { role: 'member' }),
   ]);
-  assert.deepEqual(statuses, [200, 403]);
+  assert.deepEqual(outcomes, ['ok', 'forbidden']);
 });
 
 test('a join that overlaps a removal does not readmit the member', async () => {
   const { team, inviteCode, admin, member } = await server.createClub();
-  const statuses = await raceRequests(team, [
-    () => admin.http.delete(getMemberPath(team, member)),
-    () => member.http.post('/teams/join', { code: inviteCode }),
+  const outcomes = await raceRequests(team, [
+    () => admin.delete(getMemberPath(team, member)),
+    () => member.post('/teams/join', { code: inviteCode }),
   ]);
-  assert.deepEqual(statuses, [204, 410]);
+  assert.deepEqual(outcomes, ['ok', 'inviteInvalid']);
 });
 
 test('only one of two joins becomes the 500th member', async () => {
@@ -72,11 +58,11 @@ test('only one of two joins becomes the 500th member', async () => {
     INSERT INTO memberships (team_id, user_id, role, joined_at)
     SELECT ${team.id}, id, 'member', now() FROM inserted`);
   const [first, second] = await Promise.all([server.signUp(), server.signUp()]);
-  const statuses = await raceRequests(team, [
-    () => first.http.post('/teams/join', { code: inviteCode }),
-    () => second.http.post('/teams/join', { code: inviteCode }),
+  const outcomes = await raceRequests(team, [
+    () => first.post('/teams/join', { code: inviteCode }),
+    () => second.post('/teams/join', { code: inviteCode }),
   ]);
-  assert.deepEqual(statuses, [200, 409]);
+  assert.deepEqual(outcomes, ['ok', 'teamFull']);
   assert.equal((await listMembers(db, team.id)).length, 500);
 });
 
