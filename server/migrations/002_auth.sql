@@ -21,7 +21,11 @@ CREATE TABLE accounts (
   user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
   email text NOT NULL UNIQUE,
   email_confirmed boolean NOT NULL DEFAULT false,
-  password_hash text NOT NULL
+  password_hash text NOT NULL,
+  push_enabled boolean NOT NULL DEFAULT true,
+  event_lead_minutes integer NOT NULL DEFAULT 60,
+  unpaid_reminder boolean NOT NULL DEFAULT true,
+  email_enabled boolean NOT NULL DEFAULT true
 );
 
 CREATE TABLE sessions (

@@ -34,6 +34,7 @@ CREATE INDEX ON payments (expense_id, user_id) WHERE status = 'unpaid';
 
 -- The paid lines of deleted expenses whose money was not refunded. They stay in the books.
 CREATE TABLE retained_payments (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   team_id uuid NOT NULL REFERENCES teams ON DELETE CASCADE,
   expense_id uuid NOT NULL,
   label text NOT NULL,
@@ -42,8 +43,7 @@ CREATE TABLE retained_payments (
   user_id uuid NOT NULL REFERENCES users,
   amount integer NOT NULL,
   paid_at timestamptz(3) NOT NULL,
-  method text,
-  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY
+  method text
 );
 CREATE INDEX ON retained_payments (team_id);
 CREATE INDEX ON retained_payments (user_id);
@@ -76,8 +76,6 @@ END $$;
 -- The cascade from a deleted team runs at a trigger depth above 0, and is allowed.
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE ON payment_log
 FOR EACH ROW WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION reject_payment_log_change();
-
-ALTER TABLE teams ADD payment_note text NOT NULL DEFAULT '';
 
 CREATE TABLE monthly_dues (
   id uuid PRIMARY KEY,

@@ -24,6 +24,8 @@ CREATE TABLE conversation_members (
   other_user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   conversation_id uuid NOT NULL REFERENCES conversations ON DELETE CASCADE,
   read_seq integer NOT NULL DEFAULT 0,
+  -- The last message that a digest mail has reported.
+  mailed_seq integer NOT NULL DEFAULT 0,
   PRIMARY KEY (user_id, other_user_id),
   UNIQUE (conversation_id, user_id),
   CHECK (user_id <> other_user_id)
@@ -34,7 +36,8 @@ CREATE TABLE messages (
   id uuid PRIMARY KEY,
   conversation_id uuid NOT NULL,
   seq integer NOT NULL,
-  sender_id uuid NOT NULL,
+  -- Sent messages go with the account, and a send that races the deletion cannot commit.
+  sender_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
   recipient_id uuid NOT NULL,
   text text NOT NULL,
   sent_at timestamptz(3) NOT NULL,
@@ -43,6 +46,8 @@ CREATE TABLE messages (
     REFERENCES conversation_members (conversation_id, user_id) ON DELETE CASCADE
 );
 CREATE INDEX ON messages (conversation_id, sender_id, seq);
+CREATE INDEX ON messages (sender_id);
+CREATE INDEX ON messages (sent_at);
 
 CREATE TABLE blocks (
   user_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -64,7 +69,3 @@ CREATE TABLE reports (
 );
 CREATE INDEX ON reports (reporter_id);
 CREATE INDEX ON reports (reported_user_id);
-
--- Sent messages go with the account, and a send that races the deletion cannot commit.
-ALTER TABLE messages ADD FOREIGN KEY (sender_id) REFERENCES accounts ON DELETE CASCADE;
-CREATE INDEX ON messages (sender_id);

@@ -1,9 +1,3 @@
-ALTER TABLE accounts
-  ADD push_enabled boolean NOT NULL DEFAULT true,
-  ADD event_lead_minutes integer NOT NULL DEFAULT 60,
-  ADD unpaid_reminder boolean NOT NULL DEFAULT true,
-  ADD email_enabled boolean NOT NULL DEFAULT true;
-
 CREATE TABLE notices (
   user_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
   -- Names the occurrence, so that adding a notice twice stores it once.
@@ -21,7 +15,3 @@ CREATE TABLE notices (
 );
 CREATE INDEX ON notices (team_id);
 CREATE INDEX ON notices (created_at);
-
--- The last message that a mail has announced.
-ALTER TABLE conversation_members ADD mailed_seq integer NOT NULL DEFAULT 0;
-CREATE INDEX ON messages (sent_at);

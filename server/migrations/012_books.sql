@@ -1,8 +1,3 @@
-ALTER TABLE teams
-  ADD fiscal_start_month integer NOT NULL DEFAULT 4 CHECK (fiscal_start_month BETWEEN 1 AND 12),
-  -- The balance before every record. It has no date, so each year opens where the last one closed.
-  ADD opening_balance integer NOT NULL DEFAULT 0;
-
 CREATE TABLE cashbook_entries (
   id uuid PRIMARY KEY,
   team_id uuid NOT NULL REFERENCES teams ON DELETE CASCADE,
