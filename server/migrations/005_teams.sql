@@ -25,6 +25,9 @@ CREATE TABLE memberships (
 );
 CREATE INDEX ON memberships (user_id);
 
+CREATE VIEW active_memberships AS
+SELECT team_id, user_id, role, joined_at FROM memberships WHERE status = 'active';
+
 CREATE TABLE calendars (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid UNIQUE REFERENCES accounts ON DELETE CASCADE,

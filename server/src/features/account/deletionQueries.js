@@ -3,8 +3,8 @@ import sql from 'sql-template-tag';
 /** Resolves to the locked ids. The order prevents a deadlock between two deletions. */
 export const lockOwnTeams = async (db, userId) => {
   const teams = await db.queryRows(sql`
-    SELECT t.id FROM teams t JOIN memberships m ON m.team_id = t.id
-    WHERE m.user_id = ${userId} AND m.status = 'active'
+    SELECT t.id FROM teams t JOIN active_memberships m ON m.team_id = t.id
+    WHERE m.user_id = ${userId}
     ORDER BY t.id FOR NO KEY UPDATE OF t`);
   return teams.map(({ id }) => id);
 };
@@ -15,11 +15,11 @@ export const lockAccount = (db, userId) =>
 export const listTeamsWithOtherRoles = (db, userId) =>
   db.queryRows(sql`
     SELECT t.id, t.name, ARRAY(
-      SELECT DISTINCT other.role FROM memberships other JOIN accounts USING (user_id)
-      WHERE other.team_id = t.id AND other.status = 'active' AND other.user_id <> m.user_id
+      SELECT DISTINCT other.role FROM active_memberships other JOIN accounts USING (user_id)
+      WHERE other.team_id = t.id AND other.user_id <> m.user_id
     ) AS "otherRoles"
-    FROM memberships m JOIN teams t ON t.id = m.team_id
-    WHERE m.user_id = ${userId} AND m.status = 'active'
+    FROM active_memberships m JOIN teams t ON t.id = m.team_id
+    WHERE m.user_id = ${userId}
     ORDER BY m.joined_at, t.name, t.id`);
 
 export const endMemberships = (db, userId) =>

@@ -1,9 +1,5 @@
 import sql from 'sql-template-tag';
-import { selectIsoInstant } from '../../platform/database.js';
-
-// These fragments describe the `events` row aliased `e`.
-const eventStart = sql`coalesce(e.start_date::text, ${selectIsoInstant('e.starts_at')})`;
-const eventEnd = sql`coalesce(e.end_date::text, ${selectIsoInstant('e.ends_at')})`;
+import { EVENT_END, EVENT_START } from '../notifications/eventColumns.js';
 
 export const findPhoto = (db, userId) =>
   db.queryRow(sql`SELECT jpeg FROM photos WHERE user_id = ${userId}`);
@@ -16,14 +12,14 @@ export const listMemberships = (db, userId) =>
 
 export const listPersonalEvents = (db, userId) =>
   db.queryRows(sql`
-    SELECT e.title, ${eventStart} AS start, ${eventEnd} AS "end", e.place, e.note,
+    SELECT e.title, ${EVENT_START} AS start, ${EVENT_END} AS "end", e.place, e.note,
       e.is_practice AS "isPractice"
     FROM events e JOIN calendars c ON c.id = e.calendar_id
     WHERE c.user_id = ${userId} ORDER BY e.starts_at, e.id`);
 
 export const listAnswers = (db, userId) =>
   db.queryRows(sql`
-    SELECT e.title, ${eventStart} AS start, a.answer, a.note
+    SELECT e.title, ${EVENT_START} AS start, a.answer, a.note
     FROM attendance a JOIN events e ON e.id = a.event_id
     WHERE a.user_id = ${userId} ORDER BY e.starts_at, e.id`);
 
@@ -63,7 +59,7 @@ export const listAnnouncementReads = (db, userId) =>
 
 export const listAddedVisitors = (db, userId) =>
   db.queryRows(sql`
-    SELECT e.title, ${eventStart} AS start, u.display_name AS "displayName"
+    SELECT e.title, ${EVENT_START} AS start, u.display_name AS "displayName"
     FROM visitors v JOIN events e ON e.id = v.event_id JOIN users u ON u.id = v.user_id
     WHERE v.added_by = ${userId} ORDER BY e.starts_at, e.id, u.display_name`);
 

@@ -3,6 +3,7 @@ import { mergePayments } from '@takkyu/core/account/linking.js';
 import { requireFound } from '@takkyu/core/common/errors.js';
 import { teamErrors } from '@takkyu/core/teams/errors.js';
 import { isAdmin } from '@takkyu/core/teams/roles.js';
+import { savePayments } from '../fees/paymentQueries.js';
 import { lockTeamAs } from '../teams/access.js';
 import { requireMemberWithoutAccount } from '../teams/membersWithoutAccounts.js';
 import { listMembers, updateDisplayName } from '../teams/queries.js';
@@ -24,12 +25,15 @@ const movePayments = async (tx, link, actor) => {
   const accountPayments = await queries.lockPayments(tx, link.teamId, link.accountUserId);
   const memberPayments = await queries.lockPayments(tx, link.teamId, link.memberId);
   const paymentsByExpenseId = new Map(accountPayments.map((row) => [row.expenseId, row]));
-  const payments = memberPayments.map((payment) => ({
-    ...mergePayments(paymentsByExpenseId.get(payment.expenseId), payment),
-    isMerged: paymentsByExpenseId.has(payment.expenseId),
-  }));
+  const mergedPayments = memberPayments
+    .filter(({ expenseId }) => paymentsByExpenseId.has(expenseId))
+    .map((payment) => ({
+      ...mergePayments(paymentsByExpenseId.get(payment.expenseId), payment),
+      userId: link.accountUserId,
+    }));
   await queries.copyPaymentLog(tx, link);
-  await queries.replacePayments(tx, link, payments, actor);
+  await savePayments(tx, mergedPayments, { teamId: link.teamId, action: 'updated', actor });
+  await queries.movePayments(tx, link);
   await queries.moveRetainedPayments(tx, link);
 };
 

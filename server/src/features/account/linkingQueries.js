@@ -48,31 +48,16 @@ export const copyPaymentLog = (db, { teamId, memberId, accountUserId }) =>
       note, changed_by, changed_at
     FROM payment_log WHERE team_id = ${teamId} AND user_id = ${memberId} ORDER BY id`);
 
-/** Deletes the member's lines, saves `payments` for the account, and logs those with `isMerged`. */
-export const replacePayments = (db, { teamId, memberId, accountUserId }, payments, actor) =>
+/** Where both have a line, the account's line stays. */
+export const movePayments = (db, { memberId, accountUserId }) =>
   db.execute(sql`
-    WITH payment AS (
-      SELECT * FROM json_to_recordset(${JSON.stringify(payments)}) AS payment (
-        "expenseId" uuid, status text, amount integer, "hasCustomAmount" boolean,
-        "paidAt" timestamptz, method text, "markedBy" uuid, note text, "isMerged" boolean)
-    ), deleted AS (
-      DELETE FROM payments WHERE user_id = ${memberId}
-    ), saved AS (
-      INSERT INTO payments (expense_id, user_id, status, amount, has_custom_amount, paid_at, method,
-        marked_by, note)
-      SELECT "expenseId", ${accountUserId}, status, amount, "hasCustomAmount", "paidAt", method,
-        "markedBy", note
-      FROM payment
-      ON CONFLICT (expense_id, user_id) DO UPDATE
-      SET status = excluded.status, amount = excluded.amount,
-        has_custom_amount = excluded.has_custom_amount, paid_at = excluded.paid_at,
-        method = excluded.method, marked_by = excluded.marked_by, note = excluded.note
-    )
-    INSERT INTO payment_log (team_id, expense_id, user_id, action, status, amount, paid_at, method,
-      note, changed_by, changed_at)
-    SELECT ${teamId}, "expenseId", ${accountUserId}, 'updated', status, amount, "paidAt", method,
-      note, ${actor.userId}, ${actor.now}
-    FROM payment WHERE "isMerged"`);
+    WITH moved AS (DELETE FROM payments WHERE user_id = ${memberId} RETURNING *)
+    INSERT INTO payments
+      (expense_id, user_id, status, amount, has_custom_amount, paid_at, method, marked_by, note)
+    SELECT expense_id, ${accountUserId}, status, amount, has_custom_amount, paid_at, method,
+      marked_by, note
+    FROM moved
+    ON CONFLICT DO NOTHING`);
 
 export const moveRetainedPayments = (db, { teamId, memberId, accountUserId }) =>
   db.execute(sql`

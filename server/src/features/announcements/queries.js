@@ -1,18 +1,18 @@
 import sql from 'sql-template-tag';
-import { selectPhotoUrl } from '../auth/queries.js';
+import { PERSON_COLUMNS } from '../auth/queries.js';
 
 // The active account holders of the `announcements` row aliased `a`, each with their read row `r`.
-const recipients = sql`
-  memberships recipient
+const RECIPIENTS = sql`
+  active_memberships recipient
   JOIN accounts USING (user_id)
   LEFT JOIN announcement_reads r ON r.announcement_id = a.id AND r.user_id = recipient.user_id
-  WHERE recipient.team_id = a.team_id AND recipient.status = 'active'`;
+  WHERE recipient.team_id = a.team_id`;
 
 const selectAnnouncements = (userId) => sql`
   SELECT a.id, a.team_id AS "teamId", t.name AS "teamName", a.text,
     author.display_name AS "authorName", a.created_at AS "createdAt",
     own_read.read_at IS NOT NULL AS "isRead", counts."readCount", counts."recipientCount"
-  FROM memberships m
+  FROM active_memberships m
   JOIN teams t ON t.id = m.team_id
   JOIN announcements a ON a.team_id = m.team_id
   JOIN users author ON author.id = a.created_by
@@ -20,9 +20,9 @@ const selectAnnouncements = (userId) => sql`
     ON own_read.announcement_id = a.id AND own_read.user_id = m.user_id
   LEFT JOIN LATERAL (
     SELECT count(r.read_at) AS "readCount", count(*) AS "recipientCount"
-    FROM ${recipients} HAVING m.role = 'admin'
+    FROM ${RECIPIENTS} HAVING m.role = 'admin'
   ) counts ON true
-  WHERE m.user_id = ${userId} AND m.status = 'active'`;
+  WHERE m.user_id = ${userId}`;
 
 export const listUnreadAnnouncements = (db, userId) =>
   db.queryRows(
@@ -37,10 +37,9 @@ export const findAnnouncement = (db, userId, id) =>
 
 export const listRecipients = (db, id) =>
   db.queryRows(sql`
-    SELECT u.id AS "userId", u.display_name AS "displayName", ${selectPhotoUrl('u')} AS "photoUrl",
-      receipt.read_at AS "readAt"
+    SELECT ${PERSON_COLUMNS}, receipt.read_at AS "readAt"
     FROM announcements a
-    CROSS JOIN LATERAL (SELECT recipient.user_id, r.read_at FROM ${recipients}) receipt
+    CROSS JOIN LATERAL (SELECT recipient.user_id, r.read_at FROM ${RECIPIENTS}) receipt
     JOIN users u ON u.id = receipt.user_id
     WHERE a.id = ${id}
     ORDER BY receipt.read_at DESC NULLS FIRST, u.display_name, u.id`);

@@ -5,16 +5,21 @@ import sql, { raw } from 'sql-template-tag';
 /** The path of the photo of the `users` row called `alias`, or null. */
 export const selectPhotoUrl = (alias) => raw(`'/photos/' || ${alias}.photo_id`);
 
-/** The racket and rubber of the `users` row aliased `u`, as `expandEquipment` parses them. */
-export const EQUIPMENT = sql`concat_ws(' / ', nullif(u.racket, ''), nullif(u.rubber, ''))`;
+/** How a list shows the `users` row aliased `u`. */
+export const PERSON_COLUMNS = sql`
+  u.id AS "userId", u.display_name AS "displayName", ${selectPhotoUrl('u')} AS "photoUrl"`;
+
+/** The public profile of the `users` row aliased `u`. `expandEquipment` parses its `equipment`. */
+export const PROFILE_COLUMNS = sql`
+  u.id, u.display_name AS "displayName", ${selectPhotoUrl('u')} AS "photoUrl",
+  u.play_style AS "playStyle", u.racket, u.rubber, u.region, u.region_detail AS "regionDetail",
+  concat_ws(' / ', nullif(u.racket, ''), nullif(u.rubber, '')) AS equipment`;
 
 /** A person as only they may see themselves, e-mail address included. */
 export const findOwnUser = (db, userId) =>
   db.queryRow(sql`
-    SELECT u.id, a.email, u.display_name AS "displayName", ${selectPhotoUrl('u')} AS "photoUrl",
-      u.play_style AS "playStyle", u.racket, u.rubber, u.region, u.region_detail AS "regionDetail",
-      u.discoverable, a.push_enabled AS "pushEnabled", u.language, u.created_at AS "createdAt",
-      ${EQUIPMENT} AS equipment
+    SELECT ${PROFILE_COLUMNS}, a.email, u.discoverable, a.push_enabled AS "pushEnabled", u.language,
+      u.created_at AS "createdAt"
     FROM users u JOIN accounts a ON a.user_id = u.id
     WHERE u.id = ${userId}`);
 

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
-import { selectIsoInstant } from '../../platform/database.js';
+import { EVENT_SUMMARY_COLUMNS } from '../notifications/eventColumns.js';
+import { selectTeamIds } from '../profile/queries.js';
 
 export const findFeed = (db, userId) =>
   db.queryRow(sql`SELECT secret FROM feeds WHERE user_id = ${userId}`);
@@ -19,16 +20,12 @@ export const saveFeed = (db, userId, secret) =>
 
 export const listEvents = (db, userId, { from, to }) =>
   db.queryRows(sql`
-    SELECT e.id, e.title, e.place, e.note, t.name AS "teamName",
-      e.start_date IS NOT NULL AS "allDay",
-      coalesce(e.start_date::text, ${selectIsoInstant('e.starts_at')}) AS start,
-      coalesce(e.end_date::text, ${selectIsoInstant('e.ends_at')}) AS "end",
+    SELECT e.id, ${EVENT_SUMMARY_COLUMNS}, e.note, t.name AS "teamName",
       e.cancelled_at AS "cancelledAt", e.cancel_reason AS "cancelReason",
       e.updated_at AS "updatedAt"
     FROM calendars c
     JOIN events e ON e.calendar_id = c.id
     LEFT JOIN teams t ON t.id = c.team_id
-    WHERE (c.user_id = ${userId} OR c.team_id = ANY (ARRAY(
-        SELECT team_id FROM memberships WHERE user_id = ${userId} AND status = 'active')))
+    WHERE (c.user_id = ${userId} OR c.team_id = ANY(ARRAY(${selectTeamIds(userId)})))
       AND e.ends_at > ${from} AND e.starts_at < ${to}
     ORDER BY e.starts_at, e.id`);

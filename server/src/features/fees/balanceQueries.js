@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { selectPhotoUrl } from '../auth/queries.js';
+import { selectEarliestUnpaid } from '../notifications/reminderQueries.js';
 
 /** All money collected from fees: paid lines, and those retained from deleted expenses. */
 export const selectCollectedPayments = (teamId) => sql`
@@ -40,13 +41,11 @@ export const listUnpaidLines = (db, teamId, userId) =>
     ORDER BY line.due_date, line.label, line.expense_id`);
 
 /** Resolves to `{userId, data}` of an unpaidFees notice for each person in arrears. */
-export const listReminders = (db, teamId, today) =>
-  db.queryRows(sql`
-    SELECT DISTINCT ON (user_id) user_id AS "userId",
-      jsonb_build_object('expenseId', expense_id, 'label', label, 'amount', amount,
-        'dueDate', due_date, 'otherCount', count(*) OVER (PARTITION BY user_id) - 1) AS data
-    FROM (${selectUnpaidLines(teamId)}) line WHERE due_date <= ${today}
-    ORDER BY user_id, due_date, expense_id`);
+export const listReminders = (db, teamId, today) => {
+  const isDue = sql`x.team_id = ${teamId} AND x.due_date <= ${today}`;
+  return db.queryRows(sql`
+    SELECT user_id AS "userId", data FROM (${selectEarliestUnpaid(isDue)}) unpaid`);
+};
 
 /** `start` is inclusive and `end` is exclusive. */
 export const sumCollectedByMethod = (db, teamId, { start, end }) =>

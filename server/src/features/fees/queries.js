@@ -22,8 +22,8 @@ const SUMMARY_COLUMNS = sql`
 
 /** The expenses of the teams of `userId`, each with that user's role. */
 const selectExpenses = (userId) => sql`
-  SELECT x.*, m.role FROM memberships m JOIN expenses x ON x.team_id = m.team_id
-  WHERE m.user_id = ${userId} AND m.status = 'active'`;
+  SELECT x.*, m.role FROM active_memberships m JOIN expenses x ON x.team_id = m.team_id
+  WHERE m.user_id = ${userId}`;
 
 const selectFilteredExpenses = (userId, { teamId, from, to }) => sql`
   ${selectExpenses(userId)}
@@ -31,7 +31,7 @@ const selectFilteredExpenses = (userId, { teamId, from, to }) => sql`
   ${teamId ? sql`AND m.team_id = ${teamId}` : empty}`;
 
 /**
- * `filterVisiblePayments` in SQL, for the `selectExpenses` row aliased as x. With OR instead of
+ * `filterVisiblePayments` in SQL, for the `selectExpenses` row aliased `x`. With OR instead of
  * UNION ALL, a plain member's request would read every teammate's line.
  */
 const selectVisiblePayments = (userId) => sql`
@@ -104,7 +104,7 @@ export const listAttendees = (db, { teamId, eventId }) =>
       SELECT a.user_id, false AS is_visitor
       FROM attendance a
       JOIN events e ON e.id = a.event_id AND e.attendance_enabled
-      JOIN memberships m ON m.team_id = ${teamId} AND m.user_id = a.user_id AND m.status = 'active'
+      JOIN active_memberships m ON m.team_id = ${teamId} AND m.user_id = a.user_id
       WHERE a.event_id = ${eventId} AND a.answer = 'yes'
       UNION ALL
       SELECT user_id, true FROM visitors WHERE event_id = ${eventId}

@@ -1,18 +1,12 @@
 import sql, { empty } from 'sql-template-tag';
-import { EQUIPMENT, selectPhotoUrl } from '../auth/queries.js';
+import { PROFILE_COLUMNS } from '../auth/queries.js';
 
 // These fragments describe the `users` row aliased `u`.
-const profileColumns = sql`
-  u.id, u.display_name AS "displayName", ${selectPhotoUrl('u')} AS "photoUrl",
-  u.play_style AS "playStyle", u.racket, u.rubber, u.region, u.region_detail AS "regionDetail",
-  ${EQUIPMENT} AS equipment`;
-
-const hasAccount = sql`EXISTS (SELECT FROM accounts WHERE user_id = u.id)`;
+const HAS_ACCOUNT = sql`EXISTS (SELECT FROM accounts WHERE user_id = u.id)`;
 
 const isTeammateOf = (userId) => sql`EXISTS (
-  SELECT FROM memberships own JOIN memberships other USING (team_id)
-  WHERE own.user_id = ${userId} AND own.status = 'active'
-    AND other.user_id = u.id AND other.status = 'active')`;
+  SELECT FROM active_memberships own JOIN active_memberships other USING (team_id)
+  WHERE own.user_id = ${userId} AND other.user_id = u.id)`;
 
 const hasBlockWith = (userId) => sql`u.id IN (
   SELECT blocked_user_id FROM blocks WHERE user_id = ${userId}
@@ -30,7 +24,7 @@ const toSubstringPattern = (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 
 export const searchPlayers = (db, userId, { region, playStyle, searchText }, page) =>
   db.queryRows(sql`
-    SELECT ${profileColumns} FROM users u
+    SELECT ${PROFILE_COLUMNS} FROM users u
     WHERE u.discoverable AND u.display_name <> '' AND u.id <> ${userId}
       AND NOT ${hasBlockWith(userId)}
       ${region ? sql`AND u.region = ${region}` : empty}
@@ -40,14 +34,14 @@ export const searchPlayers = (db, userId, { region, playStyle, searchText }, pag
 
 export const findPlayer = (db, userId, playerId) =>
   db.queryRow(sql`
-    SELECT ${profileColumns}, ${hasAccount} AS "hasAccount",
+    SELECT ${PROFILE_COLUMNS}, ${HAS_ACCOUNT} AS "hasAccount",
       EXISTS (SELECT FROM blocks WHERE user_id = ${userId} AND blocked_user_id = u.id) AS blocked
     FROM users u WHERE u.id = ${playerId} AND ${isVisibleTo(userId)}`);
 
 /** Resolves to the argument of `assertCanSend`, or undefined if the recipient is not visible. */
 export const findRelation = (db, senderId, recipientId, windowStart) =>
   db.queryRow(sql`
-    SELECT cm.conversation_id AS "conversationId", ${hasAccount} AS "hasAccount",
+    SELECT cm.conversation_id AS "conversationId", ${HAS_ACCOUNT} AS "hasAccount",
       ${hasBlockWith(senderId)} AS "isBlocked", ${isTeammateOf(senderId)} AS "isTeammate",
       reply.seq IS NOT NULL AS "hasReplied",
       (SELECT count(*) FROM messages

@@ -1,12 +1,12 @@
 import sql, { empty } from 'sql-template-tag';
 import { selectPhotoUrl } from '../auth/queries.js';
 
-const messageColumns = sql`
+const MESSAGE_COLUMNS = sql`
   id, conversation_id AS "conversationId", seq, sender_id AS "senderId",
   recipient_id AS "recipientId", text, sent_at AS "sentAt"`;
 
 // Describes the `conversation_members` row aliased `cm`.
-const unreadCount = sql`(
+const UNREAD_COUNT = sql`(
   SELECT count(*) FROM messages
   WHERE conversation_id = cm.conversation_id AND sender_id = cm.other_user_id AND seq > cm.read_seq)`;
 
@@ -14,7 +14,7 @@ const selectConversations = (userId) => sql`
   SELECT c.id, json_build_array(cm.user_id, u.id) AS "memberIds",
     json_build_object('id', u.id, 'displayName', u.display_name, 'photoUrl', ${selectPhotoUrl('u')})
       AS player,
-    c.revision, c.last_seq AS "lastSeq", cm.read_seq AS "readSeq", ${unreadCount} AS unread,
+    c.revision, c.last_seq AS "lastSeq", cm.read_seq AS "readSeq", ${UNREAD_COUNT} AS unread,
     c.last_message_at AS "lastMessageAt", latest.text AS "lastMessageText",
     latest.sender_id AS "lastSenderId"
   FROM conversation_members cm
@@ -36,7 +36,7 @@ export const findConversationWith = (db, userId, playerId) =>
 
 export const countUnread = async (db, userId) => {
   const { total } = await db.queryRow(sql`
-    SELECT coalesce(sum(${unreadCount}), 0) AS total
+    SELECT coalesce(sum(${UNREAD_COUNT}), 0) AS total
     FROM conversation_members cm WHERE cm.user_id = ${userId}`);
   return total;
 };
@@ -69,24 +69,24 @@ export const insertMessage = (db, conversationId, { id, senderId, recipientId, t
     INSERT INTO messages (id, conversation_id, seq, sender_id, recipient_id, text, sent_at)
     VALUES (${id}, ${conversationId}, (SELECT last_seq FROM conversation), ${senderId},
       ${recipientId}, ${text}, ${sentAt})
-    RETURNING ${messageColumns}`);
+    RETURNING ${MESSAGE_COLUMNS}`);
 
 export const findSentMessage = (db, senderId, id) =>
   db.queryRow(
-    sql`SELECT ${messageColumns} FROM messages WHERE id = ${id} AND sender_id = ${senderId}`,
+    sql`SELECT ${MESSAGE_COLUMNS} FROM messages WHERE id = ${id} AND sender_id = ${senderId}`,
   );
 
 /** Oldest first. */
 export const listMessagesAfter = (db, conversationId, seq, rowCount) =>
   db.queryRows(sql`
-    SELECT ${messageColumns} FROM messages
+    SELECT ${MESSAGE_COLUMNS} FROM messages
     WHERE conversation_id = ${conversationId} AND seq > ${seq}
     ORDER BY seq LIMIT ${rowCount}`);
 
 /** Newest first. An undefined `seq` starts from the newest message. */
 export const listMessagesBefore = (db, conversationId, seq, rowCount) =>
   db.queryRows(sql`
-    SELECT ${messageColumns} FROM messages
+    SELECT ${MESSAGE_COLUMNS} FROM messages
     WHERE conversation_id = ${conversationId} ${seq === undefined ? empty : sql`AND seq < ${seq}`}
     ORDER BY seq DESC LIMIT ${rowCount}`);
 

@@ -1,10 +1,10 @@
 import { MAX_LISTED_NOTICES } from '@takkyu/core/notifications/schemas.js';
 import sql from 'sql-template-tag';
 
-/** The notices, aliased as n, whose recipient is still a member of their team t. */
+/** The notices, aliased `n`, whose recipient is still a member of their team t. */
 export const VISIBLE_NOTICES = sql`
   notices n
-  JOIN memberships m ON m.team_id = n.team_id AND m.user_id = n.user_id AND m.status = 'active'
+  JOIN active_memberships m ON m.team_id = n.team_id AND m.user_id = n.user_id
   JOIN teams t ON t.id = n.team_id`;
 
 /** Answering an event counts as reading its earlier notices, and costs the answer no write. */
@@ -19,18 +19,17 @@ export const IS_READ = sql`(n.is_read OR EXISTS (
  * in it. Resolves to the number added.
  */
 export const addNotices = (
-  tx,
+  db,
   { teamId, key, kind, data, dataByUserId = {}, userIds = null },
   actor,
 ) =>
-  tx.execute(sql`
+  db.execute(sql`
     INSERT INTO notices (user_id, key, team_id, kind, data, created_at)
     SELECT m.user_id, ${key}, m.team_id, ${kind},
       coalesce(${JSON.stringify(dataByUserId)}::jsonb -> m.user_id::text, ${JSON.stringify(data)}),
       ${actor.now}
-    FROM memberships m JOIN accounts a ON a.user_id = m.user_id
-    WHERE m.team_id = ${teamId} AND m.status = 'active'
-      AND m.user_id IS DISTINCT FROM ${actor.userId}
+    FROM active_memberships m JOIN accounts a ON a.user_id = m.user_id
+    WHERE m.team_id = ${teamId} AND m.user_id IS DISTINCT FROM ${actor.userId}
       AND (${userIds}::uuid[] IS NULL OR m.user_id = ANY(${userIds}))
     FOR KEY SHARE OF a
     ON CONFLICT DO NOTHING`);
@@ -58,11 +57,11 @@ const selectSettings = (userId) => sql`
 
 export const findSettings = (db, userId) => db.queryRow(selectSettings(userId));
 
-export const lockSettings = (tx, userId) =>
-  tx.queryRow(sql`${selectSettings(userId)} FOR NO KEY UPDATE`);
+export const lockSettings = (db, userId) =>
+  db.queryRow(sql`${selectSettings(userId)} FOR NO KEY UPDATE`);
 
-export const updateSettings = (tx, userId, settings) =>
-  tx.execute(sql`
+export const updateSettings = (db, userId, settings) =>
+  db.execute(sql`
     UPDATE accounts
     SET push_enabled = ${settings.pushEnabled}, event_lead_minutes = ${settings.eventLeadMinutes},
       unpaid_reminder = ${settings.unpaidReminder}, email_enabled = ${settings.emailEnabled}

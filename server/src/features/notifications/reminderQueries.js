@@ -1,27 +1,31 @@
 import { MAX_PLANNED_EVENTS } from '@takkyu/core/notifications/reminders.js';
 import sql from 'sql-template-tag';
-import { selectIsoInstant } from '../../platform/database.js';
+import { selectTeamIds } from '../profile/queries.js';
+import { EVENT_SUMMARY_COLUMNS } from './eventColumns.js';
 
-/** One row for each user with an unpaid line. `data` describes the one that is due first. */
-const EARLIEST_UNPAID = sql`
+/**
+ * One row for each user with an unpaid line whose expense, aliased `x`, meets `condition`. `data` is
+ * that of an unpaidFees notice, and describes the line that is due first.
+ */
+export const selectEarliestUnpaid = (condition = sql`true`) => sql`
   SELECT DISTINCT ON (p.user_id) p.user_id, x.team_id,
     jsonb_build_object('expenseId', x.id, 'label', x.label, 'amount', p.amount,
       'dueDate', x.due_date, 'otherCount', count(*) OVER (PARTITION BY p.user_id) - 1) AS data
   FROM payments p
   JOIN expenses x ON x.id = p.expense_id
-  JOIN memberships m ON m.team_id = x.team_id AND m.user_id = p.user_id AND m.status = 'active'
-  WHERE p.status = 'unpaid'
+  JOIN active_memberships m ON m.team_id = x.team_id AND m.user_id = p.user_id
+  WHERE p.status = 'unpaid' AND ${condition}
   ORDER BY p.user_id, x.due_date, x.id`;
 
 export const findEarliestUnpaid = (db, userId) =>
-  db.queryRow(sql`SELECT data FROM (${EARLIEST_UNPAID}) unpaid WHERE user_id = ${userId}`);
+  db.queryRow(sql`SELECT data FROM (${selectEarliestUnpaid()}) unpaid WHERE user_id = ${userId}`);
 
 /** The locks skip a team or an account that is being deleted, in the order of an account deletion. */
 export const addUnpaidNotices = (db, key, now) =>
   db.queryRows(sql`
     INSERT INTO notices (user_id, key, team_id, kind, data, created_at)
     SELECT user_id, ${key}, team_id, 'unpaidFees', data, ${now}
-    FROM (${EARLIEST_UNPAID}) unpaid
+    FROM (${selectEarliestUnpaid()}) unpaid
     JOIN teams t ON t.id = unpaid.team_id
     JOIN accounts a USING (user_id)
     WHERE a.unpaid_reminder
@@ -29,14 +33,9 @@ export const addUnpaidNotices = (db, key, now) =>
     ON CONFLICT DO NOTHING
     RETURNING user_id AS "userId"`);
 
-const selectTeamIds = (userId) =>
-  sql`SELECT team_id FROM memberships WHERE user_id = ${userId} AND status = 'active'`;
-
 export const listUpcomingEvents = (db, userId, now) =>
   db.queryRows(sql`
-    SELECT e.id AS "eventId", e.title, e.place, e.start_date IS NOT NULL AS "allDay",
-      coalesce(e.start_date::text, ${selectIsoInstant('e.starts_at')}) AS start,
-      coalesce(e.end_date::text, ${selectIsoInstant('e.ends_at')}) AS "end",
+    SELECT e.id AS "eventId", ${EVENT_SUMMARY_COLUMNS},
       (SELECT answer FROM attendance
         WHERE e.attendance_enabled AND event_id = e.id AND user_id = ${userId}) AS "myAnswer"
     FROM calendars c

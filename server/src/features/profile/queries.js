@@ -16,11 +16,11 @@ export const updateProfile = (db, profile) =>
 export const updatePushEnabled = (db, userId, pushEnabled) =>
   db.execute(sql`UPDATE accounts SET push_enabled = ${pushEnabled} WHERE user_id = ${userId}`);
 
-export const listTeamIds = async (db, userId) => {
-  const rows = await db.queryRows(sql`
-    SELECT team_id AS id FROM memberships WHERE user_id = ${userId} AND status = 'active'`);
-  return rows.map(({ id }) => id);
-};
+export const selectTeamIds = (userId) =>
+  sql`SELECT team_id AS id FROM active_memberships WHERE user_id = ${userId}`;
+
+export const listTeamIds = async (db, userId) =>
+  (await db.queryRows(selectTeamIds(userId))).map(({ id }) => id);
 
 export const replacePhoto = (db, userId, jpeg) =>
   db.execute(sql`

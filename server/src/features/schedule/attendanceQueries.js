@@ -1,8 +1,8 @@
 import sql from 'sql-template-tag';
-import { selectPhotoUrl } from '../auth/queries.js';
+import { PERSON_COLUMNS } from '../auth/queries.js';
 
 /**
- * `countAnswers(buildRoster(…))` in SQL, for the event aliased as e. `answer` is the expression
+ * `countAnswers(buildRoster(…))` in SQL, for the event aliased `e`. `answer` is the expression
  * for the answer of membership m, whose stored attendance is a.
  */
 export const selectTally = (answer) => sql`
@@ -11,9 +11,9 @@ export const selectTally = (answer) => sql`
     'no', count(*) FILTER (WHERE ${answer} = 'no'),
     'maybe', count(*) FILTER (WHERE ${answer} = 'maybe'),
     'noReply', count(*) FILTER (WHERE ${answer} IS NULL AND m.joined_at <= e.ends_at))
-  FROM memberships m
+  FROM active_memberships m
   LEFT JOIN attendance a ON a.event_id = e.id AND a.user_id = m.user_id
-  WHERE m.team_id = e.team_id AND m.status = 'active'`;
+  WHERE m.team_id = e.team_id`;
 
 // A statement's snapshot excludes its own write, so the saved answer is substituted.
 const TALLY_AFTER_SAVE = selectTally(
@@ -30,10 +30,11 @@ export const saveAnswer = (db, { eventId, memberId, answer, note = null, version
       SELECT events.id, events.ends_at, c.team_id
       FROM events
       JOIN calendars c ON c.id = events.calendar_id
-      JOIN memberships caller ON caller.team_id = c.team_id AND caller.user_id = ${actor.userId}
-      JOIN memberships target ON target.team_id = c.team_id AND target.user_id = ${memberId}
+      JOIN active_memberships caller
+        ON caller.team_id = c.team_id AND caller.user_id = ${actor.userId}
+      JOIN active_memberships target
+        ON target.team_id = c.team_id AND target.user_id = ${memberId}
       WHERE events.id = ${eventId} AND events.attendance_enabled AND events.cancelled_at IS NULL
-        AND caller.status = 'active' AND target.status = 'active'
         AND (caller.role = 'admin'
           OR (caller.user_id = target.user_id AND events.answers_close_at > ${actor.now}))
       FOR KEY SHARE OF events
@@ -65,13 +66,12 @@ export const findAnswerVersion = (db, eventId, userId) =>
 
 export const listMemberAnswers = (db, event) =>
   db.queryRows(sql`
-    SELECT u.id AS "userId", u.display_name AS "displayName", ${selectPhotoUrl('u')} AS "photoUrl",
-      m.joined_at AS "joinedAt", a.answer, coalesce(a.note, '') AS note,
+    SELECT ${PERSON_COLUMNS}, m.joined_at AS "joinedAt", a.answer, coalesce(a.note, '') AS note,
       a.answered_at AS "answeredAt", a.answered_by AS "answeredBy",
       author.display_name AS "answeredByName"
-    FROM memberships m
+    FROM active_memberships m
     JOIN users u ON u.id = m.user_id
     LEFT JOIN attendance a ON a.event_id = ${event.id} AND a.user_id = m.user_id
     LEFT JOIN users author ON author.id = a.answered_by
-    WHERE m.team_id = ${event.teamId} AND m.status = 'active'
+    WHERE m.team_id = ${event.teamId}
     ORDER BY m.joined_at, u.display_name, u.id`);

@@ -7,10 +7,10 @@ export const selectCalendars = (userId) => sql`
   WHERE c.user_id = ${userId}
   UNION ALL
   SELECT c.id, c.team_id, t.name, c.color, m.role, m.joined_at
-  FROM memberships m
+  FROM active_memberships m
   JOIN teams t ON t.id = m.team_id
   JOIN calendars c ON c.team_id = m.team_id
-  WHERE m.user_id = ${userId} AND m.status = 'active'`;
+  WHERE m.user_id = ${userId}`;
 
 const selectCalendarRows = (userId) => sql`
   SELECT id, CASE WHEN team_id IS NULL THEN 'user' ELSE 'team' END AS "ownerType",

@@ -1,19 +1,14 @@
 import sql from 'sql-template-tag';
 import { selectIsoInstant } from '../../platform/database.js';
+import { EVENT_SUMMARY_COLUMNS } from '../notifications/eventColumns.js';
 import { selectTally } from './attendanceQueries.js';
 import { selectCalendars } from './calendarQueries.js';
 
 // Must equal the interval in the predicate of the partial index on events.
 const LONG_EVENT_DURATION = sql`interval '168 hours'`;
 
-/** The columns of the event aliased as e that a notice shows. */
-export const SUMMARY_COLUMNS = sql`
-  e.id, e.title, e.place, e.start_date IS NOT NULL AS "allDay",
-  coalesce(e.start_date::text, ${selectIsoInstant('e.starts_at')}) AS start,
-  coalesce(e.end_date::text, ${selectIsoInstant('e.ends_at')}) AS "end"`;
-
 const EVENT_COLUMNS = sql`
-  ${SUMMARY_COLUMNS}, e.calendar_id AS "calendarId", e.series_id AS "seriesId",
+  e.id, ${EVENT_SUMMARY_COLUMNS}, e.calendar_id AS "calendarId", e.series_id AS "seriesId",
   e.note, e.is_practice AS "isPractice", e.attendance_enabled AS "attendanceEnabled",
   ${selectIsoInstant('e.response_deadline')} AS "responseDeadline",
   ${selectIsoInstant('e.answers_close_at')} AS "answersCloseAt",
@@ -23,7 +18,7 @@ const EVENT_COLUMNS = sql`
   e.team_id AS "teamId", e.name AS "calendarName", e.color AS "calendarColor", e.role,
   CASE WHEN e.attendance_enabled THEN (${selectTally(sql`a.answer`)}) END AS tally`;
 
-/** `eventsOfCalendar` selects events rows of the calendar aliased as c. */
+/** `eventsOfCalendar` selects events rows of the calendar aliased `c`. */
 const selectEvents = (userId, eventsOfCalendar) => sql`
   SELECT ${EVENT_COLUMNS},
     (SELECT answer FROM attendance

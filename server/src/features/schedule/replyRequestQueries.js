@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { SUMMARY_COLUMNS } from './queries.js';
+import { EVENT_SUMMARY_COLUMNS } from '../notifications/eventColumns.js';
 
 /** A request that notified nobody does not count. */
 export const countReplyRequests = async (db, eventId, day) => {
@@ -9,8 +9,8 @@ export const countReplyRequests = async (db, eventId, day) => {
   return count;
 };
 
-export const insertReplyRequest = (tx, { id, eventId, day, notifiedCount, unreachableCount }) =>
-  tx.execute(sql`
+export const insertReplyRequest = (db, { id, eventId, day, notifiedCount, unreachableCount }) =>
+  db.execute(sql`
     INSERT INTO reply_requests (id, event_id, requested_on, notified_count, unreachable_count)
     VALUES (${id}, ${eventId}, ${day}, ${notifiedCount}, ${unreachableCount})`);
 
@@ -20,11 +20,11 @@ export const findReplyRequest = (db, eventId, id) =>
     FROM reply_requests WHERE id = ${id} AND event_id = ${eventId}`);
 
 /** Clears each auto_request_at that is due, and resolves to those events. */
-export const claimDueEvents = (tx, now) =>
-  tx.queryRows(sql`
+export const claimDueEvents = (db, now) =>
+  db.queryRows(sql`
     UPDATE events e SET auto_request_at = NULL
     FROM calendars c
     WHERE c.id = e.calendar_id AND e.id IN (
       SELECT id FROM events WHERE auto_request_at <= ${now} FOR NO KEY UPDATE SKIP LOCKED)
-    RETURNING ${SUMMARY_COLUMNS}, c.team_id AS "teamId", e.cancelled_at AS "cancelledAt",
-      e.answers_close_at AS "answersCloseAt"`);
+    RETURNING e.id, ${EVENT_SUMMARY_COLUMNS}, c.team_id AS "teamId",
+      e.cancelled_at AS "cancelledAt", e.answers_close_at AS "answersCloseAt"`);

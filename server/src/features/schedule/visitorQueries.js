@@ -7,8 +7,8 @@ export const listVisitors = (db, eventId) =>
     WHERE v.event_id = ${eventId}
     ORDER BY u.created_at, u.display_name, u.id`);
 
-export const insertVisitor = (tx, eventId, displayName, actor) =>
-  tx.execute(sql`
+export const insertVisitor = (db, eventId, displayName, actor) =>
+  db.execute(sql`
     WITH new_user AS (
       INSERT INTO users (id, display_name, created_at)
       VALUES (gen_random_uuid(), ${displayName}, ${actor.now})
@@ -17,5 +17,5 @@ export const insertVisitor = (tx, eventId, displayName, actor) =>
     INSERT INTO visitors (event_id, user_id, added_by)
     SELECT ${eventId}, id, ${actor.userId} FROM new_user`);
 
-export const deleteVisitor = (tx, eventId, userId) =>
-  tx.execute(sql`DELETE FROM visitors WHERE event_id = ${eventId} AND user_id = ${userId}`);
+export const deleteVisitor = (db, eventId, userId) =>
+  db.execute(sql`DELETE FROM visitors WHERE event_id = ${eventId} AND user_id = ${userId}`);

@@ -1,24 +1,24 @@
 import sql from 'sql-template-tag';
-import { selectPhotoUrl } from '../auth/queries.js';
+import { PERSON_COLUMNS } from '../auth/queries.js';
 
-const teamsOf = (userId, now) => sql`
+const selectTeams = (userId, now) => sql`
   SELECT t.id, t.name, c.color, t.region, c.id AS "calendarId", m.role,
     t.created_by AS "createdBy", t.created_at AS "createdAt",
     invite.invite_code AS "inviteCode", invite.invite_expires_at AS "inviteExpiresAt",
-    (SELECT count(*) FROM memberships WHERE team_id = t.id AND status = 'active') AS "memberCount"
-  FROM memberships m
+    (SELECT count(*) FROM active_memberships WHERE team_id = t.id) AS "memberCount"
+  FROM active_memberships m
   JOIN teams t ON t.id = m.team_id
   JOIN calendars c ON c.team_id = t.id
   LEFT JOIN LATERAL (
     SELECT t.invite_code, t.invite_expires_at WHERE m.role = 'admin' AND t.invite_expires_at > ${now}
   ) invite ON true
-  WHERE m.user_id = ${userId} AND m.status = 'active'`;
+  WHERE m.user_id = ${userId}`;
 
 export const listTeams = (db, userId, now) =>
-  db.queryRows(sql`${teamsOf(userId, now)} ORDER BY m.joined_at, t.name, t.id`);
+  db.queryRows(sql`${selectTeams(userId, now)} ORDER BY m.joined_at, t.name, t.id`);
 
 export const findTeam = (db, userId, teamId, now) =>
-  db.queryRow(sql`${teamsOf(userId, now)} AND t.id = ${teamId}`);
+  db.queryRow(sql`${selectTeams(userId, now)} AND t.id = ${teamId}`);
 
 export const lockTeam = (db, teamId) =>
   db.execute(sql`SELECT FROM teams WHERE id = ${teamId} FOR NO KEY UPDATE`);
@@ -39,11 +39,11 @@ export const updateTeam = (db, { id, name, color, region }) =>
 /** Also erases the names of the teams' members without accounts. */
 export const deleteTeams = (db, teamIds) =>
   db.execute(sql`
-    WITH deleted_teams AS (DELETE FROM teams WHERE id = ANY (${teamIds}))
+    WITH deleted_teams AS (DELETE FROM teams WHERE id = ANY(${teamIds}))
     UPDATE users u SET display_name = DEFAULT
     WHERE NOT EXISTS (SELECT FROM accounts WHERE user_id = u.id) AND u.id IN (
-      SELECT user_id FROM memberships WHERE team_id = ANY (${teamIds})
-      UNION SELECT user_id FROM payment_log WHERE team_id = ANY (${teamIds}))`);
+      SELECT user_id FROM memberships WHERE team_id = ANY(${teamIds})
+      UNION SELECT user_id FROM payment_log WHERE team_id = ANY(${teamIds}))`);
 
 export const updateInvite = (db, teamId, { inviteCode, inviteExpiresAt }) =>
   db.execute(sql`
@@ -64,18 +64,18 @@ export const findBarredInviteCode = async (db, userId, teamId) => {
 
 export const findRole = async (db, userId, teamId) => {
   const membership = await db.queryRow(sql`
-    SELECT role FROM memberships
-    WHERE team_id = ${teamId} AND user_id = ${userId} AND status = 'active'`);
+    SELECT role FROM active_memberships WHERE team_id = ${teamId} AND user_id = ${userId}`);
   return membership?.role;
 };
 
 export const listMembers = (db, teamId) =>
   db.queryRows(sql`
-    SELECT u.id AS "userId", u.display_name AS "displayName", ${selectPhotoUrl('u')} AS "photoUrl",
-      u.play_style AS "playStyle", m.role, m.joined_at AS "joinedAt",
+    SELECT ${PERSON_COLUMNS}, u.play_style AS "playStyle", m.role, m.joined_at AS "joinedAt",
       a.user_id IS NOT NULL AS "hasAccount"
-    FROM memberships m JOIN users u ON u.id = m.user_id LEFT JOIN accounts a ON a.user_id = u.id
-    WHERE m.team_id = ${teamId} AND m.status = 'active'
+    FROM active_memberships m
+    JOIN users u ON u.id = m.user_id
+    LEFT JOIN accounts a ON a.user_id = u.id
+    WHERE m.team_id = ${teamId}
     ORDER BY m.joined_at, u.display_name, u.id`);
 
 /** Leaves an active member as they are. Someone who returns keeps their first joining date. */
@@ -103,10 +103,8 @@ export const updateDisplayName = (db, userId, displayName) =>
 export const countMemberships = (db, { teamId, userId }) =>
   db.queryRow(sql`
     SELECT
-      (SELECT count(*) FROM memberships WHERE team_id = ${teamId} AND status = 'active')
-        AS "memberCount",
-      (SELECT count(*) FROM memberships WHERE user_id = ${userId} AND status = 'active')
-        AS "teamCount"`);
+      (SELECT count(*) FROM active_memberships WHERE team_id = ${teamId}) AS "memberCount",
+      (SELECT count(*) FROM active_memberships WHERE user_id = ${userId}) AS "teamCount"`);
 
 export const updateRole = (db, teamId, userId, role) =>
   db.execute(sql`
