@@ -134,10 +134,10 @@ test('the 21st unanswered message to a stranger is refused', async () => {
 
 test('the 21st conversation with a stranger is refused', async () => {
   const socket = server.openSocket(user);
-  const messageStranger = async () =>
+  const sendToNewContact = async () =>
     sendMessage(socket, await server.signUp('Mei Kudo', { discoverable: true }));
-  await repeatAction(20, async () => assert.equal((await messageStranger()).message.seq, 1));
-  assert.equal((await messageStranger()).error.code, 'tooManyNewContacts');
+  await repeatAction(20, async () => assert.equal((await sendToNewContact()).message.seq, 1));
+  assert.equal((await sendToNewContact()).error.code, 'tooManyNewContacts');
 });
 
 // The heap cap does not cover buffers or the image decoder.

@@ -4,7 +4,7 @@ import { requireFound } from '@takkyu/core/common/errors.js';
 import { teamErrors } from '@takkyu/core/teams/errors.js';
 import { isAdmin } from '@takkyu/core/teams/roles.js';
 import { savePayments } from '../fees/paymentQueries.js';
-import { lockTeamAs } from '../teams/access.js';
+import { runTeamWrite } from '../teams/access.js';
 import { requireMemberWithoutAccount } from '../teams/membersWithoutAccounts.js';
 import { listMembers, updateDisplayName } from '../teams/queries.js';
 import * as queries from './linkingQueries.js';
@@ -46,8 +46,7 @@ export const linkMember = async (
   { accountUserId },
 ) => {
   const link = { teamId, memberId, accountUserId };
-  await db.runTransaction(async (tx) => {
-    await lockTeamAs(tx, userId, teamId, isAdmin);
+  await runTeamWrite(db, userId, teamId, isAdmin, async (tx) => {
     await assertCanLink(tx, link);
     await queries.mergeMemberships(tx, link);
     await queries.moveAnswers(tx, link);

@@ -3,7 +3,7 @@ import { requireFound } from '@takkyu/core/common/errors.js';
 import { isAdmin, isMember } from '@takkyu/core/teams/roles.js';
 import { createOnce } from '../../platform/createOnce.js';
 import { toSinglePage } from '../../platform/pagination.js';
-import { lockTeamAs, requireRole } from '../teams/access.js';
+import { lockTeamAs, requireRole, runTeamWrite } from '../teams/access.js';
 import * as queries from './queries.js';
 
 const requireAnnouncement = async (db, userId, id) =>
@@ -32,10 +32,7 @@ export const createAnnouncement = async ({ db, clock, live }, userId, teamId, in
 
 export const deleteAnnouncement = async ({ db, live }, userId, id) => {
   const { teamId } = await requireAnnouncement(db, userId, id);
-  await db.runTransaction(async (tx) => {
-    await lockTeamAs(tx, userId, teamId, isAdmin);
-    await queries.deleteAnnouncement(tx, id);
-  });
+  await runTeamWrite(db, userId, teamId, isAdmin, (tx) => queries.deleteAnnouncement(tx, id));
   live.notifyTeam(teamId, 'announcements', teamId);
 };
 

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { authErrors } from '@takkyu/core/auth/errors.js';
 import { createMailedCode } from '@takkyu/core/auth/mailedCodes.js';
 import { addJob } from '../../platform/jobs.js';
-import { codeMail } from './mails.js';
+import { buildCodeMail } from './mails.js';
 import * as queries from './queries.js';
 import { hashSecret, isSecretOf } from './secrets.js';
 
@@ -31,7 +31,7 @@ export const mailCode = async ({ db, clock, mailer }, { email, purpose }) => {
     expiresAt,
   });
   if (!isStored) return;
-  await mailer.send({ to: email, ...codeMail(purpose, account.language, code) });
+  await mailer.send({ to: email, ...buildCodeMail(purpose, account.language, code) });
 };
 
 /** Uses the code up and resolves to its owner's id. */

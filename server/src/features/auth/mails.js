@@ -27,7 +27,7 @@ const WORDING = {
   },
 };
 
-export const codeMail = (purpose, language, code) => {
+export const buildCodeMail = (purpose, language, code) => {
   const { subject, lead } = WORDING[language][purpose];
   return { subject, text: [lead, code, WORDING[language].closing].join('\n\n') };
 };

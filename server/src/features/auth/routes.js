@@ -8,15 +8,17 @@ import {
 } from '@takkyu/core/auth/schemas.js';
 import * as service from './service.js';
 
-const withoutSession = (body) => ({ config: { public: true }, schema: { body } });
-
 export const routes = (app, context) => {
-  app.post('/auth/sign-up', withoutSession(signUpSchema), async ({ ip, body }, reply) =>
-    reply.code(201).send(await service.signUp(context, ip, body)),
+  app.post(
+    '/auth/sign-up',
+    { config: { public: true }, schema: { body: signUpSchema } },
+    async ({ ip, body }, reply) => reply.code(201).send(await service.signUp(context, ip, body)),
   );
 
-  app.post('/auth/sign-in', withoutSession(signInSchema), ({ body }) =>
-    service.signIn(context, body),
+  app.post(
+    '/auth/sign-in',
+    { config: { public: true }, schema: { body: signInSchema } },
+    ({ body }) => service.signIn(context, body),
   );
 
   app.post('/auth/sign-out', async ({ sessionId }, reply) => {
@@ -24,15 +26,23 @@ export const routes = (app, context) => {
     return reply.code(204).send();
   });
 
-  app.post('/auth/reset-code', withoutSession(resetCodeSchema), async ({ body }, reply) => {
-    await service.requestResetCode(context, body);
-    return reply.code(204).send();
-  });
+  app.post(
+    '/auth/reset-code',
+    { config: { public: true }, schema: { body: resetCodeSchema } },
+    async ({ body }, reply) => {
+      await service.requestResetCode(context, body);
+      return reply.code(204).send();
+    },
+  );
 
-  app.post('/auth/reset', withoutSession(resetSchema), async ({ body }, reply) => {
-    await service.resetPassword(context, body);
-    return reply.code(204).send();
-  });
+  app.post(
+    '/auth/reset',
+    { config: { public: true }, schema: { body: resetSchema } },
+    async ({ body }, reply) => {
+      await service.resetPassword(context, body);
+      return reply.code(204).send();
+    },
+  );
 
   app.post('/auth/confirm-code', async ({ userId }, reply) => {
     await service.requestConfirmationCode(context, userId);

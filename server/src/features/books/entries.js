@@ -2,18 +2,13 @@ import { getDirection } from '@takkyu/core/books/kinds.js';
 import { assertNotStale, requireFound } from '@takkyu/core/common/errors.js';
 import { getNextUpdatedAt } from '@takkyu/core/fees/expenses.js';
 import { handlesFees } from '@takkyu/core/teams/roles.js';
-import { createOnce } from '../../platform/createOnce.js';
-import { runAsFeeHandler } from '../fees/access.js';
-import { lockTeamAs, requireRole } from '../teams/access.js';
+import { createInTeam, runTeamWrite } from '../teams/access.js';
 import * as queries from './entryQueries.js';
 
 export const createEntry = async ({ db, clock, live }, userId, teamId, input) => {
-  // A repeated id skips the callback below, and with it the role check.
-  await requireRole(db, userId, teamId, handlesFees);
-  const entryId = await createOnce(db, input.id, async (tx, id) => {
-    await lockTeamAs(tx, userId, teamId, handlesFees);
-    await queries.saveEntry(tx, teamId, { ...input, id, updatedAt: clock.now() });
-  });
+  const entryId = await createInTeam(db, userId, teamId, handlesFees, input.id, (tx, id) =>
+    queries.saveEntry(tx, teamId, { ...input, id, updatedAt: clock.now() }),
+  );
   live.notifyTeam(teamId, 'books', teamId);
   return requireFound(await queries.findEntry(db, teamId, entryId));
 };
@@ -29,11 +24,11 @@ export const createSignedEntry = async (context, userId, teamId, { amount, ...in
   return getDirection(entry.kind) === 'spending' ? { ...entry, amount: -entry.amount } : entry;
 };
 
-export const updateEntry = async ({ db, clock, live }, userId, { teamId, id }, input) => {
-  const entry = await runAsFeeHandler(db, userId, teamId, async (tx) => {
-    const stored = requireFound(await queries.findEntry(tx, teamId, id));
+export const updateEntry = async ({ db, clock, live }, userId, teamId, entryId, input) => {
+  const entry = await runTeamWrite(db, userId, teamId, handlesFees, async (tx) => {
+    const stored = requireFound(await queries.findEntry(tx, teamId, entryId));
     assertNotStale(stored, input);
-    const updated = { ...input, id, updatedAt: getNextUpdatedAt(stored, clock.now()) };
+    const updated = { ...input, id: entryId, updatedAt: getNextUpdatedAt(stored, clock.now()) };
     await queries.saveEntry(tx, teamId, updated);
     return updated;
   });
@@ -41,7 +36,9 @@ export const updateEntry = async ({ db, clock, live }, userId, { teamId, id }, i
   return entry;
 };
 
-export const deleteEntry = async ({ db, live }, userId, { teamId, id }) => {
-  await runAsFeeHandler(db, userId, teamId, (tx) => queries.deleteEntry(tx, teamId, id));
+export const deleteEntry = async ({ db, live }, userId, teamId, entryId) => {
+  await runTeamWrite(db, userId, teamId, handlesFees, (tx) =>
+    queries.deleteEntry(tx, teamId, entryId),
+  );
   live.notifyTeam(teamId, 'books', teamId);
 };

@@ -67,14 +67,15 @@ export const routes = (app, context) => {
   app.put(
     '/teams/:teamId/books/entries/:id',
     { schema: { params: entryParams, body: entrySchema } },
-    ({ userId, params, body }) => entries.updateEntry(context, userId, params, body),
+    ({ userId, params, body }) =>
+      entries.updateEntry(context, userId, params.teamId, params.id, body),
   );
 
   app.delete(
     '/teams/:teamId/books/entries/:id',
     { schema: { params: entryParams } },
     async ({ userId, params }, reply) => {
-      await entries.deleteEntry(context, userId, params);
+      await entries.deleteEntry(context, userId, params.teamId, params.id);
       return reply.code(204).send();
     },
   );

@@ -3,9 +3,8 @@ import { buildStatement } from '@takkyu/core/books/statement.js';
 import { day, id, record, required } from '@takkyu/core/common/fields.js';
 import { handlesFees } from '@takkyu/core/teams/roles.js';
 import { decodeCursor, toPage } from '../../platform/pagination.js';
-import { runAsFeeHandler } from '../fees/access.js';
 import { getToday } from '../fees/today.js';
-import { requireRole } from '../teams/access.js';
+import { requireRole, runTeamWrite } from '../teams/access.js';
 import { buildPaymentRows, buildStatementRows } from './csvRows.js';
 import * as queries from './queries.js';
 
@@ -67,7 +66,9 @@ export const listPaymentCsvRows = async (context, userId, teamId, query) => {
 };
 
 export const updateSettings = async ({ db, live }, userId, teamId, settings) => {
-  await runAsFeeHandler(db, userId, teamId, (tx) => queries.updateSettings(tx, teamId, settings));
+  await runTeamWrite(db, userId, teamId, handlesFees, (tx) =>
+    queries.updateSettings(tx, teamId, settings),
+  );
   live.notifyTeam(teamId, 'books', teamId);
   return settings;
 };

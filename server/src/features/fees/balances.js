@@ -3,8 +3,8 @@ import { PAYMENT_METHODS } from '@takkyu/core/fees/schemas.js';
 import { handlesFees } from '@takkyu/core/teams/roles.js';
 import { toZonedInstant } from '../../platform/timeZone.js';
 import { addNotices } from '../notifications/queries.js';
-import { requireRole } from '../teams/access.js';
-import { requireLineAccess, runAsFeeHandler } from './access.js';
+import { requireRole, runTeamWrite } from '../teams/access.js';
+import { requireLineAccess } from './access.js';
 import * as queries from './balanceQueries.js';
 import { getToday } from './today.js';
 
@@ -45,7 +45,7 @@ export const getMemberBalance = async (context, userId, teamId, memberId) => {
 };
 
 export const setPaymentNote = async ({ db, live }, userId, teamId, { paymentNote }) => {
-  await runAsFeeHandler(db, userId, teamId, (tx) =>
+  await runTeamWrite(db, userId, teamId, handlesFees, (tx) =>
     queries.updatePaymentNote(tx, teamId, paymentNote),
   );
   live.notifyTeam(teamId, 'fees', teamId);
@@ -57,7 +57,7 @@ export const sendPaymentReminders = async (context, userId, teamId) => {
   const today = getToday(context);
   // A person receives a key once, which limits reminders to one a day.
   const notice = { teamId, kind: 'unpaidFees', key: `paymentReminder:${teamId}:${today}` };
-  const remindedCount = await runAsFeeHandler(context.db, userId, teamId, async (tx) => {
+  const remindedCount = await runTeamWrite(context.db, userId, teamId, handlesFees, async (tx) => {
     const reminders = await queries.listReminders(tx, teamId, today);
     const dataByUserId = Object.fromEntries(reminders.map((row) => [row.userId, row.data]));
     return addNotices(tx, { ...notice, dataByUserId, userIds: Object.keys(dataByUserId) }, actor);

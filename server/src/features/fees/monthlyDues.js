@@ -4,11 +4,10 @@ import { requireFound } from '@takkyu/core/common/errors.js';
 import { buildExpense } from '@takkyu/core/fees/expenses.js';
 import { buildDuesInput } from '@takkyu/core/fees/monthlyDues.js';
 import { handlesFees } from '@takkyu/core/teams/roles.js';
-import { createOnce, reserveIds } from '../../platform/createOnce.js';
+import { reserveIds } from '../../platform/createOnce.js';
 import { toSinglePage } from '../../platform/pagination.js';
-import { lockTeamAs, requireRole } from '../teams/access.js';
+import { createInTeam, requireRole, runTeamWrite } from '../teams/access.js';
 import { lockTeam } from '../teams/queries.js';
-import { runAsFeeHandler } from './access.js';
 import { insertExpensesWithPayments } from './expenseWrites.js';
 import * as queries from './monthlyDuesQueries.js';
 import { getToday } from './today.js';
@@ -27,7 +26,7 @@ const billTeamDues = async (context, tx, teamId) => {
       await reserveIds(tx, expenses);
       await insertExpensesWithPayments(tx, expenses, actor);
     }
-    await queries.setNextMonth(tx, dues.id, getMonthStart(today, 1));
+    await queries.updateNextMonth(tx, dues.id, getMonthStart(today, 1));
   }
 };
 
@@ -50,11 +49,8 @@ export const listMonthlyDues = async ({ db }, userId, teamId) => {
 
 export const createMonthlyDues = async (context, userId, teamId, input) => {
   const { db, live } = context;
-  // A repeated id skips the callback below, and with it the role check.
-  await requireRole(db, userId, teamId, handlesFees);
   const nextMonth = getMonthStart(getToday(context), input.start === 'nextMonth' ? 1 : 0);
-  const duesId = await createOnce(db, input.id, async (tx, id) => {
-    await lockTeamAs(tx, userId, teamId, handlesFees);
+  const duesId = await createInTeam(db, userId, teamId, handlesFees, input.id, async (tx, id) => {
     await queries.insertDues(tx, { ...input, id, teamId, nextMonth, createdBy: userId });
     await billTeamDues(context, tx, teamId);
   });
@@ -62,15 +58,17 @@ export const createMonthlyDues = async (context, userId, teamId, input) => {
   return requireFound(await queries.findDues(db, teamId, duesId));
 };
 
-export const updateMonthlyDues = async ({ db, live }, userId, { teamId, id }, input) => {
-  const dues = await runAsFeeHandler(db, userId, teamId, async (tx) =>
-    requireFound(await queries.updateDues(tx, teamId, id, input)),
+export const updateMonthlyDues = async ({ db, live }, userId, teamId, duesId, input) => {
+  const dues = await runTeamWrite(db, userId, teamId, handlesFees, async (tx) =>
+    requireFound(await queries.updateDues(tx, teamId, duesId, input)),
   );
   live.notifyTeam(teamId, 'fees', teamId);
   return dues;
 };
 
-export const stopMonthlyDues = async ({ db, live }, userId, { teamId, id }) => {
-  await runAsFeeHandler(db, userId, teamId, (tx) => queries.deleteDues(tx, teamId, id));
+export const stopMonthlyDues = async ({ db, live }, userId, teamId, duesId) => {
+  await runTeamWrite(db, userId, teamId, handlesFees, (tx) =>
+    queries.deleteDues(tx, teamId, duesId),
+  );
   live.notifyTeam(teamId, 'fees', teamId);
 };

@@ -35,5 +35,5 @@ export const listUnbilledDues = (db, teamId, today) =>
     FROM monthly_dues d JOIN users u ON u.id = d.created_by
     WHERE d.team_id = ${teamId} AND d.next_month <= ${today}`);
 
-export const setNextMonth = (db, duesId, nextMonth) =>
+export const updateNextMonth = (db, duesId, nextMonth) =>
   db.execute(sql`UPDATE monthly_dues SET next_month = ${nextMonth} WHERE id = ${duesId}`);

@@ -124,5 +124,5 @@ export const findTeamEvent = (db, { teamId, eventId }) =>
     LEFT JOIN expenses x ON x.event_id = e.id
     WHERE e.id = ${eventId} AND c.team_id = ${teamId}`);
 
-export const setEventUpdatedAt = (db, eventId, updatedAt) =>
+export const updateEventVersion = (db, eventId, updatedAt) =>
   db.execute(sql`UPDATE events SET updated_at = ${updatedAt} WHERE id = ${eventId}`);

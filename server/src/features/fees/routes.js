@@ -15,7 +15,7 @@ import { splitExpense } from './split.js';
 import { addBalanceRoutes, addMonthlyDuesRoutes } from './teamRoutes.js';
 import { changeWaivers } from './waivers.js';
 
-const expenseParams = ids('id');
+const idParams = ids('id');
 const paymentParams = ids('id', 'userId');
 
 export const routes = (app, context) => {
@@ -27,19 +27,19 @@ export const routes = (app, context) => {
     reply.code(201).send(await service.createExpense(context, userId, body)),
   );
 
-  app.get('/expenses/:id', { schema: { params: expenseParams } }, ({ userId, params }) =>
+  app.get('/expenses/:id', { schema: { params: idParams } }, ({ userId, params }) =>
     service.getExpense(context, userId, params.id),
   );
 
   app.patch(
     '/expenses/:id',
-    { schema: { params: expenseParams, body: expenseChangesSchema } },
+    { schema: { params: idParams, body: expenseChangesSchema } },
     ({ userId, params, body }) => service.updateExpense(context, userId, params.id, body),
   );
 
   app.delete(
     '/expenses/:id',
-    { schema: { params: expenseParams, querystring: confirmationQuerySchema } },
+    { schema: { params: idParams, querystring: confirmationQuerySchema } },
     async ({ userId, params, query }, reply) => {
       await service.deleteExpense(context, userId, params.id, query);
       return reply.code(204).send();
@@ -48,7 +48,7 @@ export const routes = (app, context) => {
 
   app.post(
     '/expenses/:id/payments',
-    { schema: { params: expenseParams, body: newPaymentSchema } },
+    { schema: { params: idParams, body: newPaymentSchema } },
     async ({ userId, params, body }, reply) =>
       reply.code(201).send(await payments.addPayment(context, userId, params.id, body.userId)),
   );
@@ -68,13 +68,13 @@ export const routes = (app, context) => {
 
   app.post(
     '/expenses/:id/waivers',
-    { schema: { params: expenseParams, body: waiverChangesSchema } },
+    { schema: { params: idParams, body: waiverChangesSchema } },
     ({ userId, params, body }) => changeWaivers(context, userId, params.id, body),
   );
 
   app.post(
     '/expenses/:id/split',
-    { schema: { params: expenseParams, body: splitSchema } },
+    { schema: { params: idParams, body: splitSchema } },
     ({ userId, params, body }) => splitExpense(context, userId, params.id, body),
   );
 

@@ -29,7 +29,7 @@ const resolveEventDate = ({ eventDate, eventStartsAt, ...row }, { TIME_ZONE }) =
 export const bumpEventVersion = async (tx, expense, now) => {
   if (!expense.eventId) return;
   const event = await queries.findTeamEvent(tx, expense);
-  await queries.setEventUpdatedAt(tx, expense.eventId, getNextUpdatedAt(event, now));
+  await queries.updateEventVersion(tx, expense.eventId, getNextUpdatedAt(event, now));
 };
 
 /** Locks the expense's team, checks the caller's role, and reads the expense under the lock. */

@@ -61,14 +61,15 @@ export const addMonthlyDuesRoutes = (app, context) => {
   app.put(
     '/teams/:teamId/monthly-dues/:id',
     { schema: { params: duesParams, body: schemas.monthlyDuesSchema } },
-    ({ userId, params, body }) => monthlyDues.updateMonthlyDues(context, userId, params, body),
+    ({ userId, params, body }) =>
+      monthlyDues.updateMonthlyDues(context, userId, params.teamId, params.id, body),
   );
 
   app.delete(
     '/teams/:teamId/monthly-dues/:id',
     { schema: { params: duesParams } },
     async ({ userId, params }, reply) => {
-      await monthlyDues.stopMonthlyDues(context, userId, params);
+      await monthlyDues.stopMonthlyDues(context, userId, params.teamId, params.id);
       return reply.code(204).send();
     },
   );

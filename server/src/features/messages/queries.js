@@ -41,7 +41,7 @@ export const countUnread = async (db, userId) => {
   return total;
 };
 
-export const findMember = (db, userId, conversationId) =>
+export const findConversationMember = (db, userId, conversationId) =>
   db.queryRow(sql`
     SELECT user_id FROM conversation_members
     WHERE conversation_id = ${conversationId} AND user_id = ${userId}`);

@@ -10,8 +10,8 @@ import * as players from './players.js';
 import { createReport } from './reports.js';
 import * as service from './service.js';
 
-const conversation = ids('id');
-const player = ids('userId');
+const idParams = ids('id');
+const playerParams = ids('userId');
 
 export const routes = (app, context) => {
   app.get('/conversations', { schema: { querystring: pageQuerySchema } }, ({ userId, query }) =>
@@ -20,13 +20,13 @@ export const routes = (app, context) => {
 
   app.get(
     '/conversations/:id/messages',
-    { schema: { params: conversation, querystring: messageQuerySchema } },
+    { schema: { params: idParams, querystring: messageQuerySchema } },
     ({ userId, params, query }) => service.listMessages(context, userId, params.id, query),
   );
 
   app.put(
     '/conversations/:id/read',
-    { schema: { params: conversation, body: seqSchema } },
+    { schema: { params: idParams, body: seqSchema } },
     ({ userId, params, body }) => service.markRead(context, userId, params.id, body),
   );
 
@@ -34,13 +34,13 @@ export const routes = (app, context) => {
     players.searchPlayers(context, userId, query),
   );
 
-  app.get('/players/:userId', { schema: { params: player } }, ({ userId, params }) =>
+  app.get('/players/:userId', { schema: { params: playerParams } }, ({ userId, params }) =>
     players.getPlayer(context, userId, params.userId),
   );
 
   app.get(
     '/players/:userId/thread',
-    { schema: { params: player, querystring: pageQuerySchema } },
+    { schema: { params: playerParams, querystring: pageQuerySchema } },
     ({ userId, params, query }) => service.getThread(context, userId, params.userId, query),
   );
 
@@ -48,14 +48,18 @@ export const routes = (app, context) => {
     players.listBlockedPlayers(context, userId, query),
   );
 
-  app.put('/blocks/:userId', { schema: { params: player } }, async ({ userId, params }, reply) => {
-    await players.blockPlayer(context, userId, params.userId);
-    return reply.code(204).send();
-  });
+  app.put(
+    '/blocks/:userId',
+    { schema: { params: playerParams } },
+    async ({ userId, params }, reply) => {
+      await players.blockPlayer(context, userId, params.userId);
+      return reply.code(204).send();
+    },
+  );
 
   app.delete(
     '/blocks/:userId',
-    { schema: { params: player } },
+    { schema: { params: playerParams } },
     async ({ userId, params }, reply) => {
       await players.unblockPlayer(context, userId, params.userId);
       return reply.code(204).send();

@@ -31,8 +31,9 @@ export const sendMessage = async ({ db, clock, live }, userId, input) => {
     message = await storeMessage(tx, clock, userId, input);
   });
   const isRepeat = !message;
-  if (isRepeat)
+  if (isRepeat) {
     return { message: requireFound(await queries.findSentMessage(db, userId, input.id)) };
+  }
   live.emitToUser(message.recipientId, 'message:new', message);
   live.emitToUser(message.senderId, 'message:new', message);
   return { message };
@@ -59,7 +60,7 @@ const getMessagePage = async (db, conversationId, { after, before, cursor, limit
 };
 
 export const listMessages = async ({ db }, userId, conversationId, query) => {
-  requireFound(await queries.findMember(db, userId, conversationId));
+  requireFound(await queries.findConversationMember(db, userId, conversationId));
   return getMessagePage(db, conversationId, query);
 };
 

@@ -9,7 +9,7 @@ import * as queries from './queries.js';
 
 export const getMe = ({ db }, userId) => findOwnUser(db, userId);
 
-const announceProfile = async ({ db, live }, userId) => {
+const publishProfile = async ({ db, live }, userId) => {
   live.notifyUser(userId, 'profile', userId);
   for (const teamId of await queries.listTeamIds(db, userId)) {
     live.notifyTeam(teamId, 'profile', userId);
@@ -34,18 +34,18 @@ export const updateProfile = async (context, userId, { pushEnabled, ...changes }
     if (pushEnabled !== undefined) await queries.updatePushEnabled(tx, userId, pushEnabled);
   });
   if (pushEnabled !== undefined) context.live.notifyUser(userId, 'notificationSettings', userId);
-  return announceProfile(context, userId);
+  return publishProfile(context, userId);
 };
 
 export const setPhoto = async (context, userId, upload) => {
   const jpeg = await toAvatar(upload);
   await runProfileWrite(context.db, userId, (tx) => queries.replacePhoto(tx, userId, jpeg));
-  return announceProfile(context, userId);
+  return publishProfile(context, userId);
 };
 
 export const removePhoto = async (context, userId) => {
   await runProfileWrite(context.db, userId, (tx) => queries.deletePhoto(tx, userId));
-  return announceProfile(context, userId);
+  return publishProfile(context, userId);
 };
 
 export const getPhoto = async ({ db }, photoId) =>

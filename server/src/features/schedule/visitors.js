@@ -14,7 +14,7 @@ const lockEvent = async (tx, userId, eventId) => {
   return requireFound(await findEvent(tx, userId, eventId));
 };
 
-const getAndAnnounceEvent = async (context, userId, eventId) => {
+const publishEvent = async (context, userId, eventId) => {
   const detail = await getEvent(context, userId, eventId);
   context.live.notifyTeam(detail.teamId, 'attendance', eventId);
   return detail;
@@ -26,7 +26,7 @@ export const addVisitor = async (context, userId, eventId, { id, displayName }) 
     assertCanAddVisitor(await lockEvent(tx, userId, eventId), actor);
     await insertVisitor(tx, eventId, displayName, actor);
   });
-  return getAndAnnounceEvent(context, userId, eventId);
+  return publishEvent(context, userId, eventId);
 };
 
 export const removeVisitor = async (context, userId, eventId, visitorId) => {
@@ -41,7 +41,7 @@ export const removeVisitor = async (context, userId, eventId, visitorId) => {
     const expense = { id: event.expenseId, teamId: event.teamId };
     await waiveLine(tx, expense, visitorId, { userId, now: context.clock.now() });
   });
-  const detail = await getAndAnnounceEvent(context, userId, eventId);
+  const detail = await publishEvent(context, userId, eventId);
   if (detail.expenseId) context.live.notifyTeam(detail.teamId, 'fees', detail.expenseId);
   return detail;
 };

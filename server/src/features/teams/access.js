@@ -1,4 +1,5 @@
 import { assertRole } from '@takkyu/core/teams/roles.js';
+import { createOnce } from '../../platform/createOnce.js';
 import * as queries from './queries.js';
 
 /** Resolves to the person's role if `isAllowed` accepts it. Refuses with 404 or 403 otherwise. */
@@ -15,4 +16,20 @@ export const requireRole = async (db, userId, teamId, isAllowed) => {
 export const lockTeamAs = async (tx, userId, teamId, isAllowed) => {
   await queries.lockTeam(tx, teamId);
   return requireRole(tx, userId, teamId, isAllowed);
+};
+
+/** Runs `write(tx)` in a transaction that starts with `lockTeamAs`. */
+export const runTeamWrite = (db, userId, teamId, isAllowed, write) =>
+  db.runTransaction(async (tx) => {
+    await lockTeamAs(tx, userId, teamId, isAllowed);
+    return write(tx);
+  });
+
+/** `createOnce` under `lockTeamAs`. The role is also checked when a used id skips `create`. */
+export const createInTeam = async (db, userId, teamId, isAllowed, givenId, create) => {
+  await requireRole(db, userId, teamId, isAllowed);
+  return createOnce(db, givenId, async (tx, id) => {
+    await lockTeamAs(tx, userId, teamId, isAllowed);
+    await create(tx, id);
+  });
 };

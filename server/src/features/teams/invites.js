@@ -2,8 +2,8 @@ import { randomInt } from 'node:crypto';
 import { newInvite } from '@takkyu/core/teams/invites.js';
 import { teamErrors } from '@takkyu/core/teams/errors.js';
 import { isAdmin } from '@takkyu/core/teams/roles.js';
-import { lockTeamAs } from './access.js';
-import { admitMember, announceMember } from './members.js';
+import { runTeamWrite } from './access.js';
+import { admitMember, notifyMemberJoined } from './members.js';
 import * as queries from './queries.js';
 import { getTeam } from './service.js';
 
@@ -15,10 +15,7 @@ const WRONG_CODES = {
 };
 
 const replaceInvite = async ({ db, live }, userId, teamId, invite) => {
-  await db.runTransaction(async (tx) => {
-    await lockTeamAs(tx, userId, teamId, isAdmin);
-    await queries.updateInvite(tx, teamId, invite);
-  });
+  await runTeamWrite(db, userId, teamId, isAdmin, (tx) => queries.updateInvite(tx, teamId, invite));
   live.notifyTeam(teamId, 'teams', teamId);
   return invite;
 };
@@ -44,6 +41,6 @@ export const joinTeam = async (context, userId, { code }) => {
     db.runTransaction((tx) => redeemInvite(tx, userId, code, clock.now())),
   );
   if (!team) throw teamErrors.inviteInvalid();
-  announceMember(context, userId, team.id);
+  notifyMemberJoined(context, userId, team.id);
   return getTeam(context, userId, team.id);
 };

@@ -5,7 +5,7 @@ import { assertAnotherAdmin, isAdmin, isMember } from '@takkyu/core/teams/roles.
 import { toSinglePage } from '../../platform/pagination.js';
 import { requireAccount } from '../auth/service.js';
 import { lockUser } from '../profile/queries.js';
-import { lockTeamAs, requireRole } from './access.js';
+import { requireRole, runTeamWrite } from './access.js';
 import * as queries from './queries.js';
 
 export const listMembers = async ({ db }, userId, teamId) => {
@@ -21,14 +21,13 @@ export const admitMember = async (tx, membership, now) => {
   assertMembershipLimits(await queries.countMemberships(tx, membership));
 };
 
-export const announceMember = ({ live }, userId, teamId) => {
+export const notifyMemberJoined = ({ live }, userId, teamId) => {
   live.joinTeam(userId, teamId);
   live.notifyTeam(teamId, 'teams', teamId);
 };
 
 export const changeRole = async ({ db, live }, userId, teamId, memberId, { role }) => {
-  const changed = await db.runTransaction(async (tx) => {
-    await lockTeamAs(tx, userId, teamId, isAdmin);
+  const changed = await runTeamWrite(db, userId, teamId, isAdmin, async (tx) => {
     const members = await queries.listMembers(tx, teamId);
     const member = requireFound(members.find((one) => one.userId === memberId));
     if (!member.hasAccount && role !== 'member') throw teamErrors.memberHasNoAccount();
@@ -43,8 +42,7 @@ export const changeRole = async ({ db, live }, userId, teamId, memberId, { role 
 /** Removing oneself is leaving, which any member may do. */
 export const removeMember = async ({ db, live }, userId, teamId, memberId) => {
   const isLeaving = memberId === userId;
-  await db.runTransaction(async (tx) => {
-    await lockTeamAs(tx, userId, teamId, isLeaving ? isMember : isAdmin);
+  await runTeamWrite(db, userId, teamId, isLeaving ? isMember : isAdmin, async (tx) => {
     assertAnotherAdmin(await queries.listMembers(tx, teamId), memberId);
     requireFound(await queries.endMembership(tx, teamId, memberId, { barCurrentCode: !isLeaving }));
   });

@@ -3,9 +3,8 @@ import { teamErrors } from '@takkyu/core/teams/errors.js';
 import { assertMembershipLimits } from '@takkyu/core/teams/limits.js';
 import { foldName, listNewNames } from '@takkyu/core/teams/names.js';
 import { isAdmin } from '@takkyu/core/teams/roles.js';
-import { createOnce } from '../../platform/createOnce.js';
 import { toSinglePage } from '../../platform/pagination.js';
-import { lockTeamAs, requireRole } from './access.js';
+import { createInTeam, runTeamWrite } from './access.js';
 import * as queries from './queries.js';
 
 export const requireMemberWithoutAccount = (members, memberId) => {
@@ -16,10 +15,7 @@ export const requireMemberWithoutAccount = (members, memberId) => {
 
 /** Resolves to the members without accounts who have one of `names`, as a repeat does too. */
 export const addMembers = async ({ db, clock, live }, userId, teamId, { id, names }) => {
-  // createOnce skips its callback, and so lockTeamAs, for a used id.
-  await requireRole(db, userId, teamId, isAdmin);
-  await createOnce(db, id, async (tx) => {
-    await lockTeamAs(tx, userId, teamId, isAdmin);
+  await createInTeam(db, userId, teamId, isAdmin, id, async (tx) => {
     const members = await queries.listMembers(tx, teamId);
     const newNames = listNewNames(names, members);
     assertMembershipLimits({ memberCount: members.length + newNames.length, teamCount: 1 });
@@ -35,8 +31,7 @@ export const addMembers = async ({ db, clock, live }, userId, teamId, { id, name
 };
 
 export const renameMember = async ({ db, live }, userId, teamId, memberId, { displayName }) => {
-  const renamed = await db.runTransaction(async (tx) => {
-    await lockTeamAs(tx, userId, teamId, isAdmin);
+  const renamed = await runTeamWrite(db, userId, teamId, isAdmin, async (tx) => {
     const members = await queries.listMembers(tx, teamId);
     const member = requireMemberWithoutAccount(members, memberId);
     const otherMembers = members.filter((other) => other !== member);

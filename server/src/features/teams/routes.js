@@ -13,8 +13,8 @@ import * as members from './members.js';
 import { addMembers, renameMember } from './membersWithoutAccounts.js';
 import * as service from './service.js';
 
-const team = ids('id');
-const member = ids('id', 'userId');
+const idParams = ids('id');
+const memberParams = ids('id', 'userId');
 
 export const routes = (app, context) => {
   app.get('/teams', ({ userId }) => service.listTeams(context, userId));
@@ -23,32 +23,35 @@ export const routes = (app, context) => {
     reply.code(201).send(await service.createTeam(context, userId, body)),
   );
 
-  app.get('/teams/:id', { schema: { params: team } }, ({ userId, params }) =>
+  app.get('/teams/:id', { schema: { params: idParams } }, ({ userId, params }) =>
     service.getTeam(context, userId, params.id),
   );
 
   app.patch(
     '/teams/:id',
-    { schema: { params: team, body: teamChangesSchema } },
+    { schema: { params: idParams, body: teamChangesSchema } },
     ({ userId, params, body }) => service.updateTeam(context, userId, params.id, body),
   );
 
   app.delete(
     '/teams/:id',
-    { schema: { params: team, body: teamDeletionSchema } },
+    { schema: { params: idParams, body: teamDeletionSchema } },
     async ({ userId, params, body }, reply) => {
       await service.deleteTeam(context, userId, params.id, body);
       return reply.code(204).send();
     },
   );
 
-  app.post('/teams/:id/invite', { schema: { params: team } }, async ({ userId, params }, reply) =>
-    reply.code(201).send(await invites.createInvite(context, userId, params.id)),
+  app.post(
+    '/teams/:id/invite',
+    { schema: { params: idParams } },
+    async ({ userId, params }, reply) =>
+      reply.code(201).send(await invites.createInvite(context, userId, params.id)),
   );
 
   app.delete(
     '/teams/:id/invite',
-    { schema: { params: team } },
+    { schema: { params: idParams } },
     async ({ userId, params }, reply) => {
       await invites.revokeInvite(context, userId, params.id);
       return reply.code(204).send();
@@ -59,33 +62,33 @@ export const routes = (app, context) => {
     invites.joinTeam(context, userId, body),
   );
 
-  app.get('/teams/:id/members', { schema: { params: team } }, ({ userId, params }) =>
+  app.get('/teams/:id/members', { schema: { params: idParams } }, ({ userId, params }) =>
     members.listMembers(context, userId, params.id),
   );
 
   app.post(
     '/teams/:id/members',
-    { schema: { params: team, body: newMembersSchema } },
+    { schema: { params: idParams, body: newMembersSchema } },
     async ({ userId, params, body }, reply) =>
       reply.code(201).send(await addMembers(context, userId, params.id, body)),
   );
 
   app.put(
     '/teams/:id/members/:userId/name',
-    { schema: { params: member, body: memberNameSchema } },
+    { schema: { params: memberParams, body: memberNameSchema } },
     ({ userId, params, body }) => renameMember(context, userId, params.id, params.userId, body),
   );
 
   app.patch(
     '/teams/:id/members/:userId',
-    { schema: { params: member, body: roleChangeSchema } },
+    { schema: { params: memberParams, body: roleChangeSchema } },
     ({ userId, params, body }) =>
       members.changeRole(context, userId, params.id, params.userId, body),
   );
 
   app.delete(
     '/teams/:id/members/:userId',
-    { schema: { params: member } },
+    { schema: { params: memberParams } },
     async ({ userId, params }, reply) => {
       await members.removeMember(context, userId, params.id, params.userId);
       return reply.code(204).send();

@@ -5,8 +5,8 @@ import { isSameTeamName } from '@takkyu/core/teams/schemas.js';
 import { createOnce } from '../../platform/createOnce.js';
 import { toSinglePage } from '../../platform/pagination.js';
 import { lockUser } from '../profile/queries.js';
-import { lockTeamAs } from './access.js';
-import { admitMember, announceMember } from './members.js';
+import { runTeamWrite } from './access.js';
+import { admitMember, notifyMemberJoined } from './members.js';
 import * as queries from './queries.js';
 
 export const listTeams = async ({ db, clock }, userId) =>
@@ -24,14 +24,13 @@ export const createTeam = async (context, userId, input) => {
     await admitMember(tx, { teamId: id, userId, role: 'admin' }, now);
   });
   const team = await getTeam(context, userId, teamId);
-  announceMember(context, userId, teamId);
+  notifyMemberJoined(context, userId, teamId);
   return team;
 };
 
 export const updateTeam = async (context, userId, teamId, changes) => {
   const { db, clock, live } = context;
-  await db.runTransaction(async (tx) => {
-    await lockTeamAs(tx, userId, teamId, isAdmin);
+  await runTeamWrite(db, userId, teamId, isAdmin, async (tx) => {
     const team = await queries.findTeam(tx, userId, teamId, clock.now());
     await queries.updateTeam(tx, { ...team, ...changes });
   });
@@ -40,8 +39,7 @@ export const updateTeam = async (context, userId, teamId, changes) => {
 };
 
 export const deleteTeam = async ({ db, clock, live }, userId, teamId, { name }) => {
-  await db.runTransaction(async (tx) => {
-    await lockTeamAs(tx, userId, teamId, isAdmin);
+  await runTeamWrite(db, userId, teamId, isAdmin, async (tx) => {
     const team = await queries.findTeam(tx, userId, teamId, clock.now());
     if (!isSameTeamName(name, team.name)) throw teamErrors.wrongTeamName();
     await queries.deleteTeams(tx, [teamId]);
