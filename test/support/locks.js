@@ -1,9 +1,12 @@
 import sql from 'sql-template-tag';
 import { waitUntil } from './waitUntil.js';
 
+// Ignores the brief locks of unrelated work: every NOTIFY in the cluster takes one "object" lock.
 const countBlockedStatements = (db) =>
   db.execute(sql`
-    SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`);
+    SELECT FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'
+      AND wait_event NOT IN ('object', 'extend')`);
 
 /** Resolves once a statement in the database of `db` is waiting for a lock. */
 export const waitForBlockedStatement = (db) => waitUntil(() => countBlockedStatements(db));

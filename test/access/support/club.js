@@ -40,15 +40,15 @@ const createMatchRecords = async ({ team, admin, treasurer, member }) => {
 };
 
 const createTeamRecords = async ({ team, admin }) => {
-  const createTeamRecord = (path, body) => admin.post(`/teams/${team.id}/${path}`, body);
+  const postRecord = (path, body) => admin.post(`/teams/${team.id}/${path}`, body);
   const label = team.name;
   return {
     team: team.id,
     teamCalendar: team.calendarId,
-    memberWithoutAccount: (await createTeamRecord('members', { names: [label] })).items[0].userId,
-    announcement: (await createTeamRecord('announcements', { text: label })).id,
-    dues: (await createTeamRecord('monthly-dues', { label, amount: 2000, dueDay: 1 })).id,
-    entry: (await createTeamRecord('cashbook', { label, amount: -500, date: '2027-01-05' })).id,
+    memberWithoutAccount: (await postRecord('members', { names: [label] })).items[0].userId,
+    announcement: (await postRecord('announcements', { text: label })).id,
+    dues: (await postRecord('monthly-dues', { label, amount: 2000, dueDay: 1 })).id,
+    entry: (await postRecord('cashbook', { label, amount: -500, date: '2027-01-05' })).id,
   };
 };
 

@@ -1,7 +1,7 @@
 import { MAX_LISTED_NOTICES } from '@takkyu/core/notifications/schemas.js';
 import sql from 'sql-template-tag';
 
-/** The notices, aliased `n`, whose recipient is still a member of their team t. */
+/** The notices, aliased `n`, whose recipient is still a member of their team `t`. */
 export const VISIBLE_NOTICES = sql`
   notices n
   JOIN active_memberships m ON m.team_id = n.team_id AND m.user_id = n.user_id

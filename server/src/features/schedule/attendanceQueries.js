@@ -3,7 +3,7 @@ import { PERSON_COLUMNS } from '../auth/queries.js';
 
 /**
  * `countAnswers(buildRoster(…))` in SQL, for the event aliased `e`. `answer` is the expression
- * for the answer of membership m, whose stored attendance is a.
+ * for the answer of membership `m`, whose stored attendance is `a`.
  */
 export const selectTally = (answer) => sql`
   SELECT json_build_object(
