@@ -19,12 +19,19 @@ export const findReplyRequest = (db, eventId, id) =>
     SELECT notified_count AS "notifiedCount", unreachable_count AS "unreachableCount"
     FROM reply_requests WHERE id = ${id} AND event_id = ${eventId}`);
 
-/** Clears each auto_request_at that is due, and resolves to those events. */
+/**
+ * Clears each auto_request_at that is due, and resolves to those events. It locks the team before
+ * the event, as a team's deletion does, so that inserting the notices cannot deadlock with one.
+ */
 export const claimDueEvents = (db, now) =>
   db.queryRows(sql`
     UPDATE events e SET auto_request_at = NULL
     FROM calendars c
     WHERE c.id = e.calendar_id AND e.id IN (
-      SELECT id FROM events WHERE auto_request_at <= ${now} FOR NO KEY UPDATE SKIP LOCKED)
+      SELECT events.id FROM events
+      JOIN calendars ON calendars.id = events.calendar_id
+      JOIN teams ON teams.id = calendars.team_id
+      WHERE events.auto_request_at <= ${now}
+      FOR KEY SHARE OF teams SKIP LOCKED FOR NO KEY UPDATE OF events SKIP LOCKED)
     RETURNING e.id, ${EVENT_SUMMARY_COLUMNS}, c.team_id AS "teamId",
       e.cancelled_at AS "cancelledAt", e.answers_close_at AS "answersCloseAt"`);

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
+import sql from 'sql-template-tag';
 import { listNotices } from '../../../../test/support/notifications.js';
 import { buildOccurrence, createClubWithPractice } from '../../../../test/support/practices.js';
 import { startTestServer } from '../../../../test/support/server.js';
@@ -55,6 +56,17 @@ test('a late job skips an event whose answers have closed', async () => {
 test('the job skips an event created within a day of its deadline', async () => {
   const { member } = await createPractice('2027-01-08');
   assert.equal(await countRequestsAt('2027-01-07T12:15:00+09:00', member), 0);
+});
+
+test('the job does not wait for a team that is being deleted', async () => {
+  const { team } = await createPractice();
+  const { member } = await createPractice();
+  const requestCount = await server.context.db.runTransaction(async (tx) => {
+    // A DELETE takes this lock before it cascades to the team's events.
+    await tx.execute(sql`SELECT FROM teams WHERE id = ${team.id} FOR UPDATE`);
+    return countRequestsAt(DAY_BEFORE_DEADLINE, member);
+  });
+  assert.equal(requestCount, 1);
 });
 
 test('concurrent requests respect the daily limit', async () => {
