@@ -15,6 +15,10 @@ export const openSockets = (app, db) => {
     serveClient: false,
     maxHttpBufferSize: app.initialConfig.bodyLimit,
   });
+  // Engine.IO otherwise keeps each socket's HTTP request in memory for as long as it is open.
+  io.engine.on('connection', (engineSocket) => {
+    engineSocket.request = null;
+  });
   // A phone whose transport drops connects again, proves its session again and catches up.
   const dropTransports = () => {
     for (const socket of io.sockets.sockets.values()) socket.conn.close();
