@@ -34,7 +34,7 @@ const isDeadlineAfterStart = (event, zone) =>
   Date.parse(event.responseDeadline) > Date.parse(getEventInstants(event, zone).startsAt);
 
 /** Returns field errors for the rules that need the event's `calendar` or a `zone`. */
-export const getEventFieldErrors = (event, calendar, zone) => {
+const getEventFieldErrors = (event, calendar, zone) => {
   const fields = {};
   if (event.calendarId !== calendar.id) fields.calendarId = { code: 'calendarImmutable' };
   if (!calendar.teamId && event.attendanceEnabled) fields.attendanceEnabled = { code: 'teamOnly' };

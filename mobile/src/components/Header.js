@@ -26,7 +26,8 @@ const Header = ({ title, subtitle, root, largeTitle = root, leading, children })
           role="heading"
           variant={largeTitle ? 'title' : 'heading'}
           compact
-          numberOfLines={2}
+          numberOfLines={largeTitle ? 1 : 2}
+          adjustsFontSizeToFit={largeTitle}
         >
           {title}
         </AppText>

@@ -8,7 +8,7 @@ const MOUNTED_SCREEN_COUNT = 5;
  * A FlatList that mounts only the rows near the screen. The `gap` of `contentContainerStyle` moves
  * into the cells, because FlatList mounts every remaining row if its window ends between two cells.
  */
-const WindowedList = ({ contentContainerStyle, ...props }) => {
+const WindowedList = ({ contentContainerStyle = {}, ...props }) => {
   const { gap, ...contentStyle } = StyleSheet.flatten(contentContainerStyle);
   const separator = useMemo(() => <View style={{ height: gap }} />, [gap]);
   return (

@@ -19,6 +19,7 @@ import { teams } from './teams';
  * - `screens`, `signedOutScreens`: components by route name.
  * - `links`: link path patterns by route name.
  * - `slices`: Redux slices, persisted on the device.
+ * - `unsavedWork`: `{labelKey, selectCount(state)}`, listed in the sign-out confirmation.
  * - `createSenders`, `startService`: see `openAccount`.
  */
 export const features = [

@@ -1,4 +1,3 @@
-import { selectScoredMatch } from '../matches/scoredMatchSlice';
 import AccountScreen from './screens/AccountScreen';
 import DeleteAccountScreen from './screens/DeleteAccountScreen';
 import DisplayScreen from './screens/DisplayScreen';
@@ -12,9 +11,5 @@ export const account = {
     DeleteAccount: DeleteAccountScreen,
     Display: DisplayScreen,
     LinkMember: LinkMemberScreen,
-  },
-  unsavedWork: {
-    labelKey: 'auth.signOut.scoredMatch',
-    selectCount: (state) => (selectScoredMatch(state).match ? 1 : 0),
   },
 };

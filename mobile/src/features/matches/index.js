@@ -1,7 +1,7 @@
 import { matchesSlice } from './matchesSlice';
 import { createMatchSender } from './matchSender';
 import { startMatchesCache } from './offlineCache';
-import { scoredMatchSlice } from './scoredMatchSlice';
+import { scoredMatchSlice, selectScoredMatch } from './scoredMatchSlice';
 import MatchDetailScreen from './screens/MatchDetailScreen';
 import MatchEditorScreen from './screens/MatchEditorScreen';
 import MatchesScreen from './screens/MatchesScreen';
@@ -26,4 +26,8 @@ export const matches = {
   slices: [matchesSlice, scoredMatchSlice],
   createSenders: (context) => ({ match: createMatchSender(context) }),
   startService: startMatchesCache,
+  unsavedWork: {
+    labelKey: 'auth.signOut.scoredMatch',
+    selectCount: (state) => (selectScoredMatch(state).match ? 1 : 0),
+  },
 };

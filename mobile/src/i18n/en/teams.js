@@ -24,7 +24,7 @@ export default {
   roles: { admin: 'Admin', treasurer: 'Treasurer', member: 'Member' },
   roleHints: {
     admin: 'Manages the team, its events and its fees',
-    treasurer: 'Creates expenses and marks payments',
+    treasurer: 'Creates fees and marks payments',
     member: 'Answers attendance and sees their own fees',
   },
   stepDown: {
