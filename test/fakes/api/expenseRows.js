@@ -7,7 +7,7 @@ import {
   waiveUnpaidPayments,
 } from '@takkyu/core/fees/payments.js';
 import { getEventDate } from '@takkyu/core/schedule/events.js';
-import { findRole, listMembers } from './memberships.js';
+import { findRole, listMembers, getMemberPhotoUrl } from './memberships.js';
 import { listRows, sortRows } from './store.js';
 import { zone } from './zone.js';
 
@@ -55,7 +55,9 @@ export const removeExpense = (store, expenseId, confirmation) => {
 };
 
 export const serializePayment = (store, payment) => {
-  const { displayName, photoUrl } = store.users.get(payment.userId);
+  const { displayName } = store.users.get(payment.userId);
+  const { teamId } = store.expenses.get(payment.expenseId);
+  const photoUrl = getMemberPhotoUrl(store, payment.userId, teamId);
   const markedByName = store.users.get(payment.markedBy)?.displayName ?? null;
   return { ...payment, displayName, photoUrl, markedByName };
 };

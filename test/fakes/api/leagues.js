@@ -26,7 +26,7 @@ const requireLeague = (store, userId, leagueId) => {
     ...league,
     role: requireFound(findRole(store, userId, league.teamId)),
     eventTitle: store.events.get(league.eventId)?.title ?? null,
-    players: league.players.map((player) => serializePlayer(store, player)),
+    players: league.players.map((player) => serializePlayer(store, player, league.teamId)),
     results: [...matches, ...forfeits.values()].map(toResult),
   };
 };

@@ -1,11 +1,12 @@
 /** Reads of matches, as the API serializes them for one user. */
-import { findRole } from './memberships.js';
+import { findRole, getMemberPhotoUrl } from './memberships.js';
 import { listRows } from './store.js';
 
-export const serializePlayer = (store, { userId, guestName, playStyle }) => {
+export const serializePlayer = (store, { userId, guestName, playStyle }, teamId) => {
   if (!userId) return { userId, guestName, displayName: guestName, photoUrl: null, playStyle };
   const user = store.users.get(userId);
-  const { displayName, photoUrl } = user;
+  const { displayName } = user;
+  const photoUrl = getMemberPhotoUrl(store, userId, teamId);
   return { userId, guestName, displayName, photoUrl, playStyle: user.playStyle };
 };
 
@@ -19,8 +20,8 @@ const toMatchRow = (store, userId, match) => {
     eventTitle: event?.title ?? null,
     leagueId: match.leagueId ?? null,
     recordedByName: store.users.get(match.recordedBy).displayName,
-    sideA: match.sideA.map((player) => serializePlayer(store, player)),
-    sideB: match.sideB.map((player) => serializePlayer(store, player)),
+    sideA: match.sideA.map((player) => serializePlayer(store, player, match.teamId)),
+    sideB: match.sideB.map((player) => serializePlayer(store, player, match.teamId)),
   };
 };
 

@@ -29,3 +29,7 @@ export const listMembers = (store, teamId) => {
     });
   return sortRows(members, 'joinedAt', 'displayName', 'userId');
 };
+
+/** Returns null once the user has left `teamId`. Personal records have no `teamId`. */
+export const getMemberPhotoUrl = (store, userId, teamId) =>
+  !teamId || findRole(store, userId, teamId) ? store.users.get(userId).photoUrl : null;

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import sql from 'sql-template-tag';
 import { raceOperations } from '../../../../test/support/locks.js';
+import { buildMatchInput, CHOPPER } from '../../../../test/support/matches.js';
 import { createStrangers, sendMessage } from '../../../../test/support/messages.js';
 import { startTestServer, waitForChange } from '../../../../test/support/server.js';
 import { waitUntil } from '../../../../test/support/waitUntil.js';
@@ -116,6 +117,15 @@ test('a send that waits for the deletion is refused', async () => {
   const outcomes = await raceOperations(db, (tx) => lockUser(tx, user.id), [
     () => deleteAccount(user),
     () => messagesService.sendMessage(server.context, user.id, input),
+  ]);
+  assert.deepEqual(outcomes, ['ok', 'signedOut']);
+});
+
+test('a personal match that waits for the deletion is refused', async () => {
+  const user = await server.signUp();
+  const outcomes = await raceOperations(db, (tx) => lockUser(tx, user.id), [
+    () => deleteAccount(user),
+    () => user.post('/matches', buildMatchInput([user], [CHOPPER])),
   ]);
   assert.deepEqual(outcomes, ['ok', 'signedOut']);
 });

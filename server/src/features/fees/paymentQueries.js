@@ -1,8 +1,9 @@
 import sql from 'sql-template-tag';
-import { PERSON_COLUMNS } from '../auth/queries.js';
+import { selectMemberPhotoUrl } from '../teams/queries.js';
 
 const selectPayments = (teamId) => sql`
-  SELECT p.expense_id AS "expenseId", ${PERSON_COLUMNS}, p.status, p.amount,
+  SELECT p.expense_id AS "expenseId", u.id AS "userId", u.display_name AS "displayName",
+    ${selectMemberPhotoUrl(sql`x.team_id`)} AS "photoUrl", p.status, p.amount,
     p.has_custom_amount AS "hasCustomAmount", p.paid_at AS "paidAt", p.marked_by AS "markedBy",
     marker.display_name AS "markedByName", p.method, p.note
   FROM payments p

@@ -1,12 +1,12 @@
 import sql, { empty } from 'sql-template-tag';
-import { PLAYER_JSON } from '../matches/queries.js';
+import { selectPlayerJson } from '../matches/queries.js';
 
 /** The leagues l that `userId` may see and that meet `condition`, newest first. */
 const selectLeagues = (userId, condition) => sql`
   SELECT l.id, l.seq, l.label, l.name, l.team_id AS "teamId", l.event_id AS "eventId", l.date,
     l.best_of AS "bestOf", l.table_count AS "tableCount", l.created_by AS "createdBy", caller.role,
     (SELECT title FROM events WHERE id = l.event_id) AS "eventTitle",
-    (SELECT json_agg(${PLAYER_JSON} ORDER BY p.player_index)
+    (SELECT json_agg(${selectPlayerJson(sql`l.team_id`)} ORDER BY p.player_index)
       FROM league_players p LEFT JOIN users u ON u.id = p.user_id
       WHERE p.league_id = l.id) AS players,
     (SELECT coalesce(json_agg(json_build_object('id', r.id, 'indexA', r.index_a,
@@ -14,8 +14,7 @@ const selectLeagues = (userId, condition) => sql`
         'recordedBy', r.recorded_by) ORDER BY r.index_a, r.index_b), '[]')
       FROM league_results r WHERE r.league_id = l.id) AS results
   FROM leagues l
-  JOIN memberships caller
-    ON caller.team_id = l.team_id AND caller.user_id = ${userId} AND caller.status = 'active'
+  JOIN active_memberships caller ON caller.team_id = l.team_id AND caller.user_id = ${userId}
   WHERE ${condition}
   ORDER BY l.date DESC, l.seq DESC`;
 

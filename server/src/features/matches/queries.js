@@ -1,13 +1,14 @@
 import { GUEST_APPEARANCE_COUNT, RECENT_MATCH_COUNT } from '@takkyu/core/matches/limits.js';
 import { listPlayerResults } from '@takkyu/core/matches/results.js';
 import sql, { empty } from 'sql-template-tag';
-import { selectPhotoUrl } from '../auth/queries.js';
+import { selectMemberPhotoUrl } from '../teams/queries.js';
 import { refreshRatingCheckpoint } from './ratingQueries.js';
 
 /** The match_players row p, left-joined to its users row u, as the API's player. */
-export const PLAYER_JSON = sql`
+export const selectPlayerJson = (teamId = sql`p.team_id`) => sql`
   json_build_object('userId', p.user_id, 'guestName', p.guest_name,
-    'displayName', coalesce(p.guest_name, u.display_name), 'photoUrl', ${selectPhotoUrl('u')},
+    'displayName', coalesce(p.guest_name, u.display_name),
+    'photoUrl', ${selectMemberPhotoUrl(teamId)},
     'playStyle', coalesce(p.guest_style, u.play_style))`;
 
 /** Matches the row m of `teamId`, or without one a personal match of `userId`. */
@@ -15,7 +16,7 @@ const buildScopeCondition = (userId, teamId) =>
   teamId ? sql`m.team_id = ${teamId}` : sql`m.owner_id = ${userId}`;
 
 const selectSide = (side) => sql`
-  SELECT json_agg(${PLAYER_JSON} ORDER BY p.side_index)
+  SELECT json_agg(${selectPlayerJson()} ORDER BY p.side_index)
   FROM match_players p LEFT JOIN users u ON u.id = p.user_id
   WHERE p.match_id = m.id AND p.side = ${side}`;
 
@@ -30,8 +31,7 @@ const selectVisibleMatches = (userId, matchRows) => sql`
     (SELECT display_name FROM users WHERE id = m.recorded_by) AS "recordedByName",
     (${selectSide('A')}) AS "sideA", (${selectSide('B')}) AS "sideB"
   FROM (${matchRows}) m
-  LEFT JOIN memberships caller
-    ON caller.team_id = m.team_id AND caller.user_id = ${userId} AND caller.status = 'active'
+  LEFT JOIN active_memberships caller ON caller.team_id = m.team_id AND caller.user_id = ${userId}
   WHERE m.owner_id = ${userId} OR caller.role IS NOT NULL`;
 
 export const findMatch = (db, userId, matchId) =>
@@ -66,7 +66,7 @@ export const listRecentPlayers = async (db, userId, teamId) => {
         ORDER BY m.date DESC, m.seq DESC LIMIT ${GUEST_APPEARANCE_COUNT}
       )
     )
-    SELECT ${PLAYER_JSON} AS player FROM appearances p LEFT JOIN users u ON u.id = p.user_id
+    SELECT ${selectPlayerJson()} AS player FROM appearances p LEFT JOIN users u ON u.id = p.user_id
     ORDER BY p.priority, p.date DESC, p.seq DESC, p.side, p.side_index`);
   return rows.map(({ player }) => player);
 };

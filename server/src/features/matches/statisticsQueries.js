@@ -1,8 +1,8 @@
 /** These only select and sum stored results. core/matches turns them into statistics. */
 import sql, { empty } from 'sql-template-tag';
-import { selectPhotoUrl } from '../auth/queries.js';
+import { PERSON_COLUMNS } from '../auth/queries.js';
 import { selectCalendars } from '../schedule/calendarQueries.js';
-import { PLAYER_JSON } from './queries.js';
+import { selectPlayerJson } from './queries.js';
 
 const TOTALS = sql`
   sum(wins) AS wins, sum(losses) AS losses, sum(game_difference) AS "gameDifference"`;
@@ -40,12 +40,11 @@ export const sumTeamResults = (db, teamId, { from, to, format }) => {
 /** Resolves to the player, with the `sharedTeamIds` in which both they and `userId` are active. */
 export const findPlayer = (db, userId, playerId) =>
   db.queryRow(sql`
-    SELECT u.id AS "userId", u.display_name AS "displayName", ${selectPhotoUrl('u')} AS "photoUrl",
-      u.play_style AS "playStyle",
+    SELECT ${PERSON_COLUMNS}, u.play_style AS "playStyle",
       ARRAY(
-        SELECT team_id FROM memberships WHERE user_id = u.id AND status = 'active'
+        SELECT team_id FROM active_memberships WHERE user_id = u.id
         INTERSECT
-        SELECT team_id FROM memberships WHERE user_id = ${userId} AND status = 'active'
+        SELECT team_id FROM active_memberships WHERE user_id = ${userId}
       ) AS "sharedTeamIds"
     FROM users u WHERE u.id = ${playerId}`);
 
@@ -56,7 +55,7 @@ export const listResults = (db, playerId, { teamIds, ownerId }) =>
       r.game_difference AS "gameDifference",
       r.deuce_wins AS "deuceWins", r.deuce_losses AS "deuceLosses",
       r.deciding_wins AS "decidingWins", r.deciding_losses AS "decidingLosses",
-      (SELECT json_agg(${PLAYER_JSON} ORDER BY p.side_index)
+      (SELECT json_agg(${selectPlayerJson()} ORDER BY p.side_index)
         FROM match_players p LEFT JOIN users u ON u.id = p.user_id
         WHERE p.match_id = r.match_id AND p.side <> r.side) AS opponents
     FROM match_players r JOIN matches m ON m.id = r.match_id

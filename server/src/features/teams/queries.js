@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { PERSON_COLUMNS } from '../auth/queries.js';
+import { PERSON_COLUMNS, selectPhotoUrl } from '../auth/queries.js';
 
 const selectTeams = (userId, now) => sql`
   SELECT t.id, t.name, c.color, t.region, c.id AS "calendarId", m.role,
@@ -67,6 +67,12 @@ export const findRole = async (db, userId, teamId) => {
     SELECT role FROM active_memberships WHERE team_id = ${teamId} AND user_id = ${userId}`);
   return membership?.role;
 };
+
+/** The photo of the users row u in a team's records: null once they have left `teamId`. */
+export const selectMemberPhotoUrl = (teamId) => sql`
+  CASE WHEN u.photo_id IS NOT NULL AND (${teamId} IS NULL OR (
+    SELECT true FROM active_memberships WHERE team_id = ${teamId} AND user_id = u.id
+  )) THEN ${selectPhotoUrl('u')} END`;
 
 export const listMembers = (db, teamId) =>
   db.queryRows(sql`
