@@ -1,5 +1,5 @@
 import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
-import { TextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 import { useTheme } from '../../theme/theme';
 
 /**
@@ -8,9 +8,18 @@ import { useTheme } from '../../theme/theme';
  */
 const UncontrolledTextInput = ({ value, onChange, inputRef, ...textInputProps }) => {
   const { colorScheme, colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const nativeInput = useRef(null);
   const typedText = useRef(value);
   const [initial, setInitial] = useState({ text: value, revision: 0 });
+
+  // iOS restores `defaultValue` when the text colour or scale changes, so it must be up to date.
+  const textStyleKey = `${colorScheme}/${fontScale}`;
+  const [previousTextStyleKey, setPreviousTextStyleKey] = useState(textStyleKey);
+  if (textStyleKey !== previousTextStyleKey) {
+    setPreviousTextStyleKey(textStyleKey);
+    setInitial({ ...initial, text: value });
+  }
 
   useImperativeHandle(inputRef, () => ({ focus: () => nativeInput.current?.focus() }), []);
 

@@ -1,11 +1,15 @@
 import { useEffect, useRef } from 'react';
+import { TextInput } from 'react-native';
 import { useInputBoxStyles } from '../../../components/form/InputFrame';
-import UncontrolledTextInput from '../../../components/form/UncontrolledTextInput';
-import { createStylesHook } from '../../../theme/theme';
+import { createStylesHook, useTheme } from '../../../theme/theme';
 import { COMPACT_FONT_SCALE, fontSizes } from '../../../theme/tokens';
 
-/** One side's points. Unless `isTyping`, a tap selects it for the pad and opens no keyboard. */
-const ScoreBox = ({ isActive, isTyping, isWinner, isInvalid, ...inputProps }) => {
+/**
+ * One side's points. Unless `isTyping`, a tap selects it for the pad and opens no keyboard. The
+ * input is controlled, because iOS restores `defaultValue` when `isWinner` changes the text colour.
+ */
+const ScoreBox = ({ isActive, isTyping, isWinner, isInvalid, onChange, ...inputProps }) => {
+  const { colorScheme, colors } = useTheme();
   const styles = useStyles();
   const boxStyles = useInputBoxStyles();
   const inputRef = useRef(null);
@@ -15,8 +19,11 @@ const ScoreBox = ({ isActive, isTyping, isWinner, isInvalid, ...inputProps }) =>
   }, [isActive, isTyping]);
 
   return (
-    <UncontrolledTextInput
-      inputRef={inputRef}
+    <TextInput
+      ref={inputRef}
+      onChangeText={onChange}
+      keyboardAppearance={colorScheme}
+      cursorColor={colors.accentText}
       keyboardType="number-pad"
       showSoftInputOnFocus={isTyping}
       selectTextOnFocus={isTyping}

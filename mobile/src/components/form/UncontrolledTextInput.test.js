@@ -1,0 +1,30 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { createTheme, ThemeContext } from '../../theme/theme';
+import UncontrolledTextInput from './UncontrolledTextInput';
+
+const TitleInput = ({ colorScheme }) => {
+  const [title, setTitle] = useState('Practice');
+  return (
+    <ThemeContext value={createTheme(colorScheme, 'en')}>
+      <UncontrolledTextInput testID="title" value={title} onChange={setTitle} />
+    </ThemeContext>
+  );
+};
+
+test('does not write typed text back to the native view', () => {
+  render(<TitleInput colorScheme="light" />);
+
+  fireEvent.changeText(screen.getByTestId('title'), 'Doubles night');
+
+  expect(screen.getByTestId('title')).toHaveProp('defaultValue', 'Practice');
+});
+
+test('sets defaultValue to the typed text when the colour scheme changes', () => {
+  render(<TitleInput colorScheme="light" />);
+  fireEvent.changeText(screen.getByTestId('title'), 'Doubles night');
+
+  screen.rerender(<TitleInput colorScheme="dark" />);
+
+  expect(screen.getByTestId('title')).toHaveProp('defaultValue', 'Doubles night');
+});
