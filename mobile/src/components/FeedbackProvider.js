@@ -1,5 +1,5 @@
 import { createContext, useContext, useMemo, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useFormat } from '../i18n/useFormat';
 import { radii } from '../theme/tokens';
@@ -29,7 +29,11 @@ const FeedbackProvider = ({ children }) => {
   const [toast, setToast] = useState(null);
 
   const feedback = useMemo(() => {
-    const showToast = (message, action) => setToast({ id: createId(), message, action });
+    const showToast = (message, action) => {
+      setToast({ id: createId(), message, action });
+      // Snackbar relies on accessibilityLiveRegion, which iOS does not implement.
+      if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+    };
     const chooseAction = (options) =>
       new Promise((resolve) => {
         const onResult = (value) => {

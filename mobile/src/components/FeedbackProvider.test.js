@@ -1,0 +1,24 @@
+import { act, renderHook } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { FormatContext } from '../i18n/useFormat';
+import { createTheme, ThemeContext } from '../theme/theme';
+import FeedbackProvider, { useFeedback } from './FeedbackProvider';
+
+const Providers = ({ children }) => (
+  <FormatContext value={{ formatError: String }}>
+    <ThemeContext value={createTheme('dark', 'en')}>
+      <PaperProvider>
+        <FeedbackProvider>{children}</FeedbackProvider>
+      </PaperProvider>
+    </ThemeContext>
+  </FormatContext>
+);
+
+test('announces a toast to VoiceOver', () => {
+  const { result } = renderHook(useFeedback, { wrapper: Providers });
+
+  act(() => result.current.showToast('Payment saved'));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Payment saved');
+});
