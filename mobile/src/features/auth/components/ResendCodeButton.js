@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import Button from '../../../components/Button';
 import { useFeedback } from '../../../components/FeedbackProvider';
 import { useApiMutation } from '../../../services/useApiMutation';
@@ -8,8 +9,11 @@ const ResendCodeButton = ({ requestCode }) => {
   const { t } = useTranslation();
   const { showToast, showError } = useFeedback();
   const { mutate, isPending } = useApiMutation(requestCode);
-  const resendCode = () =>
+  const resendCode = () => {
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
     mutate(undefined, { onSuccess: () => showToast(t('auth.codeResent')), onError: showError });
+  };
 
   return (
     <Button variant="text" label={t('auth.resendCode')} busy={isPending} onPress={resendCode} />

@@ -73,6 +73,7 @@ const NewMessageScreen = ({ navigation }) => {
         query={team ? membersQuery : teamsQuery}
         items={teammates}
         automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="on-drag"
         keyExtractor={(member) => member.userId}
         renderItem={({ item }) => (
           <PersonRow
