@@ -68,9 +68,12 @@ export const listPractices = (db, userId, { firstDay, now, timeZone }) =>
     SELECT (e.starts_at AT TIME ZONE ${timeZone})::date AS date,
       round(extract(epoch FROM e.ends_at - e.starts_at) / 60) AS minutes
     FROM (${selectCalendars(userId)}) c
-    JOIN events e ON e.calendar_id = c.id
+    CROSS JOIN LATERAL (
+      SELECT * FROM events
+      WHERE calendar_id = c.id AND starts_at >= ${firstDay}::timestamp AT TIME ZONE ${timeZone}
+      OFFSET 0 -- Keeps this an index scan per calendar. Flattened, it reads every team's events.
+    ) e
     LEFT JOIN attendance a ON a.event_id = e.id AND a.user_id = ${userId}
     WHERE e.is_practice AND e.cancelled_at IS NULL AND e.start_date IS NULL
       AND e.ends_at <= ${now}
-      AND e.starts_at >= ${firstDay}::timestamp AT TIME ZONE ${timeZone}
       AND (c.team_id IS NULL OR (e.attendance_enabled AND a.answer = 'yes'))`);
