@@ -19,8 +19,9 @@ export const createQueryClient = (network) => {
     error.code !== 'timeout';
 
   // After a server outage no reconnect follows, so a failed query on screen must recover by itself.
+  // A request without a response is not polled, which would flood a weak connection.
   const getRefetchInterval = ({ state: { error } }) =>
-    error && network.isOnline() && isTransientError(error) ? FAILED_QUERY_POLL_MS : false;
+    error?.status > 0 && isTransientError(error) ? FAILED_QUERY_POLL_MS : false;
 
   return new QueryClient({
     queryCache: new QueryCache({ onError: dropInaccessibleData }),
