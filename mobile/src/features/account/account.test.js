@@ -55,7 +55,7 @@ describe('after an admin who answered and marked for a member is deleted', () =>
 
   test('the roster attributes the answer to a former member', async () => {
     await pressButton('Practice');
-    expect(await screen.findByText(/by Former member/)).toBeOnTheScreen();
+    expect(await screen.findByText('Answered by Former member')).toBeOnTheScreen();
   });
 
   test('the expense shows a former member’s line and mark', async () => {
