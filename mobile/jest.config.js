@@ -24,5 +24,6 @@ module.exports = {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+  maxWorkers: 2,
   testTimeout: 60_000,
 };
