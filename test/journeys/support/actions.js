@@ -58,6 +58,7 @@ export const checkScreen = async (page, name) => {
   }
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     // Keyboard scrolling applies to browsers only. A phone's screen reader scrolls any list.
     .disableRules(['scrollable-region-focusable'])
     .analyze();
