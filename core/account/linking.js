@@ -11,7 +11,7 @@ const pickPayment = (accountPayment, memberPayment) => {
 };
 
 /** Merges the lines that an account and the member being linked to it have for one expense. */
-export const mergePayments = (accountPayment, memberPayment) => {
+export const mergeLinkedPayments = (accountPayment, memberPayment) => {
   const notes = new Set([accountPayment.note, memberPayment.note].filter(Boolean));
   const note = Array.from(notes).join('\n');
   if (accountPayment.status === 'paid' && memberPayment.status === 'paid') {

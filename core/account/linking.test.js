@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { mergePayments } from './linking.js';
+import { mergeLinkedPayments } from './linking.js';
 
 const UNPAID = { status: 'unpaid', amount: 1000, hasCustomAmount: false, method: null, note: '' };
 const PAID = { ...UNPAID, status: 'paid', method: 'cash' };
@@ -16,11 +16,11 @@ const PRECEDENCE_CASES = {
 
 for (const [title, [expected, replaced]] of Object.entries(PRECEDENCE_CASES)) {
   test(title, () => {
-    assert.deepEqual(mergePayments(expected, replaced), expected);
-    assert.deepEqual(mergePayments(replaced, expected), expected);
+    assert.deepEqual(mergeLinkedPayments(expected, replaced), expected);
+    assert.deepEqual(mergeLinkedPayments(replaced, expected), expected);
   });
 }
 
 test('both notes are kept', () => {
-  assert.equal(mergePayments({ ...UNPAID, note: 'A' }, { ...PAID, note: 'B' }).note, 'A\nB');
+  assert.equal(mergeLinkedPayments({ ...UNPAID, note: 'A' }, { ...PAID, note: 'B' }).note, 'A\nB');
 });

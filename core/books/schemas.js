@@ -1,4 +1,5 @@
 import {
+  clearableText,
   day,
   defineRule,
   id,
@@ -13,7 +14,6 @@ import {
 } from '../common/fields.js';
 import { LANGUAGES } from '../common/languages.js';
 import { MAX_AMOUNT, typedYen, yen } from '../fees/amounts.js';
-import { clearableText } from '../fees/schemas.js';
 import { ENTRY_KINDS } from './kinds.js';
 
 const MAX_OPENING_BALANCE = 100_000_000;

@@ -14,6 +14,14 @@ export const isDay = (text) => {
   return !Number.isNaN(timestamp) && toUtcDay(timestamp) === text;
 };
 
+export const isTimeZone = (timeZone) => {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+};
+
 export const addDays = (day, dayCount) => toUtcDay(Date.parse(day) + dayCount * DAY_MS);
 
 export const countDaysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;

@@ -26,9 +26,7 @@ export const requireFound = (resource) => {
   return resource;
 };
 
-/** Throws `staleEdit` if `changes.updatedAt` is present and differs from `stored.updatedAt`. */
-export const assertNotStale = (stored, changes) => {
-  if (changes.updatedAt && Date.parse(changes.updatedAt) !== Date.parse(stored.updatedAt)) {
-    throw commonErrors.staleEdit();
-  }
+/** Throws `invalidInput` unless `fields`, which maps field paths to errors, is empty. */
+export const assertNoFieldErrors = (fields) => {
+  if (Object.keys(fields).length > 0) throw commonErrors.invalidInput({ fields });
 };

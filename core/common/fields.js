@@ -53,6 +53,9 @@ export const maxLength = (max) =>
 
 export const text = (max) => normalizedText(trimText).test(maxLength(max));
 
+/** Text that is stored as the empty string when the request clears it with null. */
+export const clearableText = (max) => text(max).transform((value) => value ?? '');
+
 export const boolean = () => scalar((value) => typeof value === 'boolean');
 
 export const oneOf = (options) => scalar().oneOf(options, INVALID);

@@ -19,6 +19,9 @@ export const isBlank = (text) => removeWhitespace(text) === '';
 
 export const trimText = (text) => (isBlank(text) ? '' : text.trim());
 
+/** Returns a comparison key that ignores width, case and whitespace. */
+export const foldName = (name) => removeWhitespace(normalizeWidth(name)).toLowerCase();
+
 /** Normalizes a typed number: `－１ １` becomes `-11`. */
 export const normalizeNumericText = (text) =>
   normalizeDashes(removeWhitespace(normalizeWidth(text)));

@@ -1,10 +1,6 @@
-import { assertNotStale } from '../common/errors.js';
+import { assertNotStale, getNextUpdatedAt } from '../common/versions.js';
 import { handlesFees } from '../teams/roles.js';
 import { countPayments, filterVisiblePayments, summarizePayments } from './payments.js';
-
-/** `updatedAt` is also the version, so it increases even for two edits in one millisecond. */
-export const getNextUpdatedAt = ({ updatedAt }, now) =>
-  new Date(Math.max(now.getTime(), Date.parse(updatedAt) + 1)).toISOString();
 
 /** Builds an expense from validated `input`. `eventDate` is the day of the event, if it has one. */
 export const buildExpense = (input, eventDate, actor) => ({

@@ -1,5 +1,6 @@
 import {
   arrayOf,
+  clearableText,
   day,
   id,
   instant,
@@ -26,9 +27,6 @@ const MAX_BATCH_SIZE = 2000;
 const batchOf = (item, minCount) => required(arrayOf(required(item), minCount, MAX_BATCH_SIZE));
 
 const label = () => text(60);
-
-/** Text that is stored as the empty string when the request clears it with null. */
-export const clearableText = (max) => text(max).transform((value) => value ?? '');
 
 /** The `expense` field of an event. */
 export const eventExpenseSchema = record({ label: required(label()), amount: required(yen()) });

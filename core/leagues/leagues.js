@@ -1,4 +1,4 @@
-import { commonErrors } from '../common/errors.js';
+import { assertNoFieldErrors, commonErrors } from '../common/errors.js';
 import { getPlayerKey, isGuest } from '../matches/players.js';
 import { isAdmin } from '../teams/roles.js';
 import { GROUP_LABELS } from './groups.js';
@@ -24,7 +24,7 @@ export const assertLeagueReferences = (
     fields[players ? 'players' : 'groups'] = { code: 'playerNotMember' };
   }
   if (eventId && !isEventInCalendar) fields.eventId = { code: 'eventUnavailable' };
-  if (Object.keys(fields).length > 0) throw commonErrors.invalidInput({ fields });
+  assertNoFieldErrors(fields);
 };
 
 /** Builds one league per group. */

@@ -1,6 +1,6 @@
-import { assertNotStale, commonErrors } from '../common/errors.js';
+import { assertNoFieldErrors, commonErrors } from '../common/errors.js';
 import { validateInput } from '../common/validation.js';
-import { getNextUpdatedAt } from '../fees/expenses.js';
+import { assertNotStale, getNextUpdatedAt } from '../common/versions.js';
 import { isAdmin } from '../teams/roles.js';
 import { getPlayerKey, isGuest, listPlayers, SIDE_FIELDS } from './players.js';
 import { matchValuesSchema } from './schemas.js';
@@ -46,5 +46,5 @@ export const assertMatchReferences = (match, { memberIds, isEventInCalendar, sto
     if (!match[field].every(isAllowed)) fields[field] = { code: 'playerNotMember' };
   }
   if (match.eventId && !isEventInCalendar) fields.eventId = { code: 'eventUnavailable' };
-  if (Object.keys(fields).length > 0) throw commonErrors.invalidInput({ fields });
+  assertNoFieldErrors(fields);
 };

@@ -3,9 +3,9 @@
  * returns the ISO instant of that day's midnight, and `addDays(instant, dayCount)` keeps the time.
  */
 import { getMonthStart } from '../common/dates.js';
-import { assertNotStale, commonErrors } from '../common/errors.js';
+import { assertNoFieldErrors } from '../common/errors.js';
 import { validateInput } from '../common/validation.js';
-import { getNextUpdatedAt } from '../fees/expenses.js';
+import { assertNotStale, getNextUpdatedAt } from '../common/versions.js';
 import { isAdmin } from '../teams/roles.js';
 import { MAX_EVENTS_PER_MONTH, scheduleErrors } from './errors.js';
 import { eventValuesSchema } from './schemas.js';
@@ -33,19 +33,14 @@ const isDeadlineAfterStart = (event, zone) =>
   event.attendanceEnabled &&
   Date.parse(event.responseDeadline) > Date.parse(getEventInstants(event, zone).startsAt);
 
-/** Returns field errors for the rules that need the event's `calendar` or a `zone`. */
-const getEventFieldErrors = (event, calendar, zone) => {
+/** Checks the rules that need the event's `calendar` or a `zone`. */
+const assertValidEvent = (event, calendar, zone) => {
   const fields = {};
   if (event.calendarId !== calendar.id) fields.calendarId = { code: 'calendarImmutable' };
   if (!calendar.teamId && event.attendanceEnabled) fields.attendanceEnabled = { code: 'teamOnly' };
   if (!calendar.teamId && event.expense) fields.expense = { code: 'teamOnly' };
   if (isDeadlineAfterStart(event, zone)) fields.responseDeadline = { code: 'deadlineAfterStart' };
-  return fields;
-};
-
-const assertValidEvent = (event, calendar, zone) => {
-  const fields = getEventFieldErrors(event, calendar, zone);
-  if (Object.keys(fields).length > 0) throw commonErrors.invalidInput({ fields });
+  assertNoFieldErrors(fields);
 };
 
 /** Builds an event, without its expense, from input that passed `newEventSchema`. */

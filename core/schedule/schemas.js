@@ -1,7 +1,8 @@
-import { DAY_MS } from '../common/dates.js';
+import { DAY_MS, isTimeZone } from '../common/dates.js';
 import {
   arrayOf,
   boolean,
+  clearableText,
   color,
   day,
   defineRule,
@@ -16,7 +17,6 @@ import {
   text,
 } from '../common/fields.js';
 import {
-  clearableText,
   confirmationQuerySchema,
   eventExpenseFormSchema,
   eventExpenseSchema,
@@ -30,14 +30,6 @@ const MAX_RANGE_DAYS = 400;
 // Both return false for an unparsable argument, which that field's own rules report.
 const isAtOrBefore = (first, second) => Date.parse(first) <= Date.parse(second);
 const isRangeTooLong = (from, to) => Date.parse(to) - Date.parse(from) > MAX_RANGE_DAYS * DAY_MS;
-
-const isTimeZone = (timeZone) => {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-  } catch {
-    return false;
-  }
-};
 
 const title = () => text(60);
 const place = () => clearableText(100);

@@ -1,7 +1,4 @@
-import { normalizeWidth, removeWhitespace } from '../common/text.js';
-
-/** Returns a comparison key that ignores width, case and whitespace. */
-export const foldName = (name) => removeWhitespace(normalizeWidth(name)).toLowerCase();
+import { foldName } from '../common/text.js';
 
 /** Returns `{name, status}` for each name, where `status` is "new", "duplicate" or "inTeam". */
 export const classifyNames = (names, members) => {

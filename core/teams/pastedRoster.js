@@ -1,6 +1,5 @@
 /** Extracts names from text copied from a spreadsheet or a chat. */
-import { normalizeWidth, removeInvisibleCharacters } from '../common/text.js';
-import { foldName } from './names.js';
+import { foldName, normalizeWidth, removeInvisibleCharacters } from '../common/text.js';
 
 const FULL_NAME_HEADER =
   /^(氏名|お?名前|(会員|選手|部員|メンバー)(氏?名)?|(full|member|player)?names?|members?|players?)$/;

@@ -11,12 +11,11 @@ import {
   text,
   normalizedText,
 } from '../common/fields.js';
-import { trimText } from '../common/text.js';
+import { foldName, trimText } from '../common/text.js';
 import { REGIONS } from '../profile/regions.js';
 import { displayName } from '../profile/schemas.js';
 import { MAX_MEMBERS } from './errors.js';
 import { INVITE_CODE_LENGTH, inviteCodesIn } from './invites.js';
-import { foldName } from './names.js';
 import { ROLES } from './roles.js';
 
 const name = () => text(40);

@@ -1,4 +1,5 @@
 import { isIP, isIPv6 } from 'node:net';
+import { isTimeZone } from '@takkyu/core/common/dates.js';
 import envSchema from 'env-schema';
 
 const positiveInteger = (fallback) => ({ type: 'integer', minimum: 1, default: fallback });
@@ -23,9 +24,7 @@ const schema = {
 };
 
 const assertTimeZone = (timeZone) => {
-  try {
-    Intl.DateTimeFormat('en', { timeZone });
-  } catch {
+  if (!isTimeZone(timeZone)) {
     throw new Error(`env/TIME_ZONE must be a zone such as Asia/Tokyo, not "${timeZone}"`);
   }
 };

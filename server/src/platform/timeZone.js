@@ -14,3 +14,5 @@ export const toZonedInstant = (day, timeZone, hour = 0) => {
 /** Returns the HH:MM of `instant` in `timeZone`. */
 export const toZonedTime = (instant, timeZone) =>
   lightFormat(new TZDate(new Date(instant), timeZone), 'HH:mm');
+
+export const getToday = ({ clock, settings }) => toZonedDay(clock.now(), settings.TIME_ZONE);

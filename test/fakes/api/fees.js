@@ -1,8 +1,9 @@
 import { requireFound } from '@takkyu/core/common/errors.js';
 import { day, id, record, required } from '@takkyu/core/common/fields.js';
 import { isDayInRange } from '@takkyu/core/common/periods.js';
+import { getNextUpdatedAt } from '@takkyu/core/common/versions.js';
 import { feeErrors } from '@takkyu/core/fees/errors.js';
-import { applyExpenseChanges, buildExpense, getNextUpdatedAt } from '@takkyu/core/fees/expenses.js';
+import { applyExpenseChanges, buildExpense } from '@takkyu/core/fees/expenses.js';
 import {
   applyPaymentChanges,
   buildPayment,

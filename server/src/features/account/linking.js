@@ -1,5 +1,5 @@
 import { accountErrors } from '@takkyu/core/account/errors.js';
-import { mergePayments } from '@takkyu/core/account/linking.js';
+import { mergeLinkedPayments } from '@takkyu/core/account/linking.js';
 import { requireFound } from '@takkyu/core/common/errors.js';
 import { teamErrors } from '@takkyu/core/teams/errors.js';
 import { isAdmin } from '@takkyu/core/teams/roles.js';
@@ -28,7 +28,7 @@ const movePayments = async (tx, link, actor) => {
   const mergedPayments = memberPayments
     .filter(({ expenseId }) => paymentsByExpenseId.has(expenseId))
     .map((payment) => ({
-      ...mergePayments(paymentsByExpenseId.get(payment.expenseId), payment),
+      ...mergeLinkedPayments(paymentsByExpenseId.get(payment.expenseId), payment),
       userId: link.accountUserId,
     }));
   await queries.copyPaymentLog(tx, link);

@@ -1,6 +1,6 @@
 import { getDirection } from '@takkyu/core/books/kinds.js';
-import { assertNotStale, requireFound } from '@takkyu/core/common/errors.js';
-import { getNextUpdatedAt } from '@takkyu/core/fees/expenses.js';
+import { requireFound } from '@takkyu/core/common/errors.js';
+import { assertNotStale, getNextUpdatedAt } from '@takkyu/core/common/versions.js';
 import { handlesFees } from '@takkyu/core/teams/roles.js';
 import { createInTeam, runTeamWrite } from '../teams/access.js';
 import * as queries from './entryQueries.js';

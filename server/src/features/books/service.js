@@ -3,7 +3,7 @@ import { buildStatement } from '@takkyu/core/books/statement.js';
 import { day, id, record, required } from '@takkyu/core/common/fields.js';
 import { handlesFees } from '@takkyu/core/teams/roles.js';
 import { decodeCursor, toPage } from '../../platform/pagination.js';
-import { getToday } from '../fees/today.js';
+import { getToday } from '../../platform/timeZone.js';
 import { requireRole, runTeamWrite } from '../teams/access.js';
 import { buildPaymentRows, buildStatementRows } from './csvRows.js';
 import * as queries from './queries.js';

@@ -1,12 +1,11 @@
 import { addDays } from '@takkyu/core/common/dates.js';
 import { PAYMENT_METHODS } from '@takkyu/core/fees/schemas.js';
 import { handlesFees } from '@takkyu/core/teams/roles.js';
-import { toZonedInstant } from '../../platform/timeZone.js';
+import { getToday, toZonedInstant } from '../../platform/timeZone.js';
 import { addNotices } from '../notifications/queries.js';
 import { requireRole, runTeamWrite } from '../teams/access.js';
 import { requireLineAccess } from './access.js';
 import * as queries from './balanceQueries.js';
-import { getToday } from './today.js';
 
 const sumCollectedOn = async ({ db, settings }, teamId, day) => {
   const rows = await queries.sumCollectedByMethod(db, teamId, {

@@ -6,11 +6,11 @@ import { buildDuesInput } from '@takkyu/core/fees/monthlyDues.js';
 import { handlesFees } from '@takkyu/core/teams/roles.js';
 import { reserveIds } from '../../platform/createOnce.js';
 import { toSinglePage } from '../../platform/pagination.js';
+import { getToday } from '../../platform/timeZone.js';
 import { createInTeam, requireRole, runTeamWrite } from '../teams/access.js';
 import { lockTeam } from '../teams/queries.js';
 import { insertExpensesWithPayments } from './expenseWrites.js';
 import * as queries from './monthlyDuesQueries.js';
-import { getToday } from './today.js';
 
 /**
  * Creates the team's missing expenses up to the current month. The caller holds the team's lock,

@@ -1,11 +1,11 @@
 import { requireFound } from '@takkyu/core/common/errors.js';
 import { day, id, record, required } from '@takkyu/core/common/fields.js';
+import { getNextUpdatedAt } from '@takkyu/core/common/versions.js';
 import { feeErrors } from '@takkyu/core/fees/errors.js';
 import {
   applyExpenseChanges,
   buildExpense,
   buildExpenseDetail,
-  getNextUpdatedAt,
 } from '@takkyu/core/fees/expenses.js';
 import { handlesFees, isMember } from '@takkyu/core/teams/roles.js';
 import { createOnce } from '../../platform/createOnce.js';

@@ -1,4 +1,4 @@
-import { getNextUpdatedAt } from '@takkyu/core/fees/expenses.js';
+import { getNextUpdatedAt } from '@takkyu/core/common/versions.js';
 import { isWaived, repricePayments } from '@takkyu/core/fees/payments.js';
 import { splitPayments } from '@takkyu/core/fees/split.js';
 import { listPayments, savePayments } from './paymentQueries.js';

@@ -1,7 +1,8 @@
 import { requireFound } from '@takkyu/core/common/errors.js';
+import { foldName } from '@takkyu/core/common/text.js';
 import { teamErrors } from '@takkyu/core/teams/errors.js';
 import { assertMembershipLimits } from '@takkyu/core/teams/limits.js';
-import { foldName, listNewNames } from '@takkyu/core/teams/names.js';
+import { listNewNames } from '@takkyu/core/teams/names.js';
 import { isAdmin } from '@takkyu/core/teams/roles.js';
 import { toSinglePage } from '../../platform/pagination.js';
 import { createInTeam, runTeamWrite } from './access.js';

@@ -1,4 +1,4 @@
-import { foldName } from '@takkyu/core/teams/names.js';
+import { foldName } from '@takkyu/core/common/text.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';

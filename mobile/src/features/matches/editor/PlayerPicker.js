@@ -1,4 +1,5 @@
-import { getPlayerKey, isGuest, normalizePlayerName } from '@takkyu/core/matches/players.js';
+import { foldName } from '@takkyu/core/common/text.js';
+import { getPlayerKey, isGuest } from '@takkyu/core/matches/players.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -26,8 +27,7 @@ const PlayerPicker = ({ players, currentPlayer, onSelect, onClose }) => {
   const [step, setStep] = useState('list');
   const guestForm = useGuestForm(onSelect);
   const { isDirty } = guestForm.formState;
-  const matchesSearch = ({ displayName }) =>
-    normalizePlayerName(displayName).includes(normalizePlayerName(searchText));
+  const matchesSearch = ({ displayName }) => foldName(displayName).includes(foldName(searchText));
 
   const openGuestForm = (guest) => {
     guestForm.reset(guest);

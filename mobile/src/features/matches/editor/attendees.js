@@ -1,4 +1,4 @@
-import { normalizePlayerName } from '@takkyu/core/matches/players.js';
+import { foldName } from '@takkyu/core/common/text.js';
 import { MAX_DISPLAY_NAME_LENGTH } from '@takkyu/core/profile/schemas.js';
 
 const appendNumber = (name, number) => {
@@ -12,10 +12,10 @@ const toGuests = (visitors) => {
   const usedNames = new Set();
   return visitors.map(({ displayName }) => {
     let guestName = displayName;
-    for (let number = 2; usedNames.has(normalizePlayerName(guestName)); number += 1) {
+    for (let number = 2; usedNames.has(foldName(guestName)); number += 1) {
       guestName = appendNumber(displayName, number);
     }
-    usedNames.add(normalizePlayerName(guestName));
+    usedNames.add(foldName(guestName));
     return { guestName, displayName: guestName };
   });
 };
