@@ -67,7 +67,7 @@ const listResultsWithOpponents = (match) =>
     opponents: match[SIDE_FIELDS[OPPOSITE_SIDES[result.side]]],
   }));
 
-export const getRecord = (context, { userId, params: { id: playerId }, query }) => {
+export const getRecord = (context, { userId, params: { userId: playerId }, query }) => {
   const { store, clock } = context;
   const { displayName, photoUrl, playStyle } = requireFound(store.users.get(playerId));
   const sharedTeamIds = listTeams(store, userId)

@@ -98,5 +98,5 @@ export const matchesRoutes = {
   'DELETE /matches/:id': { handle: deleteMatch },
   'GET /recent-players': { handle: listRecentPlayers, querySchema: schemas.teamQuerySchema },
   'GET /teams/:id/rankings': { handle: getRankings, querySchema: schemas.rankingQuerySchema },
-  'GET /players/:id/record': { handle: getRecord, querySchema: schemas.teamQuerySchema },
+  'GET /players/:userId/record': { handle: getRecord, querySchema: schemas.teamQuerySchema },
 };

@@ -12,8 +12,8 @@ import { replyWithCsv } from '../../platform/csv.js';
 import * as entries from './entries.js';
 import * as service from './service.js';
 
-const teamParams = ids('teamId');
-const entryParams = ids('teamId', 'id');
+const idParams = ids('id');
+const entryParams = ids('id', 'entryId');
 
 const CSV_FILES = {
   'statement.csv': service.listStatementCsvRows,
@@ -23,59 +23,58 @@ const CSV_FILES = {
 
 export const routes = (app, context) => {
   app.get(
-    '/teams/:teamId/books',
-    { schema: { params: teamParams, querystring: booksQuerySchema } },
-    ({ userId, params, query }) => service.getBooks(context, userId, params.teamId, query),
+    '/teams/:id/books',
+    { schema: { params: idParams, querystring: booksQuerySchema } },
+    ({ userId, params, query }) => service.getBooks(context, userId, params.id, query),
   );
 
   app.get(
-    '/teams/:teamId/statement',
-    { schema: { params: teamParams, querystring: periodSchema } },
-    ({ userId, params, query }) =>
-      service.getStatementTotals(context, userId, params.teamId, query),
+    '/teams/:id/statement',
+    { schema: { params: idParams, querystring: periodSchema } },
+    ({ userId, params, query }) => service.getStatementTotals(context, userId, params.id, query),
   );
 
   app.post(
-    '/teams/:teamId/cashbook',
-    { schema: { params: teamParams, body: signedEntrySchema } },
+    '/teams/:id/cashbook',
+    { schema: { params: idParams, body: signedEntrySchema } },
     async ({ userId, params, body }, reply) =>
-      reply.code(201).send(await entries.createSignedEntry(context, userId, params.teamId, body)),
+      reply.code(201).send(await entries.createSignedEntry(context, userId, params.id, body)),
   );
 
   for (const [path, listRows] of Object.entries(CSV_FILES)) {
     app.get(
-      `/teams/:teamId/${path}`,
-      { schema: { params: teamParams, querystring: csvQuerySchema } },
+      `/teams/:id/${path}`,
+      { schema: { params: idParams, querystring: csvQuerySchema } },
       async ({ userId, params, query }, reply) =>
-        replyWithCsv(reply, basename(path), await listRows(context, userId, params.teamId, query)),
+        replyWithCsv(reply, basename(path), await listRows(context, userId, params.id, query)),
     );
   }
 
   app.put(
-    '/teams/:teamId/books/settings',
-    { schema: { params: teamParams, body: booksSettingsSchema } },
-    ({ userId, params, body }) => service.updateSettings(context, userId, params.teamId, body),
+    '/teams/:id/books/settings',
+    { schema: { params: idParams, body: booksSettingsSchema } },
+    ({ userId, params, body }) => service.updateSettings(context, userId, params.id, body),
   );
 
   app.post(
-    '/teams/:teamId/books/entries',
-    { schema: { params: teamParams, body: entrySchema } },
+    '/teams/:id/books/entries',
+    { schema: { params: idParams, body: entrySchema } },
     async ({ userId, params, body }, reply) =>
-      reply.code(201).send(await entries.createEntry(context, userId, params.teamId, body)),
+      reply.code(201).send(await entries.createEntry(context, userId, params.id, body)),
   );
 
   app.put(
-    '/teams/:teamId/books/entries/:id',
+    '/teams/:id/books/entries/:entryId',
     { schema: { params: entryParams, body: entrySchema } },
     ({ userId, params, body }) =>
-      entries.updateEntry(context, userId, params.teamId, params.id, body),
+      entries.updateEntry(context, userId, params.id, params.entryId, body),
   );
 
   app.delete(
-    '/teams/:teamId/books/entries/:id',
+    '/teams/:id/books/entries/:entryId',
     { schema: { params: entryParams } },
     async ({ userId, params }, reply) => {
-      await entries.deleteEntry(context, userId, params.teamId, params.id);
+      await entries.deleteEntry(context, userId, params.id, params.entryId);
       return reply.code(204).send();
     },
   );

@@ -43,8 +43,8 @@ export const routes = (app, context) => {
   );
 
   app.get(
-    '/players/:id/record',
-    { schema: { params: idParams, querystring: schemas.teamQuerySchema } },
-    ({ userId, params, query }) => statistics.getRecord(context, userId, params.id, query),
+    '/players/:userId/record',
+    { schema: { params: ids('userId'), querystring: schemas.teamQuerySchema } },
+    ({ userId, params, query }) => statistics.getRecord(context, userId, params.userId, query),
   );
 };
