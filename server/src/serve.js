@@ -34,6 +34,8 @@ export const serve = async (environment, clock = systemClock) => {
     const url = await app.listen({ host: settings.HOST, port: settings.PORT }).catch((cause) => {
       throw createSettingError(PORT_ERROR_CODES.includes(cause.code) ? 'PORT' : 'HOST', cause);
     });
+    // With PORT=0, the port is known only after listening.
+    settings.PUBLIC_URL ??= url;
     return { url, context: app.context, stop };
   } catch (error) {
     await stop();

@@ -45,9 +45,6 @@ const assertProxyAddresses = (addresses) => {
   }
 };
 
-const getDefaultPublicUrl = ({ HOST, PORT }) =>
-  `http://${isIPv6(HOST) ? `[${HOST}]` : HOST}:${PORT}`;
-
 /** Returns an error whose one-line message attributes `cause` to the setting `name`. */
 export const createSettingError = (name, cause) =>
   new Error(`${name}: ${cause.message || cause.code}`.replace(/\s+/g, ' '), { cause });
@@ -55,14 +52,13 @@ export const createSettingError = (name, cause) =>
 /** Throws an error whose one-line message names the missing or invalid settings. */
 export const readSettings = (environment) => {
   const settings = envSchema({ schema, data: environment, env: false });
-  const publicUrl = settings.PUBLIC_URL ?? getDefaultPublicUrl(settings);
-  assertUrl('PUBLIC_URL', publicUrl);
+  if (settings.PUBLIC_URL) assertUrl('PUBLIC_URL', settings.PUBLIC_URL);
   assertUrl('SMTP_URL', settings.SMTP_URL);
   assertTimeZone(settings.TIME_ZONE);
   assertProxyAddresses(settings.TRUST_PROXY);
   return {
     ...settings,
     REPORT_MAIL_TO: settings.REPORT_MAIL_TO ?? settings.MAIL_FROM,
-    PUBLIC_URL: publicUrl.replace(/\/$/, ''),
+    PUBLIC_URL: settings.PUBLIC_URL?.replace(/\/$/, ''),
   };
 };

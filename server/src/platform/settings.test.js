@@ -14,7 +14,7 @@ test('optional settings have defaults', () => {
     REPORT_MAIL_TO: 'hello@example.com',
     HOST: '127.0.0.1',
     PORT: 4000,
-    PUBLIC_URL: 'http://127.0.0.1:4000',
+    PUBLIC_URL: undefined,
     TIME_ZONE: 'Asia/Tokyo',
     REQUESTS_PER_MINUTE: 600,
     SIGN_UPS_PER_HOUR: 100,
@@ -22,8 +22,9 @@ test('optional settings have defaults', () => {
   });
 });
 
-test('the default PUBLIC_URL brackets an IPv6 HOST', () => {
-  assert.equal(readSettings({ ...REQUIRED_SETTINGS, HOST: '::1' }).PUBLIC_URL, 'http://[::1]:4000');
+test('PUBLIC_URL loses its trailing slash', () => {
+  const { PUBLIC_URL } = readSettings({ ...REQUIRED_SETTINGS, PUBLIC_URL: 'https://example.com/' });
+  assert.equal(PUBLIC_URL, 'https://example.com');
 });
 
 test('TRUST_PROXY accepts addresses and ranges', () => {

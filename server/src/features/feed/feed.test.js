@@ -42,6 +42,11 @@ for (const hostZone of ['America/Los_Angeles', 'Asia/Tokyo', 'UTC']) {
   });
 }
 
+test('without PUBLIC_URL, the URL has the port that PORT=0 selected', async () => {
+  const { url } = await (await server.signUp()).post('/me/feed');
+  assert.equal(new URL(url).origin, server.url);
+});
+
 test('emoji, commas and line breaks are intact', async () => {
   const fields = {
     title: '練習🏓, A; B \\n',
