@@ -4,7 +4,7 @@ import { countPayments } from '@takkyu/core/fees/payments.js';
 import { getAnswersCloseAt } from '@takkyu/core/schedule/attendance.js';
 import { getEventInstants } from '@takkyu/core/schedule/events.js';
 import { buildRoster, countAnswers } from '@takkyu/core/schedule/tally.js';
-import { findEventExpense, listPayments, serializeExpenseDetail } from './expenseRows.js';
+import { findEventExpense, listEventPayments, serializeExpenseDetail } from './expenseRows.js';
 import { findRole, listMembers, listTeams } from './memberships.js';
 import { listRows, sortRows } from './store.js';
 import { zone } from './zone.js';
@@ -72,7 +72,7 @@ export const getEventDetail = (store, userId, eventId) => {
   const { teamId, name, color, role } = requireCalendar(store, userId, event.calendarId);
   const roster = event.attendanceEnabled ? listRoster(store, event, teamId) : [];
   const expense = findEventExpense(store, eventId);
-  const payments = expense ? listPayments(store, expense.id) : [];
+  const payments = listEventPayments(store, eventId);
   const visitors = listVisitors(store, eventId);
   return {
     ...event,

@@ -16,10 +16,11 @@ import { getEventDetail, listLaterEvents, requireCalendar } from './eventRows.js
 import {
   findEventExpense,
   insertExpense,
+  listEventPayments,
   listPayments,
   removeExpense,
   replaceExpense,
-  waiveEventLines,
+  waiveUnpaidLines,
 } from './expenseRows.js';
 import { addNotices } from './notifications.js';
 import { createOnce, listRows } from './store.js';
@@ -91,7 +92,7 @@ const checkExpenseDeletion = (store, events, { confirm }) => {
 
 const beginSeriesWrite = (context, { userId, params, query }) => {
   const { andLater, timeZone = TIME_ZONE, ...confirmation } = query;
-  const callerZone = createZone({ TIME_ZONE: timeZone });
+  const callerZone = createZone(timeZone);
   const stored = requireFound(context.store.events.get(params.id));
   return {
     scope: { ...getWriteScope(context, userId, stored.calendarId), confirmation, callerZone },
@@ -133,7 +134,9 @@ const setCancellation = (context, { userId, params }, cancellation) => {
   const before = requireFound(context.store.events.get(params.id));
   const scope = getWriteScope(context, userId, before.calendarId);
   const after = applyCancellation(before, cancellation, scope.actor.now);
-  if (cancellation?.waiveFees) waiveEventLines(context.store, params.id);
+  if (cancellation?.waiveFees) {
+    waiveUnpaidLines(context.store, listEventPayments(context.store, params.id));
+  }
   storeRevisions(context, [{ before, after }], undefined, scope);
   return getEventDetail(context.store, userId, params.id);
 };

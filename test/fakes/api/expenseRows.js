@@ -17,6 +17,11 @@ export const findEventExpense = (store, eventId) =>
 export const listPayments = (store, expenseId) =>
   listRows(store.paymentsByExpenseId.get(expenseId));
 
+export const listEventPayments = (store, eventId) => {
+  const expense = findEventExpense(store, eventId);
+  return expense ? listPayments(store, expense.id) : [];
+};
+
 export const savePayment = (store, payment) =>
   store.paymentsByExpenseId.get(payment.expenseId).set(payment.userId, payment);
 
@@ -37,14 +42,8 @@ export const replaceExpense = (store, expense) => {
   }
 };
 
-/** Returns the expense's id, or undefined if the event has no expense. */
-export const waiveEventLines = (store, eventId) => {
-  const expense = findEventExpense(store, eventId);
-  if (!expense) return undefined;
-  for (const payment of waiveUnpaidPayments(listPayments(store, expense.id))) {
-    savePayment(store, payment);
-  }
-  return expense.id;
+export const waiveUnpaidLines = (store, payments) => {
+  for (const payment of waiveUnpaidPayments(payments)) savePayment(store, payment);
 };
 
 /** The fake has no books, so `confirmation.refunded` has no effect. */
@@ -65,7 +64,8 @@ export const serializePayment = (store, payment) => {
 const serializePayments = (store, team, expenseId) => {
   const rows = listPayments(store, expenseId).map((payment) => ({
     ...serializePayment(store, payment),
-    joinedAt: team.memberships.get(payment.userId).joinedAt,
+    // A visitor has no membership, and sorts last as NULL does in PostgreSQL.
+    joinedAt: team.memberships.get(payment.userId)?.joinedAt ?? 'infinity',
   }));
   return sortRows(rows, 'joinedAt', 'displayName', 'userId').map(({ joinedAt, ...row }) => row);
 };

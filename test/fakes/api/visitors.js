@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { commonErrors, requireFound } from '@takkyu/core/common/errors.js';
 import { assertCanAddVisitor, canRemoveVisitor } from '@takkyu/core/schedule/visitors.js';
 import { getEventDetail } from './eventRows.js';
+import { listEventPayments, waiveUnpaidLines } from './expenseRows.js';
 import { createOnce } from './store.js';
 
 export const addVisitor = ({ store, clock, live }, { userId, params, body }) => {
@@ -21,6 +22,11 @@ export const removeVisitor = ({ store, live }, { userId, params }) => {
   const visitor = requireFound(event.visitors.find((other) => other.userId === params.userId));
   if (!canRemoveVisitor(event, visitor, userId)) throw commonErrors.forbidden();
   store.visitorsByUserId.delete(visitor.userId);
+  const visitorPayments = listEventPayments(store, event.id).filter(
+    (payment) => payment.userId === visitor.userId,
+  );
+  waiveUnpaidLines(store, visitorPayments);
+  if (event.expenseId) live.notifyTeam(event.teamId, 'fees', event.expenseId);
   live.notifyTeam(event.teamId, 'attendance', event.id);
   return getEventDetail(store, userId, event.id);
 };

@@ -1,11 +1,10 @@
 import sql from 'sql-template-tag';
-import { selectIsoInstant } from '../../platform/database.js';
+import { EVENT_START } from '../notifications/eventColumns.js';
 
 /** The events that start in the half-open range and accept answers. */
 export const listEvents = (db, teamId, { from, to }) =>
   db.queryRows(sql`
-    SELECT e.id, e.title, e.start_date IS NOT NULL AS "allDay",
-      coalesce(e.start_date::text, ${selectIsoInstant('e.starts_at')}) AS start,
+    SELECT e.id, e.title, e.start_date IS NOT NULL AS "allDay", ${EVENT_START} AS start,
       e.ends_at AS "endsAt"
     FROM events e JOIN calendars c ON c.id = e.calendar_id
     WHERE c.team_id = ${teamId} AND e.starts_at >= ${from} AND e.starts_at < ${to}

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
-import { selectPhotoUrl } from '../auth/queries.js';
 import { selectEarliestUnpaid } from '../notifications/reminderQueries.js';
+import { selectMemberPhotoUrl } from '../teams/queries.js';
 
 /** All money collected from fees: paid lines, and those retained from deleted expenses. */
 export const selectCollectedPayments = (teamId) => sql`
@@ -20,7 +20,7 @@ const selectUnpaidLines = (teamId) => sql`
 export const listBalances = (db, teamId, today) =>
   db.queryRows(sql`
     SELECT u.id AS "userId", u.display_name AS "displayName",
-      CASE WHEN m.status = 'active' THEN ${selectPhotoUrl('u')} END AS "photoUrl",
+      ${selectMemberPhotoUrl(sql`${teamId}::uuid`)} AS "photoUrl",
       coalesce(m.status, 'visitor') AS membership, b.arrears, b."arrearsCount", b.upcoming
     FROM (
       SELECT user_id, count(*) FILTER (WHERE due_date <= ${today}) AS "arrearsCount",

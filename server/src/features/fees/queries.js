@@ -112,9 +112,6 @@ export const listAttendees = (db, { teamId, eventId }) =>
     JOIN users u ON u.id = attendee.user_id
     ORDER BY u.created_at, u.display_name, u.id`);
 
-export const findEventExpense = (db, eventId) =>
-  db.queryRow(sql`SELECT id, team_id AS "teamId" FROM expenses WHERE event_id = ${eventId}`);
-
 export const findTeamEvent = (db, { teamId, eventId }) =>
   db.queryRow(sql`
     SELECT e.start_date AS "eventDate", e.starts_at AS "eventStartsAt",

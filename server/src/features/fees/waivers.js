@@ -1,18 +1,11 @@
 import { applyWaiverChanges, waiveUnpaidPayments } from '@takkyu/core/fees/payments.js';
 import { listPayments, savePayments } from './paymentQueries.js';
-import { findEventExpense } from './queries.js';
 import { lockExpense, publishExpense } from './service.js';
 
-/**
- * Waives the unpaid lines of the event's expense. The caller holds the team's lock. Resolves to the
- * expense's id, or to undefined if the event has no expense.
- */
-export const waiveEventLines = async (tx, eventId, actor) => {
-  const expense = await findEventExpense(tx, eventId);
-  if (!expense) return undefined;
+/** Waives every unpaid line of `expense`. The caller holds the team's lock. */
+export const waiveUnpaidLines = async (tx, expense, actor) => {
   const payments = waiveUnpaidPayments(await listPayments(tx, expense));
   await savePayments(tx, payments, { teamId: expense.teamId, action: 'updated', actor });
-  return expense.id;
 };
 
 /** Waives the line of `userId` if it is unpaid. The caller holds the team's lock. */

@@ -10,21 +10,15 @@ import { matchSortKeySchema } from '@takkyu/core/matches/schemas.js';
 import { isMember } from '@takkyu/core/teams/roles.js';
 import { createOnce } from '../../platform/createOnce.js';
 import { decodeCursor, toPage, toSinglePage } from '../../platform/pagination.js';
-import { requireAccount } from '../auth/service.js';
-import { lockUser } from '../profile/queries.js';
+import { lockAccountHolder } from '../profile/access.js';
 import { lockTeamAs, requireRole } from '../teams/access.js';
 import { listMembers } from '../teams/queries.js';
 import * as queries from './queries.js';
 import { serializeMatch } from './serializeMatch.js';
 
 /** Serializes the match writes of `teamId`, or without one the personal writes of `userId`. */
-const lockAccount = async (tx, userId) => {
-  await lockUser(tx, userId);
-  await requireAccount(tx, userId);
-};
-
 const lockScope = (tx, userId, teamId) =>
-  teamId ? lockTeamAs(tx, userId, teamId, isMember) : lockAccount(tx, userId);
+  teamId ? lockTeamAs(tx, userId, teamId, isMember) : lockAccountHolder(tx, userId);
 
 const lockEditableMatch = async (tx, userId, matchId) => {
   const { teamId } = requireFound(await queries.findMatch(tx, userId, matchId));

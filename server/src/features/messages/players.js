@@ -1,11 +1,15 @@
 import { requireFound } from '@takkyu/core/common/errors.js';
 import { id, record, required, text } from '@takkyu/core/common/fields.js';
 import { assertNotSelf } from '@takkyu/core/messages/rules.js';
+import { MAX_DISPLAY_NAME_LENGTH } from '@takkyu/core/profile/schemas.js';
 import { foldSearchText } from '@takkyu/core/profile/search.js';
 import { decodeCursor, toPage } from '../../platform/pagination.js';
 import * as queries from './playerQueries.js';
 
-const sortKeySchema = record({ displayName: text(30).defined(), id: required(id()) });
+const sortKeySchema = record({
+  displayName: text(MAX_DISPLAY_NAME_LENGTH).defined(),
+  id: required(id()),
+});
 
 export const searchPlayers = async ({ db }, userId, { region, playStyle, q, cursor, limit }) => {
   const filters = { region, playStyle, searchText: foldSearchText(q) };

@@ -3,7 +3,7 @@ import { requireFound } from '@takkyu/core/common/errors.js';
 import { expandEquipment } from '@takkyu/core/profile/equipment.js';
 import { equipmentSchema } from '@takkyu/core/profile/schemas.js';
 import { findOwnUser } from '../auth/queries.js';
-import { requireAccount } from '../auth/service.js';
+import { lockAccountHolder } from './access.js';
 import { toAvatar } from './avatar.js';
 import * as queries from './queries.js';
 
@@ -17,11 +17,9 @@ const publishProfile = async ({ db, live }, userId) => {
   return findOwnUser(db, userId);
 };
 
-/** Runs `write(tx)` under the lock that an account deletion takes, unless that came first. */
 const runProfileWrite = (db, userId, write) =>
   db.runTransaction(async (tx) => {
-    await queries.lockUser(tx, userId);
-    await requireAccount(tx, userId);
+    await lockAccountHolder(tx, userId);
     await write(tx);
   });
 

@@ -9,7 +9,7 @@ import { applySeriesChanges, buildSeries } from '@takkyu/core/schedule/series.js
 import { buildRoster, countAnswers } from '@takkyu/core/schedule/tally.js';
 import { createOnce, reserveIds } from '../../platform/createOnce.js';
 import { findExpenseDetail } from '../fees/service.js';
-import { waiveEventLines } from '../fees/waivers.js';
+import { waiveUnpaidLines } from '../fees/waivers.js';
 import { listMemberAnswers } from './attendanceQueries.js';
 import { saveEventExpenses } from './eventExpenses.js';
 import { addEventNotices, checkMonthCapacity, saveEvents } from './eventWrites.js';
@@ -26,7 +26,7 @@ const notifyEventChange = ({ live }, userId, { id, teamId, expenseId }) => {
 
 const getAttendance = async ({ db, settings }, event) => {
   if (!event.attendanceEnabled) return { roster: [], tally: null };
-  const { endsAt } = getEventInstants(event, createZone(settings));
+  const { endsAt } = getEventInstants(event, createZone(settings.TIME_ZONE));
   const roster = buildRoster(await listMemberAnswers(db, event), endsAt);
   return { roster, tally: countAnswers(roster) };
 };
@@ -64,7 +64,7 @@ export const createEvent = async (context, userId, input) => {
 /** Like `beginEventWrite`. `events` are the event and, with `andLater`, the rest of its series. */
 const beginSeriesWrite = async (tx, context, userId, eventId, options) => {
   const { andLater, timeZone = context.settings.TIME_ZONE, ...confirmation } = options;
-  const callerZone = createZone({ TIME_ZONE: timeZone });
+  const callerZone = createZone(timeZone);
   const { scope, stored } = await beginEventWrite(tx, context, userId, eventId);
   const laterEvents = andLater ? await queries.listLaterEvents(tx, userId, eventId) : [];
   return { scope: { ...scope, confirmation, callerZone }, events: [stored, ...laterEvents] };
@@ -108,7 +108,9 @@ export const setCancellation = async (context, userId, eventId, cancellation) =>
     const { scope, stored } = await beginEventWrite(tx, context, userId, eventId);
     const event = applyCancellation(stored, cancellation, scope.actor.now);
     await saveEvents(tx, [event], scope);
-    if (cancellation?.waiveFees) await waiveEventLines(tx, eventId, scope.actor);
+    if (cancellation?.waiveFees && event.expenseId) {
+      await waiveUnpaidLines(tx, { id: event.expenseId, teamId: event.teamId }, scope.actor);
+    }
     await addEventNotices(tx, [{ before: stored, after: event }], scope);
     return event;
   });

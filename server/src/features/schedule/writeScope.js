@@ -6,7 +6,7 @@ import { createZone } from './zone.js';
 /** Locks the calendar and resolves to the `{calendar, zone, actor}` that the event rules take. */
 export const beginCalendarWrite = async (tx, { clock, settings }, userId, calendarId) => ({
   calendar: await lockEditableCalendar(tx, userId, calendarId),
-  zone: createZone(settings),
+  zone: createZone(settings.TIME_ZONE),
   actor: { userId, now: clock.now() },
 });
 

@@ -3,11 +3,11 @@ import { addDays } from 'date-fns/addDays';
 import { toZonedDay, toZonedInstant } from '../../platform/timeZone.js';
 
 /** Builds the `zone` argument of the rules in core/schedule. */
-export const createZone = ({ TIME_ZONE }) => ({
-  toDay: (instant) => toZonedDay(instant, TIME_ZONE),
-  toInstant: (day) => toZonedInstant(day, TIME_ZONE),
+export const createZone = (timeZone) => ({
+  toDay: (instant) => toZonedDay(instant, timeZone),
+  toInstant: (day) => toZonedInstant(day, timeZone),
   addDays: (instant, dayCount) => {
-    const zonedDate = addDays(new TZDate(new Date(instant), TIME_ZONE), dayCount);
+    const zonedDate = addDays(new TZDate(new Date(instant), timeZone), dayCount);
     return new Date(zonedDate.getTime()).toISOString();
   },
 });

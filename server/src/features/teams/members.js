@@ -3,8 +3,7 @@ import { teamErrors } from '@takkyu/core/teams/errors.js';
 import { assertMembershipLimits } from '@takkyu/core/teams/limits.js';
 import { assertAnotherAdmin, isAdmin, isMember } from '@takkyu/core/teams/roles.js';
 import { toSinglePage } from '../../platform/pagination.js';
-import { requireAccount } from '../auth/service.js';
-import { lockUser } from '../profile/queries.js';
+import { lockAccountHolder } from '../profile/access.js';
 import { requireRole, runTeamWrite } from './access.js';
 import * as queries from './queries.js';
 
@@ -15,8 +14,7 @@ export const listMembers = async ({ db }, userId, teamId) => {
 
 /** The caller holds the team's lock. With the person's too, both counts stay true. */
 export const admitMember = async (tx, membership, now) => {
-  await lockUser(tx, membership.userId);
-  await requireAccount(tx, membership.userId);
+  await lockAccountHolder(tx, membership.userId);
   await queries.activateMembership(tx, membership, now);
   assertMembershipLimits(await queries.countMemberships(tx, membership));
 };
