@@ -6,13 +6,15 @@ import { createResponseCache } from './responseCache';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const NOT_MODIFIED = 304;
+const ABORT_CODES = ['ERR_CANCELED', 'ECONNABORTED'];
 
 const validateStatus = (status) => (status >= 200 && status < 300) || status === NOT_MODIFIED;
 
 const toApiError = (error) => {
   if (!axios.isAxiosError(error)) return error;
   const { response, code } = error;
-  if (!response) return code === 'ECONNABORTED' ? commonErrors.timeout() : commonErrors.offline();
+  if (!response)
+    return ABORT_CODES.includes(code) ? commonErrors.timeout() : commonErrors.offline();
   const body = response.data?.error;
   if (body?.code) return new ApiError({ ...body, status: response.status });
   // A response without the API's error body comes from a proxy.
@@ -22,12 +24,7 @@ const toApiError = (error) => {
 /** Each request method resolves to the response body or rejects with an ApiError. */
 export const createApiClient = ({ serverUrl, tokenStore, network, adapter }) => {
   const sessionExpiry = createEmitter();
-  const http = axios.create({
-    baseURL: serverUrl,
-    timeout: REQUEST_TIMEOUT_MS,
-    validateStatus,
-    adapter,
-  });
+  const http = axios.create({ baseURL: serverUrl, validateStatus, adapter });
   let session;
 
   const addBearerToken = (config) => {
@@ -37,11 +34,22 @@ export const createApiClient = ({ serverUrl, tokenStore, network, adapter }) => 
   };
   http.interceptors.request.use(addBearerToken, undefined, { synchronous: true });
 
+  // axios's own `timeout` arrives as a network error on Android, and limits only idle time on iOS.
+  const sendWithTimeout = async (config) => {
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    try {
+      return { response: await http.request({ ...config, signal: controller.signal }) };
+    } catch (error) {
+      return { error: toApiError(error) };
+    } finally {
+      clearTimeout(timer);
+    }
+  };
+
   const sendRequest = async (config) => {
     const token = tokenStore.getToken();
-    const { error, ...response } = await http
-      .request(config)
-      .catch((cause) => ({ error: toApiError(cause) }));
+    const { response, error } = await sendWithTimeout(config);
     // A response for a previous session must not reach the current account's cache.
     if (token !== tokenStore.getToken()) throw commonErrors.signedOut();
     if (!error) return response;

@@ -1,4 +1,4 @@
-import { AxiosError } from 'axios';
+import { AxiosError, CanceledError } from 'axios';
 import { createApiClient } from './client';
 
 const createClient = ({ adapter, getToken = () => 'token', isOnline = true }) =>
@@ -22,6 +22,16 @@ test('a proxy’s error page is reported as "unavailable"', async () => {
   const adapter = (config) =>
     Promise.reject(new AxiosError('', 'ERR_BAD_RESPONSE', config, {}, response));
   await expect(createClient({ adapter }).get('/me')).rejects.toMatchObject({ code: 'unavailable' });
+});
+
+test('a request without a response in 15 seconds is aborted as a timeout', async () => {
+  const adapter = ({ signal }) =>
+    new Promise((_resolve, reject) => {
+      signal.addEventListener('abort', () => reject(new CanceledError()));
+    });
+  const response = createClient({ adapter }).get('/me');
+  jest.advanceTimersByTime(15_000);
+  await expect(response).rejects.toMatchObject({ code: 'timeout' });
 });
 
 test('a response that arrives after the account changed is discarded', async () => {
