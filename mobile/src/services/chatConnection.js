@@ -24,11 +24,14 @@ export const createChatConnection = ({ serverUrl, tokenStore }) => {
     socket.disconnect();
   };
 
-  const connect = () => {
-    if (socket.connected) return;
-    // Disconnecting first cancels the reconnection backoff.
+  // Disconnecting also cancels Socket.IO's reconnection backoff.
+  const reconnect = () => {
     disconnect();
     socket.connect();
+  };
+
+  const connect = () => {
+    if (!socket.connected) reconnect();
   };
 
   // Socket.IO does not reconnect after the server closes the socket or rejects the handshake.
@@ -58,7 +61,10 @@ export const createChatConnection = ({ serverUrl, tokenStore }) => {
         .timeout(ACK_TIMEOUT_MS)
         .emitWithAck(event, payload)
         .catch(() => {
-          throw socket.connected ? commonErrors.timeout() : commonErrors.offline();
+          if (!socket.connected) throw commonErrors.offline();
+          // After a change of network, a dead socket reports "connected" until its ping timeout.
+          reconnect();
+          throw commonErrors.timeout();
         });
       if (acknowledgement.error) throw new ApiError(acknowledgement.error);
       return acknowledgement;

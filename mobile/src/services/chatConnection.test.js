@@ -79,6 +79,19 @@ test('ten seconds without an acknowledgement rejects as a timeout', async () => 
   await expect(acknowledgement).rejects.toMatchObject({ code: 'timeout' });
 });
 
+test('an acknowledgement timeout replaces the connection', async () => {
+  const firstSocket = await connectChat();
+  const handleDisconnect = jest.fn();
+  chat.subscribe('disconnect', handleDisconnect);
+  const acknowledgement = chat.emitWithAck('send', 'Hello');
+  jest.advanceTimersByTime(10_000);
+  await Promise.allSettled([acknowledgement]);
+  expect(handleDisconnect).toHaveBeenCalledTimes(1);
+
+  const [secondSocket] = await once(io, 'connection');
+  expect(secondSocket.conn).not.toBe(firstSocket.conn);
+});
+
 test('a disconnect by the server is followed by a new connection', async () => {
   (await connectChat()).disconnect(true);
   await waitForEvent('connect');
