@@ -5,27 +5,42 @@ import { createEmitter } from '../utils/createEmitter';
 export const createNetworkMonitor = (serverUrl) => {
   const changes = createEmitter();
   let isOnline = true;
+  let isAwaitingProbe = false;
+
+  const setIsOnline = (value) => {
+    if (value === isOnline) return;
+    isOnline = value;
+    changes.emit(isOnline);
+  };
+
+  const handleProbeResponse = async ({ status }) => {
+    isAwaitingProbe = false;
+    // NetInfo's events on Android can carry the system's own `isInternetReachable: false`, and a
+    // probe that repeats its previous result emits no event to correct it.
+    setIsOnline(status === 204);
+    return isOnline;
+  };
 
   // The default reachabilityUrl is a Google host, and configure() drops existing listeners.
   NetInfo.configure({
     reachabilityUrl: `${serverUrl}/health`,
-    reachabilityTest: async ({ status }) => status === 204,
+    reachabilityTest: handleProbeResponse,
     useNativeReachability: false,
   });
-  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    // Both values are null while unknown, which does not count as offline.
-    const isReachable = isConnected !== false && isInternetReachable !== false;
-    if (isReachable === isOnline) return;
-    isOnline = isReachable;
-    changes.emit(isOnline);
-  });
+  // Both values are null while unknown, which does not count as offline.
+  NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+    setIsOnline(isConnected !== false && isInternetReachable !== false),
+  );
 
   return {
     isOnline: () => isOnline,
     subscribe: changes.subscribe,
     /** Probes now instead of at the next 60-second poll. Offline, NetInfo polls every 5 seconds. */
     checkReachability: () => {
-      if (isOnline) NetInfo.refresh();
+      // refresh() cancels a probe in progress, which would restart its timeout.
+      if (!isOnline || isAwaitingProbe) return;
+      isAwaitingProbe = true;
+      NetInfo.refresh();
     },
   };
 };
