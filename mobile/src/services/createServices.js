@@ -8,7 +8,9 @@ import { createTokenStore } from './tokenStore';
  * `operator` is `{name?, contact?}`, for the legal pages.
  */
 export const createServices = ({ serverUrl, operator = {}, storage, device }) => {
-  if (!serverUrl) throw new Error('SERVER_URL is not set. Copy mobile/.env.example to .env.');
+  if (!/^https?:\/\/[^/]/.test(serverUrl)) {
+    throw new Error(`SERVER_URL in mobile/.env must be an http(s) URL, but is "${serverUrl}".`);
+  }
   const baseUrl = serverUrl.replace(/\/$/, '');
   const tokenStore = createTokenStore(device.keychain);
   const network = createNetworkMonitor(baseUrl);
