@@ -5,6 +5,7 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
+import { subscribeToAppState } from '../utils/subscribeToAppState';
 
 const SERVICE = 'jp.takkyubiyori.app.session';
 const USERNAME = 'token';
@@ -13,9 +14,9 @@ const INSTALL_MARKER_KEY = 'keychain:initialized';
 const waitUntilAppIsActive = async () => {
   if (AppState.currentState === 'active') return;
   await new Promise((resolve) => {
-    const subscription = AppState.addEventListener('change', (appState) => {
+    const unsubscribe = subscribeToAppState((appState) => {
       if (appState !== 'active') return;
-      subscription.remove();
+      unsubscribe();
       resolve();
     });
   });

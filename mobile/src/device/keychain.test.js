@@ -4,6 +4,7 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
+import { createFakeStorage } from '../../../test/fakes/storage.js';
 import { createKeychain } from './keychain';
 
 jest.mock('react-native-keychain', () => ({
@@ -12,14 +13,6 @@ jest.mock('react-native-keychain', () => ({
   resetGenericPassword: jest.fn(),
   setGenericPassword: jest.fn(),
 }));
-
-const createStorage = () => {
-  const values = new Map();
-  return {
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => values.set(key, value),
-  };
-};
 
 let entries;
 
@@ -38,14 +31,14 @@ beforeEach(() => {
 });
 
 test('returns the stored token after a restart', async () => {
-  const storage = createStorage();
+  const storage = createFakeStorage();
   await createKeychain(storage).setToken('token-1');
 
   expect(await createKeychain(storage).getToken()).toBe('token-1');
 });
 
 test('returns null after clearToken', async () => {
-  const keychain = createKeychain(createStorage());
+  const keychain = createKeychain(createFakeStorage());
   await keychain.setToken('token-1');
   await keychain.clearToken();
 
@@ -53,21 +46,21 @@ test('returns null after clearToken', async () => {
 });
 
 test('deletes the token of a previous installation', async () => {
-  await createKeychain(createStorage()).setToken('token-1');
+  await createKeychain(createFakeStorage()).setToken('token-1');
 
-  expect(await createKeychain(createStorage()).getToken()).toBeNull();
+  expect(await createKeychain(createFakeStorage()).getToken()).toBeNull();
   expect(entries.size).toBe(0);
 });
 
 test('ignores the token of a previous installation when deleting it fails', async () => {
-  await createKeychain(createStorage()).setToken('token-1');
+  await createKeychain(createFakeStorage()).setToken('token-1');
   resetGenericPassword.mockRejectedValue(new Error('User interaction is not allowed.'));
 
-  expect(await createKeychain(createStorage()).getToken()).toBeNull();
+  expect(await createKeychain(createFakeStorage()).getToken()).toBeNull();
 });
 
 test('returns null when the entry cannot be decrypted', async () => {
-  const keychain = createKeychain(createStorage());
+  const keychain = createKeychain(createFakeStorage());
   await keychain.setToken('token-1');
   getGenericPassword.mockRejectedValue(new Error('Decryption failed'));
 
@@ -75,7 +68,7 @@ test('returns null when the entry cannot be decrypted', async () => {
 });
 
 test('returns the token after one transient read error', async () => {
-  const keychain = createKeychain(createStorage());
+  const keychain = createKeychain(createFakeStorage());
   await keychain.setToken('token-1');
   getGenericPassword.mockRejectedValueOnce(new Error('Keystore operation failed'));
 
@@ -83,7 +76,7 @@ test('returns the token after one transient read error', async () => {
 });
 
 test('a launch on a locked phone returns the token once the app is active', async () => {
-  const keychain = createKeychain(createStorage());
+  const keychain = createKeychain(createFakeStorage());
   await keychain.setToken('token-1');
   AppState.currentState = 'background';
   getGenericPassword.mockRejectedValue(new Error('User interaction is not allowed.'));
@@ -98,7 +91,7 @@ test('a launch on a locked phone returns the token once the app is active', asyn
 });
 
 test('restricts the token to this device', async () => {
-  await createKeychain(createStorage()).setToken('token-1');
+  await createKeychain(createFakeStorage()).setToken('token-1');
 
   const [, , options] = setGenericPassword.mock.lastCall;
   expect(options.accessible).toBe('AccessibleAfterFirstUnlockThisDeviceOnly');
@@ -107,7 +100,7 @@ test('restricts the token to this device', async () => {
 test('rejects when the token was not stored', async () => {
   setGenericPassword.mockResolvedValue(false);
 
-  await expect(createKeychain(createStorage()).setToken('token-1')).rejects.toThrow(
+  await expect(createKeychain(createFakeStorage()).setToken('token-1')).rejects.toThrow(
     'returned false',
   );
 });

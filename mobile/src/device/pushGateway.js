@@ -9,6 +9,7 @@ import notifee, {
 } from '@notifee/react-native';
 import escapeHtml from 'escape-html';
 import { Linking, Platform } from 'react-native';
+import { createTaskQueue } from '../utils/createTaskQueue';
 import { createTapQueue } from './tapQueue';
 import { selectUpcomingNotifications } from './upcomingNotifications';
 
@@ -91,15 +92,9 @@ const listenForTaps = async (storage, onTap) => {
  * background handler.
  */
 export const createPushGateway = ({ storage, reportError }) => {
+  const { runTask } = createTaskQueue();
   const taps = createTapQueue();
   listenForTaps(storage, taps.emit).catch(reportError);
-
-  let lastOperation = Promise.resolve();
-  const enqueueOperation = async (operation) => {
-    const result = lastOperation.then(operation);
-    lastOperation = Promise.allSettled([result]);
-    await result;
-  };
 
   const getPermission = async () => {
     // Until `register`, Android has no channel, and from version 13 it reports DENIED.
@@ -132,13 +127,12 @@ export const createPushGateway = ({ storage, reportError }) => {
     onToken: () => () => {},
     onOpen: taps.subscribe,
     showNotification: (notification) =>
-      enqueueOperation(() => notifee.displayNotification(toNotifeeNotification(notification))),
+      runTask(() => notifee.displayNotification(toNotifeeNotification(notification))),
     /** Replaces the whole schedule with `notifications`. */
-    scheduleNotifications: (notifications) =>
-      enqueueOperation(() => reconcileTriggers(notifications)),
+    scheduleNotifications: (notifications) => runTask(() => reconcileTriggers(notifications)),
     clearNotifications: () => {
       taps.clear();
-      return enqueueOperation(() => notifee.cancelAllNotifications());
+      return runTask(() => notifee.cancelAllNotifications());
     },
   };
 };

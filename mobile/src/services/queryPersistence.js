@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@takkyu/core/common/dates.js';
+import { createTaskQueue } from '../utils/createTaskQueue';
 
 // Increment when a response shape changes. Entries of other versions are dropped and refetched.
 const CACHE_VERSION = 2;
@@ -52,7 +53,7 @@ export const persistQueries = (queryClient, storage, unsavedQueries) => {
   const cache = queryClient.getQueryCache();
   const restoredQueries = cache.getAll().filter((query) => !unsavedQueries.includes(query));
   const storedStates = new Map(restoredQueries.map(({ queryHash, state }) => [queryHash, state]));
-  let lastWrite = Promise.resolve();
+  const writes = createTaskQueue();
 
   // React Query keeps the identity of `data` when a refetch returns equal values.
   const isStored = ({ queryHash, state }) => {
@@ -78,10 +79,8 @@ export const persistQueries = (queryClient, storage, unsavedQueries) => {
     storedStates.set(queryHash, state);
   };
 
-  const scheduleWrite = ({ queryHash }) => {
-    // A failed write loses only a copy of server data, so it must not interrupt the user.
-    lastWrite = Promise.allSettled([lastWrite.then(() => writeQuery(queryHash))]);
-  };
+  // Not awaited: a failed write loses only a copy of server data.
+  const scheduleWrite = ({ queryHash }) => writes.runTask(() => writeQuery(queryHash));
 
   unsavedQueries.forEach(scheduleWrite);
   const unsubscribe = cache.subscribe(({ type, action, query }) => {
@@ -91,6 +90,6 @@ export const persistQueries = (queryClient, storage, unsavedQueries) => {
 
   return () => {
     unsubscribe();
-    return lastWrite;
+    return writes.waitForTasks();
   };
 };

@@ -1,5 +1,5 @@
-import { AppState } from 'react-native';
 import { combineCleanups } from '../utils/combineCleanups';
+import { subscribeToAppState } from '../utils/subscribeToAppState';
 import { invalidateAffectedQueries, invalidateAllQueries } from './invalidation';
 
 const MIN_BATCH_MS = 300;
@@ -42,11 +42,10 @@ export const startSync = ({ chat, network, outbox, queryClient }) => {
     catchUp();
   };
 
-  const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') resumeSync();
-  });
   const stopSync = combineCleanups([
-    () => appStateSubscription.remove(),
+    subscribeToAppState((appState) => {
+      if (appState === 'active') resumeSync();
+    }),
     // A socket on a lost network would otherwise report "connected" until its ping timeout.
     network.subscribe((isOnline) => (isOnline ? resumeSync() : chat.disconnect())),
     chat.subscribe('connect', catchUp),

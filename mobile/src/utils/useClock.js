@@ -1,6 +1,6 @@
 import { MINUTE_MS, toLocalDay } from '@takkyu/core/common/dates.js';
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { subscribeToAppState } from './subscribeToAppState';
 
 const subscribeToMinutes = (listener) => {
   let timer;
@@ -15,10 +15,10 @@ const subscribeToMinutes = (listener) => {
   };
   scheduleTick();
   // Timers are suspended while the app is in the background.
-  const subscription = AppState.addEventListener('change', listener);
+  const unsubscribe = subscribeToAppState(listener);
   return () => {
     clearTimeout(timer);
-    subscription.remove();
+    unsubscribe();
   };
 };
 

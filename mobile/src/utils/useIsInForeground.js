@@ -1,10 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-
-const subscribeToAppState = (listener) => {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-};
+import { subscribeToAppState } from './subscribeToAppState';
 
 export const isAppInForeground = () => AppState.currentState !== 'background';
 

@@ -1,4 +1,5 @@
 import { createEmitter } from '../../utils/createEmitter';
+import { createTaskQueue } from '../../utils/createTaskQueue';
 import { createId } from '../../utils/ids';
 
 // Queued items are user data: a format change must increment this and migrate them.
@@ -10,6 +11,7 @@ const getStorageKey = ({ kind, key }) => `${kind}/${key}`;
 /** The outbox's persistent items. A change becomes visible only after storage has accepted it. */
 export const openOutboxStore = async (storage) => {
   const changes = createEmitter();
+  const writes = createTaskQueue();
   const itemsByKey = new Map(await storage.readEntries());
   const metadata = itemsByKey.get(METADATA_KEY) ?? {
     version: FORMAT_VERSION,
@@ -20,17 +22,14 @@ export const openOutboxStore = async (storage) => {
 
   const sortItems = () => Array.from(itemsByKey.values()).sort((a, b) => a.seq - b.seq);
   let sortedItems = sortItems();
-  let lastWrite = Promise.resolve();
 
   // Writes run one at a time, so each sees the result of the previous one.
-  const runWrite = (write) => {
-    const result = lastWrite.then(write).then(() => {
+  const runWrite = (write) =>
+    writes.runTask(async () => {
+      await write();
       sortedItems = sortItems();
       changes.emit();
     });
-    lastWrite = Promise.allSettled([result]);
-    return result;
-  };
 
   const saveItem = async (item) => {
     await storage.writeEntries([
@@ -47,7 +46,7 @@ export const openOutboxStore = async (storage) => {
     subscribe: changes.subscribe,
     listItems: () => sortedItems,
     findItem: (kind, key) => itemsByKey.get(getStorageKey({ kind, key })),
-    waitForWrites: () => lastWrite,
+    waitForWrites: writes.waitForTasks,
     /** Assigns the next `seq`, and replaces any item with the same `kind` and `key`. */
     addItem: (item) =>
       runWrite(() => {
