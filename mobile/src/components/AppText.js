@@ -1,14 +1,23 @@
 import { Text } from 'react-native';
 import { createStylesHook, useTheme } from '../theme/theme';
-import { COMPACT_FONT_SCALE, fontSizes } from '../theme/tokens';
+import { fontSizes } from '../theme/tokens';
 
-/** `color` is a theme colour name. `compact` caps the system text scale in fixed-size controls. */
-const AppText = ({ variant = 'body', color = 'text', centered, compact, style, ...textProps }) => {
-  const { colors } = useTheme();
+const DEFAULT_SCALINGS = { hero: 'grid', cell: 'grid', figure: 'compact', title: 'compact' };
+
+/** `color` is a theme colour name. `scaling` names the limit in the theme's `textScales`. */
+const AppText = ({
+  variant = 'body',
+  color = 'text',
+  scaling = DEFAULT_SCALINGS[variant] ?? 'body',
+  centered,
+  style,
+  ...textProps
+}) => {
+  const { colors, textScales } = useTheme();
   const styles = useStyles();
   return (
     <Text
-      maxFontSizeMultiplier={compact ? COMPACT_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={textScales[scaling]}
       style={[styles[variant], { color: colors[color] }, centered && styles.centered, style]}
       {...textProps}
     />

@@ -15,7 +15,7 @@ const Badge = ({ label, icon, tone = 'secondary' }) => {
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon name={icon} size={14} color={color} />}
-      <AppText variant="badge" color={color} compact numberOfLines={1}>
+      <AppText variant="badge" color={color} scaling="compact" numberOfLines={1}>
         {label}
       </AppText>
     </View>

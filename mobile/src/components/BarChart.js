@@ -27,7 +27,7 @@ const BarChart = ({ bars, maxValue }) => {
             aria-label={description}
             style={styles.bar}
           >
-            <AppText variant="cell" centered compact numberOfLines={1}>
+            <AppText variant="cell" centered numberOfLines={1}>
               {valueText}
             </AppText>
             <Svg width="84%" height={height} style={styles.drawing}>
@@ -39,11 +39,11 @@ const BarChart = ({ bars, maxValue }) => {
                 opacity={highlighted ? 1 : MUTED_OPACITY}
               />
             </Svg>
-            <AppText variant="cell" color="secondary" centered compact numberOfLines={1}>
+            <AppText variant="cell" color="secondary" centered numberOfLines={1}>
               {label}
             </AppText>
             {caption ? (
-              <AppText variant="cell" color="secondary" centered compact numberOfLines={1}>
+              <AppText variant="cell" color="secondary" centered numberOfLines={1}>
                 {caption}
               </AppText>
             ) : null}

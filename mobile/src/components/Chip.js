@@ -17,7 +17,7 @@ const Chip = ({ label, selected, muted, dotColor, icon, trailingIcon, ...props }
       <View style={[styles.chip, muted && styles.muted, selected && styles.selected]}>
         {leadingIcon && <Icon name={leadingIcon} size={16} color={color} />}
         {!leadingIcon && dotColor && <ColorDot color={dotColor} />}
-        <AppText variant="label" color={color} compact numberOfLines={1}>
+        <AppText variant="label" color={color} scaling="compact" numberOfLines={1}>
           {label}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
@@ -26,8 +26,8 @@ const Chip = ({ label, selected, muted, dotColor, icon, trailingIcon, ...props }
   );
 };
 
-const useStyles = createStylesHook(({ colors }) => ({
-  target: { flexShrink: 1, maxWidth: 240, justifyContent: 'center' },
+const useStyles = createStylesHook(({ colors, textScales }) => ({
+  target: { flexShrink: 1, maxWidth: 240 * textScales.grid, justifyContent: 'center' },
   chip: {
     minHeight: 36,
     flexDirection: 'row',

@@ -2,16 +2,16 @@ import { act, renderHook } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { FormatContext } from '../i18n/useFormat';
-import { createTheme, ThemeContext } from '../theme/theme';
+import TestThemeProvider from '../../../test/screens/TestThemeProvider';
 import FeedbackProvider, { useFeedback } from './FeedbackProvider';
 
 const Providers = ({ children }) => (
   <FormatContext value={{ formatError: String }}>
-    <ThemeContext value={createTheme('dark', 'en')}>
+    <TestThemeProvider>
       <PaperProvider>
         <FeedbackProvider>{children}</FeedbackProvider>
       </PaperProvider>
-    </ThemeContext>
+    </TestThemeProvider>
   </FormatContext>
 );
 

@@ -25,14 +25,14 @@ const Header = ({ title, subtitle, root, largeTitle = root, leading, children })
         <AppText
           role="heading"
           variant={largeTitle ? 'title' : 'heading'}
-          compact
+          scaling="compact"
           numberOfLines={largeTitle ? 1 : 2}
           adjustsFontSizeToFit={largeTitle}
         >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="accentText" compact numberOfLines={1}>
+          <AppText variant="caption" color="accentText" scaling="compact" numberOfLines={1}>
             {subtitle}
           </AppText>
         ) : null}

@@ -13,7 +13,7 @@ const OfflineBar = ({ message }) => {
   return (
     <Row role="status" aria-live="polite" accessible style={styles.bar}>
       <Icon name="cloud-off-outline" size={16} />
-      <AppText variant="caption" compact>
+      <AppText variant="caption" scaling="grid">
         {message ?? t('common.offline')}
       </AppText>
     </Row>

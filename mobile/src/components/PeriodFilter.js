@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../utils/useClock';
 import Column from './Column';
+import EqualColumns from './EqualColumns';
 import DateTimeInput from './form/DateTimeInput';
-import Row from './Row';
 import SegmentedControl from './SegmentedControl';
 
 /** State for a PeriodFilter. `range` is the inclusive `{from, to}` to query. */
@@ -29,14 +29,10 @@ const PeriodFilter = ({ period, onChange }) => {
         onChange={(kind) => onChange({ ...period, kind })}
       />
       {period.kind === 'range' && (
-        <Row>
-          <Column fill>
-            <DateTimeInput label={t('common.from')} value={period.from} onChange={setFrom} />
-          </Column>
-          <Column fill>
-            <DateTimeInput label={t('common.to')} value={period.to} onChange={setTo} />
-          </Column>
-        </Row>
+        <EqualColumns>
+          <DateTimeInput label={t('common.from')} value={period.from} onChange={setFrom} />
+          <DateTimeInput label={t('common.to')} value={period.to} onChange={setTo} />
+        </EqualColumns>
       )}
     </Column>
   );

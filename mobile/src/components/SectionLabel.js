@@ -5,6 +5,7 @@ const SectionLabel = ({ color = 'secondary', style, ...textProps }) => (
   <AppText
     role="heading"
     variant="badge"
+    scaling="compact"
     color={color}
     style={[styles.label, style]}
     {...textProps}

@@ -33,7 +33,7 @@ const SegmentedControl = ({ label, options, value, onChange }) => {
             variant="label"
             color={option.value === value ? 'onAccent' : 'secondary'}
             centered
-            compact
+            scaling="grid"
             style={styles.label}
           >
             {option.label}

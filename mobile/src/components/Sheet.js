@@ -56,7 +56,7 @@ const Sheet = ({ title, onClose, children }) => {
         >
           <View style={styles.handle} />
           <Row spread style={styles.header}>
-            <AppText role="heading" variant="heading" numberOfLines={2}>
+            <AppText role="heading" variant="heading" scaling="compact" numberOfLines={3}>
               {title}
             </AppText>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />

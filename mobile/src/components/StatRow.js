@@ -8,10 +8,10 @@ const StatRow = ({ stats, style }) => (
   <View style={[styles.row, style]}>
     {stats.map(({ label, value, color }) => (
       <Column key={label} centered accessible style={styles.stat}>
-        <AppText variant="figure" color={color} compact>
+        <AppText variant="figure" color={color}>
           {value}
         </AppText>
-        <AppText variant="caption" color="secondary" centered>
+        <AppText variant="caption" color="secondary" scaling="compact" centered>
           {label}
         </AppText>
       </Column>

@@ -1,5 +1,6 @@
 import QueryState from '../components/QueryState';
 import Screen from '../components/Screen';
+import ScrollBody from '../components/ScrollBody';
 import { features } from '../features';
 import NotificationDelivery from '../features/notifications/delivery/NotificationDelivery';
 import { useMe } from '../features/profile/queries';
@@ -29,7 +30,9 @@ const SignedInNavigator = () => {
   if (!meQuery.data) {
     return (
       <Screen>
-        <QueryState query={meQuery} />
+        <ScrollBody>
+          <QueryState query={meQuery} />
+        </ScrollBody>
       </Screen>
     );
   }

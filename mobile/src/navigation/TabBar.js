@@ -40,7 +40,13 @@ const TabButton = ({ tab: { labelKey, icon, useBadgeCount = useNoBadge }, isActi
         <CountBadge count={badgeCount} style={styles.badge} />
       </View>
       <View style={[styles.indicator, isActive && styles.activeIndicator]} />
-      <AppText variant="caption" color={color} compact numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="caption"
+        color={color}
+        scaling="grid"
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -71,6 +77,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.hairline,
   },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  // Keeps five full-width characters clear of the next tab on the narrowest phone.
+  label: { letterSpacing: -0.4 },
   badge: { position: 'absolute', top: -spacing.xs, left: spacing.lg },
   indicator: { width: 18, height: 3, borderRadius: radii.full },
   activeIndicator: { backgroundColor: colors.accentText },

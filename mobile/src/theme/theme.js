@@ -1,13 +1,16 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
+import { getTextScales, isLargeText } from './textScales';
 import { fontFamilies, palettes } from './tokens';
 
 export const ThemeContext = createContext(null);
 
-export const createTheme = (colorScheme, language) => ({
+export const createTheme = ({ colorScheme, language, width, fontScale }) => ({
   colorScheme,
   colors: palettes[colorScheme],
   fonts: fontFamilies[language],
+  textScales: getTextScales({ width, fontScale }),
+  hasLargeText: isLargeText({ width, fontScale }),
 });
 
 export const useTheme = () => useContext(ThemeContext);

@@ -55,9 +55,6 @@ export const fontSizes = { cell: 11, xs: 12, sm: 14, md: 16, lg: 18, xl: 24, her
 
 export const sizes = { touchTarget: 48, field: 50, button: 52, floatingButton: 56 };
 
-/** The largest text scale inside fixed-size controls such as tabs, badges and calendar cells. */
-export const COMPACT_FONT_SCALE = 1.3;
-
 // One family per weight: Android falls back to the system font when fontWeight is set.
 export const fontFamilies = {
   en: {

@@ -7,14 +7,14 @@ import { useTheme } from '../../theme/theme';
  * IME composition on iOS. Only a `value` that the user did not type replaces the text.
  */
 const UncontrolledTextInput = ({ value, onChange, inputRef, ...textInputProps }) => {
-  const { colorScheme, colors } = useTheme();
+  const { colorScheme, colors, textScales } = useTheme();
   const { fontScale } = useWindowDimensions();
   const nativeInput = useRef(null);
   const typedText = useRef(value);
   const [initial, setInitial] = useState({ text: value, revision: 0 });
 
   // iOS restores `defaultValue` when the text colour or scale changes, so it must be up to date.
-  const textStyleKey = `${colorScheme}/${fontScale}`;
+  const textStyleKey = `${colorScheme}/${fontScale}/${textScales.body}`;
   const [previousTextStyleKey, setPreviousTextStyleKey] = useState(textStyleKey);
   if (textStyleKey !== previousTextStyleKey) {
     setPreviousTextStyleKey(textStyleKey);
@@ -42,6 +42,7 @@ const UncontrolledTextInput = ({ value, onChange, inputRef, ...textInputProps })
       ref={nativeInput}
       defaultValue={initial.text}
       onChangeText={handleChangeText}
+      maxFontSizeMultiplier={textScales.body}
       keyboardAppearance={colorScheme}
       placeholderTextColor={colors.secondary}
       cursorColor={colors.accentText}

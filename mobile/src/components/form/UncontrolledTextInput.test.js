@@ -1,14 +1,14 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { createTheme, ThemeContext } from '../../theme/theme';
+import TestThemeProvider from '../../../../test/screens/TestThemeProvider';
 import UncontrolledTextInput from './UncontrolledTextInput';
 
 const TitleInput = ({ colorScheme }) => {
   const [title, setTitle] = useState('Practice');
   return (
-    <ThemeContext value={createTheme(colorScheme, 'en')}>
+    <TestThemeProvider colorScheme={colorScheme}>
       <UncontrolledTextInput testID="title" value={title} onChange={setTitle} />
-    </ThemeContext>
+    </TestThemeProvider>
   );
 };
 

@@ -28,10 +28,10 @@ const AnnouncementBanner = ({ announcements }) => {
       <Card highlighted style={styles.banner} onPress={() => setIsOpen(true)}>
         <Icon name="bullhorn-outline" size={22} color="accentText" />
         <Column fill>
-          <AppText variant="caption" color="accentText" compact numberOfLines={1}>
+          <AppText variant="caption" color="accentText" scaling="compact" numberOfLines={1}>
             {heading}
           </AppText>
-          <AppText variant="label" compact numberOfLines={1}>
+          <AppText variant="label" scaling="compact" numberOfLines={1}>
             {newest.text}
           </AppText>
         </Column>

@@ -76,7 +76,7 @@ const AttendanceGrid = ({ attendance, canEdit, onRefresh }) => {
           <TotalsRow events={events} layout={layout} />
         </View>
       </Animated.ScrollView>
-      <AppText variant="caption" color="secondary" compact style={styles.hint}>
+      <AppText variant="caption" color="secondary" scaling="compact" style={styles.hint}>
         {t('attendanceTable.rateHint')}
       </AppText>
       {selectedCell && (

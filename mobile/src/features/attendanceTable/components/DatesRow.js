@@ -11,7 +11,7 @@ import DayNumber from '../../schedule/calendar/DayNumber';
 import TableRow from './TableRow';
 
 const CellText = (props) => (
-  <AppText variant="cell" color="secondary" centered compact numberOfLines={1} {...props} />
+  <AppText variant="cell" color="secondary" centered numberOfLines={1} {...props} />
 );
 
 const DatesRow = ({ events, layout, memberCount }) => {
@@ -35,10 +35,10 @@ const DatesRow = ({ events, layout, memberCount }) => {
 
   return (
     <TableRow isHeading events={events} layout={layout} renderCell={renderCell}>
-      <AppText variant="label" compact>
+      <AppText variant="label" scaling="compact">
         {t('teams.memberCount', { count: memberCount })}
       </AppText>
-      <AppText variant="caption" color="secondary" compact>
+      <AppText variant="caption" color="secondary" scaling="compact">
         {t('attendanceTable.rateHeading')}
       </AppText>
     </TableRow>

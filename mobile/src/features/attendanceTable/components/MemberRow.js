@@ -37,11 +37,16 @@ const MemberRow = ({ row, events, layout, pendingAnswers, onSelectCell }) => {
 
   return (
     <TableRow events={events} layout={layout} renderCell={renderCell} style={styles.row}>
-      <AppText variant="label" color={isOwnRow ? 'accentText' : 'text'} compact numberOfLines={1}>
+      <AppText
+        variant="label"
+        color={isOwnRow ? 'accentText' : 'text'}
+        scaling="compact"
+        numberOfLines={1}
+      >
         {name}
       </AppText>
       {ratePercent !== null && (
-        <AppText variant="caption" color="secondary" compact numberOfLines={1}>
+        <AppText variant="caption" color="secondary" scaling="compact" numberOfLines={1}>
           {t('attendanceTable.rate', { ratePercent, yesCount, eventCount })}
         </AppText>
       )}

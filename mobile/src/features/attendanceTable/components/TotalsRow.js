@@ -29,7 +29,7 @@ const TotalsRow = ({ events, layout }) => {
           variant="badge"
           color={tally[key] > 0 ? ANSWER_COLORS[key] : 'secondary'}
           centered
-          compact
+          scaling="compact"
         >
           {tally[key]}
         </AppText>
@@ -42,7 +42,7 @@ const TotalsRow = ({ events, layout }) => {
       {TALLY_KEYS.map((key) => (
         <Row key={key} gap="xs">
           <AnswerIcon answer={key} size={14} />
-          <AppText variant="badge" color="secondary" compact>
+          <AppText variant="badge" color="secondary" scaling="compact">
             {t(`schedule.answers.${key}`)}
           </AppText>
         </Row>

@@ -68,7 +68,7 @@ const AttendanceTableScreen = ({ route: { params = {} } }) => {
               label={t('calendar.previous.month')}
               onPress={() => setMonth(getMonthStart(month, -1))}
             />
-            <AppText role="heading" variant="heading" compact>
+            <AppText role="heading" variant="heading" scaling="compact">
               {formatDay(month, 'yearMonth')}
             </AppText>
             <IconButton

@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar, useColorScheme } from 'react-native';
+import { StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import Column from '../../../components/Column';
@@ -19,13 +19,17 @@ const DisplayProvider = ({ children }) => {
   const { appearance } = useSelector(selectDisplay);
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const colorScheme = appearance === 'system' ? systemScheme : appearance;
+  const { width, fontScale } = useWindowDimensions();
 
   const i18n = useMemo(() => createI18n(language), [language]);
   const formatters = useMemo(
     () => createFormatters(i18n.getFixedT(language), language),
     [i18n, language],
   );
-  const theme = useMemo(() => createTheme(colorScheme, language), [colorScheme, language]);
+  const theme = useMemo(
+    () => createTheme({ colorScheme, language, width, fontScale }),
+    [colorScheme, language, width, fontScale],
+  );
   const paperTheme = useMemo(() => toPaperTheme(theme), [theme]);
 
   useEffect(() => {

@@ -33,9 +33,9 @@ const SignInScreen = () => {
         <Column gap="md" style={styles.content}>
           <Column gap="xs" centered style={styles.brand}>
             <Logo />
-            <AppText role="heading" variant="title" compact style={styles.name}>
+            <AppText role="heading" variant="title" style={styles.name}>
               {t('auth.appNameStart')}
-              <AppText variant="title" color="accentText" compact style={styles.name}>
+              <AppText variant="title" color="accentText" style={styles.name}>
                 {t('auth.appNameEnd')}
               </AppText>
             </AppText>

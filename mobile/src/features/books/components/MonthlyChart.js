@@ -49,7 +49,7 @@ const MonthlyChart = ({ months }) => {
           />
         ))}
       </View>
-      <AppText variant="cell" color="secondary" compact>
+      <AppText variant="cell" color="secondary">
         {toLocalDate(item.month).getMonth() + 1}
       </AppText>
     </Column>

@@ -4,7 +4,7 @@ import { useFormat } from '../../../i18n/useFormat';
 
 /** A yen amount at the end of a row. The text beside it wraps instead. */
 const Amount = ({ value, color, variant = 'smallFigure' }) => (
-  <AppText variant={variant} color={color} compact style={styles.amount}>
+  <AppText variant={variant} color={color} scaling="compact" style={styles.amount}>
     {useFormat().formatYen(value)}
   </AppText>
 );

@@ -18,7 +18,6 @@ const BalanceCard = ({ label, amount, stats, children }) => {
         <AppText
           variant="hero"
           color={amount < 0 ? 'bad' : 'text'}
-          compact
           numberOfLines={1}
           adjustsFontSizeToFit
         >

@@ -48,7 +48,7 @@ const CrossTable = ({ league, onPressPairing }) => {
         {result ? (
           <>
             <OutcomeMark result={result} playerIndex={indexA} />
-            <AppText variant={result.games ? 'label' : 'cell'} compact numberOfLines={1}>
+            <AppText variant={result.games ? 'label' : 'cell'} scaling="compact" numberOfLines={1}>
               {formatOutcome(result, indexA)}
             </AppText>
           </>
@@ -64,10 +64,10 @@ const CrossTable = ({ league, onPressPairing }) => {
       <View style={styles.names}>
         {playerIndexes.map((index) => (
           <Row key={index} gap="xs" style={[getRowStyle(index), styles.name]}>
-            <AppText variant="badge" color="accentText" compact style={styles.number}>
+            <AppText variant="badge" color="accentText" scaling="compact" style={styles.number}>
               {index + 1}
             </AppText>
-            <AppText variant="label" compact numberOfLines={2}>
+            <AppText variant="label" scaling="compact" numberOfLines={2}>
               {getPlayerName(index)}
             </AppText>
           </Row>
@@ -78,10 +78,10 @@ const CrossTable = ({ league, onPressPairing }) => {
           <View aria-hidden style={styles.header}>
             {playerIndexes.map((index) => (
               <View key={index} style={styles.cell}>
-                <AppText variant="badge" color="accentText" compact>
+                <AppText variant="badge" color="accentText" scaling="compact">
                   {index + 1}
                 </AppText>
-                <AppText variant="cell" color="secondary" compact numberOfLines={1}>
+                <AppText variant="cell" color="secondary" numberOfLines={1}>
                   {getPlayerName(index).split(/\s/)[0]}
                 </AppText>
               </View>

@@ -32,7 +32,13 @@ const Standings = ({ league }) => {
           style={styles.card}
         >
           <Row>
-            <AppText variant="strong" color="secondary" centered compact style={styles.rank}>
+            <AppText
+              variant="strong"
+              color="secondary"
+              centered
+              scaling="compact"
+              style={styles.rank}
+            >
               {rank}
             </AppText>
             <PlayerAvatar player={league.players[playerIndex]} />

@@ -14,7 +14,7 @@ const GameTable = ({ games }) => {
       variant="figure"
       color={points > otherPoints ? 'accentText' : 'text'}
       centered
-      compact
+      scaling="compact"
       style={styles.points}
     >
       {points}

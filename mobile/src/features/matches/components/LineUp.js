@@ -67,7 +67,7 @@ const LineUp = ({ sides, games, onPressSlot }) => {
   return (
     <Row>
       {renderSide('A')}
-      <AppText variant="figure" aria-live="polite" centered compact style={styles.score}>
+      <AppText variant="figure" aria-live="polite" centered style={styles.score}>
         {formatScore(gamesWon.A, gamesWon.B)}
       </AppText>
       {renderSide('B')}

@@ -63,7 +63,6 @@ const MatchScore = ({ match }) => {
             variant="figure"
             color={side === winner ? 'accentText' : 'secondary'}
             centered
-            compact
             style={styles.gamesWon}
           >
             {gamesWon[side]}

@@ -20,7 +20,7 @@ const Shortcut = ({ icon, label, onPress }) => (
     <AppText
       variant="caption"
       centered
-      compact
+      scaling="compact"
       numberOfLines={1}
       adjustsFontSizeToFit
       style={styles.label}

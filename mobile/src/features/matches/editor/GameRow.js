@@ -36,7 +36,7 @@ const GameRow = ({ row, index, entry, isSubmitted }) => {
   return (
     <Column gap="xs">
       <Row gap="xs">
-        <AppText variant="detail" color="secondary" compact style={styles.label}>
+        <AppText variant="detail" color="secondary" scaling="compact" style={styles.label}>
           {t('matches.game', { number })}
         </AppText>
         {renderBox('A', 'a')}

@@ -2,14 +2,14 @@ import { useEffect, useRef } from 'react';
 import { TextInput } from 'react-native';
 import { useInputBoxStyles } from '../../../components/form/InputFrame';
 import { createStylesHook, useTheme } from '../../../theme/theme';
-import { COMPACT_FONT_SCALE, fontSizes } from '../../../theme/tokens';
+import { fontSizes } from '../../../theme/tokens';
 
 /**
  * One side's points. Unless `isTyping`, a tap selects it for the pad and opens no keyboard. The
  * input is controlled, because iOS restores `defaultValue` when `isWinner` changes the text colour.
  */
 const ScoreBox = ({ isActive, isTyping, isWinner, isInvalid, onChange, ...inputProps }) => {
-  const { colorScheme, colors } = useTheme();
+  const { colorScheme, colors, textScales } = useTheme();
   const styles = useStyles();
   const boxStyles = useInputBoxStyles();
   const inputRef = useRef(null);
@@ -28,7 +28,7 @@ const ScoreBox = ({ isActive, isTyping, isWinner, isInvalid, onChange, ...inputP
       showSoftInputOnFocus={isTyping}
       selectTextOnFocus={isTyping}
       caretHidden={!isTyping}
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      maxFontSizeMultiplier={textScales.compact}
       style={[
         boxStyles.box,
         styles.input,

@@ -1,14 +1,14 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { createTheme, ThemeContext } from '../../../theme/theme';
+import TestThemeProvider from '../../../../../test/screens/TestThemeProvider';
 import ScoreBox from './ScoreBox';
 
 const EditedScore = () => {
   const [points, setPoints] = useState('9');
   return (
-    <ThemeContext value={createTheme('dark', 'en')}>
+    <TestThemeProvider>
       <ScoreBox testID="points" value={points} isWinner={points === '11'} onChange={setPoints} />
-    </ThemeContext>
+    </TestThemeProvider>
   );
 };
 

@@ -24,7 +24,7 @@ const ScorePad = ({ entry }) => {
   return (
     <Column style={styles.pad}>
       <Row spread>
-        <AppText variant="detail" color="secondary" compact>
+        <AppText variant="detail" color="secondary" scaling="compact">
           {isTyping ? t('matches.pad.typingHint') : padHint}
         </AppText>
         <Button
@@ -48,7 +48,11 @@ const ScorePad = ({ entry }) => {
                 style={styles.keyTarget}
               >
                 <View style={styles.key}>
-                  <AppText variant="smallFigure" color={isFull ? 'secondary' : 'text'} compact>
+                  <AppText
+                    variant="smallFigure"
+                    color={isFull ? 'secondary' : 'text'}
+                    scaling="compact"
+                  >
                     {points}
                   </AppText>
                 </View>

@@ -35,7 +35,7 @@ const Podium = ({ rows: [first, second, third] }) => {
                 { minHeight: STEP_HEIGHTS_BY_RANK[row.rank] },
               ]}
             >
-              <AppText variant="smallFigure" color="accentText" compact>
+              <AppText variant="smallFigure" color="accentText" scaling="compact">
                 {formatRankFigure(row)}
               </AppText>
               <Row gap="xs">

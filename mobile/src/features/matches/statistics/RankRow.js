@@ -22,7 +22,7 @@ const RankRow = ({ row, onPress }) => {
   return (
     <Card highlighted={row.userId === userId} onPress={onPress} style={styles.card}>
       <Row>
-        <AppText variant="strong" color="secondary" centered compact style={styles.rank}>
+        <AppText variant="strong" color="secondary" centered scaling="compact" style={styles.rank}>
           {row.rank}
         </AppText>
         <PlayerAvatar player={row} />

@@ -41,7 +41,7 @@ const RecordSummary = ({ record }) => {
       <Row gap="xs" accessible role="img" aria-label={outcomes.join(t('common.listSeparator'))}>
         {recentForm.map(({ matchId, isWin }) => (
           <View key={matchId} style={styles.outcome}>
-            <AppText variant="label" color={isWin ? 'good' : 'bad'} centered compact>
+            <AppText variant="label" color={isWin ? 'good' : 'bad'} centered scaling="compact">
               {isWin ? t('records.winMark') : t('records.lossMark')}
             </AppText>
           </View>

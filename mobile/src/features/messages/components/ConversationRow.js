@@ -41,7 +41,7 @@ const ConversationRow = ({ conversation, onPress }) => {
               {name}
             </AppText>
             <Column>
-              <AppText variant="caption" color="secondary" compact>
+              <AppText variant="caption" color="secondary" scaling="compact">
                 {time}
               </AppText>
             </Column>

@@ -25,7 +25,7 @@ const EmailOffer = () => {
     <Card highlighted style={styles.card}>
       <Row gap="xs">
         <Column fill>
-          <AppText variant="detail" compact>
+          <AppText variant="detail" scaling="compact">
             {t('notifications.email.offer')}
           </AppText>
         </Column>

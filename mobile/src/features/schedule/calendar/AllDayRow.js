@@ -22,7 +22,7 @@ const AllDayRow = ({ events, days }) => {
       style={[styles.row, { maxHeight: MAX_VISIBLE_LANES * laneHeight }]}
       contentContainerStyle={styles.content}
     >
-      <AppText aria-hidden variant="cell" color="secondary" centered compact style={styles.label}>
+      <AppText aria-hidden variant="cell" color="secondary" centered style={styles.label}>
         {t('schedule.allDay')}
       </AppText>
       <View style={[styles.lanes, { height }]}>

@@ -1,23 +1,21 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
-import { COMPACT_FONT_SCALE } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/theme';
 
 const LINE_HEIGHT = 15;
 
-export const getLineHeight = (fontScale) =>
-  Math.ceil(LINE_HEIGHT * Math.min(fontScale, COMPACT_FONT_SCALE));
+export const getLineHeight = (textScales) => Math.ceil(LINE_HEIGHT * textScales.grid);
 
 /**
  * Text in a month cell. It wraps and hides the lines after `maxLineCount`, because `numberOfLines`
  * ends with an ellipsis or half a character, and a line holds only four.
  */
 const CellLabel = ({ maxLineCount = 1, style, textStyle, ...textProps }) => {
-  const { fontScale } = useWindowDimensions();
+  const { textScales } = useTheme();
   return (
-    <View style={[styles.frame, { maxHeight: maxLineCount * getLineHeight(fontScale) }, style]}>
+    <View style={[styles.frame, { maxHeight: maxLineCount * getLineHeight(textScales) }, style]}>
       <AppText
         variant="cell"
-        compact
         textBreakStrategy="simple"
         style={[styles.text, textStyle]}
         {...textProps}

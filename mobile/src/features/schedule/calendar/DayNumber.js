@@ -23,7 +23,7 @@ const DayNumber = ({ day, isToday, isSelected, isChecked, isOutsideMonth }) => {
       <AppText
         variant={isOutsideMonth ? 'caption' : 'label'}
         color={getDayColor({ day, isFilled, isOutsideMonth })}
-        compact
+        scaling="compact"
       >
         {getDayOfMonth(day)}
       </AppText>

@@ -20,7 +20,7 @@ const DayView = ({ query, events, day, today, swipe, onSelectDay }) => {
         />
       </GridCard>
       {holidayName && (
-        <AppText variant="label" color="bad" centered compact>
+        <AppText variant="label" color="bad" centered scaling="compact">
           {holidayName}
         </AppText>
       )}

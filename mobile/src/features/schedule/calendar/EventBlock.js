@@ -16,7 +16,7 @@ const EventBlock = ({ event: row, isWide, frame }) => {
   const { joinParts } = useFormat();
   const { formatEventTime, formatStatus, formatTitle } = useScheduleLabels();
   const { event } = useOwnPendingAnswer(row);
-  const textProps = { color: event.cancelledAt ? 'secondary' : 'onAccent', compact: true };
+  const textProps = { color: event.cancelledAt ? 'secondary' : 'onAccent', scaling: 'compact' };
   const status = isWide && formatStatus(event);
 
   return (

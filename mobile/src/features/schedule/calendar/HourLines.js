@@ -13,7 +13,13 @@ const HourLines = ({ hourHeight }) => {
     <View aria-hidden style={StyleSheet.absoluteFill}>
       {Array.from({ length: HOURS_PER_DAY }, (_, hour) => (
         <View key={hour} style={[styles.hour, { height: hourHeight }]}>
-          <AppText variant="caption" color="secondary" centered compact style={styles.label}>
+          <AppText
+            variant="caption"
+            color="secondary"
+            centered
+            scaling="compact"
+            style={styles.label}
+          >
             {`${hour}:00`}
           </AppText>
           <View style={styles.line} />

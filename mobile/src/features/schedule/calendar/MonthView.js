@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import ScrollBody from '../../../components/ScrollBody';
+import { useTheme } from '../../../theme/theme';
 import { sizes, spacing } from '../../../theme/tokens';
 import MonthGrid from './MonthGrid';
 import { DAYS_PER_WEEK, listGridDays } from './periods';
@@ -10,7 +11,7 @@ import TitleCell, { getMinCellHeight } from './TitleCell';
 import { WEEKDAY_LABELS_HEIGHT } from './WeekdayLabels';
 
 const MonthView = ({ query, events, day, today, swipe, onOpenDay }) => {
-  const { fontScale } = useWindowDimensions();
+  const { textScales } = useTheme();
   const [viewHeight, setViewHeight] = useState(0);
   const days = listGridDays(day);
   const weekHeight = (viewHeight - WEEKDAY_LABELS_HEIGHT) / (days.length / DAYS_PER_WEEK);
@@ -27,7 +28,7 @@ const MonthView = ({ query, events, day, today, swipe, onOpenDay }) => {
             day={day}
             today={today}
             events={events}
-            height={Math.max(Math.floor(weekHeight), getMinCellHeight(fontScale))}
+            height={Math.max(Math.floor(weekHeight), getMinCellHeight(textScales))}
             dayComponent={TitleCell}
             onDayPress={onOpenDay}
           />

@@ -16,7 +16,7 @@ const PeriodStatus = ({ query: { data, error, refetch }, days }) => {
   const unloadedMessage = hasFailed ? t('common.loadFailed') : t('common.loading');
   return (
     <Row role="status" spread style={[styles.bar, !hasFailed && styles.inert]}>
-      <AppText variant="detail" compact>
+      <AppText variant="detail" scaling="compact">
         {data ? t('calendar.empty.hint') : unloadedMessage}
       </AppText>
       {hasFailed && (

@@ -1,5 +1,4 @@
-import { useWindowDimensions } from 'react-native';
-import { createStylesHook } from '../../../theme/theme';
+import { createStylesHook, useTheme } from '../../../theme/theme';
 import { useCancelledStyles } from '../cancelledStyles';
 import { useScheduleLabels } from '../useScheduleLabels';
 import CellLabel, { getLineHeight } from './CellLabel';
@@ -10,19 +9,19 @@ const LABEL_GAP = 2;
 const MIN_ROW_COUNT = 2;
 const WRAPPED_LINE_COUNT = 2;
 
-const getRowHeight = (fontScale) => getLineHeight(fontScale) + LABEL_GAP;
+const getRowHeight = (textScales) => getLineHeight(textScales) + LABEL_GAP;
 
-export const getMinCellHeight = (fontScale) =>
-  DAY_NUMBER_HEIGHT + MIN_ROW_COUNT * getRowHeight(fontScale);
+export const getMinCellHeight = (textScales) =>
+  DAY_NUMBER_HEIGHT + MIN_ROW_COUNT * getRowHeight(textScales);
 
 /** A `dayComponent` with as many titles as fit in `marking.height`, and a count of the rest. */
 const TitleCell = ({ date, state, marking, onPress }) => {
   const styles = useStyles();
   const cancelledStyles = useCancelledStyles();
-  const { fontScale } = useWindowDimensions();
+  const { textScales } = useTheme();
   const { day, events, height } = marking;
   const holidayName = useScheduleLabels().getHolidayName(day);
-  const rowCount = Math.floor((height - DAY_NUMBER_HEIGHT) / getRowHeight(fontScale));
+  const rowCount = Math.floor((height - DAY_NUMBER_HEIGHT) / getRowHeight(textScales));
   const shownEvents = events.length > rowCount ? events.slice(0, rowCount - 1) : events;
   const overflowCount = events.length - shownEvents.length;
   const showsHoliday = Boolean(holidayName) && events.length < rowCount;

@@ -19,7 +19,7 @@ const WeekdayLabels = () => {
           variant="caption"
           color={WEEKEND_COLORS[weekday] ?? 'secondary'}
           centered
-          compact
+          scaling="compact"
           style={styles.label}
         >
           {formatDay(day, 'weekday')}

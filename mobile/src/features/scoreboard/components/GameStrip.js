@@ -19,7 +19,7 @@ const GameStrip = ({ bestOf, scores, currentIndex }) => {
             variant="badge"
             color={scores[index] ? 'text' : 'secondary'}
             centered
-            compact
+            scaling="compact"
             numberOfLines={1}
             adjustsFontSizeToFit
           >

@@ -45,7 +45,7 @@ const ScoreHalf = ({
             key={index}
             variant="heading"
             centered
-            compact
+            scaling="compact"
             numberOfLines={2 / names.length}
             style={styles.name}
           >
@@ -57,7 +57,7 @@ const ScoreHalf = ({
         <AppText variant="hero" color="secondary" allowFontScaling={false}>
           {gamesWon}
         </AppText>
-        <AppText variant="caption" color="secondary" compact>
+        <AppText variant="caption" color="secondary" scaling="compact">
           {t('scoreboard.gameUnit', { count: gamesWon })}
         </AppText>
       </Row>
@@ -73,7 +73,13 @@ const ScoreHalf = ({
           </Row>
         )}
         {serviceRole?.name && (
-          <AppText variant="strong" centered compact numberOfLines={1} style={styles.name}>
+          <AppText
+            variant="strong"
+            centered
+            scaling="compact"
+            numberOfLines={1}
+            style={styles.name}
+          >
             {serviceRole.name}
           </AppText>
         )}

@@ -33,11 +33,17 @@ const ScoreStatus = ({ match, board }) => {
       )}
       <Column style={styles.status}>
         {statusText ? (
-          <AppText variant="heading" color="accentText" centered compact numberOfLines={2}>
+          <AppText
+            variant="heading"
+            color="accentText"
+            centered
+            scaling="compact"
+            numberOfLines={2}
+          >
             {statusText}
           </AppText>
         ) : (
-          <AppText variant="detail" color="secondary" centered compact>
+          <AppText variant="detail" color="secondary" centered scaling="compact">
             {t('scoreboard.hint')}
           </AppText>
         )}
