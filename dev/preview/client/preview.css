@@ -18,6 +18,17 @@
   font-family: Outfit-ExtraBold;
   src: url('../../../mobile/assets/fonts/Outfit-ExtraBold.ttf');
 }
+/* Outfit has no Japanese glyphs, and the browser's fallback font is never bold. */
+@font-face {
+  font-family: Outfit-SemiBold;
+  src: url('../../../mobile/assets/fonts/ZenKakuGothicNew-Bold.ttf');
+  unicode-range: U+3000-9FFF, U+FF00-FFEF;
+}
+@font-face {
+  font-family: Outfit-Bold;
+  src: url('../../../mobile/assets/fonts/ZenKakuGothicNew-Bold.ttf');
+  unicode-range: U+3000-9FFF, U+FF00-FFEF;
+}
 @font-face {
   font-family: ZenKakuGothicNew-Medium;
   src: url('../../../mobile/assets/fonts/ZenKakuGothicNew-Medium.ttf');
