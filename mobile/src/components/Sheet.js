@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -28,15 +29,19 @@ const useSlideInStyle = () => {
 
 /**
  * A bottom sheet, open while mounted. Put a ScrollBody or a list inside. It is a native modal that
- * covers dialogs and toasts, so close it before showing either.
+ * covers dialogs and toasts, so close it before showing either. iOS cannot present a modal while it
+ * dismisses another: swap one sheet's content or nest the second, and close the inner one first.
  */
 const Sheet = ({ title, onClose, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const slideInStyle = useSlideInStyle();
+  // A notification or a link can push a screen, which a modal would cover.
+  const isScreenFocused = useIsFocused();
   return (
     <Modal
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -28,7 +28,7 @@ const FormSheet = ({ form, title, submitLabel, submitVariant, onClose, children 
       title={isConfirmingDiscard ? t('common.discard.title') : title}
       onClose={isConfirmingDiscard ? keepEditing : requestClose}
     >
-      <ScrollBody style={isConfirmingDiscard && styles.hidden}>
+      <ScrollBody style={[isConfirmingDiscard && styles.hidden, isSubmitting && styles.locked]}>
         {children}
         <ErrorText message={form.errorMessage} />
         <Button
@@ -52,6 +52,8 @@ const FormSheet = ({ form, title, submitLabel, submitVariant, onClose, children 
 const styles = StyleSheet.create({
   // The inputs stay mounted, so they keep their state.
   hidden: { display: 'none' },
+  // A picker opened during the save would be dismissed together with this sheet.
+  locked: { pointerEvents: 'none' },
 });
 
 export default FormSheet;
