@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { combineCleanups } from '../utils/combineCleanups';
 import { openOutbox } from './outbox/outbox';
 import { createPrefetcher } from './prefetcher';
@@ -7,6 +8,9 @@ import { startSync } from './sync';
 
 export const getCacheStorage = (storage, userId) =>
   scopeStorage(storage, `account/${userId}/cache/`);
+
+// Screens must get a sender's cache update before its item is removed, or the row flickers.
+const waitForQueryObservers = () => new Promise((resolve) => notifyManager.schedule(resolve));
 
 /**
  * Restores one account's cache and outbox, and starts its background work.
@@ -27,7 +31,7 @@ export const openAccount = async (context, features) => {
   // Sign-in puts the profile in the cache before the account opens.
   const unsavedQueries = queryClient.getQueryCache().getAll();
   const [outbox] = await Promise.all([
-    openOutbox({ storage: outboxStorage, senders }),
+    openOutbox({ storage: outboxStorage, senders, afterSend: waitForQueryObservers }),
     // An unreadable cache is only a copy of server data, so it must not block the launch.
     restoreQueries(queryClient, cacheStorage).catch(cacheStorage.clearEntries),
   ]);

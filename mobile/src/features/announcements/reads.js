@@ -1,4 +1,3 @@
-import { notifyManager } from '@tanstack/react-query';
 import { markAnnouncementRead } from '../../api/announcements';
 import { useFeedback } from '../../components/FeedbackProvider';
 import { useAccount, useOutboxItems } from '../../services/context';
@@ -18,8 +17,6 @@ export const createReadSender = ({ api, queryClient }) => {
       );
     }
     invalidateAffectedQueries(queryClient, [{ area: 'announcements', id: teamId }]);
-    // Observers must get the update before the outbox item is removed, or the card flickers.
-    await new Promise((resolve) => notifyManager.schedule(resolve));
   };
 
   return { getKey: ({ id }) => id, getGroupKey: ({ teamId }) => teamId, send, isAutomatic: true };

@@ -1,5 +1,4 @@
 import { listPlayers } from '@takkyu/core/matches/players.js';
-import { notifyManager } from '@tanstack/react-query';
 import { createLeagueMatch } from '../../api/leagues';
 import { createMatch, deleteMatch, updateMatch } from '../../api/matches';
 import { invalidateAffectedQueries } from '../../services/invalidation';
@@ -59,7 +58,5 @@ export const createMatchSender = (context) => ({
   send: async (payload) => {
     await (payload.isDeleted ? sendDeletion : sendMatch)(context, payload);
     invalidateAffectedQueries(context.queryClient, [{ area: 'matches', id: payload.id }]);
-    // Observers must get the updated cache before the item is removed, or its card flickers.
-    await new Promise((resolve) => notifyManager.schedule(resolve));
   },
 });

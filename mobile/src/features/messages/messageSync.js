@@ -1,5 +1,4 @@
 import { isTransientError } from '@takkyu/core/common/errors.js';
-import { notifyManager } from '@tanstack/react-query';
 import { putReadMarker } from '../../api/conversations';
 import { invalidateAffectedQueries } from '../../services/invalidation';
 import { combineCleanups } from '../../utils/combineCleanups';
@@ -25,8 +24,6 @@ export const createMessageSender = (context) => ({
   send: async ({ id, to, text }) => {
     const { message } = await context.chat.emitWithAck('message:send', { id, to, text });
     cacheMessage(context, message);
-    // Observers must get the stored message before the pending one is removed, or it flickers.
-    await new Promise((resolve) => notifyManager.schedule(resolve));
   },
 });
 

@@ -1,4 +1,4 @@
-import { notifyManager, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { listNotices, markNoticesRead } from '../../api/notifications';
 import { useAccount, useApi, useOutboxItems } from '../../services/context';
@@ -19,8 +19,6 @@ export const createNoticesReadSender = ({ api, queryClient }) => ({
   send: async ({ keys }) => {
     await markNoticesRead(api, keys);
     markCachedNoticesRead(queryClient, ({ key }) => keys.includes(key));
-    // Observers must get the read notices before the pending item is removed, or the badge flickers.
-    await new Promise((resolve) => notifyManager.schedule(resolve));
   },
 });
 

@@ -15,8 +15,10 @@ const MAX_RETRY_DELAY_MS = 60_000;
  * - `send(payload, stamp)`: must be idempotent, since an item is resent until acknowledged.
  * - `isRetryable(error)`, optional: other errors mark the item failed. Default `isTransientError`.
  * - `isAutomatic`, optional: the user did not enter these items, so `countUserItems` omits them.
+ *
+ * `afterSend()`, optional, is awaited between an item's acknowledgement and its removal.
  */
-export const openOutbox = async ({ storage, senders }) => {
+export const openOutbox = async ({ storage, senders, afterSend }) => {
   const store = await openOutboxStore(storage);
   const activeGroupKeys = new Set();
   const sentItems = createEmitter();
@@ -44,7 +46,8 @@ export const openOutbox = async ({ storage, senders }) => {
     retryDelayMs = MIN_RETRY_DELAY_MS;
     if (isClosed) return;
     sentItems.emit(item);
-    await store.removeItem(item);
+    await afterSend?.();
+    if (!isClosed) await store.removeItem(item);
   };
 
   const scheduleRetry = () => {

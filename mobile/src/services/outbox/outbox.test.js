@@ -12,10 +12,11 @@ beforeEach(() => {
   send = jest.fn(async () => {});
 });
 
-const openTestOutbox = () =>
+const openTestOutbox = (options) =>
   openOutbox({
     storage: scopeStorage(storage, 'outbox/'),
     senders: { note: { getKey: ({ id }) => id, getGroupKey: ({ group }) => group, send } },
+    ...options,
   });
 
 const runPendingWork = () => jest.advanceTimersByTimeAsync(0);
@@ -32,6 +33,13 @@ test('an acknowledged item leaves the outbox', async () => {
   await outbox.enqueueItem('note', { id: 'a' });
   await runPendingWork();
   expect(outbox.listItems()).toEqual([]);
+});
+
+test('an acknowledged item stays until afterSend resolves', async () => {
+  const outbox = await openTestOutbox({ afterSend: () => new Promise(() => {}) });
+  await outbox.enqueueItem('note', { id: 'a' });
+  await runPendingWork();
+  expect(outbox.listItems()).toHaveLength(1);
 });
 
 test('an item that storage rejects is neither shown nor sent', async () => {
