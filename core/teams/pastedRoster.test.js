@@ -23,6 +23,17 @@ const EQUIVALENT_PASTES = {
   'family and given name columns': 'No\t姓\t名\n1\t山田\t太郎\n2\t佐藤\t花子',
   'a single column with a header': '名前\n山田 太郎\n佐藤 花子',
   'a label between two names': '山田 太郎\nメンバー\n佐藤 花子',
+  'a list with a comma in one line': '【参加者】\n山田 太郎, 佐藤 花子',
+  'a list with one indented line': '\t山田 太郎\n佐藤 花子',
+  'a label before the first name': '参加者：山田 太郎、佐藤 花子',
+  'a half-width Japanese comma': '山田 太郎､佐藤 花子',
+  'contact details after the names':
+    '山田 太郎 ０９０ー００００ー０００１\n佐藤 花子（b@example.com）',
+  'keycap and filled numbers': '1\uFE0F\u20E3山田 太郎\n❷ 佐藤 花子',
+  'separator lines': '━━━━\n山田 太郎\nーーーー\n佐藤 花子\n———',
+  'annotated headers': '氏名（カナ）\t氏名（漢字）\nヤマダ\t山田 太郎\nサトウ\t佐藤 花子',
+  'semicolons with a comma in a cell': 'Name;Dues\n山田 太郎;1,000\n佐藤 花子;2,000',
+  'CSV with a tab in a cell': 'No,氏名\n1,山田\t太郎\n2,佐藤 花子',
   CSV: 'Name,Joined\n"山田 太郎",2020/4/1\n佐藤 花子,2021/4/1',
 };
 
@@ -39,6 +50,7 @@ test('keeps punctuation, digits and emoji inside a name', () => {
     '"Ace" Ken',
     '佐藤 (2)',
     '3年 田中',
+    '葛\u{E0100}城',
     'Mei🏓👩\u200D🎨',
   ];
   assert.deepEqual(parsePastedRoster(names.join('\n')).names, names);
@@ -58,6 +70,10 @@ test('offers only the columns that contain text', () => {
 
 test('blank text has no names', () => {
   assert.deepEqual(parsePastedRoster(' \n\t\n').names, []);
+});
+
+test('a header without rows has no names', () => {
+  assert.deepEqual(parsePastedRoster('No,氏名,入会日').names, []);
 });
 
 test('duplicates and current members match regardless of width, case and spaces', () => {
