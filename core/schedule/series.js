@@ -46,7 +46,8 @@ const applyToLaterEvent = (laterEvent, { before, after, changes }, scope) => {
   if (next.period.start !== previous.period.start || next.period.end !== previous.period.end) {
     Object.assign(laterChanges, next.period);
   }
-  if (next.responseDeadline !== previous.responseDeadline) {
+  const isDeadlineEdited = after.responseDeadline !== before.responseDeadline;
+  if (isDeadlineEdited && next.responseDeadline !== previous.responseDeadline) {
     laterChanges.responseDeadline = next.responseDeadline;
   }
   return applyEventChanges(laterEvent, laterChanges, scope);
