@@ -4,7 +4,7 @@ import { isUnpaid, isWaived, sumAmounts } from './payments.js';
 const takesShare = (payment) => isUnpaid(payment) && !payment.hasCustomAmount;
 
 /** Returns `count` integers that add up to `total`, larger ones first. */
-export const splitAmount = (total, count) =>
+const splitAmount = (total, count) =>
   Array.from(
     { length: count },
     (_, index) => Math.floor(total / count) + (index < total % count ? 1 : 0),

@@ -1,13 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildPayment } from './payments.js';
-import { splitAmount, splitPayments } from './split.js';
+import { splitPayments } from './split.js';
 
 const UNPAID = buildPayment({ id: 'expense', amount: 500 }, 'mei');
 const PAID = { ...UNPAID, status: 'paid' };
 
 test('1,000 among three is 334, 333, 333', () => {
-  assert.deepEqual(splitAmount(1000, 3), [334, 333, 333]);
+  const shares = splitPayments([UNPAID, UNPAID, UNPAID], 1000);
+  assert.deepEqual(
+    shares.map(({ amount }) => amount),
+    [334, 333, 333],
+  );
 });
 
 test('paid and custom amounts count toward the total, and waived lines do not', () => {

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
-import sql from 'sql-template-tag';
 import { buildMatchInput } from '../../../../test/support/matches.js';
 import { GYM_FEE, PRACTICE } from '../../../../test/support/practices.js';
 import { startTestServer } from '../../../../test/support/server.js';
@@ -48,16 +47,12 @@ const linkAndExport = async ({ linkMember, newcomer }) => {
   return newcomer.get('/me/export');
 };
 
-const insertLeague = ({ team, admin }, players) =>
-  db.execute(sql`
-    WITH league AS (
-      INSERT INTO leagues (id, batch_id, team_id, date, best_of, table_count, created_by)
-      VALUES (gen_random_uuid(), gen_random_uuid(), ${team.id}, '2027-01-07', 3, 1, ${admin.id})
-      RETURNING id
-    )
-    INSERT INTO league_players (league_id, player_index, user_id)
-    SELECT league.id, number - 1, user_id
-    FROM league, unnest(${players.map(({ id }) => id)}::uuid[]) WITH ORDINALITY p (user_id, number)`);
+const createLeague = ({ team, admin }, players) =>
+  admin.post('/leagues', {
+    teamId: team.id,
+    date: '2027-01-07',
+    players: players.map(({ id }) => ({ userId: id })),
+  });
 
 test('the account takes the earlier joining date', async () => {
   const { memberships } = await linkAndExport(await createClub());
@@ -122,7 +117,7 @@ test('only the append-only log still refers to the linked member', async () => {
   await retainPaidPayments(db, [event.expenseId]);
   await club.recordMatch([listed], [admin]);
   await club.recordMatch([admin, member], [treasurer, listed]);
-  await insertLeague(club, [listed, admin, member]);
+  await createLeague(club, [listed, admin, member]);
   await club.linkMember();
   assert.deepEqual(await listColumnsContaining(db, listed.id), ['payment_log.user_id']);
 });
@@ -135,7 +130,7 @@ test('two players of one match cannot be linked', async () => {
 
 test('two players of one league cannot be linked', async () => {
   const club = await createClub();
-  await insertLeague(club, [club.listed, club.newcomer, club.admin]);
+  await createLeague(club, [club.listed, club.newcomer, club.admin]);
   await assert.rejects(club.linkMember(), { code: 'sharedLeague' });
 });
 
@@ -149,8 +144,12 @@ test('the source must have no account', async () => {
   await assert.rejects(linkMember({ source: member }), { code: 'memberHasAccount' });
 });
 
-test('the target must be an account holder in the team', async () => {
+test('the target must have an account', async () => {
   const { listed, linkMember } = await createClub();
   await assert.rejects(linkMember({ target: listed }), { code: 'memberHasNoAccount' });
+});
+
+test('the target must be in the team', async () => {
+  const { linkMember } = await createClub();
   await assert.rejects(linkMember({ target: await server.signUp() }), { status: 404 });
 });

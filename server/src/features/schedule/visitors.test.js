@@ -36,10 +36,8 @@ test("deleting an event erases its visitors' names", async () => {
 });
 
 test('a removed visitor who has a payment line keeps their name', async () => {
-  const { admin, event, visitorId, visitorPath } = await createPracticeWithVisitor();
-  await server.context.db.execute(sql`
-    INSERT INTO payments (expense_id, user_id, status, amount)
-    VALUES (${event.expenseId}, ${visitorId}, 'unpaid', 500)`);
+  const { admin, expensePath, visitorId, visitorPath } = await createPracticeWithVisitor();
+  await admin.post(`${expensePath}/payments`, { userId: visitorId });
   await admin.delete(visitorPath);
   assert.equal(await countUserRows(visitorId), 1);
 });
