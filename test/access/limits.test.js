@@ -1,18 +1,23 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
-import { startMailCatcher } from '../../dev/mailCatcher.js';
+import { after, afterEach, test } from 'node:test';
+import { buildMatchInput, CHOPPER } from '../support/matches.js';
 import { sendMessage, sendMessages } from '../support/messages.js';
 import { createImage, uploadPhoto } from '../support/photos.js';
 import { listEvents } from '../support/practices.js';
-import { startServerProcess } from './support/serverProcess.js';
+import { startMonitoredServer } from './support/monitoredServer.js';
 
 const MEGABYTE = 1024 ** 2;
 const MAX_RESIDENT_MEGABYTES = 512;
 const PHOTO_TOO_LARGE = { status: 413, details: { megabytes: 10, megapixels: 50 } };
 
-const catcher = await startMailCatcher(() => {});
-const server = await startServerProcess(catcher.url);
-after(() => Promise.all([server.stop(), catcher.stop()]));
+const server = await startMonitoredServer();
+after(server.stop);
+
+// The heap cap does not cover buffers or the image decoder.
+afterEach(async () => {
+  const peakMegabytes = await server.getPeakMegabytes();
+  assert.ok(peakMegabytes < MAX_RESIDENT_MEGABYTES, `Peak resident memory: ${peakMegabytes} MB`);
+});
 
 const user = await server.signUp();
 
@@ -70,24 +75,24 @@ test('a JSON body above 256 KB is refused', async () => {
   });
 });
 
-for (const [description, value] of [
+for (const [description, json] of [
   ['100,000 nested arrays', '['.repeat(100_000) + ']'.repeat(100_000)],
   ['80,000 objects', JSON.stringify(Array(80_000).fill({}))],
 ]) {
-  test(`a field with ${description} is refused`, async () => {
-    const headers = { 'content-type': 'application/json' };
-    for (const field of ['date', 'games']) {
-      const { status } = await user.http.post('/matches', `{"${field}":${value}}`, { headers });
-      assert.equal(status, 400, field);
-    }
-  });
+  for (const field of ['date', 'games']) {
+    test(`a match with ${description} as its ${field} is refused`, async () => {
+      // Substituted as text, since JSON.stringify overflows the stack on the nested arrays.
+      const input = buildMatchInput([user], [CHOPPER], { [field]: 'placeholder' });
+      const body = JSON.stringify(input).replace('"placeholder"', json);
+      const headers = { 'content-type': 'application/json' };
+      assert.equal((await user.http.post('/matches', body, { headers })).status, 400);
+    });
+  }
 }
 
 test('a socket event above 256 KB closes the socket', async () => {
-  await assert.rejects(
-    sendMessage(server.openSocket(user), user, 'x'.repeat(256 * 1024)),
-    /disconnected/,
-  );
+  const socket = await server.connect(user);
+  await assert.rejects(sendMessage(socket, user, 'x'.repeat(256 * 1024)), /disconnected/);
 });
 
 test('a photo above 10 MB is refused', async () => {
@@ -127,22 +132,15 @@ test('a join after 10 wrong invite codes is refused', async () => {
 
 test('the 21st unanswered message to a stranger is refused', async () => {
   const stranger = await server.signUp('Mei Kudo', { discoverable: true });
-  const socket = server.openSocket(await server.signUp());
+  const socket = await server.connect(await server.signUp());
   assert.equal((await sendMessages(socket, stranger, 20)).message.seq, 20);
   assert.equal((await sendMessage(socket, stranger)).error.code, 'tooManyUnanswered');
 });
 
 test('the 21st conversation with a stranger is refused', async () => {
-  const socket = server.openSocket(user);
+  const socket = await server.connect(user);
   const sendToNewContact = async () =>
     sendMessage(socket, await server.signUp('Mei Kudo', { discoverable: true }));
   await repeatAction(20, async () => assert.equal((await sendToNewContact()).message.seq, 1));
   assert.equal((await sendToNewContact()).error.code, 'tooManyNewContacts');
-});
-
-// The heap cap does not cover buffers or the image decoder.
-test(`the requests above keep the process under ${MAX_RESIDENT_MEGABYTES} MB`, async (t) => {
-  const peakMegabytes = await server.getPeakMegabytes();
-  t.diagnostic(`Peak resident memory: ${Math.round(peakMegabytes)} MB`);
-  assert.ok(peakMegabytes < MAX_RESIDENT_MEGABYTES);
 });

@@ -1,41 +1,33 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { raw } from 'sql-template-tag';
 import { openDatabase } from '../../server/src/platform/database.js';
 import { parseMailedCode, takeMail } from '../support/mail.js';
 import { sendMessage } from '../support/messages.js';
 import { waitUntil } from '../support/waitUntil.js';
-import { startServerProcess } from './support/serverProcess.js';
+import { startMonitoredServer } from './support/monitoredServer.js';
 
 const MESSAGE_TEXT = 'The locker key is under the mat';
 
-// Reads each mail and then rejects it, so that every mail job fails with a known text.
 const inbox = [];
-const smtp = new SMTPServer({
-  disabledCommands: ['AUTH', 'STARTTLS'],
-  disableReverseLookup: true,
-  closeTimeout: 100,
-  onData: async (stream, _session, done) => {
-    const { to, text } = await simpleParser(stream);
-    inbox.push({ to: to.text, text });
-    done(new Error('Mailbox full'));
-  },
-});
-const listener = smtp.listen(0, '127.0.0.1');
-await once(listener, 'listening');
 
-const server = await startServerProcess(`smtp://127.0.0.1:${listener.address().port}`);
+/** Makes every mail job fail, with a `rejectionText` that identifies its line in the log. */
+const rejectMail = (mail) => {
+  const rejectionText = `Mailbox full ${randomUUID()}`;
+  inbox.push({ ...mail, rejectionText });
+  throw new Error(rejectionText);
+};
+
+const server = await startMonitoredServer(rejectMail);
 const db = openDatabase(server.databaseUrl);
 after(async () => {
-  await Promise.all([db.close(), new Promise((resolve) => smtp.close(resolve))]);
+  await db.close();
   await server.stop();
 });
 
 const { admin, member, inviteCode } = await server.createClub();
-const socket = server.openSocket(admin);
+const socket = await server.connect(admin);
 
 const countLogLines = (text) => server.getLog().split(text).length - 1;
 
@@ -58,17 +50,16 @@ const addFailingCheck = async (t, table, condition) => {
   t.after(() => db.execute(raw(`ALTER TABLE ${table} DROP CONSTRAINT failing`)));
 };
 
-test('successful requests log no secret', async () => {
+test('successful requests log no password, token, invite code or message text', async () => {
   await sendMessage(socket, member, MESSAGE_TEXT);
+  await assertNotLogged([admin.password, admin.token, inviteCode, MESSAGE_TEXT]);
+});
+
+test('a feed request logs its route and not its secret', async () => {
   const { pathname } = new URL((await member.post('/me/feed')).url);
   await server.anonymous.get(pathname);
-  await assertNotLogged([
-    admin.password,
-    admin.token,
-    inviteCode,
-    MESSAGE_TEXT,
-    pathname.split('/')[2],
-  ]);
+  await assertNotLogged([pathname.split('/')[2]]);
+  assert.ok(server.getLog().includes('/feeds/:secret/calendar.ics'));
 });
 
 test('malformed JSON does not log its password', async () => {
@@ -112,9 +103,9 @@ test("a job's failed statement does not log the hash of a code", async (t) => {
 
 test('a rejected mail does not log its code', async () => {
   await server.anonymous.post('/auth/reset-code', { email: member.email });
-  const code = parseMailedCode(await takeMail(inbox, member.email));
-  await waitUntil(() => server.getLog().includes('Mailbox full'));
-  await assertNotLogged([code]);
+  const mail = await takeMail(inbox, member.email);
+  await waitUntil(() => server.getLog().includes(mail.rejectionText));
+  await assertNotLogged([parseMailedCode(mail)]);
 });
 
 test('a rejected report mail does not log the reported messages', async () => {

@@ -2,7 +2,7 @@ import { startMailCatcher } from '../../dev/mailCatcher.js';
 import { createThrowawayDatabase } from '../../dev/postgres.js';
 import { openDatabase } from '../../server/src/platform/database.js';
 import { startDatabaseProxy, startTcpProxy } from '../support/tcpProxy.js';
-import { startServerProcess } from './serverProcess.js';
+import { startProxiedServer } from './proxiedServer.js';
 
 const HOST = '127.0.0.1';
 
@@ -23,13 +23,12 @@ export const startCluster = async (addCleanup) => {
   const settings = {
     DATABASE_URL: databaseProxy.url,
     SMTP_URL: `smtp://${HOST}:${mailProxy.port}`,
-    MAIL_FROM: 'hello@example.com',
     PUBLIC_URL: 'https://takkyu.example.com',
     SIGN_UPS_PER_HOUR: 1000,
     LOG_LEVEL: 'silent',
   };
   const addServer = async () => {
-    const server = await startServerProcess(settings);
+    const server = await startProxiedServer(settings);
     addCleanup(server.stop);
     return server;
   };

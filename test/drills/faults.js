@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import sql from 'sql-template-tag';
 import { waitUntil } from '../support/waitUntil.js';
 import { blockWorkersOnMail, expireJobLocks } from './jobs.js';
-import { retryUntilSuccess } from './recovery.js';
+import { retryUntilSuccess } from './retryUntilSuccess.js';
 
 const COUNT_WRITES = sql`
   SELECT (SELECT count(*) FROM messages) AS "messageCount",

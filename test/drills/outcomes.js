@@ -5,8 +5,8 @@ import sql from 'sql-template-tag';
 import { createThrowawayDatabase } from '../../dev/postgres.js';
 import { readClubResponses, runDocumentedRestore } from './backup.js';
 import { listUnfinishedJobs } from './jobs.js';
-import { retryUntilSuccess } from './recovery.js';
-import { startServerProcess } from './serverProcess.js';
+import { retryUntilSuccess } from './retryUntilSuccess.js';
+import { startProxiedServer } from './proxiedServer.js';
 import { retryTimedOutItems } from './workload.js';
 
 const listIds = (items) => items.map(({ id }) => id);
@@ -108,7 +108,7 @@ export const defineOutcomeTests = ({ cluster, clubs, clients, mailRecipients, st
     const newDatabase = await createThrowawayDatabase();
     t.after(newDatabase.drop);
     await runDocumentedRestore(cluster.databaseUrl, newDatabase.url);
-    const server = await startServerProcess({ ...cluster.settings, DATABASE_URL: newDatabase.url });
+    const server = await startProxiedServer({ ...cluster.settings, DATABASE_URL: newDatabase.url });
     t.after(server.stop);
     for (const club of clubs) {
       const expected = await readClubResponses(cluster.servers[0], club);

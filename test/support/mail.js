@@ -14,3 +14,9 @@ export const requestResetCode = async (backend, email) => {
   await backend.anonymous.post('/auth/reset-code', { email });
   return parseMailedCode(await backend.takeMail(email));
 };
+
+/** Requests an address confirmation for `user` and resolves to the mailed code. */
+export const requestConfirmationCode = async (backend, user) => {
+  await user.post('/auth/confirm-code');
+  return parseMailedCode(await backend.takeMail(user.email));
+};

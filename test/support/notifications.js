@@ -1,8 +1,7 @@
-import { parseMailedCode } from './mail.js';
+import { requestConfirmationCode } from './mail.js';
 
 export const listNotices = async (user) => (await user.get('/notices')).items;
 
 export const confirmEmail = async (backend, user) => {
-  await user.post('/auth/confirm-code');
-  await user.post('/auth/confirm', { code: parseMailedCode(await backend.takeMail(user.email)) });
+  await user.post('/auth/confirm', { code: await requestConfirmationCode(backend, user) });
 };

@@ -1,27 +1,21 @@
-import { io } from 'socket.io-client';
 import { startMailCatcher } from '../../dev/mailCatcher.js';
 import { createThrowawayDatabase } from '../../dev/postgres.js';
 import { serve } from '../../server/src/serve.js';
 import { createTestClock } from './clock.js';
 import { takeMail } from './mail.js';
-import { waitUntil } from './waitUntil.js';
+import { connectSocket } from './sockets.js';
 import { createUserFactory } from './users.js';
+import { waitUntil } from './waitUntil.js';
 
 const startInstance = async (environment, clock) => {
   const server = await serve(environment, clock);
   const sockets = [];
 
-  /** A connected socket. `receivedEvents` lists each `[event, payload]` that it has received. */
-  const connect = ({ token }) =>
-    new Promise((resolve, reject) => {
-      const options = { auth: { token }, transports: ['websocket'], reconnection: false };
-      const socket = Object.assign(io(server.url, { ...options, forceNew: true }), {
-        receivedEvents: [],
-      });
-      sockets.push(socket);
-      socket.onAny((event, payload) => socket.receivedEvents.push([event, payload]));
-      socket.on('connect', () => resolve(socket)).on('connect_error', reject);
-    });
+  const connect = async ({ token }) => {
+    const socket = await connectSocket(server.url, token);
+    sockets.push(socket);
+    return socket;
+  };
 
   const stop = () => {
     for (const socket of sockets) socket.close();

@@ -11,8 +11,14 @@ export const PASSWORD = 'forehand-drive';
  */
 export const createTestClient = (target, token) => {
   const headers = token && { authorization: `Bearer ${token}` };
-  const http = axios.create({ ...target, headers, proxy: false, validateStatus: null });
-  const call = (method) => async (url, data) => {
+  const http = axios.create({
+    ...target,
+    headers,
+    proxy: false,
+    maxRedirects: 0,
+    validateStatus: null,
+  });
+  const createMethod = (method) => async (url, data) => {
     const { status, data: body } = await http.request({ method, url, data });
     if (status < 400) return body;
     const { code, fields, details } = body.error;
@@ -21,11 +27,11 @@ export const createTestClient = (target, token) => {
   };
   return {
     http,
-    get: call('GET'),
-    post: call('POST'),
-    put: call('PUT'),
-    patch: call('PATCH'),
-    delete: call('DELETE'),
+    get: createMethod('GET'),
+    post: createMethod('POST'),
+    put: createMethod('PUT'),
+    patch: createMethod('PATCH'),
+    delete: createMethod('DELETE'),
   };
 };
 

@@ -1,5 +1,5 @@
 import { buildLeaguesInput } from '../../support/leagues.js';
-import { parseMailedCode, requestResetCode } from '../../support/mail.js';
+import { requestConfirmationCode, requestResetCode } from '../../support/mail.js';
 import { buildMatchInput } from '../../support/matches.js';
 import { sendMessage } from '../../support/messages.js';
 import { createImage, uploadPhoto } from '../../support/photos.js';
@@ -87,12 +87,8 @@ export const createPopulatedClub = async (server, name) => {
 };
 
 /** Resolves to unused mailed codes and the feed secret of `user`. */
-export const createSecrets = async (server, user) => {
-  const resetCode = await requestResetCode(server, user.email);
-  await user.post('/auth/confirm-code');
-  return {
-    resetCode,
-    confirmationCode: parseMailedCode(await server.takeMail(user.email)),
-    feedSecret: (await user.post('/me/feed')).url.split('/').at(-2),
-  };
-};
+export const createSecrets = async (server, user) => ({
+  resetCode: await requestResetCode(server, user.email),
+  confirmationCode: await requestConfirmationCode(server, user),
+  feedSecret: (await user.post('/me/feed')).url.split('/').at(-2),
+});

@@ -5,7 +5,6 @@ import { createPopulatedClub, createSecrets } from './club.js';
 import { createDatabaseSnapshot } from './databaseSnapshot.js';
 import { buildRouteTable, OK } from './routeTable.js';
 
-const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 const SOCKET_ERRORS = { ...commonErrors, ...messageErrors };
 
 /** A socket's error has no status, so it gets that of the HTTP error with the same code. */
@@ -21,7 +20,7 @@ const emitEvent = async (server, user, { path, body }) => {
   } catch ({ data }) {
     return toSocketResponse({ error: data });
   }
-  const result = await socket.timeout(ACKNOWLEDGEMENT_TIMEOUT_MS).emitWithAck(path, body);
+  const result = await socket.emitWithAck(path, body);
   socket.close();
   return toSocketResponse(result);
 };

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 30_000;
 
+/** Resolves to a connected socket, whose `receivedEvents` lists each `[event, payload]`. */
 export const connectSocket = (url, token) =>
   new Promise((resolve, reject) => {
     const socket = io(url, {
@@ -12,12 +12,7 @@ export const connectSocket = (url, token) =>
       reconnection: false,
       ackTimeout: ACKNOWLEDGEMENT_TIMEOUT_MS,
     });
+    socket.receivedEvents = [];
+    socket.onAny((event, payload) => socket.receivedEvents.push([event, payload]));
     socket.once('connect', () => resolve(socket)).once('connect_error', reject);
   });
-
-/** Resolves when the message is acknowledged, and rejects if it is refused. */
-export const sendMessage = async (socket, recipientId) => {
-  const message = { id: randomUUID(), to: recipientId, text: '了解です' };
-  const { error } = await socket.emitWithAck('message:send', message);
-  if (error) throw new Error(`message:send: ${error.code}`);
-};
