@@ -3,7 +3,7 @@ import { startCluster } from './cluster.js';
 import { defineFaultTests } from './faults.js';
 import { createDueWork } from './jobs.js';
 import { defineOutcomeTests } from './outcomes.js';
-import { createDrillClub, startClubClients, startWorkload } from './workload.js';
+import { createDrillClub, createWorkload, startClubClients } from './workload.js';
 
 const startDrill = async ({ clubCount, clientsPerClub, writeIntervalMs }, addCleanup) => {
   const cluster = await startCluster(addCleanup);
@@ -14,12 +14,12 @@ const startDrill = async ({ clubCount, clientsPerClub, writeIntervalMs }, addCle
   await createDueWork(cluster, clubs);
   const clients = (await Promise.all(clubs.map((club) => startClubClients(servers, club)))).flat();
   for (const client of clients) addCleanup(client.stop);
-  const stopWorkload = startWorkload(clients, writeIntervalMs);
-  return { cluster, clubs, clients, stopWorkload, mailRecipients: [] };
+  const workload = createWorkload(clients, writeIntervalMs);
+  return { cluster, clubs, clients, workload, mailRecipients: [] };
 };
 
 /**
- * Starts the cluster and the workload, and defines the tests, which run in order. `clientsPerClub`
+ * Starts the cluster and the clients, and defines the tests, which run in order. `clientsPerClub`
  * is even and at least 4. `waitsForTimeouts` adds an unresponsive database, and lets job locks
  * expire in real time.
  */

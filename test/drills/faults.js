@@ -16,7 +16,7 @@ const SELECT_BLOCKED_LOCKS = sql`
 
 /** Adds the address of each mail that must be delivered to `mailRecipients`. */
 export const defineFaultTests = (
-  { cluster, clubs, clients, mailRecipients },
+  { cluster, clubs, clients, workload, mailRecipients },
   { waitsForTimeouts },
 ) => {
   const { servers, db, databaseProxy, mailProxy } = cluster;
@@ -37,6 +37,8 @@ export const defineFaultTests = (
     await waitForConnectedClients();
     const initialCounts = await db.queryRow(COUNT_WRITES);
     for (const { clientProxy } of servers) clientProxy.discardResponses();
+    // Started earlier, a client could keep repeating a write that `initialCounts` includes.
+    workload.start();
     await retryUntilSuccess(async () => {
       const counts = await db.queryRow(COUNT_WRITES);
       for (const name of Object.keys(counts)) assert.ok(counts[name] > initialCounts[name], name);

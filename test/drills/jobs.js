@@ -6,6 +6,8 @@ import { waitUntil } from '../support/waitUntil.js';
 // Two processes with two workers each.
 const WORKER_COUNT = 4;
 
+export const UNPAID_REMINDER = getNextUnpaidReminder(new Date(0), 'Asia/Tokyo');
+
 /** Makes each club's monthly dues and automatic reply request due now. */
 export const createDueWork = async ({ db }, clubs) => {
   for (const { treasurer, team } of clubs) {
@@ -18,7 +20,7 @@ export const createDueWork = async ({ db }, clubs) => {
 
 /** Adds each scheduled job once for every worker, as repeated and concurrent retries would. */
 const addScheduledJobs = async (db) => {
-  const payload = { _cron: { ts: getNextUnpaidReminder(new Date(0), 'Asia/Tokyo').at } };
+  const payload = { _cron: { ts: UNPAID_REMINDER.at } };
   for (const task of ['billMonthlyDues', 'requestDueReplies', 'remindUnpaid']) {
     for (let index = 0; index < WORKER_COUNT; index += 1) await addJob(db, task, payload);
   }

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import sql from 'sql-template-tag';
 import { createThrowawayDatabase } from '../../dev/postgres.js';
 import { readClubResponses, runDocumentedRestore } from './backup.js';
-import { listUnfinishedJobs } from './jobs.js';
+import { listUnfinishedJobs, UNPAID_REMINDER } from './jobs.js';
 import { retryUntilSuccess } from './retryUntilSuccess.js';
 import { startProxiedServer } from './proxiedServer.js';
 import { retryTimedOutItems } from './workload.js';
@@ -23,13 +23,13 @@ const assertCacheIsCurrent = async ({ club, user, partner, getCachedData }) => {
   assert.deepEqual(listIds(getCachedData('matches').pages[0].items), listIds(matches.items));
 };
 
-export const defineOutcomeTests = ({ cluster, clubs, clients, mailRecipients, stopWorkload }) => {
+export const defineOutcomeTests = ({ cluster, clubs, clients, mailRecipients, workload }) => {
   const { db } = cluster;
 
-  const countIdleUserNotices = (kind) =>
+  const countIdleUserNotices = (condition) =>
     Promise.all(
       clubs.map(({ idleUser }) =>
-        db.execute(sql`SELECT FROM notices WHERE user_id = ${idleUser.id} AND kind = ${kind}`),
+        db.execute(sql`SELECT FROM notices WHERE user_id = ${idleUser.id} AND ${condition}`),
       ),
     );
   const onceForEachClub = clubs.map(() => 1);
@@ -37,7 +37,7 @@ export const defineOutcomeTests = ({ cluster, clubs, clients, mailRecipients, st
   let writes;
 
   test('every outbox empties', async (t) => {
-    writes = await stopWorkload();
+    writes = await workload.stop();
     const { messages, matchIds, payments } = writes;
     t.diagnostic(
       `${messages.length} messages, ${matchIds.length} matches, ${payments.length} payments`,
@@ -93,11 +93,13 @@ export const defineOutcomeTests = ({ cluster, clubs, clients, mailRecipients, st
   });
 
   test('a missing answer is requested once', async () => {
-    assert.deepEqual(await countIdleUserNotices('replyRequested'), onceForEachClub);
+    assert.deepEqual(await countIdleUserNotices(sql`kind = 'replyRequested'`), onceForEachClub);
   });
 
   test('an unpaid member is reminded once', async () => {
-    assert.deepEqual(await countIdleUserNotices('unpaidFees'), onceForEachClub);
+    // By key, since the real cron adds its own reminder if the drill runs on Monday at 09:00.
+    const counts = await countIdleUserNotices(sql`key = ${UNPAID_REMINDER.key}`);
+    assert.deepEqual(counts, onceForEachClub);
   });
 
   test("every client's cache catches up without a manual refresh", async () => {

@@ -73,10 +73,11 @@ const markPayment = async ({ club, api }, roundIndex, writes) => {
   writes.payments.push({ userId: payment.userId, status: input.status });
 };
 
-/** Each client writes once every `writeIntervalMs`. Returns `stop`, which resolves to the writes. */
-export const startWorkload = (clients, writeIntervalMs) => {
+/** After `start`, each client writes once every `writeIntervalMs`. `stop` resolves to the writes. */
+export const createWorkload = (clients, writeIntervalMs) => {
   const writes = { messages: [], matchIds: [], answersByUserId: {}, payments: [] };
   let isRunning = true;
+  let completion;
 
   const runRounds = async (runRound, intervalMs, initialDelayMs = 0) => {
     await sleep(initialDelayMs);
@@ -87,22 +88,25 @@ export const startWorkload = (clients, writeIntervalMs) => {
   };
 
   const treasurers = clients.filter(({ club, user }) => user === club.treasurer);
-  const finished = Promise.all([
-    ...clients.map((client, index) =>
-      runRounds(
-        (roundIndex) => enqueueWrites(client, roundIndex, writes),
-        writeIntervalMs,
-        (writeIntervalMs * index) / clients.length,
+  const start = () => {
+    completion = Promise.all([
+      ...clients.map((client, index) =>
+        runRounds(
+          (roundIndex) => enqueueWrites(client, roundIndex, writes),
+          writeIntervalMs,
+          (writeIntervalMs * index) / clients.length,
+        ),
       ),
-    ),
-    ...treasurers.map((client) =>
-      runRounds((roundIndex) => markPayment(client, roundIndex, writes), PAYMENT_INTERVAL_MS),
-    ),
-  ]);
+      ...treasurers.map((client) =>
+        runRounds((roundIndex) => markPayment(client, roundIndex, writes), PAYMENT_INTERVAL_MS),
+      ),
+    ]);
+  };
 
-  return async () => {
+  const stop = async () => {
     isRunning = false;
-    await finished;
+    await completion;
     return writes;
   };
+  return { start, stop };
 };
