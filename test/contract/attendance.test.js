@@ -22,12 +22,17 @@ for (const [name, body, expectedNote] of [
   });
 }
 
-testContract('a visitor is counted once, outside the tally', async (backend) => {
+testContract('a visitor is counted outside the tally', async (backend) => {
   const { member, event, eventPath } = await createClubWithPractice(backend);
+  const { tally, visitorCount } = await member.post(`${eventPath}/visitors`, { displayName: 'Ai' });
+  assert.deepEqual([tally, visitorCount], [event.tally, 1]);
+});
+
+testContract('a repeated request adds a visitor once', async (backend) => {
+  const { member, eventPath } = await createClubWithPractice(backend);
   const input = { id: randomUUID(), displayName: 'Mika' };
   await member.post(`${eventPath}/visitors`, input);
-  const { tally, visitorCount } = await member.post(`${eventPath}/visitors`, input);
-  assert.deepEqual([tally, visitorCount], [event.tally, 1]);
+  assert.equal((await member.post(`${eventPath}/visitors`, input)).visitorCount, 1);
 });
 
 testContract('only an admin or the member who added a visitor removes them', async (backend) => {
@@ -40,17 +45,23 @@ testContract('only an admin or the member who added a visitor removes them', asy
   }
 });
 
-testContract('a reply request reaches only members without an answer, once', async (backend) => {
+testContract('a reply request reaches only members without an answer', async (backend) => {
   const { admin, treasurer, member, eventPath, getAnswerPath } =
     await createClubWithPractice(backend);
   await treasurer.put(getAnswerPath(treasurer), { answer: 'maybe' });
-  const input = { id: randomUUID() };
-  await admin.post(`${eventPath}/reply-requests`, input);
-  assert.deepEqual(await admin.post(`${eventPath}/reply-requests`, input), {
+  assert.deepEqual(await admin.post(`${eventPath}/reply-requests`, {}), {
     notifiedCount: 1,
     unreachableCount: 0,
   });
   assert.deepEqual(await Promise.all([admin, treasurer, member].map(countReplyNotices)), [0, 0, 1]);
+});
+
+testContract('a repeated reply request is sent once', async (backend) => {
+  const { admin, member, eventPath } = await createClubWithPractice(backend);
+  const input = { id: randomUUID() };
+  const firstResult = await admin.post(`${eventPath}/reply-requests`, input);
+  assert.deepEqual(await admin.post(`${eventPath}/reply-requests`, input), firstResult);
+  assert.equal(await countReplyNotices(member), 1);
 });
 
 testContract('only an admin requests replies', async (backend) => {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { listNotices } from '../support/notifications.js';
+import { listNoticeKinds } from '../support/notifications.js';
 import { createClubWithPractice, GYM_FEE, listEvents } from '../support/practices.js';
 import { testContract } from './testContract.js';
 
@@ -9,8 +9,6 @@ const createCancelledPractice = async (backend, overrides) => {
   await club.admin.put(cancellationPath, { reason: 'Snow', ...overrides });
   return { ...club, cancellationPath };
 };
-
-const listNoticeKinds = async (user) => (await listNotices(user)).map(({ kind }) => kind);
 
 testContract('a cancelled event stays listed with its reason', async (backend) => {
   const { member } = await createCancelledPractice(backend);

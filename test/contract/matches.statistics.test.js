@@ -57,18 +57,27 @@ testContract('a pair is the same in either order', async (backend) => {
   );
 });
 
-testContract('a record has form, months and head-to-head over all own matches', async (backend) => {
+testContract('recent form covers team and personal matches', async (backend) => {
   const { member, recordPath } = await createSeason(backend);
-  const { recentForm, months, headToHead } = await member.get(recordPath);
+  const { recentForm } = await member.get(recordPath);
   assert.deepEqual(
     recentForm.map(({ isWin }) => isWin),
     [true, true, false, false, true],
   );
+});
+
+testContract('a record has the totals of each month', async (backend) => {
+  const { member, recordPath } = await createSeason(backend);
+  const { months } = await member.get(recordPath);
   assert.deepEqual(months.slice(-2), [
     { month: '2026-12-01', wins: 1, losses: 0, gameDifference: 3 },
     { month: '2027-01-01', wins: 2, losses: 2, gameDifference: 2 },
   ]);
-  const [{ opponent, wins, losses }] = headToHead;
+});
+
+testContract('head-to-head covers team and personal matches', async (backend) => {
+  const { member, recordPath } = await createSeason(backend);
+  const [{ opponent, wins, losses }] = (await member.get(recordPath)).headToHead;
   assert.deepEqual([opponent.displayName, wins, losses], ['Jun Hara', 1, 2]);
 });
 

@@ -163,5 +163,5 @@ testContract('teammates are notified of a new match', async (backend) => {
   const { admin, member, recordMatch } = await createMatchClub(backend);
   const socket = await backend.connect(admin);
   const { id } = await recordMatch([member], [CHOPPER]);
-  await waitForChange(socket, 'matches', id);
+  await assert.doesNotReject(waitForChange(socket, 'matches', id));
 });

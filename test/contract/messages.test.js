@@ -13,13 +13,19 @@ const startConversation = async (backend, messageCount = 1) => {
 
 const listSeqs = ({ items }) => items.map(({ seq }) => seq);
 
-testParity('a thread, the conversation list and a report', async (backend) => {
+testParity('GET /players/:userId/thread', async (backend) => {
   const { aoi, mei } = await startConversation(backend, 2);
-  return Promise.all([
-    mei.get(`/players/${aoi.id}/thread`),
-    mei.get('/conversations'),
-    mei.post('/reports', { userId: aoi.id, reason: 'spam' }),
-  ]);
+  return mei.get(`/players/${aoi.id}/thread`);
+});
+
+testParity('GET /conversations', async (backend) => {
+  const { mei } = await startConversation(backend, 2);
+  return mei.get('/conversations');
+});
+
+testParity('POST /reports', async (backend) => {
+  const { aoi, mei } = await startConversation(backend, 2);
+  return mei.post('/reports', { userId: aoi.id, reason: 'spam' });
 });
 
 testContract('message:new reaches both users', async (backend) => {
@@ -62,6 +68,8 @@ testContract("read:update reaches the reader's devices only", async (backend) =>
   const { aoi, mei, url } = await startConversation(backend);
   const marker = await mei.put(`${url}/read`, { seq: 1 });
   assert.deepEqual(await waitUntil(() => listPayloads(mei.socket, 'read:update')[0]), marker);
+  // A socket's packets are ordered, so this acknowledgement follows any earlier event.
+  await sendMessage(aoi.socket, mei);
   assert.deepEqual(listPayloads(aoi.socket, 'read:update'), []);
 });
 

@@ -1,17 +1,15 @@
 import assert from 'node:assert/strict';
 import { requestResetCode } from '../support/mail.js';
-import { confirmEmail, listNotices } from '../support/notifications.js';
+import { confirmEmail, listNoticeKinds, listNotices } from '../support/notifications.js';
 import { createClubWithPractice, GYM_FEE } from '../support/practices.js';
 import { testContract, testParity } from './testContract.js';
 
 const SETTINGS_PATH = '/me/notification-settings';
 
-const listKinds = async (user) => (await listNotices(user)).map(({ kind }) => kind);
-
 testContract('a new event notifies the members but not its author', async (backend) => {
   const { admin, member } = await createClubWithPractice(backend);
-  assert.deepEqual(await listKinds(member), ['eventCreated']);
-  assert.deepEqual(await listKinds(admin), []);
+  assert.deepEqual(await listNoticeKinds(member), ['eventCreated']);
+  assert.deepEqual(await listNoticeKinds(admin), []);
 });
 
 testContract(
@@ -20,9 +18,9 @@ testContract(
     const { admin, member, eventPath } = await createClubWithPractice(backend, {
       attendanceEnabled: false,
     });
-    assert.deepEqual(await listKinds(member), []);
+    assert.deepEqual(await listNoticeKinds(member), []);
     await admin.patch(eventPath, { attendanceEnabled: true });
-    assert.deepEqual(await listKinds(member), ['eventCreated']);
+    assert.deepEqual(await listNoticeKinds(member), ['eventCreated']);
   },
 );
 
@@ -32,7 +30,7 @@ testContract('a past event notifies nobody', async (backend) => {
     start: '2027-01-05',
     end: '2027-01-06',
   });
-  assert.deepEqual(await listKinds(member), []);
+  assert.deepEqual(await listNoticeKinds(member), []);
 });
 
 for (const [expected, changes] of [
@@ -51,13 +49,13 @@ for (const [expected, changes] of [
 testContract('an edited note notifies nobody', async (backend) => {
   const { admin, member, eventPath } = await createClubWithPractice(backend);
   await admin.patch(eventPath, { note: 'Bring balls' });
-  assert.deepEqual(await listKinds(member), ['eventCreated']);
+  assert.deepEqual(await listNoticeKinds(member), ['eventCreated']);
 });
 
 testContract('a deleted event leaves a notice', async (backend) => {
   const { admin, member, eventPath } = await createClubWithPractice(backend);
   await admin.delete(eventPath);
-  assert.deepEqual(await listKinds(member), ['eventDeleted', 'eventCreated']);
+  assert.deepEqual(await listNoticeKinds(member), ['eventDeleted', 'eventCreated']);
 });
 
 testContract('reading a notice marks it for the reader only', async (backend) => {

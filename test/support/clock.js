@@ -1,4 +1,4 @@
-/** A clock that moves only when told to. It starts on a Thursday, at noon in Tokyo. */
+/** A manual clock. By default it starts on a Thursday, at noon in Tokyo. */
 export const createTestClock = (start = '2027-01-07T12:00:00+09:00') => {
   let milliseconds = Date.parse(start);
   return {
