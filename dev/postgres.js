@@ -1,14 +1,16 @@
-/** Databases of our own, on the server that DATABASE_URL names or else on the local one. */
+/** Creates and drops databases on the server that DATABASE_URL names, or else on the local one. */
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
 
-// Debian lets the current user in without a password on its socket alone.
-const DEBIAN_SOCKETS = '/var/run/postgresql';
+// Debian allows peer authentication, which needs no password, only on its Unix socket.
+const DEBIAN_SOCKET_DIRECTORY = '/var/run/postgresql';
 
 const getLocalServerUrl = () => {
-  const host = existsSync(DEBIAN_SOCKETS) ? encodeURIComponent(DEBIAN_SOCKETS) : 'localhost';
+  const host = existsSync(DEBIAN_SOCKET_DIRECTORY)
+    ? encodeURIComponent(DEBIAN_SOCKET_DIRECTORY)
+    : 'localhost';
   return `postgres://${encodeURIComponent(userInfo().username)}@${host}/postgres`;
 };
 
