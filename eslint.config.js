@@ -3,13 +3,17 @@ import reactNativeConfig from '@react-native/eslint-config/flat';
 import importPlugin from 'eslint-plugin-import';
 import globals from 'globals';
 import { hermesRules } from './dev/lint/hermesRules.js';
-import { importZones } from './dev/lint/importZones.js';
+import { productZones, toolingZones } from './dev/lint/importZones.js';
 
 const TEST_FILES = ['**/*.test.js'];
 const REACT_NATIVE_FILES = ['mobile/**/*.js', 'dev/preview/client/**/*.js', 'test/screens/**/*.js'];
 const CONFIG_FILES = ['mobile/*.config.js'];
 
 const [, reactNativeBase, reactNativeBabel] = reactNativeConfig;
+
+const restrictImports = (zones) => ({
+  'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+});
 
 export default [
   { ignores: ['.cache/', 'test-results/', 'mobile/android/', 'mobile/ios/'] },
@@ -55,15 +59,12 @@ export default [
       'import/no-unresolved': ['error', { ignore: ['^(?!\\.|@takkyu)'] }],
     },
   },
+  // The screenshot script drives the app with the journeys' helpers, and nothing imports it.
+  { ignores: ['dev/screenshots.js'], rules: restrictImports(toolingZones) },
   {
-    files: ['core/**', 'server/**', 'mobile/**'].map((directory) => `${directory}/*.js`),
+    files: ['{core,server,mobile}/**/*.js'],
     ignores: [...TEST_FILES, ...CONFIG_FILES],
-    rules: {
-      'import/no-restricted-paths': [
-        'error',
-        { basePath: import.meta.dirname, zones: importZones },
-      ],
-    },
+    rules: restrictImports(productZones),
   },
   {
     files: ['core/**/*.js', 'mobile/**/*.js'],

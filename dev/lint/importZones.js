@@ -38,7 +38,14 @@ const restrictToEarlier = (parentDirectory, names) =>
     from: names.slice(index + 1).map((laterName) => `${parentDirectory}/${laterName}`),
   }));
 
-export const importZones = [
+/** For tests and tooling: test/ builds on dev/, and bench/ on both. */
+export const toolingZones = [
+  ...restrictToEarlier('.', ['dev', 'test', 'bench']),
+  { target: ['core', 'server', 'mobile'], from: 'bench' },
+];
+
+/** For the code that ships. */
+export const productZones = [
   ...restrictToEarlier('core', ['common', ...AREAS]),
   ...restrictToEarlier('server/src', ['platform', 'features']),
   ...restrictToEarlier('server/src/features', AREAS),
