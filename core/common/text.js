@@ -13,7 +13,7 @@ const DASH = /[-\u2010-\u2015\u2212ー]/g;
 
 export const removeInvisibleCharacters = (text) => text.replace(INVISIBLE, '');
 
-export const removeWhitespace = (text) => removeInvisibleCharacters(text).replace(/\s/g, '');
+const removeWhitespace = (text) => removeInvisibleCharacters(text).replace(/\s/g, '');
 
 export const normalizeDashes = (text) => text.replace(DASH, '-');
 
