@@ -42,12 +42,15 @@ const createMatchRecords = async ({ team, admin, treasurer, member }) => {
 const createTeamRecords = async ({ team, admin }) => {
   const postRecord = (path, body) => admin.post(`/teams/${team.id}/${path}`, body);
   const label = team.name;
+  const dues = await postRecord('monthly-dues', { label, amount: 2000, dueDay: 1 });
+  const [duesExpense] = (await admin.get(`/expenses?teamId=${team.id}`)).items;
   return {
     team: team.id,
     teamCalendar: team.calendarId,
     memberWithoutAccount: (await postRecord('members', { names: [label] })).items[0].userId,
     announcement: (await postRecord('announcements', { text: label })).id,
-    dues: (await postRecord('monthly-dues', { label, amount: 2000, dueDay: 1 })).id,
+    dues: dues.id,
+    duesExpense: duesExpense.id,
     entry: (await postRecord('cashbook', { label, amount: -500, date: '2027-01-05' })).id,
   };
 };
