@@ -8,6 +8,7 @@ import { productZones, toolingZones } from './dev/lint/importZones.js';
 const TEST_FILES = ['**/*.test.js'];
 const REACT_NATIVE_FILES = ['mobile/**/*.js', 'dev/preview/client/**/*.js', 'test/screens/**/*.js'];
 const CONFIG_FILES = ['mobile/*.config.js'];
+const TOOL_ENTRY_FILES = ['**/*.config.js', 'test/journeys/support/globalSetup.js'];
 
 const [, reactNativeBase, reactNativeBabel] = reactNativeConfig;
 
@@ -42,9 +43,16 @@ export default [
   },
   {
     plugins: { import: importPlugin },
-    // Dependencies ship Flow and TypeScript sources, which the plugin cannot parse for exports.
-    settings: { 'import/ignore': ['node_modules/(?!@takkyu)'] },
-    languageOptions: { parserOptions: { ecmaVersion: 'latest', sourceType: 'module' } },
+    settings: {
+      // Dependencies ship Flow and TypeScript sources, which the plugin cannot parse for exports.
+      'import/ignore': ['node_modules'],
+      // Resolves @takkyu/core to core/, so that its importers count as users of its exports.
+      'import/resolver': { node: { preserveSymlinks: false } },
+    },
+    languageOptions: {
+      // import/no-unused-modules parses every file with the options of the first linted one.
+      parserOptions: { ecmaVersion: 'latest', sourceType: 'module', ecmaFeatures: { jsx: true } },
+    },
     rules: {
       eqeqeq: ['error', 'smart'],
       'no-shadow': 'error',
@@ -57,6 +65,10 @@ export default [
       'import/no-duplicates': 'error',
       // The resolver does not read package "exports", so only project paths are checked.
       'import/no-unresolved': ['error', { ignore: ['^(?!\\.|@takkyu)'] }],
+      'import/no-unused-modules': [
+        'error',
+        { unusedExports: true, ignoreExports: TOOL_ENTRY_FILES },
+      ],
     },
   },
   // The screenshot script drives the app with the journeys' helpers, and nothing imports it.
