@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@takkyu/core/common/dates.js';
 import { listNotices } from '../support/notifications.js';
-import { createClubWithPractice } from '../support/practices.js';
-import { testContract } from './testContract.js';
+import { createClubWithPractice, GYM_FEE } from '../support/practices.js';
+import { testContract, testParity } from './testContract.js';
 
 const countReplyNotices = async (user) =>
   (await listNotices(user)).filter(({ kind }) => kind === 'replyRequested').length;
@@ -78,4 +78,13 @@ testContract('a third reply request must wait for the next day', async (backend)
   backend.clock.advance(DAY_MS);
   await requestReplies();
   assert.equal(await countReplyNotices(member), 3);
+});
+
+testParity('removing a visitor who has a payment line', async (backend) => {
+  const { admin, eventPath, expensePath } = await createClubWithPractice(backend, {
+    expense: GYM_FEE,
+  });
+  const [{ userId }] = (await admin.post(`${eventPath}/visitors`, { displayName: 'Ai' })).visitors;
+  await admin.post(`${expensePath}/payments`, { userId });
+  return admin.delete(`${eventPath}/visitors/${userId}`);
 });

@@ -23,7 +23,7 @@ testParity('GET /teams/:id/rankings', async (backend) => {
   return member.get(rankingsPath);
 });
 
-testParity('GET /players/:id/record', async (backend) => {
+testParity('GET /players/:userId/record', async (backend) => {
   const { member, recordPath } = await createSeason(backend);
   return member.get(recordPath);
 });

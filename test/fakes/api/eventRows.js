@@ -49,7 +49,7 @@ const listRoster = (store, event, teamId) => {
   return buildRoster(members, getEventInstants(event, zone).endsAt);
 };
 
-export const listVisitors = (store, eventId) =>
+const listVisitors = (store, eventId) =>
   listRows(store.visitorsByUserId)
     .filter((visitor) => visitor.eventId === eventId)
     .map(({ userId, addedBy }) => ({
