@@ -71,8 +71,7 @@ export default [
       ],
     },
   },
-  // The screenshot script drives the app with the journeys' helpers, and nothing imports it.
-  { ignores: ['dev/screenshots.js'], rules: restrictImports(toolingZones) },
+  { rules: restrictImports(toolingZones) },
   {
     files: ['{core,server,mobile}/**/*.js'],
     ignores: [...TEST_FILES, ...CONFIG_FILES],

@@ -2,19 +2,19 @@
 import path from 'node:path';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
-import { serve } from '../server/src/serve.js';
-import { openTab, selectRadio, tapButton } from '../test/journeys/support/actions.js';
-import { launchPhone } from '../test/journeys/support/phone.js';
-import { getLaunchOptions } from './chromium.js';
-import { startMailCatcher } from './mailCatcher.js';
-import { dropDatabase, getDatabaseUrl } from './postgres.js';
-import { buildPreview, startBuiltPreview } from './preview/server.js';
-import { createSampleDatabase } from './sample/database.js';
-import { getEmail, PASSWORD } from './sample/people.js';
-import { runScript } from './script.js';
+import { getLaunchOptions } from '../../dev/chromium.js';
+import { startMailCatcher } from '../../dev/mailCatcher.js';
+import { dropDatabase, getDatabaseUrl } from '../../dev/postgres.js';
+import { buildPreview, startBuiltPreview } from '../../dev/preview/server.js';
+import { createSampleDatabase } from '../../dev/sample/database.js';
+import { getEmail, PASSWORD } from '../../dev/sample/people.js';
+import { runScript } from '../../dev/script.js';
+import { serve } from '../../server/src/serve.js';
+import { openTab, selectRadio, tapButton } from './support/actions.js';
+import { launchPhone } from './support/phone.js';
 
 const DATABASE_NAME = 'takkyu_biyori_screenshots';
-const OUTPUT_PATH = path.join(import.meta.dirname, '../docs/screenshots.png');
+const OUTPUT_PATH = path.join(import.meta.dirname, '../../docs/screenshots.png');
 const ANIMATION_MS = 1000;
 const GAP_PIXELS = 16;
 
