@@ -13,12 +13,13 @@ const LIST_NUMBER =
 const LEADING_LABEL = /^([^:：]+)[:：] ?/;
 const LEADING_TIME = /^\d{1,2}:\d\d/;
 const HEADING = /^【[^】]*】$|:$/;
+const TOTAL_ROW = /^([合小総]?計|以上|total)[: ]*(\d+ ?[名人]?)?$/i;
 const DIGITS_AND_SYMBOLS = /^[\d -/:-@○◯×△年月日‐-―−ー─━_~〜]*$/;
 const EMOJI_JOINER = '\u200D';
 const EMAIL_ADDRESS = /[(（<]?[\w.+-]{1,64}[@＠][\w-]+(\.[\w-]+)+[)）>]?/g;
 const PHONE_NUMBER = /[(（]?\+?[\d０-９][\d０-９ー－−-]{9,}[)）]?/g;
-const DELIMITERS = ['\t', ',', ';'];
-const JAPANESE_COMMA = /[、，､]/;
+const DELIMITERS = ['\t', ',', ';', '，'];
+const JAPANESE_COMMA = /[、､]/;
 
 const normalizeCell = (cell) => cell.replace(/\s+/g, ' ').trim();
 
@@ -92,7 +93,7 @@ const extractName = (cell) =>
     .replace(PHONE_NUMBER, '');
 
 const isName = (text) =>
-  ![HEADING, LEADING_TIME, DIGITS_AND_SYMBOLS].some((pattern) =>
+  ![HEADING, TOTAL_ROW, LEADING_TIME, DIGITS_AND_SYMBOLS].some((pattern) =>
     pattern.test(normalizeWidth(text)),
   );
 

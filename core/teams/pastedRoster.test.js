@@ -34,6 +34,10 @@ const EQUIVALENT_PASTES = {
   'annotated headers': '氏名（カナ）\t氏名（漢字）\nヤマダ\t山田 太郎\nサトウ\t佐藤 花子',
   'semicolons with a comma in a cell': 'Name;Dues\n山田 太郎;1,000\n佐藤 花子;2,000',
   'CSV with a tab in a cell': 'No,氏名\n1,山田\t太郎\n2,佐藤 花子',
+  'a table with full-width commas': '氏名，住所\n山田 太郎，浦和\n佐藤 花子，大宮',
+  'one line with a full-width comma': '山田 太郎，佐藤 花子',
+  'a row of totals': '氏名\t会費\n山田 太郎\t500\n佐藤 花子\t500\n合計\t1000',
+  'a head count under the names': '山田 太郎\n佐藤 花子\n以上２名',
   CSV: 'Name,Joined\n"山田 太郎",2020/4/1\n佐藤 花子,2021/4/1',
 };
 
