@@ -95,7 +95,7 @@ test('two phones run a five-player league from an event into the rankings', asyn
     await expect(getText(aoiPage, `Winner: ${AOI}`)).toBeVisible();
     await tapButton(aoiPage, 'Back');
     await tapButton(aoiPage, 'Rankings');
-    await expect(getButton(aoiPage, /^1 .*Aoi Mori 4 W · 0 L.*100%/)).toBeVisible();
+    await expect(getButton(aoiPage, /^1 .*Aoi Mori 100% 4 W · 0 L/)).toBeVisible();
     await selectOption(aoiPage, 'Order', 'By rating');
     const topRow = getButton(aoiPage, /^1 .*Aoi Mori.*1560/);
     await expect(topRow).toBeVisible();

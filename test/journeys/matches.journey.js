@@ -79,14 +79,14 @@ test('acceptance check 8: doubles between four other members ranks all four', as
   await tapButton(page, 'Rankings');
 
   await expect(getButton(page, /\d W · \d L/)).toHaveText([
-    /^1.*Kenji Ono1 W · 0 L · \+1 game100%/,
-    /^1.*Mei Kudo1 W · 0 L/,
-    /^3.*Haru Sano0 W · 1 L · −1 game0%/,
-    /^3.*Ren Abe0 W · 1 L/,
+    /^1.*Kenji Ono100%1 W · 0 L\+1 game/,
+    /^1.*Mei Kudo100%1 W · 0 L/,
+    /^3.*Haru Sano0%0 W · 1 L−1 game/,
+    /^3.*Ren Abe0%0 W · 1 L/,
   ]);
   await checkScreen(page, 'rankings');
   await tapButton(page, 'Team analysis');
-  await expect(getText(page, 'Kenji Ono & Mei Kudo')).toBeVisible();
+  await expect(getText(page, /^Kenji Ono &\s*Mei Kudo$/)).toBeVisible();
   await checkScreen(page, 'team-analysis');
 });
 

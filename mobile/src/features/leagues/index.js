@@ -1,5 +1,5 @@
+import { createForfeitSender } from './forfeitSender';
 import { startLeaguesCache } from './offlineCache';
-import { createForfeitSender } from './queuedResults';
 import LeagueScreen from './screens/LeagueScreen';
 import LeagueSetupScreen from './screens/LeagueSetupScreen';
 import LeaguesScreen from './screens/LeaguesScreen';

@@ -4,7 +4,7 @@ import { listStandings } from '@takkyu/core/leagues/standings.js';
 import { countGamesWon } from '@takkyu/core/matches/games.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
-import { formatScore } from '../matches/useMatchLabels';
+import { formatScore } from '../matches/figures';
 
 export const useLeagueLabels = (league) => {
   const { t } = useTranslation();

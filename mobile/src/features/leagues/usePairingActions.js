@@ -48,9 +48,13 @@ export const usePairingActions = (league) => {
       showToast(message);
       return;
     }
-    const title = t('leagues.forfeit.removeTitle');
-    if (!(await confirmAction({ title, message, confirmLabel: t('leagues.forfeit.remove') })))
-      return;
+    const isConfirmed = await confirmAction({
+      title: t('leagues.forfeit.removeTitle'),
+      message,
+      confirmLabel: t('leagues.forfeit.remove'),
+      cancelLabel: t('leagues.forfeit.keep'),
+    });
+    if (!isConfirmed) return;
     const { id, outboxItem } = forfeit;
     if (outboxItem) await outbox.enqueueItem('forfeit', { id, leagueId, isDeleted: true });
     else await deleteMutation.mutateAsync({ id, leagueId });
@@ -66,7 +70,7 @@ export const usePairingActions = (league) => {
     openResult,
     openScoreboard,
     openEditor: (pairing) => navigate('MatchEditor', { preset: buildPreset(pairing) }),
-    recordForfeit: (pairing) =>
-      outbox.enqueueItem('forfeit', { ...pairing, id: createId(), leagueId }).catch(showError),
+    recordForfeit: (forfeit) =>
+      outbox.enqueueItem('forfeit', { ...forfeit, leagueId }).catch(showError),
   };
 };

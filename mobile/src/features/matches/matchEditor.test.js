@@ -1,5 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
+import { fillField, pickDateTime, pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
 import { createMatchClub, parseGames } from '../../../../test/support/matches.js';
 import { PRACTICE } from '../../../../test/support/practices.js';
@@ -49,7 +49,32 @@ const saveRefusedMatch = async () => {
   await screen.findByText(/That event is no longer available/);
 };
 
-test("the editor starts with today's event and offers its attendees first", async () => {
+test("the editor starts with today's event", async () => {
+  await addPractice();
+  await openEditor();
+  expect(await screen.findByRole('button', { name: 'Event: Practice' })).toBeOnTheScreen();
+});
+
+test('a future date gets a notice', async () => {
+  await openEditor();
+  await pickDateTime('Date', new Date(2099, 0, 1));
+  expect(await screen.findByText(/^This date is in the future/)).toBeOnTheScreen();
+});
+
+test("the tapped box is marked as the loser's", async () => {
+  await openEditor();
+  await fireEventAsync(screen.getByLabelText('Game 1, Side A'), 'focus');
+  expect(screen.getByPlaceholderText('Lost')).toHaveAccessibleName('Game 1, Side A');
+});
+
+test('the pad comes back after typing', async () => {
+  await openEditor();
+  await pressButton('Type scores');
+  await pressButton('Use pad');
+  expect(screen.getByRole('button', { name: 'Loser scored 7' })).toBeOnTheScreen();
+});
+
+test("the event's attendees are offered first", async () => {
   const event = await addPractice();
   await club.admin.put(`/events/${event.id}/attendance/${club.treasurer.id}`, { answer: 'yes' });
   await openEditor();

@@ -90,7 +90,7 @@ describe('a pending match that was stored with its response lost', () => {
 
   test('overwrites the newer edit when saved again', async () => {
     await editAndConflict();
-    for (const name of ['Edit', 'Save']) await pressButton(name);
+    for (const name of ['Review', 'Save']) await pressButton(name);
     await screen.findByRole('button', { name: /11–3/ });
     expect(await listStoredGames()).toEqual([parseGames('11-7 11-3')]);
   });

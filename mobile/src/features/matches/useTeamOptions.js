@@ -14,3 +14,6 @@ export const useTeamOptions = () => {
     dotColor: calendar.color,
   }));
 };
+
+export const useTeamName = (teamId) =>
+  useTeamOptions().find(({ value }) => value === teamId)?.label;

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
 import { createTestClock } from '../../../../test/support/clock.js';
@@ -27,6 +27,19 @@ const scorePoints = async (name, count) => {
   for (let index = 0; index < count; index += 1) await pressButton(new RegExp(`^${name}, points`));
 };
 
+const doublePressButton = async (name) => {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+};
+
+const selectInGroup = (groupLabel, name) =>
+  fireEventAsync.press(
+    within(screen.getAllByLabelText(groupLabel).at(-1)).getByRole('radio', { name }),
+  );
+
 test('a match scored offline is saved as an ordinary match', async () => {
   await startSingles(1);
   await phone.setOnline(false);
@@ -43,11 +56,7 @@ test('a match scored offline is saved as an ordinary match', async () => {
 
 test('two taps before a re-render count as two points', async () => {
   await startSingles(3);
-  const half = await screen.findByRole('button', { name: /^Kenji Ono, points/ });
-  await act(async () => {
-    fireEvent.press(half);
-    fireEvent.press(half);
-  });
+  await doublePressButton(/^Kenji Ono, points/);
   expect(screen.getByLabelText(/^Kenji Ono, points 2,/)).toBeOnTheScreen();
 });
 
@@ -83,13 +92,34 @@ test('a discarded match cannot be resumed', async () => {
   expect(screen.queryByText('Resume scoring')).toBeNull();
 });
 
+test('singles starts with the chosen server', async () => {
+  await startSingles(3);
+  await pressButton('Choose server');
+  await pressRole('radio', 'Kenji Ono');
+  expect(screen.getByLabelText('Kenji Ono, points 0, games 0, Serve')).toBeOnTheScreen();
+});
+
+test("the winner's half is marked when the match is over", async () => {
+  await startSingles(1);
+  await scorePoints('Mei Kudo', 11);
+  expect(screen.getByLabelText('Mei Kudo, points 11, games 1, Winner')).toBeOnTheScreen();
+});
+
+test('a double tap on Save match stores one match', async () => {
+  await startSingles(1);
+  await scorePoints('Mei Kudo', 11);
+  await doublePressButton('Save match');
+  await screen.findByText('Won');
+  expect((await club.member.get(club.matchesPath)).items).toHaveLength(1);
+});
+
 test('doubles shows the chosen server and receiver', async () => {
   await pressRole('radio', 'Doubles');
   for (const name of ['Aoi Mori', 'Kenji Ono', 'Ren Abe', 'Start match']) await pressButton(name);
-  await pressButton('First server: Mei Kudo');
-  await pressRole('radio', 'Ren Abe');
-  await pressButton('First receiver: Mei Kudo');
-  await pressRole('radio', 'Aoi Mori');
+  await pressButton('Choose server');
+  await selectInGroup('First server', 'Ren Abe');
+  await selectInGroup('First receiver', 'Aoi Mori');
+  await pressButton('Done');
   expect(screen.getByLabelText(/Serve, Ren Abe$/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/Receive, Aoi Mori$/)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 export default {
   title: 'Round robin',
-  labelled: 'League {{label}}',
+  labelled: 'Group {{label}}',
   new: 'New round robin',
   empty: {
     title: 'No round robins yet',
@@ -15,13 +15,13 @@ export default {
     changePlayers: 'Change players',
     name: 'Name (optional)',
     nameExample: 'e.g. New Year Cup',
-    groupCount: 'Leagues',
+    groupCount: 'Groups',
     tables: 'Tables',
     tablesEach: 'Tables each',
     splitMethod: 'How to split',
     methods: {
-      level: { label: 'By level', hint: 'The highest ratings play in League A' },
-      mixed: { label: 'Evenly mixed', hint: 'Every league is about as strong' },
+      level: { label: 'By level', hint: 'The highest ratings play in Group A' },
+      mixed: { label: 'Evenly mixed', hint: 'Every group is about as strong' },
     },
     size: '{{matchCount}} matches in {{roundCount}} rounds',
     start: 'Start',
@@ -38,8 +38,9 @@ export default {
   firstResult: 'Recorded first',
   round: 'Round {{number}}',
   currentRound: 'Now',
+  finishedRounds: 'Finished rounds',
   table: 'Table {{number}}',
-  resting: 'Resting: {{names}}',
+  resting: 'Resting: {{name}}',
   standings: 'Standings so far',
   finalStandings: 'Final standings',
   points_one: '{{count}} pt',
@@ -62,6 +63,7 @@ export default {
     refused: 'The forfeit by {{name}} was not saved.',
     removeTitle: 'Remove this forfeit?',
     remove: 'Remove',
+    keep: 'Keep it',
   },
   delete: {
     action: 'Delete round robin',

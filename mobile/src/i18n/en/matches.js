@@ -4,7 +4,7 @@ export default {
   format: 'Format',
   formats: { singles: 'Singles', doubles: 'Doubles' },
   side: 'Side {{side}}',
-  sideWins: '{{side}} wins',
+  winner: 'Winner',
   game: 'Game {{number}}',
   deuce: 'Deuce',
   won: 'Won',
@@ -12,18 +12,16 @@ export default {
   refused: 'Not saved',
   guest: 'Guest',
   pairSeparator: ' & ',
+  versus: 'vs',
   lineUp: '{{a}} vs {{b}}',
-  keepOutsideLeague: 'Keep as extra match',
+  keepOutsideLeague: 'Keep as extra',
   recordedBy: 'Recorded by {{name}}',
   personalHint: 'Only you can see this match.',
   offline: 'Offline. New matches send when you’re back.',
   empty: {
     title: 'No matches yet',
     message: 'Record a score and your win rate, form and rivals appear here.',
-  },
-  emptyPersonal: {
-    title: 'No personal matches yet',
-    message: 'Only you see the matches recorded here. They do not count in team rankings.',
+    personalMessage: 'Personal matches are private and stay out of team rankings.',
   },
   editor: {
     newTitle: 'Record match',
@@ -41,7 +39,7 @@ export default {
   },
   pad: {
     hint: 'Tap the loser’s points',
-    typingHint: 'Type both sides’ points',
+    sideHint: 'If the left side lost a game, tap its box first.',
     full: 'Tap a score to change it',
     key: 'Loser scored {{points}}',
     usePad: 'Use pad',
@@ -60,6 +58,7 @@ export default {
   staleEdit: {
     title: 'Someone else changed this match',
     message: 'Your changes are not saved yet. Saving replaces their version with yours.',
+    review: 'Review',
     confirm: 'Save my version',
   },
   delete: {

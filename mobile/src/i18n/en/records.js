@@ -11,6 +11,8 @@ export default {
     'From singles between members. Everyone starts at {{rating}}, and beating a stronger player gains more.',
   gameDifference: 'Game difference',
   winsAndLosses: '{{wins}} W · {{losses}} L',
+  wins: '{{wins}} W',
+  losses: '{{losses}} L',
   matchesWon_one: 'Won {{wins}} of {{count}} match',
   matchesWon_other: 'Won {{wins}} of {{count}} matches',
   gamesWon_one: 'Won {{wins}} of {{count}} game',

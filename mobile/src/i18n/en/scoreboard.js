@@ -8,6 +8,7 @@ export default {
   gamesToWin_other: 'First to {{count}} games',
   gameUnit_one: 'game',
   gameUnit_other: 'games',
+  chooseServer: 'Choose server',
   firstServer: 'First server',
   firstReceiver: 'First receiver',
   serve: 'Serve',
@@ -17,6 +18,7 @@ export default {
   undo: 'Undo',
   swapEnds: 'Swap left and right',
   announcements: { changeEnds: 'Change ends', gamePoint: 'Game point', matchPoint: 'Match point' },
+  matchOver: 'Match over',
   winner: 'Winner: {{name}}',
   save: 'Save match',
   discard: {

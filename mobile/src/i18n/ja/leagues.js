@@ -3,7 +3,7 @@ export default {
   labelled: '{{label}}リーグ',
   new: 'リーグ戦を作る',
   empty: {
-    title: 'リーグ戦はまだありません',
+    title: 'リーグ戦がありません',
     message: '参加者を選ぶだけで、試合順・星取表・順位ができあがります。',
   },
   setup: {
@@ -28,7 +28,7 @@ export default {
   view: '表示',
   views: { table: '星取表', order: '試合順' },
   recordHint: '＋をタップして結果を入力',
-  progress: '{{played}}/{{total}}試合終了',
+  progress: '{{total}}試合中{{played}}試合終了',
   finished: '終了',
   winner: '優勝：{{names}}',
   notPlayed: '未対戦',
@@ -37,12 +37,13 @@ export default {
   firstResult: '先に登録された結果',
   round: '{{number}}回戦',
   currentRound: '進行中',
+  finishedRounds: '終わった試合',
   table: '{{number}}番台',
-  resting: '休み：{{names}}',
+  resting: '休み：{{name}}',
   standings: '現在の順位',
   finalStandings: '最終順位',
   points_other: '{{count}}点',
-  pointsHint: '勝ち2点、負け1点、棄権0点。同点の場合は、その選手どうしの対戦成績で決まります。',
+  pointsHint: '勝ち2点、負け1点、棄権0点。同点の場合は、その選手同士の対戦成績で決まります。',
   tieBreaks: {
     matchPoints: '直接対決で決定',
     gameRatio: 'ゲーム率 {{won}}/{{lost}} で決定',
@@ -58,7 +59,8 @@ export default {
     recorded: 'この試合は{{name}}さんの棄権です。',
     refused: '{{name}}さんの棄権は登録できませんでした。',
     removeTitle: '棄権を取り消しますか？',
-    remove: '取り消す',
+    remove: '棄権を取り消す',
+    keep: 'そのままにする',
   },
   delete: {
     action: 'リーグ戦を削除',

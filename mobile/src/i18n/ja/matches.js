@@ -4,7 +4,7 @@ export default {
   format: '種目',
   formats: { singles: 'シングルス', doubles: 'ダブルス' },
   side: '{{side}}側',
-  sideWins: '{{side}}の勝ち',
+  winner: '勝ち',
   game: '第{{number}}ゲーム',
   deuce: 'デュース',
   won: '勝ち',
@@ -12,6 +12,7 @@ export default {
   refused: '未登録',
   guest: 'ゲスト',
   pairSeparator: '・',
+  versus: '対',
   lineUp: '{{a}} 対 {{b}}',
   keepOutsideLeague: '別試合で保存',
   recordedBy: '記録：{{name}}',
@@ -19,11 +20,8 @@ export default {
   offline: 'オフラインです。記録は接続後に送信します。',
   empty: {
     title: 'まだ試合がありません',
-    message: 'スコアを記録すると、勝率や最近の調子、相手別の成績が分かります。',
-  },
-  emptyPersonal: {
-    title: '個人の試合はありません',
-    message: 'ここに記録した試合は自分だけに表示され、チームのランキングには入りません。',
+    message: '記録すると、勝率や最近の調子が分かります。',
+    personalMessage: '自分だけの記録です。ランキングには入りません。',
   },
   editor: {
     newTitle: '試合を記録',
@@ -41,7 +39,7 @@ export default {
   },
   pad: {
     hint: '負けた側の得点をタップ',
-    typingHint: '両方の得点を入力',
+    sideHint: '左側が負けたゲームは、先に左の枠をタップ',
     full: '直すときは得点をタップ',
     key: '負けた側 {{points}}点',
     usePad: 'かんたん入力',
@@ -60,6 +58,7 @@ export default {
   staleEdit: {
     title: 'ほかの人がこの試合を変更しました',
     message: '入力した内容はまだ保存されていません。保存すると、あなたの内容で上書きします。',
+    review: '確認して保存',
     confirm: '上書きして保存',
   },
   delete: {

@@ -1,17 +1,22 @@
 import { findResult, getPlayerOutcome } from '@takkyu/core/leagues/results.js';
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
+import Column from '../../../components/Column';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
 import { useAccount } from '../../../services/context';
-import { createStylesHook } from '../../../theme/theme';
+import { createStylesHook, useTheme } from '../../../theme/theme';
 import { sizes, spacing } from '../../../theme/tokens';
+import NarrowName from '../../matches/components/NarrowName';
+import { splitName } from '../../matches/splitName';
 import { useLeagueLabels } from '../useLeagueLabels';
+import { getColumnWidth } from './columnWidth';
 
-const ROW_HEIGHT = 56;
-const HEADER_HEIGHT = 44;
+const ROW_HEIGHT = 52;
+const HEADER_HEIGHT = 42;
 const NAME_WIDTH = 108;
 
 const OutcomeMark = ({ result, playerIndex }) => {
@@ -26,9 +31,17 @@ const OutcomeMark = ({ result, playerIndex }) => {
 /** Each row holds one player's results. The names stay in view while the columns scroll. */
 const CrossTable = ({ league, onPressPairing }) => {
   const styles = useStyles();
+  const { textScales } = useTheme();
+  const [viewportWidth, setViewportWidth] = useState(0);
   const { userId } = useAccount();
   const { getPlayerName, formatOutcome, describePairing } = useLeagueLabels(league);
   const playerIndexes = Array.from(league.players.keys());
+  const columnCount = league.players.length;
+  const columnWidth = getColumnWidth({
+    viewportWidth,
+    columnCount,
+    minWidth: sizes.touchTarget * textScales.grid,
+  });
   const getRowStyle = (index) => [
     styles.row,
     league.players[index].userId === userId && styles.ownRow,
@@ -63,18 +76,23 @@ const CrossTable = ({ league, onPressPairing }) => {
     <Card style={styles.table}>
       <View style={styles.names}>
         {playerIndexes.map((index) => (
-          <Row key={index} gap="xs" style={[getRowStyle(index), styles.name]}>
+          <Row key={index} gap="xs" accessible style={[getRowStyle(index), styles.name]}>
             <AppText variant="badge" color="accentText" scaling="compact" style={styles.number}>
               {index + 1}
             </AppText>
-            <AppText variant="label" scaling="compact" numberOfLines={2}>
-              {getPlayerName(index)}
-            </AppText>
+            <Column fill>
+              <NarrowName name={getPlayerName(index)} />
+            </Column>
           </Row>
         ))}
       </View>
-      <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.scrollContent}>
-        <View style={[styles.grid, { width: playerIndexes.length * sizes.touchTarget }]}>
+      <ScrollView
+        horizontal
+        persistentScrollbar
+        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+        style={styles.viewport}
+      >
+        <View style={{ width: columnCount * columnWidth }}>
           <View aria-hidden style={styles.header}>
             {playerIndexes.map((index) => (
               <View key={index} style={styles.cell}>
@@ -82,7 +100,7 @@ const CrossTable = ({ league, onPressPairing }) => {
                   {index + 1}
                 </AppText>
                 <AppText variant="cell" color="secondary" numberOfLines={1}>
-                  {getPlayerName(index).split(/\s/)[0]}
+                  {splitName(getPlayerName(index))[0]}
                 </AppText>
               </View>
             ))}
@@ -98,7 +116,7 @@ const CrossTable = ({ league, onPressPairing }) => {
   );
 };
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, textScales }) => ({
   table: {
     flexDirection: 'row',
     gap: 0,
@@ -106,15 +124,14 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: 0,
     overflow: 'hidden',
   },
-  names: { width: NAME_WIDTH, paddingTop: HEADER_HEIGHT },
+  names: { width: NAME_WIDTH, paddingTop: HEADER_HEIGHT * textScales.compact },
   name: { paddingHorizontal: spacing.sm },
   number: { minWidth: 12, flexShrink: 0 },
-  scrollContent: { flexGrow: 1 },
-  grid: { flexGrow: 1 },
-  header: { flexDirection: 'row', height: HEADER_HEIGHT },
+  viewport: { flex: 1 },
+  header: { flexDirection: 'row', height: HEADER_HEIGHT * textScales.compact },
   row: {
     flexDirection: 'row',
-    height: ROW_HEIGHT,
+    height: ROW_HEIGHT * textScales.compact,
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },

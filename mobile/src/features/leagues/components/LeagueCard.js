@@ -7,6 +7,8 @@ import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
+import PhraseRow from '../../matches/components/PhraseRow';
+import { useMatchLabels } from '../../matches/useMatchLabels';
 import { useWithQueuedResults } from '../queuedResults';
 import { useLeagueLabels } from '../useLeagueLabels';
 
@@ -15,36 +17,39 @@ const LeagueCard = ({ league: storedLeague }) => {
   const { navigate } = useNavigation();
   const league = useWithQueuedResults(storedLeague);
   const { title, subtitle, progress, getPlayerName } = useLeagueLabels(league);
+  const { listNames } = useMatchLabels();
   const isFinished = isLeagueFinished(league);
-  const formatNames = (playerIndexes) =>
-    playerIndexes.map(getPlayerName).join(t('common.listSeparator'));
-  const winnerIndexes = listStandings(league)
+  const winnerNames = listStandings(league)
     .filter(({ rank }) => rank === 1)
-    .map(({ playerIndex }) => playerIndex);
+    .map(({ playerIndex }) => getPlayerName(playerIndex));
 
   return (
     <Card onPress={() => navigate('League', { leagueId: league.id })}>
-      <Row spread>
-        <AppText variant="caption" color="secondary" numberOfLines={1}>
-          {subtitle}
-        </AppText>
+      <AppText variant="caption" color="secondary" numberOfLines={1}>
+        {subtitle}
+      </AppText>
+      <Row spread wrap gap="xs">
+        <AppText variant="heading">{title}</AppText>
         <Badge
           tone={isFinished ? 'good' : 'accentText'}
           label={isFinished ? t('leagues.finished') : progress}
         />
       </Row>
-      <AppText variant="heading">{title}</AppText>
       {isFinished && (
         <Row gap="xs">
           <Icon name="trophy" size={18} color="accentText" />
           <AppText variant="strong" color="accentText">
-            {t('leagues.winner', { names: formatNames(winnerIndexes) })}
+            {t('leagues.winner', { names: winnerNames.join(t('common.listSeparator')) })}
           </AppText>
         </Row>
       )}
-      <AppText variant="detail" color="secondary">
-        {formatNames(Array.from(league.players.keys()))}
-      </AppText>
+      <PhraseRow
+        phrases={listNames(league.players)}
+        separator={t('common.listSeparator')}
+        variant="detail"
+        color="secondary"
+        numberOfLines={1}
+      />
     </Card>
   );
 };

@@ -1,68 +1,75 @@
 import { listRounds } from '@takkyu/core/leagues/orderOfPlay.js';
 import { findResult, hasPlayer } from '@takkyu/core/leagues/results.js';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
-import Icon from '../../../components/Icon';
-import ListRow from '../../../components/ListRow';
 import Row from '../../../components/Row';
 import SectionLabel from '../../../components/SectionLabel';
-import { useLeagueLabels } from '../useLeagueLabels';
+import PhraseRow from '../../matches/components/PhraseRow';
+import { useMatchLabels } from '../../matches/useMatchLabels';
+import PairingRow from './PairingRow';
 
-/** Every round of `league`. The first with a match still to play is highlighted. */
+const RoundCard = ({ league, round: { number, pairings }, isCurrent, onPressPairing }) => {
+  const { t } = useTranslation();
+  const { listNames } = useMatchLabels();
+  const [firstRestingName, ...otherRestingNames] = listNames(league.players).filter(
+    (_name, playerIndex) => !pairings.some((pairing) => hasPlayer(pairing, playerIndex)),
+  );
+  return (
+    <Card highlighted={isCurrent}>
+      <Row spread>
+        <SectionLabel>{t('leagues.round', { number })}</SectionLabel>
+        {isCurrent && <Badge tone="accentText" label={t('leagues.currentRound')} />}
+      </Row>
+      {pairings.map((pairing, tableIndex) => (
+        <PairingRow
+          key={tableIndex}
+          league={league}
+          pairing={pairing}
+          tableName={league.tableCount > 1 && t('leagues.table', { number: tableIndex + 1 })}
+          onPress={() => onPressPairing(pairing)}
+        />
+      ))}
+      {firstRestingName && (
+        <PhraseRow
+          phrases={[t('leagues.resting', { name: firstRestingName }), ...otherRestingNames]}
+          separator={t('common.listSeparator')}
+          variant="caption"
+          color="secondary"
+        />
+      )}
+    </Card>
+  );
+};
+
+/** The rounds of `league`. Finished ones come last, so that the current round is at the top. */
 const OrderOfPlay = ({ league, onPressPairing }) => {
   const { t } = useTranslation();
-  const { getPlayerName, formatPairing, formatOutcome } = useLeagueLabels(league);
-  const rounds = listRounds(league.players.length, league.tableCount);
-  const currentRound = rounds.find((round) =>
-    round.some((pairing) => !findResult(league.results, pairing)),
+  const rounds = listRounds(league.players.length, league.tableCount).map((pairings, index) => ({
+    number: index + 1,
+    pairings,
+    isFinished: pairings.every((pairing) => findResult(league.results, pairing)),
+  }));
+  const remainingRounds = rounds.filter(({ isFinished }) => !isFinished);
+  const finishedRounds = rounds.filter(({ isFinished }) => isFinished);
+
+  const renderRound = (round) => (
+    <RoundCard
+      key={round.number}
+      league={league}
+      round={round}
+      isCurrent={round === remainingRounds[0]}
+      onPressPairing={onPressPairing}
+    />
   );
 
-  const formatRestingPlayers = (round) =>
-    Array.from(league.players.keys())
-      .filter((playerIndex) => !round.some((pairing) => hasPlayer(pairing, playerIndex)))
-      .map(getPlayerName)
-      .join(t('common.listSeparator'));
-
-  const renderOutcome = (pairing) => {
-    const result = findResult(league.results, pairing);
-    if (!result) return <Icon name="plus-circle-outline" color="accentText" />;
-    return (
-      <>
-        {result.outboxItem && (
-          <Badge tone="accentText" icon="clock-outline" label={t('common.pending')} />
-        )}
-        <AppText variant="heading">{formatOutcome(result, pairing.indexA)}</AppText>
-      </>
-    );
-  };
-
-  return rounds.map((round, roundIndex) => {
-    const restingNames = formatRestingPlayers(round);
-    return (
-      <Card key={roundIndex} highlighted={round === currentRound}>
-        <Row spread>
-          <SectionLabel>{t('leagues.round', { number: roundIndex + 1 })}</SectionLabel>
-          {round === currentRound && <Badge tone="accentText" label={t('leagues.currentRound')} />}
-        </Row>
-        {round.map((pairing, tableIndex) => (
-          <ListRow
-            key={tableIndex}
-            title={formatPairing(pairing)}
-            subtitle={league.tableCount > 1 && t('leagues.table', { number: tableIndex + 1 })}
-            trailing={renderOutcome(pairing)}
-            onPress={() => onPressPairing(pairing)}
-          />
-        ))}
-        {restingNames !== '' && (
-          <AppText variant="caption" color="secondary">
-            {t('leagues.resting', { names: restingNames })}
-          </AppText>
-        )}
-      </Card>
-    );
-  });
+  return (
+    <>
+      {remainingRounds.map(renderRound)}
+      {finishedRounds.length > 0 && <SectionLabel>{t('leagues.finishedRounds')}</SectionLabel>}
+      {finishedRounds.map(renderRound)}
+    </>
+  );
 };
 
 export default OrderOfPlay;

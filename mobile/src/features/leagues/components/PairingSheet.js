@@ -3,6 +3,7 @@ import Button from '../../../components/Button';
 import Column from '../../../components/Column';
 import ScrollBody from '../../../components/ScrollBody';
 import Sheet from '../../../components/Sheet';
+import { useNewId } from '../../../utils/ids';
 import { useLeagueLabels } from '../useLeagueLabels';
 import { usePairingActions } from '../usePairingActions';
 
@@ -11,6 +12,8 @@ const PairingSheet = ({ league, pairing, onClose }) => {
   const { t } = useTranslation();
   const { formatPairing, getPlayerName } = useLeagueLabels(league);
   const { openEditor, openScoreboard, recordForfeit } = usePairingActions(league);
+  // A double tap repeats this id, so the outbox keeps one forfeit.
+  const id = useNewId();
   const forfeits = [{ indexA: pairing.indexB, indexB: pairing.indexA }, pairing];
 
   const closeAndRun = (action, selectedPairing) => {
@@ -39,7 +42,7 @@ const PairingSheet = ({ league, pairing, onClose }) => {
               small
               variant="dangerText"
               label={t('leagues.forfeit.action', { name: getPlayerName(forfeit.indexB) })}
-              onPress={() => closeAndRun(recordForfeit, forfeit)}
+              onPress={() => closeAndRun(recordForfeit, { ...forfeit, id })}
             />
           ))}
         </Column>

@@ -1,6 +1,5 @@
 import { findResult } from '@takkyu/core/leagues/results.js';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
@@ -10,19 +9,20 @@ import SectionLabel from '../../../components/SectionLabel';
 import { useAccount } from '../../../services/context';
 import MatchCard from '../../matches/components/MatchCard';
 import { useLeagueLabels } from '../useLeagueLabels';
+import PairingRow from './PairingRow';
 
 /** A queued `result` that the server refused, under the result that was recorded first. */
-const RefusedResult = ({ league, result }) => {
+const RefusedResult = ({ league, result, onPressPairing }) => {
   const { t } = useTranslation();
   const { outbox } = useAccount();
   const { showError } = useFeedback();
-  const { describePairing, getPlayerName } = useLeagueLabels(league);
+  const { getPlayerName } = useLeagueLabels(league);
   return (
     <Column gap="sm">
       {findResult(league.results, result) && (
-        <Card highlighted accessible>
+        <Card highlighted>
           <SectionLabel color="accentText">{t('leagues.firstResult')}</SectionLabel>
-          <AppText variant="strong">{describePairing(result)}</AppText>
+          <PairingRow league={league} pairing={result} onPress={() => onPressPairing(result)} />
         </Card>
       )}
       {result.games ? (

@@ -1,15 +1,14 @@
 import { findResult } from '@takkyu/core/leagues/results.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../../components/AppText';
 import { useFeedback } from '../../../components/FeedbackProvider';
 import Header from '../../../components/Header';
 import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
 import SegmentedControl from '../../../components/SegmentedControl';
-import { useFormat } from '../../../i18n/useFormat';
 import { useDevice } from '../../../services/context';
+import PhraseRow from '../../matches/components/PhraseRow';
 import CrossTable from '../components/CrossTable';
 import DeleteLeagueButton from '../components/DeleteLeagueButton';
 import LeaguePlaceholder from '../components/LeaguePlaceholder';
@@ -26,7 +25,6 @@ const VIEWS = ['table', 'order'];
 
 const LeagueContent = ({ query }) => {
   const { t } = useTranslation();
-  const { joinParts } = useFormat();
   const { shareText } = useDevice();
   const { showError } = useFeedback();
   const league = useWithQueuedResults(query.data);
@@ -55,7 +53,12 @@ const LeagueContent = ({ query }) => {
       </Header>
       <ScrollBody onRefresh={query.refetch}>
         {league.refusedResults.map((result) => (
-          <RefusedResult key={result.id} league={league} result={result} />
+          <RefusedResult
+            key={result.id}
+            league={league}
+            result={result}
+            onPressPairing={openPairing}
+          />
         ))}
         <SegmentedControl
           label={t('leagues.view')}
@@ -63,12 +66,16 @@ const LeagueContent = ({ query }) => {
           value={view}
           onChange={setView}
         />
-        <AppText variant="detail" color="secondary">
-          {joinParts(
+        <PhraseRow
+          phrases={[
             t('scoreboard.bestOf', { bestOf: league.bestOf }),
             hasResults ? progress : t('leagues.recordHint'),
-          )}
-        </AppText>
+          ]}
+          separator={t('common.partSeparator')}
+          variant="detail"
+          color="secondary"
+          scaling="compact"
+        />
         {view === 'table' ? (
           <>
             <CrossTable league={league} onPressPairing={openPairing} />

@@ -6,7 +6,7 @@ import FloatingButton from '../../../components/FloatingButton';
 import Header from '../../../components/Header';
 import QueryList from '../../../components/QueryList';
 import Screen from '../../../components/Screen';
-import { useTeam } from '../../teams/queries';
+import { useTeamName } from '../../matches/useTeamOptions';
 import LeagueCard from '../components/LeagueCard';
 import { useLeagues } from '../queries';
 
@@ -18,7 +18,7 @@ const renderLeague = ({ item }) => <LeagueCard league={item} />;
 const LeaguesScreen = ({ navigation, route }) => {
   const { teamId, eventId } = route.params;
   const { t } = useTranslation();
-  const teamName = useTeam(teamId).data?.name;
+  const teamName = useTeamName(teamId);
   const query = useLeagues(teamId, eventId);
   const isEmpty = query.data?.length === 0;
   // A cached empty list may predate a teammate's league, so the redirect waits for the refetch.

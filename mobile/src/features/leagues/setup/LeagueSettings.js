@@ -4,24 +4,28 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
+import EqualColumns from '../../../components/EqualColumns';
 import SelectInput from '../../../components/form/SelectInput';
 import RadioGroup from '../../../components/RadioGroup';
-import Row from '../../../components/Row';
-import { useFormat } from '../../../i18n/useFormat';
+import SectionLabel from '../../../components/SectionLabel';
+import PhraseRow from '../../matches/components/PhraseRow';
+import { useMatchLabels } from '../../matches/useMatchLabels';
 import BestOfInput from '../../scoreboard/components/BestOfInput';
 import { countUsableTables } from './setupValues';
 
 const GroupPreview = ({ label, players, tableCount }) => {
   const { t } = useTranslation();
-  const { formatName } = useFormat();
+  const { listNames } = useMatchLabels();
   return (
     <Card accessible>
       <AppText variant="strong">
         {label ? t('leagues.labelled', { label }) : t('leagues.title')}
       </AppText>
-      <AppText variant="detail">
-        {players.map(({ displayName }) => formatName(displayName)).join(t('common.listSeparator'))}
-      </AppText>
+      <PhraseRow
+        phrases={listNames(players)}
+        separator={t('common.listSeparator')}
+        variant="detail"
+      />
       <AppText variant="caption" color="accentText">
         {t('leagues.setup.size', {
           matchCount: countPairings(players.length),
@@ -32,7 +36,7 @@ const GroupPreview = ({ label, players, tableCount }) => {
   );
 };
 
-/** The setup's second step. `input` is `values` after `toLeaguesInput`. */
+/** The split, tables and match length. `input` is `values` after `toLeaguesInput`. */
 const LeagueSettings = ({ values, input: { groups, tableCount }, onChange }) => {
   const { t } = useTranslation();
   const groupCounts = listGroupCounts(values.players.length);
@@ -42,37 +46,36 @@ const LeagueSettings = ({ values, input: { groups, tableCount }, onChange }) => 
 
   return (
     <>
-      <Row>
+      <EqualColumns>
         {groupCounts.at(-1) > 1 && (
-          <Column fill>
-            <SelectInput
-              label={t('leagues.setup.groupCount')}
-              options={groupCounts.map(toOption)}
-              value={groups.length}
-              onChange={(groupCount) => onChange({ groupCount })}
-            />
-          </Column>
-        )}
-        <Column fill>
           <SelectInput
-            label={isSplit ? t('leagues.setup.tablesEach') : t('leagues.setup.tables')}
-            options={tableCounts.map(toOption)}
-            value={tableCount}
-            onChange={(count) => onChange({ tableCount: count })}
+            label={t('leagues.setup.groupCount')}
+            options={groupCounts.map(toOption)}
+            value={groups.length}
+            onChange={(groupCount) => onChange({ groupCount })}
+          />
+        )}
+        <SelectInput
+          label={isSplit ? t('leagues.setup.tablesEach') : t('leagues.setup.tables')}
+          options={tableCounts.map(toOption)}
+          value={tableCount}
+          onChange={(count) => onChange({ tableCount: count })}
+        />
+      </EqualColumns>
+      {isSplit && (
+        <Column>
+          <SectionLabel>{t('leagues.setup.splitMethod')}</SectionLabel>
+          <RadioGroup
+            label={t('leagues.setup.splitMethod')}
+            options={SPLIT_METHODS.map((value) => ({
+              value,
+              label: t(`leagues.setup.methods.${value}.label`),
+              hint: t(`leagues.setup.methods.${value}.hint`),
+            }))}
+            value={values.splitMethod}
+            onChange={(splitMethod) => onChange({ splitMethod })}
           />
         </Column>
-      </Row>
-      {isSplit && (
-        <RadioGroup
-          label={t('leagues.setup.splitMethod')}
-          options={SPLIT_METHODS.map((value) => ({
-            value,
-            label: t(`leagues.setup.methods.${value}.label`),
-            hint: t(`leagues.setup.methods.${value}.hint`),
-          }))}
-          value={values.splitMethod}
-          onChange={(splitMethod) => onChange({ splitMethod })}
-        />
       )}
       <BestOfInput value={values.bestOf} onChange={(bestOf) => onChange({ bestOf })} />
       {groups.map((players, index) => (

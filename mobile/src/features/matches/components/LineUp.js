@@ -11,7 +11,9 @@ import SectionLabel from '../../../components/SectionLabel';
 import Touchable from '../../../components/Touchable';
 import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme/tokens';
-import { formatScore } from '../useMatchLabels';
+import { formatScore } from '../figures';
+import { splitName } from '../splitName';
+import PhraseRow from './PhraseRow';
 import PlayerAvatar from './PlayerAvatar';
 
 const PlayerSlot = ({ label, player, avatarSize, onPress }) => {
@@ -31,9 +33,14 @@ const PlayerSlot = ({ label, player, avatarSize, onPress }) => {
       ) : (
         <IconDisc icon="plus" size={avatarSize} />
       )}
-      <AppText variant="label" color={player ? 'text' : 'accentText'} centered numberOfLines={3}>
-        {name}
-      </AppText>
+      <PhraseRow
+        phrases={splitName(name)}
+        variant="label"
+        color={player ? 'text' : 'accentText'}
+        scaling="compact"
+        centered
+        numberOfLines={onPress && 2}
+      />
     </Container>
   );
 };
@@ -49,7 +56,7 @@ const LineUp = ({ sides, games, onPressSlot }) => {
       <Row gap="xs" style={styles.title}>
         {winner === side && <Icon name="trophy" size={14} color="accentText" />}
         <SectionLabel color={winner === side ? 'accentText' : 'secondary'} centered>
-          {winner === side ? t('matches.sideWins', { side }) : t('matches.side', { side })}
+          {winner === side ? t('matches.winner') : t('matches.side', { side })}
         </SectionLabel>
       </Row>
       {sides[SIDE_FIELDS[side]].map((player, index, players) => (

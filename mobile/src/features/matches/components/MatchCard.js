@@ -3,9 +3,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import Column from '../../../components/Column';
+import EqualColumns from '../../../components/EqualColumns';
 import ErrorText from '../../../components/ErrorText';
-import Row from '../../../components/Row';
 import { useFormat } from '../../../i18n/useFormat';
 import { useMatchActions } from '../useMatchActions';
 import MatchScore from './MatchScore';
@@ -20,31 +19,28 @@ const QueuedMatchActions = ({ match }) => {
   const isStaleEdit = error?.code === 'staleEdit';
   // The league would refuse the match again, so it can only be kept outside the league.
   const isRefusedByLeague = Boolean(error && payload.leagueId) && !isStaleEdit;
+  const editLabel = isStaleEdit ? t('matches.staleEdit.review') : t('common.edit');
   const draft = isRefusedByLeague ? { ...payload, leagueId: null } : payload;
   return (
     <>
       {error && (
         <ErrorText message={fieldError ? formatFieldError(fieldError) : formatError(error)} />
       )}
-      <Row>
-        <Column fill>
-          <Button
-            small
-            variant="secondary"
-            icon={isRefusedByLeague ? undefined : 'pencil'}
-            label={isRefusedByLeague ? t('matches.keepOutsideLeague') : t('common.edit')}
-            onPress={() => navigation.navigate('MatchEditor', { draft })}
-          />
-        </Column>
-        <Column fill>
-          <Button
-            small
-            variant="dangerText"
-            label={isStaleEdit ? t('common.discard.confirm') : t('common.delete')}
-            onPress={isStaleEdit ? discardRefusedEdit : discardQueuedMatch}
-          />
-        </Column>
-      </Row>
+      <EqualColumns>
+        <Button
+          small
+          variant="secondary"
+          icon={isRefusedByLeague || isStaleEdit ? undefined : 'pencil'}
+          label={isRefusedByLeague ? t('matches.keepOutsideLeague') : editLabel}
+          onPress={() => navigation.navigate('MatchEditor', { draft })}
+        />
+        <Button
+          small
+          variant="dangerText"
+          label={isStaleEdit ? t('common.discard.confirm') : t('common.delete')}
+          onPress={isStaleEdit ? discardRefusedEdit : discardQueuedMatch}
+        />
+      </EqualColumns>
     </>
   );
 };

@@ -41,10 +41,12 @@ const MatchList = ({ teamId, hasTeams }) => {
         emptyState={
           <EmptyState
             icon="table-tennis"
-            title={t(isPersonalBesideTeams ? 'matches.emptyPersonal.title' : 'matches.empty.title')}
-            message={t(
-              isPersonalBesideTeams ? 'matches.emptyPersonal.message' : 'matches.empty.message',
-            )}
+            title={t('matches.empty.title')}
+            message={
+              isPersonalBesideTeams
+                ? t('matches.empty.personalMessage')
+                : t('matches.empty.message')
+            }
           >
             <Button icon="plus" label={t('matches.record')} onPress={openEditor} />
           </EmptyState>

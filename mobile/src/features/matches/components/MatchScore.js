@@ -10,7 +10,8 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useAccount } from '../../../services/context';
 import { createStylesHook } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
-import { formatScore } from '../useMatchLabels';
+import { formatScore } from '../figures';
+import PhraseRow from './PhraseRow';
 import PlayerAvatar from './PlayerAvatar';
 
 const StatusBadge = ({ match }) => {
@@ -34,16 +35,23 @@ const StatusBadge = ({ match }) => {
 
 /** The content of a match's card: when it was played, both sides, and the games. */
 const MatchScore = ({ match }) => {
-  const { formatDay, formatName, joinParts } = useFormat();
+  const { formatDay, formatName } = useFormat();
   const styles = useStyles();
   const gamesWon = countGamesWon(match.games);
   const winner = getMatchWinner(match.games);
   return (
     <>
-      <Row spread>
-        <AppText variant="caption" color="secondary" numberOfLines={1}>
-          {joinParts(formatDay(match.date, 'weekdayMonthDay'), match.eventTitle)}
-        </AppText>
+      <Row>
+        <Column fill>
+          <PhraseRow
+            phrases={[formatDay(match.date, 'weekdayMonthDay'), match.eventTitle]}
+            gap="sm"
+            variant="caption"
+            color="secondary"
+            scaling="compact"
+            numberOfLines={1}
+          />
+        </Column>
         <StatusBadge match={match} />
       </Row>
       {SIDES.map((side) => (
@@ -52,7 +60,7 @@ const MatchScore = ({ match }) => {
             {match[SIDE_FIELDS[side]].map((player, index) => (
               <Row key={index}>
                 <PlayerAvatar player={player} size={28} />
-                <AppText variant={side === winner ? 'strong' : 'body'} numberOfLines={1}>
+                <AppText variant={side === winner ? 'strong' : 'body'} numberOfLines={2}>
                   {formatName(player.displayName)}
                 </AppText>
               </Row>
@@ -69,13 +77,12 @@ const MatchScore = ({ match }) => {
           </AppText>
         </Row>
       ))}
-      <Row wrap gap="lg">
-        {match.games.map(({ a, b }, index) => (
-          <AppText key={index} variant="detail" color="secondary">
-            {formatScore(a, b)}
-          </AppText>
-        ))}
-      </Row>
+      <PhraseRow
+        phrases={match.games.map(({ a, b }) => formatScore(a, b))}
+        gap="lg"
+        variant="detail"
+        color="secondary"
+      />
     </>
   );
 };

@@ -3,10 +3,10 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
+import EqualColumns from '../../../components/EqualColumns';
 import ErrorText from '../../../components/ErrorText';
 import DateTimeInput from '../../../components/form/DateTimeInput';
 import SelectInput from '../../../components/form/SelectInput';
-import Row from '../../../components/Row';
 import { useToday } from '../../../utils/useClock';
 import { useMonthEvents } from '../../schedule/queries';
 import { useScheduleLabels } from '../../schedule/useScheduleLabels';
@@ -20,6 +20,7 @@ const DateAndEventInput = ({ form, values, onChange }) => {
   const { t } = useTranslation();
   const { formatEventTime } = useScheduleLabels();
   const { setValue } = form;
+  const { errors } = form.formState;
   const { teamId, date, eventId, eventTitle, isEventAutomatic } = values;
   const [now] = useState(Date.now);
   const today = useToday();
@@ -55,31 +56,27 @@ const DateAndEventInput = ({ form, values, onChange }) => {
 
   return (
     <Column gap="xs">
-      <Row>
-        <Column fill>
-          <DateTimeInput
-            label={t('matches.editor.date')}
-            value={date}
-            onChange={(day) =>
-              onChange({ date: day, isEventAutomatic: isEventAutomatic || day !== date })
-            }
-          />
-        </Column>
-        <Column fill>
-          <SelectInput
-            label={t('schedule.event')}
-            options={options}
-            value={eventId}
-            onChange={selectEvent}
-          />
-        </Column>
-      </Row>
+      <ErrorText message={(errors.date ?? errors.eventId)?.message} />
+      <EqualColumns>
+        <DateTimeInput
+          label={t('matches.editor.date')}
+          value={date}
+          onChange={(day) =>
+            onChange({ date: day, isEventAutomatic: isEventAutomatic || day !== date })
+          }
+        />
+        <SelectInput
+          label={t('schedule.event')}
+          options={options}
+          value={eventId}
+          onChange={selectEvent}
+        />
+      </EqualColumns>
       {date > today && (
         <AppText variant="detail" color="accentText">
           {t('matches.editor.futureDate')}
         </AppText>
       )}
-      <ErrorText message={form.formState.errors.eventId?.message} />
     </Column>
   );
 };

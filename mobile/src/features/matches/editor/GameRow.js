@@ -1,29 +1,37 @@
 import { getGameError, getGameWinner } from '@takkyu/core/matches/games.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
 import ErrorText from '../../../components/ErrorText';
 import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
 import { useFormat } from '../../../i18n/useFormat';
+import { createStylesHook } from '../../../theme/theme';
 import { sizes, spacing } from '../../../theme/tokens';
 import { getRowError, parseGame } from './formValues';
 import ScoreBox from './ScoreBox';
 
 /** `entry` is from `useScoreEntry`. */
-const GameRow = ({ row, index, entry, isSubmitted }) => {
+const GameRow = ({ row, index, entry, isSubmitted, onLayout }) => {
   const { t } = useTranslation();
   const { formatFieldError } = useFormat();
+  const styles = useStyles();
   const number = index + 1;
   const game = parseGame(row);
   const winner = getGameError(game) ? null : getGameWinner(game);
   const error = getRowError(row, isSubmitted);
 
+  const getPlaceholder = (field) => {
+    if (entry.isTyping || entry.cursor.index !== index) return undefined;
+    return entry.cursor.field === field ? t('matches.lost') : t('matches.won');
+  };
+
   const renderBox = (side, field) => (
     <ScoreBox
       aria-label={t('matches.editor.points', { number, side })}
       value={row[field]}
+      placeholder={getPlaceholder(field)}
       isActive={entry.cursor.index === index && entry.cursor.field === field}
       isTyping={entry.isTyping}
       isWinner={winner === side}
@@ -34,7 +42,7 @@ const GameRow = ({ row, index, entry, isSubmitted }) => {
   );
 
   return (
-    <Column gap="xs">
+    <Column gap="xs" onLayout={onLayout}>
       <Row gap="xs">
         <AppText variant="detail" color="secondary" scaling="compact" style={styles.label}>
           {t('matches.game', { number })}
@@ -62,10 +70,10 @@ const GameRow = ({ row, index, entry, isSubmitted }) => {
   );
 };
 
-const styles = StyleSheet.create({
-  label: { minWidth: 68 },
+const useStyles = createStylesHook(({ textScales }) => ({
+  label: { minWidth: 66 * textScales.compact },
   dash: { paddingHorizontal: spacing.xs },
   action: { width: sizes.touchTarget, marginRight: -spacing.md },
-});
+}));
 
 export default GameRow;

@@ -1,5 +1,5 @@
 import { newMatchSchema } from '@takkyu/core/matches/schemas.js';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import Button from '../../../components/Button';
@@ -9,24 +9,25 @@ import Footer from '../../../components/Footer';
 import { useAppForm } from '../../../components/form/useAppForm';
 import { useFormValues } from '../../../components/form/useFormValues';
 import { useLeaveGuard } from '../../../components/form/useLeaveGuard';
+import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import { useScrollProps } from '../../../components/useScrollProps';
 import { useAccount } from '../../../services/context';
 import { spacing } from '../../../theme/tokens';
 import LineUp from '../components/LineUp';
+import DateAndEventInput from './DateAndEventInput';
 import EditorHeader from './EditorHeader';
 import { changeTeam, listValidGames, toMatchInput } from './formValues';
-import GameRow from './GameRow';
-import MatchDetailsInput from './MatchDetailsInput';
+import GamesInput from './GamesInput';
+import PlayersInput from './PlayersInput';
 import ScorePad from './ScorePad';
+import { useEditorScroll } from './useEditorScroll';
 import { useScoreEntry } from './useScoreEntry';
-import WinnerLine from './WinnerLine';
 
 /** `onSubmit` receives the valid match together with its display fields. */
 const MatchForm = ({ isNew, defaultValues, onSubmit, onSuccess }) => {
   const { t } = useTranslation();
   const { userId } = useAccount();
-  const scrollView = useRef(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const form = useAppForm({
     schema: newMatchSchema,
@@ -37,16 +38,16 @@ const MatchForm = ({ isNew, defaultValues, onSubmit, onSuccess }) => {
   });
   useLeaveGuard(form);
   const [values, changeValues] = useFormValues(form);
-  const { errors, isSubmitted, isSubmitting } = form.formState;
-
   const entry = useScoreEntry(values.games, (games) => changeValues({ games }));
+  const { scrollViewProps, gamesProps, revealFirstError } = useEditorScroll({
+    form,
+    rows: values.games,
+    isTyping: entry.isTyping,
+  });
 
-  // The pad is pinned so that its keys never move, and a new row must not appear behind it.
-  const shownRowCount = useRef(values.games.length);
-  const revealNewRow = () => {
-    if (values.games.length > shownRowCount.current && !entry.isTyping)
-      scrollView.current.scrollToEnd();
-    shownRowCount.current = values.games.length;
+  const saveMatch = async () => {
+    await form.submitForm();
+    revealFirstError();
   };
 
   const footer = (
@@ -54,9 +55,22 @@ const MatchForm = ({ isNew, defaultValues, onSubmit, onSuccess }) => {
       offlineMessage={isNew ? t('matches.offline') : t('common.offlineForm')}
       onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
     >
-      <ScorePad entry={entry} />
       <ErrorText message={form.errorMessage} />
-      <Button label={t('common.save')} busy={isSubmitting} onPress={form.submitForm} />
+      {!entry.isTyping && <ScorePad entry={entry} />}
+      <Row>
+        {entry.isTyping && (
+          <Button
+            small
+            variant="text"
+            icon="dialpad"
+            label={t('matches.pad.usePad')}
+            onPress={entry.toggleTyping}
+          />
+        )}
+        <Column fill>
+          <Button label={t('common.save')} busy={form.formState.isSubmitting} onPress={saveMatch} />
+        </Column>
+      </Row>
     </Footer>
   );
 
@@ -64,7 +78,7 @@ const MatchForm = ({ isNew, defaultValues, onSubmit, onSuccess }) => {
     <Screen footer={footer}>
       <EditorHeader
         title={isNew ? t('matches.editor.newTitle') : t('matches.editor.editTitle')}
-        teamId={values.teamId}
+        values={values}
         onChangeTeam={
           isNew &&
           !values.leagueId &&
@@ -73,28 +87,18 @@ const MatchForm = ({ isNew, defaultValues, onSubmit, onSuccess }) => {
       />
       <KeyboardAwareScrollView
         {...useScrollProps()}
-        ref={scrollView}
+        {...scrollViewProps}
         bottomOffset={footerHeight + spacing.xxxl}
-        onContentSizeChange={revealNewRow}
       >
         {values.leagueId ? (
           <LineUp sides={values} games={listValidGames(values.games)} />
         ) : (
-          <MatchDetailsInput form={form} values={values} onChange={changeValues} />
+          <PlayersInput form={form} values={values} onChange={changeValues} />
         )}
-        <Column gap="sm">
-          {values.games.map((row, index) => (
-            <GameRow key={index} row={row} index={index} entry={entry} isSubmitted={isSubmitted} />
-          ))}
-          <WinnerLine values={values} />
-          <ErrorText
-            message={
-              errors.games?.type === 'wrongCount'
-                ? t('matches.editor.noGames')
-                : errors.games?.message
-            }
-          />
-        </Column>
+        <GamesInput form={form} values={values} entry={entry} {...gamesProps} />
+        {!values.leagueId && (
+          <DateAndEventInput form={form} values={values} onChange={changeValues} />
+        )}
       </KeyboardAwareScrollView>
     </Screen>
   );

@@ -14,6 +14,7 @@ import Sheet from '../../../components/Sheet';
 import { useScrollProps } from '../../../components/useScrollProps';
 import WindowedList from '../../../components/WindowedList';
 import { useFormat } from '../../../i18n/useFormat';
+import { useTheme } from '../../../theme/theme';
 import { useProfileLabels } from '../../profile/useProfileLabels';
 import GuestFields, { useGuestForm } from './GuestFields';
 
@@ -22,6 +23,7 @@ const PlayerPicker = ({ players, currentPlayer, onSelect, onClose }) => {
   const { t } = useTranslation();
   const { joinParts } = useFormat();
   const { formatPlayStyle } = useProfileLabels();
+  const { hasLargeText } = useTheme();
   const scrollProps = useScrollProps();
   const [searchText, setSearchText] = useState('');
   const [step, setStep] = useState('list');
@@ -42,8 +44,15 @@ const PlayerPicker = ({ players, currentPlayer, onSelect, onClose }) => {
   const renderPlayer = ({ item: player }) => (
     <PersonRow
       person={player}
-      subtitle={joinParts(isGuest(player) && t('matches.guest'), formatPlayStyle(player.playStyle))}
-      trailing={player.isAttending && <Badge tone="good" label={t('matches.picker.attending')} />}
+      subtitle={joinParts(
+        player.isAttending && hasLargeText && t('matches.picker.attending'),
+        isGuest(player) && t('matches.guest'),
+        formatPlayStyle(player.playStyle),
+      )}
+      trailing={
+        player.isAttending &&
+        !hasLargeText && <Badge tone="good" label={t('matches.picker.attending')} />
+      }
       onPress={() => onSelect(player)}
     />
   );
@@ -64,6 +73,7 @@ const PlayerPicker = ({ players, currentPlayer, onSelect, onClose }) => {
     return (
       <Sheet title={t('common.discard.title')} onClose={keepEditing}>
         <ScrollBody>
+          <AppText color="secondary">{t('common.discard.message')}</AppText>
           <Button
             variant="danger"
             label={t('common.discard.confirm')}

@@ -1,19 +1,32 @@
-import { getPlayerKey, listPlayers } from '@takkyu/core/matches/players.js';
+import { getPlayerKey, listPlayers, MATCH_FORMATS } from '@takkyu/core/matches/players.js';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import Chip from '../../../components/Chip';
 import Column from '../../../components/Column';
 import ErrorText from '../../../components/ErrorText';
+import SegmentedControl from '../../../components/SegmentedControl';
 import { spacing } from '../../../theme/tokens';
 import LineUp from '../components/LineUp';
-import { assignPlayer, findEmptySlot, getSlotPlayer, listValidGames } from './formValues';
+import {
+  assignPlayer,
+  changeFormat,
+  findEmptySlot,
+  getSlotPlayer,
+  listValidGames,
+} from './formValues';
 import PlayerPicker from './PlayerPicker';
 import { usePlayerOptions } from './usePlayerOptions';
 
 const SUGGESTION_COUNT = 8;
 
-/** The line-up, with one-tap suggestions while a slot is empty. `onChange` receives both sides. */
-const PlayersInput = ({ values, error, onChange }) => {
+/**
+ * The format and the line-up, with one-tap suggestions while a slot is empty. `onChange` receives
+ * the changed values.
+ */
+const PlayersInput = ({ form, values, onChange }) => {
+  const { t } = useTranslation();
+  const { errors } = form.formState;
   const players = usePlayerOptions(values.teamId, values.eventId);
   const [openSlot, setOpenSlot] = useState(null);
   const emptySlot = findEmptySlot(values);
@@ -33,10 +46,16 @@ const PlayersInput = ({ values, error, onChange }) => {
   };
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
+      <SegmentedControl
+        label={t('matches.format')}
+        options={MATCH_FORMATS.map((value) => ({ value, label: t(`matches.formats.${value}`) }))}
+        value={values.format}
+        onChange={(format) => onChange(changeFormat(values, format))}
+      />
+      <ErrorText message={(errors.sideA ?? errors.sideB)?.message} />
       <LineUp sides={values} games={listValidGames(values.games)} onPressSlot={openPicker} />
-      <ErrorText message={error} />
-      {emptySlot && (
+      {emptySlot && suggestions.length > 0 && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}

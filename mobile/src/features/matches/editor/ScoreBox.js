@@ -8,7 +8,7 @@ import { fontSizes } from '../../../theme/tokens';
  * One side's points. Unless `isTyping`, a tap selects it for the pad and opens no keyboard. The
  * input is controlled, because iOS restores `defaultValue` when `isWinner` changes the text colour.
  */
-const ScoreBox = ({ isActive, isTyping, isWinner, isInvalid, onChange, ...inputProps }) => {
+const ScoreBox = ({ value, isActive, isTyping, isWinner, isInvalid, onChange, ...inputProps }) => {
   const { colorScheme, colors, textScales } = useTheme();
   const styles = useStyles();
   const boxStyles = useInputBoxStyles();
@@ -21,8 +21,10 @@ const ScoreBox = ({ isActive, isTyping, isWinner, isInvalid, onChange, ...inputP
   return (
     <TextInput
       ref={inputRef}
+      value={value}
       onChangeText={onChange}
       keyboardAppearance={colorScheme}
+      placeholderTextColor={colors.secondary}
       cursorColor={colors.accentText}
       keyboardType="number-pad"
       showSoftInputOnFocus={isTyping}
@@ -32,6 +34,7 @@ const ScoreBox = ({ isActive, isTyping, isWinner, isInvalid, onChange, ...inputP
       style={[
         boxStyles.box,
         styles.input,
+        value === '' && !isTyping && styles.placeholder,
         isWinner && styles.winner,
         isActive && [boxStyles.focused, styles.active],
         isInvalid && boxStyles.invalid,
@@ -51,6 +54,7 @@ const useStyles = createStylesHook(({ colors, fonts }) => ({
     fontSize: fontSizes.xl,
     textAlign: 'center',
   },
+  placeholder: { fontFamily: fonts.medium, fontSize: fontSizes.sm },
   winner: { color: colors.accentText },
   active: { borderWidth: 2 },
 }));

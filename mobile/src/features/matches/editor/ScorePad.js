@@ -17,49 +17,46 @@ const KEY_ROWS = [
 const ScorePad = ({ entry }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { cursor, isTyping } = entry;
-  const isFull = cursor.index < 0;
-  const padHint = isFull ? t('matches.pad.full') : t('matches.pad.hint');
+  const isFull = entry.cursor.index < 0;
 
   return (
     <Column style={styles.pad}>
       <Row spread>
         <AppText variant="detail" color="secondary" scaling="compact">
-          {isTyping ? t('matches.pad.typingHint') : padHint}
+          {isFull ? t('matches.pad.full') : t('matches.pad.hint')}
         </AppText>
         <Button
           small
           variant="text"
-          icon={isTyping ? 'dialpad' : 'keyboard-outline'}
-          label={isTyping ? t('matches.pad.usePad') : t('matches.pad.useKeyboard')}
+          icon="keyboard-outline"
+          label={t('matches.pad.useKeyboard')}
           onPress={entry.toggleTyping}
           style={styles.modeButton}
         />
       </Row>
-      {!isTyping &&
-        KEY_ROWS.map((keyRow) => (
-          <View key={keyRow[0]} style={styles.keyRow}>
-            {keyRow.map((points) => (
-              <Touchable
-                key={points}
-                aria-label={t('matches.pad.key', { points })}
-                disabled={isFull}
-                onPress={() => entry.enterLoserPoints(points)}
-                style={styles.keyTarget}
-              >
-                <View style={styles.key}>
-                  <AppText
-                    variant="smallFigure"
-                    color={isFull ? 'secondary' : 'text'}
-                    scaling="compact"
-                  >
-                    {points}
-                  </AppText>
-                </View>
-              </Touchable>
-            ))}
-          </View>
-        ))}
+      {KEY_ROWS.map((keyRow) => (
+        <View key={keyRow[0]} style={styles.keyRow}>
+          {keyRow.map((points) => (
+            <Touchable
+              key={points}
+              aria-label={t('matches.pad.key', { points })}
+              disabled={isFull}
+              onPress={() => entry.enterLoserPoints(points)}
+              style={styles.keyTarget}
+            >
+              <View style={styles.key}>
+                <AppText
+                  variant="smallFigure"
+                  color={isFull ? 'secondary' : 'text'}
+                  scaling="compact"
+                >
+                  {points}
+                </AppText>
+              </View>
+            </Touchable>
+          ))}
+        </View>
+      ))}
     </Column>
   );
 };

@@ -2,7 +2,8 @@ import { countGamesWon, getMatchWinner } from '@takkyu/core/matches/games.js';
 import { OPPOSITE_SIDES, SIDE_FIELDS } from '@takkyu/core/matches/players.js';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
-import { formatScore, useMatchLabels } from '../useMatchLabels';
+import { formatScore } from '../figures';
+import { useMatchLabels } from '../useMatchLabels';
 import { listValidGames } from './formValues';
 
 /** Names the winner so far beneath the games, where a small phone has scrolled the line-up away. */
@@ -18,7 +19,7 @@ const WinnerLine = ({ values }) => {
   const name =
     formatPlayers(values[SIDE_FIELDS[side]].filter(Boolean)) || t('matches.side', { side });
   return (
-    <AppText variant="label" color="accentText" centered>
+    <AppText variant="label" color="accentText" scaling="compact" centered>
       {t('matches.editor.winner', { name, score })}
     </AppText>
   );

@@ -16,7 +16,7 @@ import PracticeChart from '../statistics/PracticeChart';
 import RatingChart from '../statistics/RatingChart';
 import RecordSummary from '../statistics/RecordSummary';
 import WinRateChart from '../statistics/WinRateChart';
-import { useTeamOptions } from '../useTeamOptions';
+import { useTeamName } from '../useTeamOptions';
 
 const SKELETON_HEIGHTS = [210, 170, 90];
 
@@ -43,7 +43,7 @@ const PlayerRecordScreen = ({ navigation, route }) => {
   const { userId, teamId } = route.params;
   const { t } = useTranslation();
   const isOwn = useAccount().userId === userId;
-  const teamName = useTeamOptions().find(({ value }) => value === teamId)?.label;
+  const teamName = useTeamName(teamId);
   const query = useRecord(userId, teamId);
   const record = query.data;
 

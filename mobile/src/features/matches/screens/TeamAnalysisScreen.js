@@ -14,7 +14,7 @@ import { useMatchLabels } from '../useMatchLabels';
 const TeamAnalysisScreen = ({ route }) => {
   const { teamId, filter } = route.params;
   const { t } = useTranslation();
-  const { formatPlayers } = useMatchLabels();
+  const { listNames } = useMatchLabels();
   const { formatPlayStyle } = useProfileLabels();
   const { description } = useRankingLabels(teamId, filter);
   const query = useRankings(teamId, filter);
@@ -22,12 +22,12 @@ const TeamAnalysisScreen = ({ route }) => {
   const toStyleSplit = ({ playStyle, ...totals }) => ({
     ...totals,
     key: playStyle,
-    label: formatPlayStyle(playStyle),
+    names: [formatPlayStyle(playStyle)],
   });
   const toPairSplit = ({ players, ...totals }) => ({
     ...totals,
     key: players.map(({ userId }) => userId).join(),
-    label: formatPlayers(players),
+    names: listNames(players),
   });
 
   return (

@@ -9,7 +9,8 @@ import StatRow from '../../../components/StatRow';
 import Touchable from '../../../components/Touchable';
 import { useAccount } from '../../../services/context';
 import { useToday } from '../../../utils/useClock';
-import { formatWinRate, NO_VALUE, useMatchLabels } from '../useMatchLabels';
+import { formatWinRate, NO_VALUE } from '../figures';
+import { useMatchLabels } from '../useMatchLabels';
 
 /** Three figures of the user's `record`, which is undefined until loaded, leading to all of it. */
 const OwnRecordLink = ({ record }) => {

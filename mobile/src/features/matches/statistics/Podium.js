@@ -6,8 +6,9 @@ import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import { createStylesHook } from '../../../theme/theme';
 import { radii, spacing } from '../../../theme/tokens';
+import NarrowName from '../components/NarrowName';
 import PlayerAvatar from '../components/PlayerAvatar';
-import { formatRankFigure } from '../useMatchLabels';
+import { formatRankFigure } from '../figures';
 
 const STEP_HEIGHTS_BY_RANK = { 1: 84, 2: 68, 3: 56 };
 
@@ -24,9 +25,7 @@ const Podium = ({ rows: [first, second, third] }) => {
             <View style={isTop && styles.ring}>
               <PlayerAvatar player={row} size={isTop ? 56 : 48} />
             </View>
-            <AppText variant="label" centered numberOfLines={1} style={styles.name}>
-              {row.displayName}
-            </AppText>
+            <NarrowName name={row.displayName} centered />
             <Column
               centered
               style={[
@@ -56,7 +55,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   podium: { alignItems: 'flex-end', justifyContent: 'center' },
   column: { maxWidth: '33%' },
   ring: { borderRadius: radii.full, borderWidth: 2, borderColor: colors.accent },
-  name: { alignSelf: 'stretch' },
   step: {
     alignSelf: 'stretch',
     paddingVertical: spacing.xs,

@@ -4,7 +4,8 @@ import BarChart from '../../../components/BarChart';
 import Card from '../../../components/Card';
 import SectionLabel from '../../../components/SectionLabel';
 import { useFormat } from '../../../i18n/useFormat';
-import { toHours, useMatchLabels } from '../useMatchLabels';
+import { toHours } from '../figures';
+import { useMatchLabels } from '../useMatchLabels';
 
 const PracticeChart = ({ months }) => {
   const { t } = useTranslation();

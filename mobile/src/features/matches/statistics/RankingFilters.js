@@ -1,9 +1,8 @@
 import { MATCH_FORMATS } from '@takkyu/core/matches/players.js';
 import { RANKING_ORDERS } from '@takkyu/core/matches/rankings.js';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import Row from '../../../components/Row';
 import SelectChip from '../../../components/SelectChip';
-import { spacing } from '../../../theme/tokens';
 
 const MIN_MATCH_OPTIONS = [1, 3, 5, 10, 20];
 
@@ -12,12 +11,7 @@ export const DEFAULT_FILTERS = { order: 'winRate', format: null, minMatches: 1 }
 const RankingFilters = ({ filters, onChange }) => {
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.filters}
-    >
+    <Row wrap gap="xs">
       <SelectChip
         label={t('records.rankings.order')}
         options={RANKING_ORDERS.map((value) => ({
@@ -49,13 +43,8 @@ const RankingFilters = ({ filters, onChange }) => {
         value={filters.minMatches}
         onChange={(minMatches) => onChange({ ...filters, minMatches })}
       />
-    </ScrollView>
+    </Row>
   );
 };
-
-const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -spacing.lg },
-  filters: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});
 
 export default RankingFilters;

@@ -9,7 +9,7 @@ import Row from '../../../components/Row';
 import SectionLabel from '../../../components/SectionLabel';
 import { useFormat } from '../../../i18n/useFormat';
 import { useTheme } from '../../../theme/theme';
-import { formatDifference } from '../useMatchLabels';
+import { formatDifference } from '../figures';
 
 const HEIGHT = 96;
 const INSET = 6;

@@ -4,19 +4,18 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';
-import PersonRow from '../../../components/PersonRow';
 import Row from '../../../components/Row';
 import SectionLabel from '../../../components/SectionLabel';
 import StatRow from '../../../components/StatRow';
-import { useFormat } from '../../../i18n/useFormat';
 import { createStylesHook } from '../../../theme/theme';
 import { radii, spacing } from '../../../theme/tokens';
 import { useProfileLabels } from '../../profile/useProfileLabels';
-import { formatDifference, formatWinRate, useMatchLabels } from '../useMatchLabels';
+import PlayerFigureRow from '../components/PlayerFigureRow';
+import { formatDifference, formatWinRate } from '../figures';
+import { useMatchLabels } from '../useMatchLabels';
 
 const RecordSummary = ({ record }) => {
   const { t } = useTranslation();
-  const { joinParts } = useFormat();
   const { formatWinsAndLosses } = useMatchLabels();
   const { formatPlayStyle } = useProfileLabels();
   const styles = useStyles();
@@ -30,9 +29,11 @@ const RecordSummary = ({ record }) => {
 
   return (
     <Card>
-      <PersonRow
-        person={player}
-        subtitle={joinParts(formatWinsAndLosses(record), formatPlayStyle(player.playStyle))}
+      <PlayerFigureRow
+        player={player}
+        figure={formatWinsAndLosses(record)}
+        figureColor="text"
+        details={[formatPlayStyle(player.playStyle)]}
       />
       <Divider />
       <StatRow stats={stats} />

@@ -7,32 +7,36 @@ import Column from '../../../components/Column';
 import ProgressBar from '../../../components/ProgressBar';
 import Row from '../../../components/Row';
 import SectionLabel from '../../../components/SectionLabel';
-import { formatWinRate, useMatchLabels } from '../useMatchLabels';
+import PhraseRow from '../components/PhraseRow';
+import { formatWinRate } from '../figures';
+import { useMatchLabels } from '../useMatchLabels';
 
-/** Win rates with their sample sizes. A split is `{key, wins, losses, label?}`. */
+/** Win rates with their sample sizes. A split is `{key, wins, losses, names?}`. */
 const SplitCard = ({ title, splits, emptyMessage }) => {
   const { t } = useTranslation();
   const { formatSplitName, formatSample } = useMatchLabels();
   return (
     <Card>
       <SectionLabel>{title}</SectionLabel>
-      <Column gap="md">
+      <Column gap="lg">
         {splits.length === 0 && (
           <AppText variant="detail" color="secondary">
             {emptyMessage}
           </AppText>
         )}
         {splits.map((split) => (
-          <Column key={split.key} gap="xs" accessible>
-            <Row>
-              <Column fill>
-                <AppText variant="strong">{split.label ?? formatSplitName(split)}</AppText>
-                <AppText variant="caption" color="secondary">
-                  {formatSample(split)}
-                </AppText>
-              </Column>
+          <Column key={split.key} accessible>
+            <PhraseRow
+              phrases={split.names ?? [formatSplitName(split)]}
+              separator={t('matches.pairSeparator')}
+              variant="strong"
+            />
+            <Row spread wrap gap="xs">
+              <AppText variant="caption" color="secondary">
+                {formatSample(split)}
+              </AppText>
               {hasEnoughSamples(split) ? (
-                <AppText variant="smallFigure" color="accentText">
+                <AppText variant="smallFigure" color="accentText" scaling="compact">
                   {formatWinRate(split)}
                 </AppText>
               ) : (

@@ -3,7 +3,8 @@ import BarChart from '../../../components/BarChart';
 import Card from '../../../components/Card';
 import SectionLabel from '../../../components/SectionLabel';
 import { useFormat } from '../../../i18n/useFormat';
-import { formatWinRate, getWinPercent } from '../useMatchLabels';
+import { formatWinRate, getWinPercent } from '../figures';
+import { splitName } from '../splitName';
 
 const BAR_COUNT = 10;
 
@@ -12,7 +13,7 @@ const TopTenChart = ({ rows }) => {
   const { joinParts } = useFormat();
   const bars = rows.slice(0, BAR_COUNT).map((row) => ({
     key: row.userId,
-    label: row.displayName.split(/\s/)[0],
+    label: splitName(row.displayName)[0],
     value: getWinPercent(row),
     valueText: getWinPercent(row),
     description: joinParts(row.displayName, formatWinRate(row)),

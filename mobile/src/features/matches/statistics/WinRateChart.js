@@ -1,10 +1,10 @@
-import { getSampleSize } from '@takkyu/core/matches/splits.js';
 import { useTranslation } from 'react-i18next';
 import BarChart from '../../../components/BarChart';
 import Card from '../../../components/Card';
 import SectionLabel from '../../../components/SectionLabel';
 import { useFormat } from '../../../i18n/useFormat';
-import { formatWinRate, getWinPercent, useMatchLabels } from '../useMatchLabels';
+import { formatWinRate, getWinPercent } from '../figures';
+import { useMatchLabels } from '../useMatchLabels';
 
 const WinRateChart = ({ months }) => {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ const WinRateChart = ({ months }) => {
   const bars = months.map(({ month, ...totals }, index) => ({
     key: month,
     label: formatDay(month, 'month'),
-    caption: `${totals.wins}/${getSampleSize(totals)}`,
+    captions: [t('records.wins', totals), t('records.losses', totals)],
     value: getWinPercent(totals) ?? 0,
     valueText: formatWinRate(totals),
     description: joinParts(formatDay(month, 'month'), formatSample(totals)),

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/useFormat';
-import { formatRankFigure, useMatchLabels } from '../useMatchLabels';
-import { useTeamOptions } from '../useTeamOptions';
+import { formatRankFigure } from '../figures';
+import { useMatchLabels } from '../useMatchLabels';
+import { useTeamName } from '../useTeamOptions';
 
 /** Describes the rankings of `teamId` under `filter`, from `useRankings`. */
 export const useRankingLabels = (teamId, { from, to, format, order }) => {
   const { t } = useTranslation();
   const { formatDay, formatRange, joinParts } = useFormat();
   const { formatWinsAndLosses } = useMatchLabels();
-  const teamName = useTeamOptions().find(({ value }) => value === teamId)?.label;
+  const teamName = useTeamName(teamId);
   const description = joinParts(
     from && formatRange(formatDay(from), formatDay(to)),
     format && t(`matches.formats.${format}`),

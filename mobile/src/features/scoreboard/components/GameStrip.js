@@ -19,7 +19,7 @@ const GameStrip = ({ bestOf, scores, currentIndex }) => {
             variant="badge"
             color={scores[index] ? 'text' : 'secondary'}
             centered
-            scaling="compact"
+            scaling="grid"
             numberOfLines={1}
             adjustsFontSizeToFit
           >
@@ -35,6 +35,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   cell: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: spacing.xxl,
     paddingVertical: spacing.xs,
     borderRadius: radii.full,
     borderWidth: 1,

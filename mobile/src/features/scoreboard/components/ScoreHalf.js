@@ -10,17 +10,9 @@ import PointsFigure from './PointsFigure';
 
 /**
  * One side of the scoreboard. `leadingPoints` is the higher of both sides' points.
- * `serviceRole` is `{isServer, label, name?}`, or null.
+ * `status` is `{icon, label, name?}` for the server, receiver or winner, or null.
  */
-const ScoreHalf = ({
-  names,
-  points,
-  leadingPoints,
-  gamesWon,
-  serviceRole,
-  highlighted,
-  onPress,
-}) => {
+const ScoreHalf = ({ names, points, leadingPoints, gamesWon, status, highlighted, onPress }) => {
   const { t } = useTranslation();
   const label = t('scoreboard.half', {
     name: names.join(t('matches.pairSeparator')),
@@ -32,7 +24,7 @@ const ScoreHalf = ({
     <Card
       accessible
       role={onPress ? 'button' : 'group'}
-      aria-label={[label, serviceRole?.label, serviceRole?.name]
+      aria-label={[label, status?.label, status?.name]
         .filter(Boolean)
         .join(t('common.listSeparator'))}
       highlighted={highlighted}
@@ -62,17 +54,17 @@ const ScoreHalf = ({
         </AppText>
       </Row>
       <PointsFigure points={points} leadingPoints={leadingPoints} highlighted={highlighted} />
-      <Column gap="xs" centered style={styles.service}>
-        {serviceRole && (
+      <Column gap="xs" centered style={styles.status}>
+        {status && (
           <Row>
             <Badge
-              tone={serviceRole.isServer ? 'accentText' : 'secondary'}
-              icon={serviceRole.isServer ? 'circle' : 'circle-outline'}
-              label={serviceRole.label}
+              tone={highlighted ? 'accentText' : 'secondary'}
+              icon={status.icon}
+              label={status.label}
             />
           </Row>
         )}
-        {serviceRole?.name && (
+        {status?.name && (
           <AppText
             variant="strong"
             centered
@@ -80,7 +72,7 @@ const ScoreHalf = ({
             numberOfLines={1}
             style={styles.name}
           >
-            {serviceRole.name}
+            {status.name}
           </AppText>
         )}
       </Column>
@@ -100,7 +92,7 @@ const styles = StyleSheet.create({
   names: { minHeight: 50, justifyContent: 'flex-end' },
   name: { alignSelf: 'stretch', paddingHorizontal: spacing.xs },
   gamesWon: { justifyContent: 'center', alignItems: 'baseline' },
-  service: { minHeight: 50 },
+  status: { minHeight: 50 },
 });
 
 export default ScoreHalf;

@@ -4,24 +4,31 @@ import { getService } from '@takkyu/core/scoreboard/service.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Row from '../../../components/Row';
-import { useFormat } from '../../../i18n/useFormat';
+import { useMatchLabels } from '../../matches/useMatchLabels';
 import ScoreHalf from './ScoreHalf';
 
 /** Both sides of `match`, each at its current end of the table. */
 const ScoreHalves = ({ match, board, onPoint }) => {
   const { t } = useTranslation();
-  const { formatName } = useFormat();
+  const { listNames } = useMatchLabels();
   const { points, gamesWon, winner } = getScore(board);
   const { server, receiver } = getService(board, match.format);
   const leftSide = getLeftSide(board);
-  const listNames = (side) =>
-    match[SIDE_FIELDS[side]].map(({ displayName }) => formatName(displayName));
+  const listSideNames = (side) => listNames(match[SIDE_FIELDS[side]]);
+  const getDoublesName = ({ side, index }) =>
+    match.format === 'doubles' ? listSideNames(side)[index] : null;
 
-  const getServiceRole = (side) => {
-    const isServer = side === server.side;
-    const label = isServer ? t('scoreboard.serve') : t('scoreboard.receive');
-    if (match.format === 'singles') return isServer ? { isServer, label } : null;
-    return { isServer, label, name: listNames(side)[(isServer ? server : receiver).index] };
+  const getStatus = (side) => {
+    if (side === winner) return { icon: 'trophy', label: t('matches.winner') };
+    if (winner) return null;
+    if (side === server.side)
+      return { icon: 'circle', label: t('scoreboard.serve'), name: getDoublesName(server) };
+    if (match.format === 'singles') return null;
+    return {
+      icon: 'circle-outline',
+      label: t('scoreboard.receive'),
+      name: getDoublesName(receiver),
+    };
   };
 
   return (
@@ -29,11 +36,11 @@ const ScoreHalves = ({ match, board, onPoint }) => {
       {[leftSide, OPPOSITE_SIDES[leftSide]].map((side) => (
         <ScoreHalf
           key={side}
-          names={listNames(side)}
+          names={listSideNames(side)}
           points={points[POINT_FIELDS[side]]}
           leadingPoints={Math.max(points.a, points.b)}
           gamesWon={gamesWon[side]}
-          serviceRole={winner ? null : getServiceRole(side)}
+          status={getStatus(side)}
           highlighted={side === (winner ?? server.side)}
           onPress={winner ? undefined : () => onPoint(side)}
         />

@@ -5,7 +5,8 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
 import { useFormat } from '../../../i18n/useFormat';
-import { formatScore, useMatchLabels } from '../../matches/useMatchLabels';
+import { formatScore } from '../../matches/figures';
+import { useMatchLabels } from '../../matches/useMatchLabels';
 import GameStrip from './GameStrip';
 
 /** The finished games, in the order of the halves below, and the umpire's call. */
@@ -18,9 +19,13 @@ const ScoreStatus = ({ match, board }) => {
   const formatGame = ({ a, b }) =>
     getLeftSide(board) === 'A' ? formatScore(a, b) : formatScore(b, a);
   const statusText = winner
-    ? t('scoreboard.winner', { name: formatSide(match, winner) })
+    ? t('scoreboard.matchOver')
     : announcement && t(`scoreboard.announcements.${announcement}`);
-  const spokenText = joinParts(formatGame(points), statusText);
+  const spokenText = joinParts(
+    formatGame(points),
+    statusText,
+    winner && t('scoreboard.winner', { name: formatSide(match, winner) }),
+  );
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(spokenText);
@@ -33,13 +38,7 @@ const ScoreStatus = ({ match, board }) => {
       )}
       <Column style={styles.status}>
         {statusText ? (
-          <AppText
-            variant="heading"
-            color="accentText"
-            centered
-            scaling="compact"
-            numberOfLines={2}
-          >
+          <AppText variant="heading" color="accentText" centered scaling="compact">
             {statusText}
           </AppText>
         ) : (

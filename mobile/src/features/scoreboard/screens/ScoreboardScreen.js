@@ -1,21 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { OPPOSITE_SIDES } from '@takkyu/core/matches/players.js';
-import { addRally, getScore, undoRally } from '@takkyu/core/scoreboard/score.js';
+import { addRally, getScore } from '@takkyu/core/scoreboard/score.js';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import Button from '../../../components/Button';
 import Column from '../../../components/Column';
-import { useFeedback } from '../../../components/FeedbackProvider';
 import Header from '../../../components/Header';
 import IconButton from '../../../components/IconButton';
-import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import { useDevice } from '../../../services/context';
 import { spacing } from '../../../theme/tokens';
 import { selectScoredMatch } from '../../matches/scoredMatchSlice';
-import OpeningChoices from '../components/OpeningChoices';
+import ScoreActions from '../components/ScoreActions';
 import ScoreHalves from '../components/ScoreHalves';
 import ScoreStatus from '../components/ScoreStatus';
 import { useScoring } from '../useScoring';
@@ -24,11 +21,8 @@ const swapEnds = (board) => ({ ...board, firstLeftSide: OPPOSITE_SIDES[board.fir
 
 const Scoreboard = ({ match, board }) => {
   const { t } = useTranslation();
-  const { showError } = useFeedback();
-  const { updateBoard, saveMatch, discardMatch } = useScoring();
-  const { gameIndex, points, winner } = getScore(board);
-  const hasOpeningChoice =
-    points.a + points.b === 0 && (gameIndex === 0 || match.format === 'doubles');
+  const { updateBoard, discardMatch } = useScoring();
+  const { gameIndex } = getScore(board);
 
   return (
     <>
@@ -54,26 +48,7 @@ const Scoreboard = ({ match, board }) => {
           board={board}
           onPoint={(side) => updateBoard((current) => addRally(current, side))}
         />
-        <Row style={styles.actions}>
-          {board.rallies.length > 0 && (
-            <Column fill>
-              <Button
-                variant="secondary"
-                icon="undo"
-                label={t('scoreboard.undo')}
-                onPress={() => updateBoard(undoRally)}
-              />
-            </Column>
-          )}
-          {hasOpeningChoice && (
-            <OpeningChoices match={match} board={board} onUpdate={updateBoard} />
-          )}
-          {winner && (
-            <Column fill>
-              <Button label={t('scoreboard.save')} onPress={() => saveMatch().catch(showError)} />
-            </Column>
-          )}
-        </Row>
+        <ScoreActions match={match} board={board} />
       </Column>
     </>
   );
@@ -98,7 +73,6 @@ const ScoreboardScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   body: { paddingHorizontal: spacing.sm, paddingBottom: spacing.md },
-  actions: { alignItems: 'flex-end' },
 });
 
 export default ScoreboardScreen;

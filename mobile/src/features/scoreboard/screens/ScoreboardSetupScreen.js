@@ -7,9 +7,10 @@ import { useAppForm } from '../../../components/form/useAppForm';
 import { useFormValues } from '../../../components/form/useFormValues';
 import { useNewId } from '../../../utils/ids';
 import { useToday } from '../../../utils/useClock';
+import DateAndEventInput from '../../matches/editor/DateAndEventInput';
 import EditorHeader from '../../matches/editor/EditorHeader';
 import { getNewMatchValues, toMatchInput } from '../../matches/editor/formValues';
-import MatchDetailsInput from '../../matches/editor/MatchDetailsInput';
+import PlayersInput from '../../matches/editor/PlayersInput';
 import { useOwnPlayer } from '../../matches/editor/usePlayerOptions';
 import BestOfInput from '../components/BestOfInput';
 import { useScoring } from '../useScoring';
@@ -42,11 +43,12 @@ const ScoreboardSetupScreen = ({ navigation, route }) => {
   return (
     <FormScreen
       form={form}
-      header={<EditorHeader title={t('scoreboard.title')} teamId={teamId} />}
+      header={<EditorHeader title={t('scoreboard.title')} values={values} />}
       submitLabel={t('scoreboard.start')}
     >
-      <MatchDetailsInput form={form} values={values} onChange={changeValues} />
+      <PlayersInput form={form} values={values} onChange={changeValues} />
       <Field form={form} name="bestOf" as={BestOfInput} />
+      <DateAndEventInput form={form} values={values} onChange={changeValues} />
     </FormScreen>
   );
 };
