@@ -35,7 +35,8 @@ test("a practice's collection reaches the year's statement and its CSV", async (
   await tapButton(page, /^Gym fee/);
 
   await test.step('waive the absentee', async () => {
-    await tapButton(page, 'Charge attendees only');
+    await tapButton(page, 'Waive or split');
+    await confirmDialog(page, 'Charge attendees only');
     await expect(getCheckbox(page, 'Mei Kudo')).not.toBeChecked();
     await checkScreen(page, 'charge-attendees');
     await tapButton(page, 'Charge 2, waive 1');
@@ -56,9 +57,9 @@ test("a practice's collection reaches the year's statement and its CSV", async (
   await test.step('enter the opening balance and the gym hire', async () => {
     await tapButton(page, 'Books');
     await tapButton(page, 'Books settings');
-    await fillField(page, 'Opening balance', '１０，０００円');
+    await fillField(page, 'Starting balance', '１０，０００円');
     await tapButton(page, 'Save');
-    await tapButton(page, 'Add spending or income');
+    await tapButton(page, 'Add an entry');
     await fillField(page, 'Amount', '2400');
     await checkScreen(page, 'entry-editor');
     await tapButton(page, 'Save');

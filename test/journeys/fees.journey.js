@@ -97,7 +97,7 @@ test('a treasurer creates a standalone expense', async ({ server, openPhone }) =
 
   await expect(page.getByRole('switch')).toHaveCount(3);
   await tapButton(page, 'Back');
-  await expect(getButton(page, /^April dues/)).toContainText(/Due Apr 30.*¥1,000.*0\/3/);
+  await expect(getButton(page, /^April dues/)).toContainText(/¥1,000.*Due Apr 30.*0\/3/);
 });
 
 test('twenty attendees are marked paid in two taps', async ({ server, openPhone }) => {

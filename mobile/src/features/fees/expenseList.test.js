@@ -31,6 +31,29 @@ test('a plain member’s row shows the amount they paid, not a later price', asy
   expect(await screen.findByRole('button', { name: /Gym fee/ })).toHaveTextContent(/¥1,000.*Paid/);
 });
 
+test('a plain member’s Expense detail shows their own amount instead of the standard one', async () => {
+  await club.admin.put(club.getPaymentPath(club.member), { amount: 500 });
+  await launchOnFeesTab(club.member);
+  await pressButton(/Gym fee/);
+  expect(await screen.findByRole('button', { name: /Mei Kudo/ })).toHaveTextContent(/¥500/);
+  expect(screen.queryByText('¥1,000')).toBeNull();
+});
+
+test('an admin of one team reaches "What to pay" by selecting the team where they are a member', async () => {
+  await club.member.post('/teams', { name: 'Morning Club' });
+  await launchOnFeesTab(club.member);
+  await pressButton('Team: All teams');
+  await pressRole('radio', club.team.name);
+  expect(screen.getByRole('button', { name: 'What to pay' })).toBeOnTheScreen();
+});
+
+test('a period without fees has exactly one button to create one', async () => {
+  await launchOnFeesTab(club.treasurer);
+  await pressRole('radio', 'Last month');
+  await screen.findByText('No fees in this period');
+  expect(screen.getAllByRole('button', { name: 'New fee' })).toHaveLength(1);
+});
+
 test('the team selector limits the list to one team', async () => {
   await club.member.post('/teams', { name: 'Morning Club' });
   await launchOnFeesTab(club.member);

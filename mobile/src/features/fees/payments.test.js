@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
 import { createClubWithPractice, GYM_FEE } from '../../../../test/support/practices';
@@ -91,6 +91,23 @@ test('an offline toggle fails immediately and is not sent on reconnect', async (
   expect(getToggle('Mei Kudo')).not.toBeChecked();
 });
 
+test.each([
+  ['unpaid', ['Unpaid', '¥1,000']],
+  ['paid', [/^Paid Jan/, 'Marked by Aoi Mori']],
+])('a line that is %s has two status lines that never wrap', async (status, expectedLines) => {
+  await club.admin.put(club.getPaymentPath(club.member), { status });
+  await openExpense();
+  const row = within(screen.getByRole('button', { name: /Mei Kudo/ }));
+  expect(expectedLines.map((text) => row.getByText(text).props.numberOfLines)).toEqual([1, 1]);
+});
+
+test('a label that the header may truncate is repeated without a line limit', async () => {
+  const label = 'Gym fee for the autumn city tournament';
+  await club.admin.patch(club.expensePath, { label });
+  await openExpense();
+  expect(screen.getAllByText(label).at(-1)).not.toHaveProp('numberOfLines');
+});
+
 test('a note is saved without changing the status', async () => {
   await openExpense();
   await pressButton(/Mei Kudo/);
@@ -130,5 +147,5 @@ test('a line is saved with its own amount and method', async () => {
   await pressRole('radio', 'PayPay');
   await fillField('Amount', '５００円');
   await pressButton('Save');
-  expect(await screen.findByText(/^Paid .* · PayPay · ¥500/)).toBeOnTheScreen();
+  expect(await screen.findByText('¥500 · PayPay · Marked by Kenji Ono')).toBeOnTheScreen();
 });

@@ -4,12 +4,12 @@ import { useFeedback } from '../../components/FeedbackProvider';
 import { useFormat } from '../../i18n/useFormat';
 import { useSettleLines, useUndoSettlement } from './balanceQueries';
 
-/** `settleLines(lines, method)` marks `lines` paid and shows a toast with Undo. It may reject. */
+/** Returns `settleLines({lines, method})`, which marks `lines` paid and shows a toast with Undo. */
 export const useSettlement = (teamId) => {
   const { t } = useTranslation();
   const { formatYen } = useFormat();
   const { showError, showToast } = useFeedback();
-  const { mutateAsync, isPending } = useSettleLines();
+  const settleMutation = useSettleLines();
   const undoMutation = useUndoSettlement();
 
   const showResult = (payments, requestedCount) => {
@@ -25,10 +25,8 @@ export const useSettlement = (teamId) => {
     });
   };
 
-  const settleLines = async (lines, method) => {
-    const { payments } = await mutateAsync({ teamId, lines, method });
+  return async ({ lines, method }) => {
+    const { payments } = await settleMutation.mutateAsync({ teamId, lines, method });
     showResult(payments, lines.length);
   };
-
-  return { settleLines, isPending };
 };

@@ -23,19 +23,21 @@ export default {
   },
   settings: {
     title: 'Books settings',
-    openingBalance: 'Opening balance',
+    openingBalance: 'Starting balance',
+    enterOpeningBalance: 'Enter the starting balance',
     openingBalanceHint:
       'What the team had before its first record here. Later years carry over by themselves.',
     fiscalStartMonth: 'Fiscal year starts in',
   },
   entry: {
-    create: 'Add spending or income',
+    create: 'Add an entry',
     edit: 'Edit entry',
     direction: 'Spending or income',
     kind: 'Category',
     date: 'Date',
     label: 'Description (optional)',
     hint: 'Fees marked paid are already in the books. Do not enter them again.',
+    saved: 'Recorded {{amount}} on {{day}}.',
     conflictTitle: 'Someone else changed this entry',
     conflictMessage: 'Replace their version with yours?',
     delete: 'Delete entry',

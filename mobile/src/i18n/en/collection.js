@@ -1,7 +1,6 @@
 export default {
   undo: 'Undo',
-  selectAll: 'Tick all',
-  selectNone: 'Untick all',
+  everyone: 'Everyone',
   status: 'Status',
   method: 'Payment method',
   methods: { cash: 'Cash', paypay: 'PayPay', transfer: 'Transfer' },
@@ -14,6 +13,10 @@ export default {
     hint: 'Tick everyone who has paid.',
     submit: 'Mark {{total}} paid · {{amount}}',
   },
+  adjust: {
+    title: 'Waive or split',
+    message: 'Excuse some people from this fee, or share a bill among them.',
+  },
   waive: {
     titles: { event: 'Charge attendees only', standalone: 'Choose who pays' },
     hint: 'Anyone left unticked is waived. Those who have paid are not affected.',
@@ -24,9 +27,16 @@ export default {
     title: 'Split a total',
     total: 'Total',
     hint: 'The shares add up to exactly this. Paid amounts and amounts set by hand stay, and the others share the rest.',
-    submit: 'Split among {{total}}',
+    share_one: '{{count}} person pays',
+    share_other: '{{count}} people each pay',
+    submit: 'Split',
   },
-  history: { title: 'History', created: 'Asked to pay', repriced: 'Amount changed' },
+  history: {
+    title: 'History',
+    created: 'Asked to pay',
+    repriced: 'Amount changed',
+    changedBy: 'By {{name}}',
+  },
   settle: {
     all: 'Settle all · {{amount}}',
     selected: 'Settle ticked · {{amount}}',
@@ -44,12 +54,13 @@ export default {
     dueCount_other: '{{count}} fees due',
     upcomingAmount: '{{amount}} upcoming',
     memberships: { removed: 'Left the team', visitor: 'Visitor' },
-    empty: 'Everyone has paid.',
+    emptyTitle: 'No one owes',
+    emptyMessage: 'Anyone with an unpaid fee appears here.',
   },
   member: {
     ownTitle: 'What to pay',
-    ownSummary: 'Your total and how to pay it',
-    empty: 'Nothing is left to pay.',
+    emptyTitle: 'Nothing to pay',
+    emptyMessage: 'A new fee appears here until it is paid.',
   },
   howToPay: {
     title: 'How to pay',
@@ -74,7 +85,7 @@ export default {
     emptyTitle: 'No monthly dues',
     emptyMessage:
       'Set them up once. Every member is charged on the 1st of each month until you stop them.',
-    next: 'Next on {{day}}, due {{dueDay}}',
+    next: 'Next on {{day}}',
     defaultLabel: 'Dues',
     labelHint: 'The month is added for you.',
     editHint: 'Changes apply to future months only.',

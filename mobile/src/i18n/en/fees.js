@@ -21,7 +21,7 @@ export default {
   summary: {
     team: { outstanding: 'Outstanding', collected: 'Collected', unpaidCount: 'Unpaid fees' },
     own: { outstanding: 'You owe', collected: 'You have paid', unpaidCount: 'Fees to pay' },
-    mixedRoles: 'For teams where you do not handle fees, only your own are counted.',
+    mixedRoles: 'Where you are a member, only your fees count.',
   },
   empty: {
     title: 'No fees yet',
@@ -33,7 +33,6 @@ export default {
     showAllPeriods: 'Show all periods',
   },
   payment: {
-    teamHeading: 'Members',
     ownHeading: 'Your payment',
     toggle: '{{name}} paid',
     saving: 'Saving…',
@@ -43,8 +42,8 @@ export default {
     none: 'You are not asked to pay this fee.',
     note: 'Note',
     noteHint: '{{name}}, admins and treasurers can read this.',
-    notIncluded: 'Joined later, not included yet',
-    visitorNotIncluded: 'Visitor, not included yet',
+    notIncluded: 'Joined later, not charged',
+    visitorNotIncluded: 'Visitor, not charged',
     add: 'Add',
     addFor: 'Add {{name}}',
   },
@@ -87,7 +86,7 @@ export default {
     paidInFuture: 'The payment date cannot be in the future.',
     nothingToSplit:
       'No one is left to share it. Everyone has paid, is waived or has their own amount.',
-    splitTooSmall: 'The total must be at least ¥{{minTotal}}.',
+    splitTooSmall: 'The total must be at least ¥{{minTotal, number}}.',
     eventHasExpense: 'This event already has a fee. Go back to see it.',
   },
   fieldErrors: {

@@ -23,6 +23,7 @@ export default {
   settings: {
     title: '帳簿の設定',
     openingBalance: '最初の残高（繰越金）',
+    enterOpeningBalance: '最初の残高を入力',
     openingBalanceHint: 'このアプリで記録を始める前の残高です。翌年度からは自動で繰り越します。',
     fiscalStartMonth: '年度の開始月',
   },
@@ -34,6 +35,7 @@ export default {
     date: '日付',
     label: '摘要（任意）',
     hint: '支払済にした集金は自動で記帳されるため、入力は不要です。',
+    saved: '{{day}}付で{{amount}}を記帳しました。',
     conflictTitle: 'ほかの人がこの記帳を変更しました',
     conflictMessage: 'あなたの入力内容で上書きしますか？',
     delete: '記帳を削除',

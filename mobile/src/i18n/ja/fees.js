@@ -21,10 +21,10 @@ export default {
   summary: {
     team: { outstanding: '未集金', collected: '集金済', unpaidCount: '未払い件数' },
     own: { outstanding: 'あなたの未払い', collected: '支払済', unpaidCount: '未払い件数' },
-    mixedRoles: '管理者・会計でないチームは、ご自身の分だけを合計しています。',
+    mixedRoles: '担当外のチームはご自身の分のみ',
   },
   empty: {
-    title: '集金はまだありません',
+    title: '集金はありません',
     team: '会費や参加費を登録すると、誰が支払ったかを記録できます。',
     own: 'チームから集金があると、ここに表示されます。',
     noTeam: '集金はチームごとに管理します。チームを作るか、招待コードで参加してください。',
@@ -33,7 +33,6 @@ export default {
     showAllPeriods: '全期間を見る',
   },
   payment: {
-    teamHeading: 'メンバー',
     ownHeading: 'あなたの支払い',
     toggle: '{{name}}さん 支払済',
     saving: '保存中…',
@@ -84,7 +83,7 @@ export default {
     confirmationNeeded: '支払済の人がいます。記録を削除してよいか確認してください。',
     paidInFuture: '支払日に未来の日付は指定できません。',
     nothingToSplit: '割り勘にできる人がいません。全員が支払済・免除・個別の金額のいずれかです。',
-    splitTooSmall: '合計金額は{{minTotal}}円以上にしてください。',
+    splitTooSmall: '合計金額は{{minTotal, number}}円以上にしてください。',
     eventHasExpense: 'この予定にはすでに集金があります。前の画面で確認してください。',
   },
   fieldErrors: {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
 import { useFormat } from '../../../i18n/useFormat';
 import BalanceCard from '../../fees/components/BalanceCard';
 import SegmentedInput from '../../fees/components/SegmentedInput';
@@ -9,17 +10,35 @@ import StatementCard from './StatementCard';
 const VIEWS = ['statement', 'cashbook'];
 
 /** The balance, the view selector and, in the statement view, everything below them. */
-const BooksOverview = ({ teamId, statement, view, onViewChange }) => {
+const BooksOverview = ({
+  teamId,
+  books: { settings, statement },
+  view,
+  onViewChange,
+  onOpenSettings,
+}) => {
   const { t } = useTranslation();
   const { formatYen } = useFormat();
   const stats = [
     { label: t('books.income'), value: formatYen(statement.income.total), color: 'good' },
     { label: t('books.spending'), value: formatYen(statement.spending.total) },
   ];
+  // Fee income arrives without anyone setting up the books, so it does not count here.
+  const areBooksNew =
+    settings.openingBalance === 0 && statement.opening === 0 && statement.spending.total === 0;
 
   return (
     <>
       <BalanceCard label={t('books.balance')} amount={statement.closing} stats={stats} />
+      {areBooksNew && (
+        <Button
+          small
+          variant="secondary"
+          icon="piggy-bank-outline"
+          label={t('books.settings.enterOpeningBalance')}
+          onPress={onOpenSettings}
+        />
+      )}
       <SegmentedInput
         hideLabel
         label={t('books.view')}

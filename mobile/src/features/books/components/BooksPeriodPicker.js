@@ -2,7 +2,7 @@ import { getMonthRange } from '@takkyu/core/common/periods.js';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
-import DateTimeInput from '../../../components/form/DateTimeInput';
+import DateRangeInput from '../../../components/form/DateRangeInput';
 import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
 import { useFormat } from '../../../i18n/useFormat';
@@ -13,18 +13,18 @@ const YearStepper = ({ year, statement, onChange }) => {
   const { t } = useTranslation();
   const { formatDay, formatRange } = useFormat();
   return (
-    <>
+    <Row gap="xs">
       <IconButton
         icon="chevron-left"
         label={t('books.previousYear')}
         onPress={() => onChange({ year: year - 1 })}
       />
       <Column fill centered accessible>
-        <AppText variant="heading" centered>
+        <AppText variant="heading" scaling="compact" centered>
           {t('books.fiscalYear', { year })}
         </AppText>
         {statement && (
-          <AppText variant="caption" color="secondary" centered>
+          <AppText variant="caption" color="secondary" scaling="compact" centered>
             {formatRange(
               formatDay(statement.from, 'yearMonth'),
               formatDay(statement.to, 'yearMonth'),
@@ -37,30 +37,7 @@ const YearStepper = ({ year, statement, onChange }) => {
         label={t('books.nextYear')}
         onPress={() => onChange({ year: year + 1 })}
       />
-    </>
-  );
-};
-
-/** Moving one bound past the other moves both. */
-const RangeInputs = ({ range: { from, to }, onChange }) => {
-  const { t } = useTranslation();
-  return (
-    <>
-      <Column fill>
-        <DateTimeInput
-          label={t('common.from')}
-          value={from}
-          onChange={(day) => onChange({ from: day, to: day > to ? day : to })}
-        />
-      </Column>
-      <Column fill>
-        <DateTimeInput
-          label={t('common.to')}
-          value={to}
-          onChange={(day) => onChange({ from: day < from ? day : from, to: day })}
-        />
-      </Column>
-    </>
+    </Row>
   );
 };
 
@@ -82,10 +59,8 @@ const BooksPeriodPicker = ({ period, statement, onChange }) => {
         value={kind}
         onChange={(option) => onChange(option === 'range' ? { from, to } : {})}
       />
-      <Row>
-        {kind === 'range' && <RangeInputs range={period} onChange={onChange} />}
-        {year ? <YearStepper year={year} statement={statement} onChange={onChange} /> : null}
-      </Row>
+      {kind === 'range' && <DateRangeInput value={period} onChange={onChange} />}
+      {year ? <YearStepper year={year} statement={statement} onChange={onChange} /> : null}
     </Column>
   );
 };

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { getDirection } from '@takkyu/core/books/kinds.js';
 import { useTranslation } from 'react-i18next';
 import IconDisc from '../../../components/IconDisc';
-import ListRow from '../../../components/ListRow';
 import { useFormat } from '../../../i18n/useFormat';
-import Amount from '../../fees/components/Amount';
+import { useTheme } from '../../../theme/theme';
+import AmountRow from '../../fees/components/AmountRow';
 
 const KIND_ICONS = {
   participation: 'account-group',
@@ -21,7 +21,8 @@ const KIND_ICONS = {
 /** A cashbook entry, or one day's payments for an expense. */
 const LedgerRow = ({ teamId, row }) => {
   const { t } = useTranslation();
-  const { formatDay, joinParts } = useFormat();
+  const { formatDay } = useFormat();
+  const { hasLargeText } = useTheme();
   const navigation = useNavigation();
   const { id, source, kind, label, amount, paymentCount } = row;
   const isIncome = getDirection(kind) === 'income';
@@ -32,15 +33,20 @@ const LedgerRow = ({ teamId, row }) => {
   };
 
   return (
-    <ListRow
-      leading={<IconDisc icon={KIND_ICONS[kind]} color={isIncome ? 'good' : 'accentText'} />}
+    <AmountRow
+      leading={
+        !hasLargeText && (
+          <IconDisc icon={KIND_ICONS[kind]} color={isIncome ? 'good' : 'accentText'} />
+        )
+      }
       title={label || kindName}
-      subtitle={joinParts(
+      amount={isIncome ? amount : -amount}
+      amountColor={isIncome ? 'good' : 'text'}
+      details={[
         formatDay(row.date),
         paymentCount ? t('books.paymentCount', { count: paymentCount }) : label && kindName,
         source === 'deletedExpense' && t('books.deletedExpense'),
-      )}
-      trailing={<Amount value={isIncome ? amount : -amount} color={isIncome ? 'good' : 'text'} />}
+      ]}
       onPress={pressHandlers[source]}
     />
   );

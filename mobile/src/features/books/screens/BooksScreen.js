@@ -27,6 +27,8 @@ const BooksScreen = ({ navigation, route }) => {
   const booksQuery = useBooks(teamId, period);
   const { settings, statement, items } = booksQuery.data ?? {};
 
+  const openSettings = () => setAreSettingsOpen(true);
+
   const createEntry = () => {
     setView('cashbook');
     navigation.navigate('EntryEditor', { teamId });
@@ -50,11 +52,7 @@ const BooksScreen = ({ navigation, route }) => {
     <Screen footer={footer}>
       <Header title={t('books.title')} subtitle={team?.name}>
         {settings && (
-          <IconButton
-            icon="cog"
-            label={t('books.settings.title')}
-            onPress={() => setAreSettingsOpen(true)}
-          />
+          <IconButton icon="cog" label={t('books.settings.title')} onPress={openSettings} />
         )}
       </Header>
       <QueryList
@@ -69,9 +67,10 @@ const BooksScreen = ({ navigation, route }) => {
             {statement && (
               <BooksOverview
                 teamId={teamId}
-                statement={statement}
+                books={booksQuery.data}
                 view={view}
                 onViewChange={setView}
+                onOpenSettings={openSettings}
               />
             )}
           </Column>

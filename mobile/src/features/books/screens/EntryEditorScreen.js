@@ -6,6 +6,7 @@ import Field from '../../../components/form/Field';
 import FormScreen from '../../../components/form/FormScreen';
 import { SUBMIT_CANCELLED, useAppForm } from '../../../components/form/useAppForm';
 import Header from '../../../components/Header';
+import { useFormat } from '../../../i18n/useFormat';
 import { useNewId } from '../../../utils/ids';
 import { useToday } from '../../../utils/useClock';
 import AmountInput from '../../fees/components/AmountInput';
@@ -18,7 +19,8 @@ import { useCreateEntry, useDeleteEntry, useUpdateEntry } from '../queries';
 const EntryEditorScreen = ({ navigation, route }) => {
   const { teamId, entry } = route.params;
   const { t } = useTranslation();
-  const { confirmAction } = useFeedback();
+  const { formatDay, formatYen } = useFormat();
+  const { confirmAction, showToast } = useFeedback();
   const newId = useNewId();
   const today = useToday();
   const team = useTeam(teamId).data;
@@ -42,13 +44,19 @@ const EntryEditorScreen = ({ navigation, route }) => {
   };
   const saveEntry = entry ? updateEntry : createMutation.mutateAsync;
 
+  // The entry may be outside the period that Books shows, so the list alone cannot confirm it.
+  const closeWithToast = (_result, { date, amount }) => {
+    showToast(t('books.entry.saved', { amount: formatYen(amount), day: formatDay(date) }));
+    navigation.goBack();
+  };
+
   const form = useAppForm({
     schema: entryFormSchema,
     defaultValues: entry
       ? { ...entry, amount: String(entry.amount) }
       : { id: newId, date: today, kind: 'gymHire', label: '', amount: '' },
     onSubmit: (input) => saveEntry({ ...input, teamId }),
-    onSuccess: () => navigation.goBack(),
+    onSuccess: closeWithToast,
   });
   const title = entry ? t('books.entry.edit') : t('books.entry.create');
 

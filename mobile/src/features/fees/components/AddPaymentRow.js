@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import { useFeedback } from '../../../components/FeedbackProvider';
-import PersonRow from '../../../components/PersonRow';
 import { useAddPayment } from '../queries';
+import PayerRow from './PayerRow';
 
 /** A visitor, or a member who joined after the expense was created. Neither has a line yet. */
 const AddPaymentRow = ({ expenseId, member }) => {
@@ -10,12 +11,10 @@ const AddPaymentRow = ({ expenseId, member }) => {
   const { showError } = useFeedback();
   const addPayment = useAddPayment();
   return (
-    <PersonRow
+    <PayerRow
       person={member}
-      subtitle={
-        member.isVisitor ? t('fees.payment.visitorNotIncluded') : t('fees.payment.notIncluded')
-      }
-      trailing={
+      muted
+      control={
         <Button
           small
           variant="secondary"
@@ -28,7 +27,11 @@ const AddPaymentRow = ({ expenseId, member }) => {
           }
         />
       }
-    />
+    >
+      <AppText variant="caption" color="secondary">
+        {member.isVisitor ? t('fees.payment.visitorNotIncluded') : t('fees.payment.notIncluded')}
+      </AppText>
+    </PayerRow>
   );
 };
 

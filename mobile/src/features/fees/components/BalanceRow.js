@@ -1,30 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Icon from '../../../components/Icon';
-import PersonRow from '../../../components/PersonRow';
-import Row from '../../../components/Row';
+import Avatar from '../../../components/Avatar';
 import { useFormat } from '../../../i18n/useFormat';
-import Amount from './Amount';
+import { useTheme } from '../../../theme/theme';
+import AmountRow from './AmountRow';
 
 const BalanceRow = ({ teamId, balance }) => {
   const { t } = useTranslation();
-  const { formatYen, joinParts } = useFormat();
+  const { formatName, formatYen } = useFormat();
+  const { hasLargeText } = useTheme();
   const navigation = useNavigation();
-  const { userId, displayName, membership, arrears, arrearsCount, upcoming } = balance;
+  const { userId, displayName, photoUrl, membership, arrears, arrearsCount, upcoming } = balance;
+  const name = formatName(displayName);
   return (
-    <PersonRow
-      person={balance}
-      subtitle={joinParts(
+    <AmountRow
+      leading={!hasLargeText && <Avatar name={name} photoUrl={photoUrl} />}
+      title={name}
+      amount={arrears}
+      amountColor={arrears > 0 ? 'accentText' : 'secondary'}
+      details={[
         membership !== 'active' && t(`collection.balances.memberships.${membership}`),
         arrearsCount > 0 && t('collection.balances.dueCount', { count: arrearsCount }),
         upcoming > 0 && t('collection.balances.upcomingAmount', { amount: formatYen(upcoming) }),
-      )}
-      trailing={
-        <Row gap="xs">
-          <Amount value={arrears} color={arrears > 0 ? 'accentText' : 'secondary'} />
-          <Icon name="chevron-right" size={20} color="secondary" />
-        </Row>
-      }
+      ]}
+      hasChevron
       onPress={() => navigation.navigate('MemberBalance', { teamId, userId, displayName })}
     />
   );

@@ -1,13 +1,11 @@
 import { PAYMENT_METHODS } from '@takkyu/core/fees/schemas.js';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
-import Row from '../../../components/Row';
 import SectionLabel from '../../../components/SectionLabel';
 import { useFormat } from '../../../i18n/useFormat';
-import Amount from './Amount';
 import BalanceCard from './BalanceCard';
+import FigureRow from './FigureRow';
 import ReminderButton from './ReminderButton';
 
 const sumField = (members, field) => members.reduce((sum, member) => sum + member[field], 0);
@@ -17,6 +15,7 @@ const BalancesOverview = ({ teamId, balances: { members, collectedToday } }) => 
   const { t } = useTranslation();
   const { formatYen } = useFormat();
   const debtorCount = members.filter(({ arrears }) => arrears > 0).length;
+  const usedMethods = PAYMENT_METHODS.filter((method) => collectedToday[method] > 0);
   const stats = [
     { label: t('collection.balances.debtorCount'), value: debtorCount },
     { label: t('collection.upcoming'), value: formatYen(sumField(members, 'upcoming')) },
@@ -24,25 +23,29 @@ const BalancesOverview = ({ teamId, balances: { members, collectedToday } }) => 
 
   return (
     <Column gap="md">
-      <BalanceCard label={t('collection.due')} amount={sumField(members, 'arrears')} stats={stats}>
-        {debtorCount > 0 && <ReminderButton teamId={teamId} />}
-      </BalanceCard>
-      <Card>
-        <SectionLabel>{t('collection.balances.collectedToday')}</SectionLabel>
-        <Row spread wrap>
-          {PAYMENT_METHODS.map((method) => (
-            <Column key={method} accessible>
-              <Amount
-                value={collectedToday[method]}
-                color={collectedToday[method] > 0 ? 'good' : 'secondary'}
+      {members.length > 0 && (
+        <BalanceCard
+          label={t('collection.due')}
+          amount={sumField(members, 'arrears')}
+          stats={stats}
+        />
+      )}
+      {debtorCount > 0 && <ReminderButton teamId={teamId} />}
+      {usedMethods.length > 0 && (
+        <Card>
+          <Column>
+            <SectionLabel>{t('collection.balances.collectedToday')}</SectionLabel>
+            {usedMethods.map((method) => (
+              <FigureRow
+                key={method}
+                label={t(`collection.methods.${method}`)}
+                value={formatYen(collectedToday[method])}
+                color="good"
               />
-              <AppText variant="caption" color="secondary">
-                {t(`collection.methods.${method}`)}
-              </AppText>
-            </Column>
-          ))}
-        </Row>
-      </Card>
+            ))}
+          </Column>
+        </Card>
+      )}
     </Column>
   );
 };

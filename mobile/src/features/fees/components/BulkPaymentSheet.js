@@ -1,4 +1,5 @@
 import { isUnpaid, sumAmounts } from '@takkyu/core/fees/payments.js';
+import { settlementSchema } from '@takkyu/core/fees/schemas.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/useFormat';
@@ -11,7 +12,7 @@ import MethodInput from './MethodInput';
 const BulkPaymentSheet = ({ expense, onClose }) => {
   const { t } = useTranslation();
   const { formatYen } = useFormat();
-  const { settleLines } = useSettlement(expense.teamId);
+  const settleLines = useSettlement(expense.teamId);
   const [method, setMethod] = useState('cash');
   const attendeeIds = new Set(expense.attendeeIds);
 
@@ -27,7 +28,9 @@ const BulkPaymentSheet = ({ expense, onClose }) => {
           amount: formatYen(sumAmounts(selected)),
         })
       }
-      onSubmit={(selected) => settleLines(selected, method)}
+      schema={settlementSchema}
+      toInput={(selected) => ({ lines: selected, method })}
+      onSubmit={settleLines}
       onClose={onClose}
     >
       <MethodInput hideLabel value={method} onChange={setMethod} />

@@ -2,11 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { getExpenseBadge, getFeeBadge } from '@takkyu/core/fees/payments.js';
 import { handlesFees } from '@takkyu/core/teams/roles.js';
 import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
+import Column from '../../../components/Column';
 import Divider from '../../../components/Divider';
 import ListRow from '../../../components/ListRow';
+import Row from '../../../components/Row';
 import { useFormat } from '../../../i18n/useFormat';
+import { getDisplayedAmount } from '../displayedAmount';
 import { usePaymentMarks } from '../usePaymentMarks';
 import FeeBadge from './FeeBadge';
 import PaymentRow from './PaymentRow';
@@ -28,11 +32,17 @@ const ExpensePreview = ({ event, onOpen }) => {
 
   return (
     <Card>
-      <ListRow
-        title={joinParts(expense.label, formatYen(expense.amount))}
-        subtitle={formatSubtitle()}
-        trailing={<FeeBadge kind={canManage ? getExpenseBadge(expense) : getFeeBadge(event)} />}
-      />
+      <Column gap="xs">
+        <AppText variant="strong">
+          {joinParts(expense.label, formatYen(getDisplayedAmount(expense)))}
+        </AppText>
+        <Row spread>
+          <AppText variant="detail" color="secondary" scaling="compact">
+            {formatSubtitle()}
+          </AppText>
+          <FeeBadge kind={canManage ? getExpenseBadge(expense) : getFeeBadge(event)} />
+        </Row>
+      </Column>
       <Divider />
       {expense.payments.slice(0, PREVIEW_LINE_COUNT).map((payment) => (
         <PaymentRow

@@ -23,6 +23,8 @@ const ExpenseList = ({ teams, selectedTeam }) => {
   const shownTeams = selectedTeam ? [selectedTeam] : teams;
   const managedTeam = shownTeams.find(({ role }) => handlesFees(role));
   const canCreate = Boolean(managedTeam);
+  // The empty state has its own button, which the floating one would cover.
+  const hasFloatingButton = canCreate && items?.length !== 0;
   const openEditor = () => navigation.navigate('ExpenseEditor', { teamId: managedTeam.id });
 
   return (
@@ -32,7 +34,7 @@ const ExpenseList = ({ teams, selectedTeam }) => {
         items={items}
         renderItem={({ item }) => <ExpenseRow expense={item} showsTeam={shownTeams.length > 1} />}
         skeletonHeights={SKELETON_HEIGHTS}
-        hasFloatingButton={canCreate}
+        hasFloatingButton={hasFloatingButton}
         ListHeaderComponent={
           <Column gap="md">
             <PeriodFilter period={period} onChange={setPeriod} />
@@ -49,7 +51,7 @@ const ExpenseList = ({ teams, selectedTeam }) => {
           />
         }
       />
-      {canCreate && <FloatingButton label={t('fees.editor.create')} onPress={openEditor} />}
+      {hasFloatingButton && <FloatingButton label={t('fees.editor.create')} onPress={openEditor} />}
     </>
   );
 };

@@ -1,86 +1,70 @@
 import { useNavigation } from '@react-navigation/native';
-import { getExpenseBadge } from '@takkyu/core/fees/payments.js';
 import { handlesFees } from '@takkyu/core/teams/roles.js';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
+import Button from '../../../components/Button';
 import Column from '../../../components/Column';
-import Row from '../../../components/Row';
+import Icon from '../../../components/Icon';
 import SectionLabel from '../../../components/SectionLabel';
-import SettingsRow from '../../../components/SettingsRow';
+import Touchable from '../../../components/Touchable';
 import { useFormat } from '../../../i18n/useFormat';
-import Amount from './Amount';
+import { spacing } from '../../../theme/tokens';
 import CollectionActions from './CollectionActions';
-import ExpenseProgress from './ExpenseProgress';
-import FeeBadge from './FeeBadge';
+import ExpenseCard from './ExpenseCard';
 
-const Total = ({ label, amount, color }) => (
-  <Row gap="xs" accessible>
-    <AppText variant="caption" color="secondary">
-      {label}
-    </AppText>
-    <Amount value={amount} color={color} />
-  </Row>
-);
+const EventLink = ({ expense: { eventId, eventTitle, eventDate } }) => {
+  const { t } = useTranslation();
+  const { formatDay, joinParts } = useFormat();
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      accessibilityHint={t('fees.openEvent')}
+      onPress={() => navigation.navigate('EventDetail', { eventId }, { pop: true })}
+      style={styles.eventLink}
+    >
+      <Icon name="calendar" size={20} color="accentText" />
+      <Column fill>
+        <AppText variant="label" scaling="compact" numberOfLines={1}>
+          {joinParts(formatDay(eventDate), eventTitle)}
+        </AppText>
+      </Column>
+      <Icon name="chevron-right" size={20} color="secondary" />
+    </Touchable>
+  );
+};
 
 /** Everything above the payment lines on Expense detail. */
 const ExpenseOverview = ({ expense, onSelectAction }) => {
   const { t } = useTranslation();
-  const { formatDay, formatYen, joinParts } = useFormat();
   const navigation = useNavigation();
-  const { teamId, eventId, collected, outstanding } = expense;
+  const { teamId, eventId, unpaid } = expense;
   const canManage = handlesFees(expense.role);
 
   return (
     <Column gap="sm">
-      <Card stripeColor={expense.teamColor}>
-        <Column accessible>
-          <Row spread>
-            <AppText variant="figure" color="accentText">
-              {formatYen(expense.amount)}
-            </AppText>
-            {!canManage && <FeeBadge kind={getExpenseBadge(expense)} />}
-          </Row>
-          <AppText variant="detail" color="secondary">
-            {joinParts(
-              t(`fees.kinds.${expense.kind}`),
-              t('fees.dueOn', { day: formatDay(expense.dueDate, 'weekdayMonthDay') }),
-            )}
-          </AppText>
-        </Column>
-        {canManage && (
-          <>
-            <ExpenseProgress expense={expense} />
-            <Row spread wrap>
-              <Total label={t('fees.summary.team.collected')} amount={collected} color="good" />
-              <Total label={t('fees.summary.team.outstanding')} amount={outstanding} />
-            </Row>
-          </>
-        )}
-      </Card>
-      {eventId && (
-        <SettingsRow
-          icon="calendar"
-          title={expense.eventTitle}
-          subtitle={joinParts(formatDay(expense.eventDate, 'weekdayMonthDay'), t('fees.openEvent'))}
-          onPress={() => navigation.navigate('EventDetail', { eventId }, { pop: true })}
-        />
-      )}
-      {!canManage && expense.unpaid && (
-        <SettingsRow
+      <ExpenseCard expense={expense} />
+      {eventId && <EventLink expense={expense} />}
+      {canManage && <CollectionActions expense={expense} onSelect={onSelectAction} />}
+      {!canManage && unpaid && (
+        <Button
+          small
+          variant="secondary"
           icon="cash-multiple"
-          title={t('collection.member.ownTitle')}
-          subtitle={t('collection.member.ownSummary')}
+          label={t('collection.member.ownTitle')}
           onPress={() => navigation.navigate('OwnBalance', { teamId }, { pop: true })}
         />
       )}
-      {canManage ? (
-        <CollectionActions expense={expense} onSelect={onSelectAction} />
-      ) : (
-        <SectionLabel>{t('fees.payment.ownHeading')}</SectionLabel>
+      {!canManage && (
+        <SectionLabel style={styles.heading}>{t('fees.payment.ownHeading')}</SectionLabel>
       )}
     </Column>
   );
 };
+
+const styles = StyleSheet.create({
+  eventLink: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  heading: { marginTop: spacing.sm },
+});
 
 export default ExpenseOverview;

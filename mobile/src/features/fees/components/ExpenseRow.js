@@ -1,41 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
-import { handlesFees } from '@takkyu/core/teams/roles.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
-import ListRow from '../../../components/ListRow';
+import Column from '../../../components/Column';
 import { useFormat } from '../../../i18n/useFormat';
-import Amount from './Amount';
+import { getDisplayedAmount } from '../displayedAmount';
+import AmountRow from './AmountRow';
 import ExpenseProgress from './ExpenseProgress';
 
 const ExpenseRow = ({ expense, showsTeam }) => {
   const { t } = useTranslation();
-  const { formatDay, joinParts } = useFormat();
+  const { formatDay } = useFormat();
   const navigation = useNavigation();
   const { eventTitle, eventDate, dueDate } = expense;
-  // A member's own line keeps the amount that they paid when the expense is repriced.
-  const ownAmount = expense.collected + expense.outstanding;
 
   return (
     <Card
       stripeColor={showsTeam ? expense.teamColor : undefined}
       onPress={() => navigation.navigate('ExpenseDetail', { expenseId: expense.id })}
     >
-      <ListRow
-        title={expense.label}
-        subtitle={joinParts(
-          showsTeam && expense.teamName,
-          eventTitle ?? t(`fees.kinds.${expense.kind}`),
-          eventDate && formatDay(eventDate),
-          dueDate !== eventDate && t('fees.dueOn', { day: formatDay(dueDate) }),
+      <Column>
+        <AmountRow
+          title={expense.label}
+          amount={getDisplayedAmount(expense)}
+          amountColor="accentText"
+          details={[
+            eventTitle ?? t(`fees.kinds.${expense.kind}`),
+            eventDate && formatDay(eventDate),
+            dueDate !== eventDate && t('fees.dueOn', { day: formatDay(dueDate) }),
+          ]}
+        />
+        {showsTeam && (
+          <AppText variant="caption" color="secondary" numberOfLines={1}>
+            {expense.teamName}
+          </AppText>
         )}
-        trailing={
-          <Amount
-            value={handlesFees(expense.role) ? expense.amount : ownAmount}
-            color="accentText"
-          />
-        }
-      />
+      </Column>
       <ExpenseProgress expense={expense} />
     </Card>
   );

@@ -8,10 +8,11 @@ import OptionSheet from '../../../components/OptionSheet';
 import Row from '../../../components/Row';
 import { toTeamOption } from '../teamOptions';
 
-/** Calls `onSelect(teamId)`, after asking which of `teams` if there are several. */
-const TeamButton = ({ teams, icon, label, onSelect }) => {
+/** Opens the screen `routeName` for one of `teams`, after asking which if there are several. */
+const TeamShortcut = ({ teams, routeName, icon, label }) => {
+  const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
-  if (teams.length === 0) return null;
+  const openScreen = (teamId) => navigation.navigate(routeName, { teamId });
   return (
     <>
       <Button
@@ -19,14 +20,14 @@ const TeamButton = ({ teams, icon, label, onSelect }) => {
         variant="secondary"
         icon={icon}
         label={label}
-        onPress={() => (teams.length > 1 ? setIsOpen(true) : onSelect(teams[0].id))}
+        onPress={() => (teams.length > 1 ? setIsOpen(true) : openScreen(teams[0].id))}
         style={styles.button}
       />
       {isOpen && (
         <OptionSheet
           title={label}
           options={teams.map(toTeamOption)}
-          onChange={onSelect}
+          onChange={openScreen}
           onClose={() => setIsOpen(false)}
         />
       )}
@@ -34,36 +35,39 @@ const TeamButton = ({ teams, icon, label, onSelect }) => {
   );
 };
 
+/** A treasurer's screens if the user handles the fees of any of `teams`, and otherwise their own. */
 const FeeShortcuts = ({ teams }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const managedTeams = teams.filter(({ role }) => handlesFees(role));
-  const otherTeams = teams.filter(({ role }) => !handlesFees(role));
   return (
     <Row wrap>
-      <TeamButton
-        teams={managedTeams}
-        icon="account-cash"
-        label={t('collection.balances.title')}
-        onSelect={(teamId) => navigation.navigate('Balances', { teamId })}
-      />
-      <TeamButton
-        teams={managedTeams}
-        icon="book-open-variant"
-        label={t('books.title')}
-        onSelect={(teamId) => navigation.navigate('Books', { teamId })}
-      />
-      <TeamButton
-        teams={otherTeams}
-        icon="cash-multiple"
-        label={t('collection.member.ownTitle')}
-        onSelect={(teamId) => navigation.navigate('OwnBalance', { teamId })}
-      />
+      {managedTeams.length > 0 ? (
+        <>
+          <TeamShortcut
+            teams={managedTeams}
+            routeName="Balances"
+            icon="account-cash"
+            label={t('collection.balances.title')}
+          />
+          <TeamShortcut
+            teams={managedTeams}
+            routeName="Books"
+            icon="book-open-variant"
+            label={t('books.title')}
+          />
+        </>
+      ) : (
+        <TeamShortcut
+          teams={teams}
+          routeName="OwnBalance"
+          icon="cash-multiple"
+          label={t('collection.member.ownTitle')}
+        />
+      )}
     </Row>
   );
 };
 
-// Two buttons share a line, and a third wraps.
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: '40%' } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
 
 export default FeeShortcuts;

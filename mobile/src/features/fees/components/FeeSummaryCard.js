@@ -26,7 +26,7 @@ const FeeSummaryCard = ({ summary, teams }) => {
       stats={stats}
     >
       {scope === 'team' && managedTeamCount < teams.length && (
-        <AppText variant="caption" color="secondary" centered>
+        <AppText variant="caption" color="secondary" scaling="compact" centered>
           {t('fees.summary.mixedRoles')}
         </AppText>
       )}

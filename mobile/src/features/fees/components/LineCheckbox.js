@@ -1,15 +1,14 @@
 import Icon from '../../../components/Icon';
-import ListRow from '../../../components/ListRow';
 import { useFormat } from '../../../i18n/useFormat';
-import Amount from './Amount';
+import AmountRow from './AmountRow';
 
-const LineCheckbox = ({ title, subtitle, amount, checked, onChange }) => {
+const LineCheckbox = ({ title, amount, details = [], checked, onChange }) => {
   const { formatYen, joinParts } = useFormat();
   return (
-    <ListRow
+    <AmountRow
       role="checkbox"
       aria-checked={checked}
-      aria-label={joinParts(title, subtitle, formatYen(amount))}
+      aria-label={joinParts(title, ...details, formatYen(amount))}
       leading={
         <Icon
           name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
@@ -18,8 +17,9 @@ const LineCheckbox = ({ title, subtitle, amount, checked, onChange }) => {
         />
       }
       title={title}
-      subtitle={subtitle}
-      trailing={<Amount value={amount} color={checked ? 'text' : 'secondary'} />}
+      amount={amount}
+      amountColor={checked ? 'text' : 'secondary'}
+      details={details}
       onPress={() => onChange(!checked)}
     />
   );

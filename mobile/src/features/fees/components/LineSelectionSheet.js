@@ -1,5 +1,4 @@
-import { isWaived } from '@takkyu/core/fees/payments.js';
-import { useMutation } from '@tanstack/react-query';
+import { isWaived, sumAmounts } from '@takkyu/core/fees/payments.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -7,8 +6,8 @@ import Button from '../../../components/Button';
 import Column from '../../../components/Column';
 import Divider from '../../../components/Divider';
 import ErrorText from '../../../components/ErrorText';
-import Row from '../../../components/Row';
-import Sheet from '../../../components/Sheet';
+import GuardedSheet from '../../../components/form/GuardedSheet';
+import { useAppForm } from '../../../components/form/useAppForm';
 import WindowedList from '../../../components/WindowedList';
 import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme/tokens';
@@ -16,8 +15,8 @@ import { useSelection } from '../useSelection';
 import LineCheckbox from './LineCheckbox';
 
 /**
- * A checklist of `payments`. `onSubmit(selected, unselected)` returns a promise, and the sheet
- * closes when it resolves. `children` go above the submit button.
+ * A checklist of `payments`. `toInput(selected, unselected)` builds the input of `schema`, which
+ * `onSubmit` receives as in `useAppForm`. `children` go above the submit button.
  */
 const LineSelectionSheet = ({
   title,
@@ -26,31 +25,30 @@ const LineSelectionSheet = ({
   isSelectedByDefault,
   allowsEmpty,
   getSubmitLabel,
+  schema,
+  toInput,
   onSubmit,
   onClose,
   children,
 }) => {
   const { t } = useTranslation();
-  const { formatError, formatName } = useFormat();
+  const { formatName } = useFormat();
   const { isSelected, setSelected } = useSelection(isSelectedByDefault);
   const selected = payments.filter(({ userId }) => isSelected(userId));
   const unselected = payments.filter(({ userId }) => !isSelected(userId));
-  const hasUnselected = unselected.length > 0;
-  const submission = useMutation({
-    mutationFn: () => onSubmit(selected, unselected),
+  const userIds = payments.map(({ userId }) => userId);
+  const isDirty = userIds.some((userId) => isSelected(userId) !== isSelectedByDefault(userId));
+  const form = useAppForm({
+    schema,
+    toInput: () => toInput(selected, unselected),
+    onSubmit,
     onSuccess: onClose,
   });
-
-  const toggleAll = () =>
-    setSelected(
-      payments.map(({ userId }) => userId),
-      hasUnselected,
-    );
 
   const renderRow = ({ item }) => (
     <LineCheckbox
       title={formatName(item.displayName)}
-      subtitle={isWaived(item) && t('fees.statuses.waived')}
+      details={[isWaived(item) && t('fees.statuses.waived')]}
       amount={item.amount}
       checked={isSelected(item.userId)}
       onChange={(checked) => setSelected([item.userId], checked)}
@@ -58,46 +56,45 @@ const LineSelectionSheet = ({
   );
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <GuardedSheet title={title} isDirty={isDirty} onClose={onClose}>
       <WindowedList
         data={payments}
         keyExtractor={({ userId }) => userId}
         renderItem={renderRow}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
-          <Row>
-            <Column fill>
-              <AppText variant="detail" color="secondary">
-                {hint}
-              </AppText>
-            </Column>
-            <Button
-              small
-              variant="text"
-              label={hasUnselected ? t('collection.selectAll') : t('collection.selectNone')}
-              onPress={toggleAll}
+          <Column>
+            <AppText variant="detail" color="secondary">
+              {hint}
+            </AppText>
+            <LineCheckbox
+              title={t('collection.everyone')}
+              amount={sumAmounts(payments)}
+              checked={unselected.length === 0}
+              onChange={(checked) => setSelected(userIds, checked)}
             />
-          </Row>
+            <Divider />
+          </Column>
         }
       />
       <Divider />
       <Column gap="sm" style={styles.footer}>
         {children}
-        <ErrorText message={submission.error && formatError(submission.error)} />
+        <ErrorText message={form.errorMessage} />
         <Button
           label={getSubmitLabel(selected, unselected)}
           disabled={selected.length === 0 && !allowsEmpty}
-          busy={submission.isPending}
-          onPress={() => submission.mutate()}
+          busy={form.formState.isSubmitting}
+          onPress={form.submitForm}
         />
       </Column>
-    </Sheet>
+    </GuardedSheet>
   );
 };
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg },
-  footer: { padding: spacing.lg },
+  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });
 
 export default LineSelectionSheet;

@@ -4,6 +4,10 @@ import EmptyState from '../../../components/EmptyState';
 
 const NoExpensesState = ({ hasPeriod, canCreate, onClearPeriod, onCreate }) => {
   const { t } = useTranslation();
+  const createButton = canCreate && (
+    <Button icon="plus" label={t('fees.editor.create')} onPress={onCreate} />
+  );
+
   if (hasPeriod) {
     return (
       <EmptyState
@@ -11,6 +15,7 @@ const NoExpensesState = ({ hasPeriod, canCreate, onClearPeriod, onCreate }) => {
         title={t('fees.empty.periodTitle')}
         message={t('fees.empty.periodMessage')}
       >
+        {createButton}
         <Button
           variant="secondary"
           label={t('fees.empty.showAllPeriods')}
@@ -25,7 +30,7 @@ const NoExpensesState = ({ hasPeriod, canCreate, onClearPeriod, onCreate }) => {
       title={t('fees.empty.title')}
       message={canCreate ? t('fees.empty.team') : t('fees.empty.own')}
     >
-      {canCreate && <Button icon="plus" label={t('fees.editor.attach')} onPress={onCreate} />}
+      {createButton}
     </EmptyState>
   );
 };

@@ -1,40 +1,38 @@
 import { toLocalDay } from '@takkyu/core/common/dates.js';
 import { useTranslation } from 'react-i18next';
-import ListRow from '../../../components/ListRow';
 import QueryState from '../../../components/QueryState';
 import ScrollBody from '../../../components/ScrollBody';
 import Sheet from '../../../components/Sheet';
 import { useFormat } from '../../../i18n/useFormat';
 import { usePaymentHistory } from '../queries';
-import Amount from './Amount';
+import AmountRow from './AmountRow';
 
 const SKELETON_HEIGHTS = [52, 52];
 
 const HistoryRow = ({ change }) => {
   const { t } = useTranslation();
-  const { formatDay, formatInstant, formatName, joinParts } = useFormat();
+  const { formatDay, formatInstant, formatName } = useFormat();
   const { action, status, paidAt, method } = change;
 
   const formatTitle = () => {
     if (action === 'created') return t('collection.history.created');
     if (action === 'repriced') return t('collection.history.repriced');
     if (!paidAt) return t(`fees.statuses.${status}`);
-    return joinParts(
-      t('fees.payment.paidOn', { day: formatDay(toLocalDay(paidAt)) }),
-      method && t(`collection.methods.${method}`),
-    );
+    return t('fees.payment.paidOn', { day: formatDay(toLocalDay(paidAt)) });
   };
 
   return (
-    <ListRow
+    <AmountRow
       accessible
       title={formatTitle()}
-      subtitle={joinParts(
+      amount={change.amount}
+      amountColor={paidAt ? 'good' : 'secondary'}
+      details={[
+        method && t(`collection.methods.${method}`),
+        t('collection.history.changedBy', { name: formatName(change.changedByName) }),
         formatInstant(change.changedAt),
-        formatName(change.changedByName),
         change.note,
-      )}
-      trailing={<Amount value={change.amount} color={paidAt ? 'good' : 'secondary'} />}
+      ]}
     />
   );
 };

@@ -27,7 +27,7 @@ const ReminderButton = ({ teamId }) => {
   return (
     <Button
       small
-      variant="text"
+      variant="secondary"
       icon="bell-ring-outline"
       label={t('collection.reminder.label')}
       busy={isPending}

@@ -1,4 +1,5 @@
 import { isPaid, isUnpaid, isWaived } from '@takkyu/core/fees/payments.js';
+import { waiverChangesSchema } from '@takkyu/core/fees/schemas.js';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../../components/FeedbackProvider';
 import { getActionTitleKeys } from '../actionTitles';
@@ -6,6 +7,11 @@ import { useChangeWaivers } from '../queries';
 import LineSelectionSheet from './LineSelectionSheet';
 
 const listUserIds = (payments) => payments.map(({ userId }) => userId);
+
+const toWaiverChanges = (selected, unselected) => ({
+  waivedUserIds: listUserIds(unselected.filter(isUnpaid)),
+  restoredUserIds: listUserIds(selected.filter(isWaived)),
+});
 
 /** Waives the lines left unticked. Without an event, those who are charged now start ticked. */
 const WaiverSheet = ({ expense, onClose }) => {
@@ -19,9 +25,7 @@ const WaiverSheet = ({ expense, onClose }) => {
     eventId ? unpaidIds.filter((userId) => attendeeIds.includes(userId)) : unpaidIds,
   );
 
-  const saveWaivers = async (selected, unselected) => {
-    const waivedUserIds = listUserIds(unselected.filter(isUnpaid));
-    const restoredUserIds = listUserIds(selected.filter(isWaived));
+  const saveWaivers = async ({ waivedUserIds, restoredUserIds }) => {
     await changeWaivers({ id, waivedUserIds, restoredUserIds });
     const inverse = { id, waivedUserIds: restoredUserIds, restoredUserIds: waivedUserIds };
     showToast(t('collection.waive.done'), {
@@ -43,6 +47,8 @@ const WaiverSheet = ({ expense, onClose }) => {
           waivedCount: unselected.length,
         })
       }
+      schema={waiverChangesSchema}
+      toInput={toWaiverChanges}
       onSubmit={saveWaivers}
       onClose={onClose}
     />

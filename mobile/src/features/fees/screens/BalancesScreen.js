@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
 import Divider from '../../../components/Divider';
+import EmptyState from '../../../components/EmptyState';
 import Header from '../../../components/Header';
 import QueryList from '../../../components/QueryList';
 import Screen from '../../../components/Screen';
@@ -34,9 +34,11 @@ const BalancesScreen = ({ navigation, route }) => {
         skeletonHeights={SKELETON_HEIGHTS}
         ListHeaderComponent={balances && <BalancesOverview teamId={teamId} balances={balances} />}
         emptyState={
-          <AppText color="secondary" centered>
-            {t('collection.balances.empty')}
-          </AppText>
+          <EmptyState
+            icon="check-circle-outline"
+            title={t('collection.balances.emptyTitle')}
+            message={t('collection.balances.emptyMessage')}
+          />
         }
         ListFooterComponent={
           balances && (

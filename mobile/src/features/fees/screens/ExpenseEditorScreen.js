@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Header from '../../../components/Header';
 import QueryState from '../../../components/QueryState';
 import Screen from '../../../components/Screen';
+import ScrollBody from '../../../components/ScrollBody';
 import EditExpenseForm from '../components/EditExpenseForm';
 import NewExpenseForm from '../components/NewExpenseForm';
 import { useExpense } from '../queries';
@@ -18,7 +19,9 @@ const ExistingExpenseEditor = ({ expenseId }) => {
   return (
     <Screen>
       <Header title={t('fees.editor.edit')} />
-      <QueryState query={expenseQuery} />
+      <ScrollBody>
+        <QueryState query={expenseQuery} />
+      </ScrollBody>
     </Screen>
   );
 };

@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { sumAmounts } from '@takkyu/core/fees/payments.js';
-import { useState } from 'react';
+import { settlementSchema } from '@takkyu/core/fees/schemas.js';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
-import { useFeedback } from '../../../components/FeedbackProvider';
+import ErrorText from '../../../components/ErrorText';
 import Footer from '../../../components/Footer';
+import Field from '../../../components/form/Field';
+import { useAppForm } from '../../../components/form/useAppForm';
 import Header from '../../../components/Header';
 import Screen from '../../../components/Screen';
 import { useFormat } from '../../../i18n/useFormat';
@@ -16,16 +17,13 @@ import UnpaidLineList from '../components/UnpaidLineList';
 import { useSelection } from '../useSelection';
 import { useSettlement } from '../useSettlement';
 
-const MemberBalanceScreen = ({ route }) => {
+const MemberBalanceScreen = ({ navigation, route }) => {
   const { teamId, userId, displayName } = route.params;
   const { t } = useTranslation();
   const { formatName, formatYen } = useFormat();
-  const navigation = useNavigation();
-  const { showError } = useFeedback();
   const team = useTeam(teamId).data;
   const balanceQuery = useMemberBalance(teamId, userId);
-  const { settleLines, isPending } = useSettlement(teamId);
-  const [method, setMethod] = useState('cash');
+  const settleLines = useSettlement(teamId);
 
   const { due = [], upcoming = [] } = balanceQuery.data ?? {};
   const lines = [...due, ...upcoming];
@@ -35,19 +33,19 @@ const MemberBalanceScreen = ({ route }) => {
   const settlesAllDue = due.length > 0 && due.every(({ expenseId }) => isSelected(expenseId));
   const amount = formatYen(sumAmounts(selectedLines));
 
-  const handleSettle = async () => {
-    try {
-      await settleLines(selectedLines, method);
+  const form = useAppForm({
+    schema: settlementSchema,
+    defaultValues: { method: 'cash' },
+    toInput: ({ method }) => ({ lines: selectedLines, method }),
+    onSubmit: settleLines,
+    onSuccess: () => {
       if (navigation.isFocused()) navigation.goBack();
-    } catch (error) {
-      showError(error);
-    }
-  };
+    },
+  });
 
-  const renderLine = (line, textProps) => (
+  const renderLine = (line, rowProps) => (
     <LineCheckbox
-      {...textProps}
-      amount={line.amount}
+      {...rowProps}
       checked={isSelected(line.expenseId)}
       onChange={(checked) => setSelected([line.expenseId], checked)}
     />
@@ -55,7 +53,8 @@ const MemberBalanceScreen = ({ route }) => {
 
   const footer = lines.length > 0 && (
     <Footer offlineMessage={t('common.offlineForm')}>
-      <MethodInput hideLabel value={method} onChange={setMethod} />
+      <Field form={form} name="method" as={MethodInput} hideLabel />
+      <ErrorText message={form.errorMessage} />
       <Button
         label={
           settlesAllDue
@@ -63,8 +62,8 @@ const MemberBalanceScreen = ({ route }) => {
             : t('collection.settle.selected', { amount })
         }
         disabled={selectedLines.length === 0}
-        busy={isPending}
-        onPress={handleSettle}
+        busy={form.formState.isSubmitting}
+        onPress={form.submitForm}
       />
     </Footer>
   );

@@ -5,12 +5,11 @@ import Card from '../../../components/Card';
 import EmptyState from '../../../components/EmptyState';
 import FloatingButton from '../../../components/FloatingButton';
 import Header from '../../../components/Header';
-import ListRow from '../../../components/ListRow';
 import QueryList from '../../../components/QueryList';
 import Screen from '../../../components/Screen';
 import { useFormat } from '../../../i18n/useFormat';
 import { useTeam } from '../../teams/queries';
-import Amount from '../components/Amount';
+import AmountRow from '../components/AmountRow';
 import { useMonthlyDues } from '../monthlyDuesQueries';
 
 const MonthlyDuesScreen = ({ navigation, route }) => {
@@ -23,13 +22,15 @@ const MonthlyDuesScreen = ({ navigation, route }) => {
 
   const renderDues = ({ item: dues }) => (
     <Card onPress={() => openEditor(dues)}>
-      <ListRow
+      <AmountRow
         title={dues.label}
-        subtitle={t('collection.dues.next', {
-          day: formatDay(dues.nextMonth),
-          dueDay: formatDay(getDuesDate(dues.nextMonth, dues.dueDay)),
-        })}
-        trailing={<Amount value={dues.amount} color="accentText" />}
+        amount={dues.amount}
+        amountColor="accentText"
+        details={[
+          t('collection.dues.next', { day: formatDay(dues.nextMonth) }),
+          t('fees.dueOn', { day: formatDay(getDuesDate(dues.nextMonth, dues.dueDay)) }),
+        ]}
+        hasChevron
       />
     </Card>
   );

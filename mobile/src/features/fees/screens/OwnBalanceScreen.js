@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Header from '../../../components/Header';
-import ListRow from '../../../components/ListRow';
 import QueryState from '../../../components/QueryState';
 import Screen from '../../../components/Screen';
+import ScrollBody from '../../../components/ScrollBody';
 import SectionLabel from '../../../components/SectionLabel';
 import { useMe } from '../../profile/queries';
 import { useTeam } from '../../teams/queries';
 import { useMemberBalance } from '../balanceQueries';
-import Amount from '../components/Amount';
+import AmountRow from '../components/AmountRow';
 import UnpaidLineList from '../components/UnpaidLineList';
 
 const OwnBalance = ({ teamId, userId }) => {
@@ -18,10 +18,10 @@ const OwnBalance = ({ teamId, userId }) => {
   const navigation = useNavigation();
   const balanceQuery = useMemberBalance(teamId, userId);
 
-  const renderLine = ({ expenseId, amount }, textProps) => (
-    <ListRow
-      {...textProps}
-      trailing={<Amount value={amount} />}
+  const renderLine = ({ expenseId }, rowProps) => (
+    <AmountRow
+      {...rowProps}
+      hasChevron
       onPress={() => navigation.navigate('ExpenseDetail', { expenseId })}
     />
   );
@@ -42,12 +42,17 @@ const OwnBalanceScreen = ({ route }) => {
   const { teamId } = route.params;
   const { t } = useTranslation();
   const team = useTeam(teamId).data;
+  const meQuery = useMe();
   return (
     <Screen>
       <Header title={t('collection.member.ownTitle')} subtitle={team?.name} />
-      <QueryState query={useMe()}>
-        {(me) => <OwnBalance teamId={teamId} userId={me.id} />}
-      </QueryState>
+      {meQuery.data ? (
+        <OwnBalance teamId={teamId} userId={meQuery.data.id} />
+      ) : (
+        <ScrollBody>
+          <QueryState query={meQuery} />
+        </ScrollBody>
+      )}
     </Screen>
   );
 };
