@@ -5,6 +5,7 @@ import { sendMessage, sendMessages } from '../../../../test/support/messages';
 import authTexts from '../../i18n/en/auth';
 
 const ACK_TIMEOUT_MS = 10_000;
+const PREFETCH_BACKOFF_MS = 20_000;
 
 let server;
 let aoi;
@@ -31,6 +32,14 @@ const openConversation = async () => {
 const typeAndSend = async (text) => {
   await fillField('Message', text);
   await pressButton('Send');
+};
+
+const pressButtonTwice = async (name) => {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
 };
 
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -62,9 +71,15 @@ test('Retry after a lost acknowledgement leaves one message', async () => {
 test('a catch-up turns a failed message that had arrived into a sent one', async () => {
   await sendWithoutAcknowledgement('Hello');
   await phone.setOnline(true);
-  await screen.findByText(/· Sent$/);
+  expect(await screen.findByText(/· Sent$/)).toBeOnTheScreen();
+});
+
+test('a catch-up clears "Not sent" from the list while the conversation is closed', async () => {
+  await sendWithoutAcknowledgement('Hello');
   await pressButton('Back');
-  expect(screen.queryByText('Not sent')).toBeNull();
+  await phone.setOnline(true);
+  await advanceTime(PREFETCH_BACKOFF_MS);
+  expect(screen.getByRole('button', { name: /^Mei Kudo/ })).not.toHaveTextContent(/Not sent/);
 });
 
 test('messages queued offline survive a restart and are sent in order', async () => {
@@ -83,22 +98,54 @@ test('messages queued offline survive a restart and are sent in order', async ()
 test('a double tap on Send sends once', async () => {
   await startConversation();
   await fillField('Message', 'Hello');
-  const sendButton = screen.getByRole('button', { name: 'Send' });
-  await act(async () => {
-    fireEvent.press(sendButton);
-    fireEvent.press(sendButton);
-  });
+  await pressButtonTwice('Send');
   await advanceTime(100);
   expect(await listStoredTexts()).toEqual(['Hello']);
 });
 
-test('a refused message shows the reason and can be edited', async () => {
+const sendRefusedMessage = async (text) => {
   await mei.put(`/blocks/${aoi.id}`);
   await startConversation();
-  await typeAndSend('Hello');
-  await screen.findByText('Messages cannot be sent to this player.');
-  await pressButton('Edit');
+  await typeAndSend(text);
+  await screen.findByText('Not sent');
+};
+
+test('a refused message shows the reason', async () => {
+  await sendRefusedMessage('Hello');
+  expect(screen.getByText('Messages cannot be sent to this player.')).toBeOnTheScreen();
+});
+
+test('Edit puts a refused message in the input once, even on a double tap', async () => {
+  await sendRefusedMessage('Hello');
+  await pressButtonTwice('Edit');
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
+});
+
+const blockPlayer = async () => {
+  await act(() => aoi.put(`/blocks/${mei.id}`));
+  await screen.findByText('You have blocked this player.');
+};
+
+test('a refused message has no Edit while the conversation has no input', async () => {
+  await sendRefusedMessage('Hello');
+  await blockPlayer();
+  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+});
+
+test('an empty conversation with a blocked player does not ask for a message', async () => {
+  await startConversation();
+  await blockPlayer();
+  expect(screen.queryByText('Say hello')).toBeNull();
+});
+
+test('a new conversation opens offline without a load error', async () => {
+  await pressRole('tab', /^Messages/);
+  await pressButton('New');
+  await screen.findByText('Mei Kudo');
+  await phone.setOnline(false);
+  await pressButton(/Mei Kudo/);
+  await advanceTime(100);
+  expect(screen.getByText('Say hello')).toBeOnTheScreen();
 });
 
 test('an overlong message names the limit and stays in the input', async () => {
@@ -117,6 +164,14 @@ test('a draft survives a restart', async () => {
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue('あしたの練習');
 });
 
+test('the list shows a draft in place of the last message', async () => {
+  await receiveMessage('Hello');
+  await openConversation();
+  await fillField('Message', 'See you');
+  await pressButton('Back');
+  expect(await screen.findByText('Draft: See you')).toBeOnTheScreen();
+});
+
 test('a gap in the numbers fetches the missed message', async () => {
   await startConversation();
   await screen.findByText('Say hello');
@@ -127,15 +182,34 @@ test('a gap in the numbers fetches the missed message', async () => {
   expect(await screen.findByText('Missed')).toBeOnTheScreen();
 });
 
-test('scrolling to the top requests the older page', async () => {
-  phone.chat.setReceiving(false);
-  await sendMessages(server.connect(mei), aoi, 60);
-  await startConversation();
-  const newestMessage = await screen.findByText('Message 60');
-  await act(async () => fireEvent(newestMessage, 'endReached'));
-  await advanceTime(100);
-  expect(server.requests.flatMap(({ query }) => query.before ?? [])).toEqual(['11']);
-  expect(screen.queryByRole('button', { name: 'Show older messages' })).toBeNull();
+describe('with more than one page of messages', () => {
+  beforeEach(async () => {
+    phone.chat.setReceiving(false);
+    await sendMessages(server.connect(mei), aoi, 60);
+    await startConversation();
+    await screen.findByText('Message 60');
+  });
+
+  const scrollToTop = async () => {
+    await act(async () => fireEvent(screen.getByText('Message 60'), 'endReached'));
+    await advanceTime(100);
+  };
+
+  test('scrolling to the top requests the older page', async () => {
+    await scrollToTop();
+    expect(server.requests.flatMap(({ query }) => query.before ?? [])).toEqual(['11']);
+  });
+
+  test('the oldest page offers no older one', async () => {
+    await scrollToTop();
+    expect(screen.queryByRole('button', { name: 'Show older messages' })).toBeNull();
+  });
+
+  test('an older page that fails to load shows the reason', async () => {
+    await phone.setOnline(false);
+    await scrollToTop();
+    expect(screen.getByRole('alert')).toHaveTextContent(/You are offline/);
+  });
 });
 
 test('the tab badge stops at 99+', async () => {
@@ -161,9 +235,13 @@ const readMessageOffline = async () => {
   await pressButton('Back');
 };
 
-test('reading offline clears the badge, and reaches the server after reconnecting', async () => {
+test('reading offline clears the badge', async () => {
   await readMessageOffline();
   expect(screen.queryByLabelText(/unread/)).toBeNull();
+});
+
+test('an offline read reaches the server after reconnecting', async () => {
+  await readMessageOffline();
   await phone.setOnline(true);
   await advanceTime(100);
   expect((await aoi.get('/conversations')).unreadTotal).toBe(0);

@@ -2,8 +2,8 @@ import { isTransientError } from '@takkyu/core/common/errors.js';
 import { putReadMarker } from '../../api/conversations';
 import { invalidateAffectedQueries } from '../../services/invalidation';
 import { combineCleanups } from '../../utils/combineCleanups';
-import { updateThread } from './queries';
-import { addMessage, hasGap } from './thread';
+import { getThreadQueryKey, updateThread } from './queries';
+import { addMessage, hasGap, includesMessage } from './thread';
 
 const refetchConversations = (queryClient) =>
   invalidateAffectedQueries(queryClient, [{ area: 'conversations' }]);
@@ -40,9 +40,22 @@ export const createReadMarkerSender = ({ api, queryClient }) => ({
   },
 });
 
-/** Applies socket events to the cache. Returns a stop function. */
+/** A failed message that the server has stored lost only its acknowledgement. */
+const discardStoredMessages = ({ outbox, queryClient }) => {
+  for (const item of outbox.listItems()) {
+    if (item.kind !== 'message' || item.status !== 'failed') continue;
+    const thread = queryClient.getQueryData(getThreadQueryKey(item.payload.to));
+    if (thread && includesMessage(thread.messages, item.payload.id)) outbox.discardItem(item);
+  }
+};
+
+/** Applies socket events to the cache, and reconciles the outbox with it. Returns a stop function. */
 export const startMessageSync = (context) =>
   combineCleanups([
     context.chat.subscribe('message:new', (message) => cacheMessage(context, message)),
     context.chat.subscribe('read:update', () => refetchConversations(context.queryClient)),
+    context.outbox.subscribe(() => discardStoredMessages(context)),
+    context.queryClient.getQueryCache().subscribe(({ action }) => {
+      if (action?.type === 'success') discardStoredMessages(context);
+    }),
   ]);

@@ -2,15 +2,13 @@ import { eraseQueries, subscribeToQueryData } from '../../services/queryCache';
 import { combineCleanups } from '../../utils/combineCleanups';
 import {
   CONVERSATIONS_QUERY_KEY,
+  findConversation,
   getConversationsQuery,
   getThreadQuery,
   listPageItems,
 } from './queries';
 
 const RECENT_THREAD_COUNT = 10;
-
-const findConversation = (conversations, playerId) =>
-  conversations.find(({ player }) => player.id === playerId);
 
 const isThreadOutdated = (thread, conversation) =>
   thread.syncedSeq < conversation.lastSeq ||

@@ -12,6 +12,9 @@ export const CURSOR_PAGINATION = { initialPageParam: null, getNextPageParam: (pa
 
 export const listPageItems = (data) => data?.pages.flatMap((page) => page.items) ?? [];
 
+export const findConversation = (conversations, playerId) =>
+  conversations.find(({ player }) => player.id === playerId);
+
 export const getThreadQueryKey = (playerId) => ['thread', playerId];
 
 /** Returns the updated thread. */
@@ -41,6 +44,12 @@ export const getThreadQuery = (api, queryClient, playerId) => ({
 
 export const useConversations = () => useInfiniteQuery(getConversationsQuery(useApi()));
 
+/** True if the cached conversation list is complete and has none with the player. */
+export const useIsNewConversation = (playerId) => {
+  const { data, hasNextPage } = useConversations();
+  return data !== undefined && !hasNextPage && !findConversation(listPageItems(data), playerId);
+};
+
 export const useThread = (playerId) => {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -60,12 +69,12 @@ export const useThread = (playerId) => {
 };
 
 export const useOlderMessages = (playerId, { conversationId, revision, hasOlder, messages }) => {
-  const { mutate, isPending } = useApiMutation(listOlderMessages, {
+  const { mutate, isPending, error } = useApiMutation(listOlderMessages, {
     updateCache: (queryClient, page, request) =>
       updateThread(queryClient, playerId, (thread) => prependOlderPage(thread, page, request)),
   });
   const loadOlderPage = () => {
     if (hasOlder && !isPending) mutate({ conversationId, revision, before: messages[0].seq });
   };
-  return { loadOlderPage, isPending };
+  return { loadOlderPage, isPending, error };
 };

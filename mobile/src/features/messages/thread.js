@@ -25,6 +25,8 @@ export const addMessage = (thread, message) => {
   return { ...thread, conversationId: message.conversationId, messages, syncedSeq };
 };
 
+export const includesMessage = (messages, messageId) => messages.some(({ id }) => id === messageId);
+
 export const hasGap = ({ messages, syncedSeq }) => messages.some(({ seq }) => seq > syncedSeq);
 
 /** Merges a thread response. Older cached messages stay only if they are current and adjoin it. */

@@ -7,10 +7,11 @@ export const useBlockActions = () => {
   const { t } = useTranslation();
   const { formatName } = useFormat();
   const { confirmAction, showError } = useFeedback();
-  const { mutateAsync } = useSetBlocked();
+  const { mutateAsync, isPending } = useSetBlocked();
   const setBlocked = (playerId, blocked) => mutateAsync({ playerId, blocked }).catch(showError);
 
   return {
+    isPending,
     blockPlayer: async ({ id, displayName }) => {
       const isConfirmed = await confirmAction({
         title: t('messages.block.title', { name: formatName(displayName) }),

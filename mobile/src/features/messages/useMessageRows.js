@@ -1,23 +1,11 @@
 import { toLocalDay } from '@takkyu/core/common/dates.js';
-import { useEffect, useMemo } from 'react';
-import { useFeedback } from '../../components/FeedbackProvider';
-import { useAccount, useOutboxItems } from '../../services/context';
-
-const isStored = (item, messages) => messages.some(({ id }) => id === item.payload.id);
+import { useMemo } from 'react';
+import { useOutboxItems } from '../../services/context';
+import { includesMessage } from './thread';
 
 /** Stored and queued messages as `{id, text, sentAt, isOwn, startsDay, outboxItem?}`, newest first. */
 export const useMessageRows = (playerId, messages) => {
-  const { outbox } = useAccount();
-  const { showError } = useFeedback();
   const outboxItems = useOutboxItems('message');
-
-  // A failed message that the server has stored lost only its acknowledgement.
-  useEffect(() => {
-    for (const item of outboxItems) {
-      if (item.status === 'failed' && isStored(item, messages))
-        outbox.discardItem(item).catch(showError);
-    }
-  }, [messages, outbox, outboxItems, showError]);
 
   return useMemo(() => {
     const storedRows = messages.map(({ id, text, sentAt, senderId }) => ({
@@ -27,7 +15,7 @@ export const useMessageRows = (playerId, messages) => {
       isOwn: senderId !== playerId,
     }));
     const queuedRows = outboxItems
-      .filter((item) => item.payload.to === playerId && !isStored(item, messages))
+      .filter(({ payload }) => payload.to === playerId && !includesMessage(messages, payload.id))
       .map((item) => ({
         id: item.payload.id,
         text: item.payload.text,

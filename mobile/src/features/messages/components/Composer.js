@@ -16,6 +16,9 @@ import { createId } from '../../../utils/ids';
 import { selectDraft } from '../messagesSlice';
 import { useDraft } from '../useDraft';
 
+// Four lines. More would hide the messages on a small phone with the keyboard open.
+const MAX_INPUT_HEIGHT = 112;
+
 const Composer = ({ playerId, recipientName, onQueued }) => {
   const { t } = useTranslation();
   const { formatError, formatFieldError } = useFormat();
@@ -79,7 +82,7 @@ const useStyles = createStylesHook(({ colors, fonts }) => ({
   input: {
     flex: 1,
     minHeight: sizes.touchTarget,
-    maxHeight: 140,
+    maxHeight: MAX_INPUT_HEIGHT,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Avatar from '../../../components/Avatar';
 import Column from '../../../components/Column';
 import Header from '../../../components/Header';
@@ -10,19 +10,26 @@ import ScrollBody from '../../../components/ScrollBody';
 import SettingsRow from '../../../components/SettingsRow';
 import Sheet from '../../../components/Sheet';
 import { useFormat } from '../../../i18n/useFormat';
+import { useTheme } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
 import { useProfileLabels } from '../../profile/useProfileLabels';
 import SafetyRows from './SafetyRows';
+
+// In a narrower window, the playing style and the region do not fit on one line.
+const SUBTITLE_MIN_WIDTH = 360;
 
 const ConversationHeader = ({ player }) => {
   const { t } = useTranslation();
   const { formatName } = useFormat();
   const navigation = useNavigation();
   const { formatProfileSummary } = useProfileLabels();
+  const { width } = useWindowDimensions();
+  const { textScales } = useTheme();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   if (!player) return <Header title={t('messages.title')} />;
 
   const name = formatName(player.displayName);
+  const hasSubtitle = width / textScales.compact >= SUBTITLE_MIN_WIDTH;
   const closeMenu = () => setIsMenuOpen(false);
   const openProfile = () => {
     closeMenu();
@@ -35,7 +42,7 @@ const ConversationHeader = ({ player }) => {
   );
 
   return (
-    <Header title={name} subtitle={formatProfileSummary(player)} leading={avatar}>
+    <Header title={name} subtitle={hasSubtitle && formatProfileSummary(player)} leading={avatar}>
       <IconButton
         icon="dots-vertical"
         label={t('messages.menu')}

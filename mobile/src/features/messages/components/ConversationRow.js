@@ -1,4 +1,6 @@
+import { isBlank } from '@takkyu/core/common/text.js';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';
@@ -7,18 +9,30 @@ import CountBadge from '../../../components/CountBadge';
 import Row from '../../../components/Row';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAccount } from '../../../services/context';
+import { useTheme } from '../../../theme/theme';
+import { selectDraft } from '../messagesSlice';
 import { useMessageDates } from '../useMessageDates';
 import QueueStatus from './QueueStatus';
 
-const ConversationRow = ({ conversation, onPress }) => {
+/** The draft, or else the last message, on one line. */
+const usePreview = ({ player, lastMessageText, lastSenderId }) => {
   const { t } = useTranslation();
   const { userId } = useAccount();
+  const draftText = useSelector((state) => selectDraft(state, player.id));
+  const senderPrefix = lastSenderId === userId ? t('messages.ownPrefix') : '';
+  const preview = isBlank(draftText)
+    ? senderPrefix + (lastMessageText ?? '')
+    : t('messages.draftPrefix') + draftText;
+  return preview.replace(/\s+/g, ' ');
+};
+
+const ConversationRow = ({ conversation, onPress }) => {
+  const { t } = useTranslation();
+  const { hasLargeText } = useTheme();
   const { formatTimeOrDay } = useMessageDates();
-  const { player, unread, lastMessageAt, lastMessageText, lastSenderId, queueStatus } =
-    conversation;
+  const { player, unread, lastMessageAt, queueStatus } = conversation;
   const name = useFormat().formatName(player.displayName);
-  const prefix = lastSenderId === userId ? t('messages.ownPrefix') : '';
-  const preview = prefix + (lastMessageText ?? '').replace(/\s+/g, ' ');
+  const preview = usePreview(conversation);
   const time = formatTimeOrDay(lastMessageAt);
   const labelParts = [
     unread > 0 ? t('common.labelWithUnread', { label: name, count: unread }) : name,
@@ -26,6 +40,18 @@ const ConversationRow = ({ conversation, onPress }) => {
     preview,
     time,
   ];
+
+  const status = (
+    <Column>
+      {queueStatus ? (
+        <QueueStatus status={queueStatus} />
+      ) : (
+        <AppText variant="caption" color="secondary">
+          {time}
+        </AppText>
+      )}
+    </Column>
+  );
 
   return (
     <Card
@@ -40,21 +66,15 @@ const ConversationRow = ({ conversation, onPress }) => {
             <AppText variant="strong" numberOfLines={1}>
               {name}
             </AppText>
-            <Column>
-              <AppText variant="caption" color="secondary" scaling="compact">
-                {time}
-              </AppText>
-            </Column>
+            {!hasLargeText && status}
           </Row>
           <Row spread>
             <AppText variant="detail" color="secondary" numberOfLines={1}>
               {preview}
             </AppText>
-            <Row>
-              {queueStatus && <QueueStatus status={queueStatus} />}
-              <CountBadge count={unread} />
-            </Row>
+            <CountBadge count={unread} />
           </Row>
+          {hasLargeText && status}
         </Column>
       </Row>
     </Card>

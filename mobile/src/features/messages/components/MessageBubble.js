@@ -19,7 +19,7 @@ const DaySeparator = ({ instant }) => {
   );
 };
 
-const MessageBubble = ({ text, sentAt, isOwn, startsDay, outboxItem }) => {
+const MessageBubble = ({ text, sentAt, isOwn, startsDay, outboxItem, canEdit }) => {
   const { t } = useTranslation();
   const { joinParts } = useFormat();
   const styles = useStyles();
@@ -41,15 +41,22 @@ const MessageBubble = ({ text, sentAt, isOwn, startsDay, outboxItem }) => {
             {joinParts(toLocalTime(sentAt), isOwn && t('messages.statuses.sent'))}
           </AppText>
         )}
-        {outboxItem?.status === 'failed' && <FailedMessageActions item={outboxItem} />}
       </View>
+      {outboxItem?.status === 'failed' && (
+        <FailedMessageActions item={outboxItem} canEdit={canEdit} />
+      )}
     </View>
   );
 };
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   day: { paddingVertical: spacing.md },
-  message: { width: '82%', alignItems: 'flex-start', gap: spacing.xs, paddingVertical: spacing.xs },
+  message: {
+    width: hasLargeText ? '90%' : '82%',
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
   ownMessage: { alignSelf: 'flex-end', alignItems: 'flex-end' },
   bubble: { maxWidth: '100%', paddingHorizontal: 14, paddingVertical: 10, borderRadius: radii.lg },
   received: { borderBottomLeftRadius: radii.xs, backgroundColor: colors.raised },

@@ -3,6 +3,9 @@ import { FlatList, StyleSheet } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../../../components/Button';
+import Column from '../../../components/Column';
+import ErrorText from '../../../components/ErrorText';
+import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme/tokens';
 import { useOlderMessages } from '../queries';
 import MessageBubble from './MessageBubble';
@@ -16,17 +19,30 @@ const ChatScrollView = (props) => (
 
 const renderScrollView = (props) => <ChatScrollView {...props} />;
 
-const renderMessage = ({ item }) => <MessageBubble {...item} />;
-
-const MessageList = ({ listRef, playerId, thread, rows }) => {
+const MessageList = ({ listRef, playerId, thread, rows, canWrite }) => {
   const { t } = useTranslation();
-  const { loadOlderPage, isPending } = useOlderMessages(playerId, thread);
+  const { formatError } = useFormat();
+  const { loadOlderPage, isPending, error } = useOlderMessages(playerId, thread);
+
+  const olderPageLoader = (
+    <Column centered>
+      <ErrorText message={error && formatError(error)} />
+      <Button
+        small
+        variant="text"
+        label={t('messages.loadOlder')}
+        busy={isPending}
+        onPress={loadOlderPage}
+      />
+    </Column>
+  );
+
   return (
     <FlatList
       ref={listRef}
       inverted
       data={rows}
-      renderItem={renderMessage}
+      renderItem={({ item }) => <MessageBubble {...item} canEdit={canWrite} />}
       renderScrollComponent={renderScrollView}
       initialNumToRender={15}
       onEndReached={loadOlderPage}
@@ -35,17 +51,7 @@ const MessageList = ({ listRef, playerId, thread, rows }) => {
       // Android cannot select text in a clipped subview.
       removeClippedSubviews={false}
       contentContainerStyle={styles.content}
-      ListFooterComponent={
-        thread.hasOlder ? (
-          <Button
-            small
-            variant="text"
-            label={t('messages.loadOlder')}
-            busy={isPending}
-            onPress={loadOlderPage}
-          />
-        ) : null
-      }
+      ListFooterComponent={thread.hasOlder ? olderPageLoader : null}
     />
   );
 };

@@ -6,12 +6,14 @@ import Column from '../../../components/Column';
 import IconDisc from '../../../components/IconDisc';
 import ListRow from '../../../components/ListRow';
 import { useFormat } from '../../../i18n/useFormat';
+import { useTheme } from '../../../theme/theme';
 import { useProfileLabels } from '../../profile/useProfileLabels';
 
 const PlayerDetails = ({ player }) => {
   const { t } = useTranslation();
   const { formatName, joinParts } = useFormat();
   const { formatPlayStyle, formatRegion } = useProfileLabels();
+  const { hasLargeText } = useTheme();
   const name = formatName(player.displayName);
   const area = joinParts(formatRegion(player.region), player.regionDetail);
   const details = [
@@ -39,7 +41,7 @@ const PlayerDetails = ({ player }) => {
             <ListRow
               key={icon}
               accessible
-              leading={<IconDisc icon={icon} />}
+              leading={!hasLargeText && <IconDisc icon={icon} />}
               title={value}
               subtitle={label}
             />

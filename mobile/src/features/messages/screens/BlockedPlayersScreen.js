@@ -1,34 +1,29 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
+import Column from '../../../components/Column';
 import EmptyState from '../../../components/EmptyState';
 import Header from '../../../components/Header';
 import PersonRow from '../../../components/PersonRow';
 import QueryList from '../../../components/QueryList';
 import Screen from '../../../components/Screen';
+import { useTheme } from '../../../theme/theme';
+import UnblockButton from '../components/UnblockButton';
 import { useBlockedPlayers } from '../playerQueries';
 import { listPageItems } from '../queries';
-import { useBlockActions } from '../useBlockActions';
+
+const BlockedPlayerRow = ({ player }) => {
+  const { hasLargeText } = useTheme();
+  const button = <UnblockButton small player={player} />;
+  return (
+    <Column gap="xs">
+      <PersonRow person={player} trailing={!hasLargeText && button} />
+      {hasLargeText && button}
+    </Column>
+  );
+};
 
 const BlockedPlayersScreen = () => {
   const { t } = useTranslation();
   const blockedQuery = useBlockedPlayers();
-  const { unblockPlayer } = useBlockActions();
-  const label = t('messages.block.undo');
-
-  const renderPlayer = ({ item: player }) => (
-    <PersonRow
-      person={player}
-      trailing={
-        <Button
-          small
-          variant="secondary"
-          label={label}
-          aria-label={t('common.labelWithValue', { label, value: player.displayName })}
-          onPress={() => unblockPlayer(player)}
-        />
-      }
-    />
-  );
 
   return (
     <Screen>
@@ -36,7 +31,7 @@ const BlockedPlayersScreen = () => {
       <QueryList
         query={blockedQuery}
         items={listPageItems(blockedQuery.data)}
-        renderItem={renderPlayer}
+        renderItem={({ item }) => <BlockedPlayerRow player={item} />}
         emptyState={
           <EmptyState
             icon="cancel"

@@ -1,13 +1,14 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import Divider from '../../../components/Divider';
-import EmptyState from '../../../components/EmptyState';
-import QueryState from '../../../components/QueryState';
+import Footer from '../../../components/Footer';
 import Screen from '../../../components/Screen';
-import ScrollBody from '../../../components/ScrollBody';
-import ConversationFooter from '../components/ConversationFooter';
+import { canMessagePlayer } from '../canMessagePlayer';
+import Composer from '../components/Composer';
 import ConversationHeader from '../components/ConversationHeader';
+import EmptyThread from '../components/EmptyThread';
 import MessageList from '../components/MessageList';
+import UnreachableFooter from '../components/UnreachableFooter';
 import { usePlayerFallback } from '../playerQueries';
 import { useThread } from '../queries';
 import { EMPTY_THREAD } from '../thread';
@@ -21,36 +22,34 @@ const ConversationScreen = ({ route }) => {
   const thread = threadQuery.data ?? EMPTY_THREAD;
   const player = usePlayerFallback(playerId, thread.player);
   const rows = useMessageRows(playerId, thread.messages);
+  const canWrite = canMessagePlayer(player, threadQuery.error);
   const listRef = useRef(null);
   useMarkRead(playerId, thread);
 
-  const footer = (
-    <ConversationFooter
-      playerId={playerId}
-      player={player}
-      isUnavailable={threadQuery.error?.code === 'notFound' || player?.hasAccount === false}
-      onQueued={() => listRef.current?.scrollToOffset({ offset: 0 })}
-    />
+  const composerFooter = (
+    <Footer offlineMessage={t('messages.offline')}>
+      <Composer
+        playerId={playerId}
+        recipientName={player?.displayName}
+        onQueued={() => listRef.current?.scrollToOffset({ offset: 0 })}
+      />
+    </Footer>
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={canWrite ? composerFooter : <UnreachableFooter player={player} />}>
       <ConversationHeader player={player} />
       <Divider />
       {rows.length > 0 ? (
-        <MessageList listRef={listRef} playerId={playerId} thread={thread} rows={rows} />
+        <MessageList
+          listRef={listRef}
+          playerId={playerId}
+          thread={thread}
+          rows={rows}
+          canWrite={canWrite}
+        />
       ) : (
-        <ScrollBody>
-          <QueryState query={threadQuery}>
-            {() => (
-              <EmptyState
-                icon="hand-wave-outline"
-                title={t('messages.emptyThread.title')}
-                message={t('messages.emptyThread.message')}
-              />
-            )}
-          </QueryState>
-        </ScrollBody>
+        <EmptyThread playerId={playerId} threadQuery={threadQuery} canWrite={canWrite} />
       )}
     </Screen>
   );

@@ -13,8 +13,8 @@ import SelectChip from '../../../components/SelectChip';
 import SettingsRow from '../../../components/SettingsRow';
 import { useAccount } from '../../../services/context';
 import { useProfileLabels } from '../../profile/useProfileLabels';
-import NoTeamState from '../../teams/components/NoTeamState';
 import { useMembers, useTeams } from '../../teams/queries';
+import NoTeammatesState from '../components/NoTeammatesState';
 import SearchBox from '../components/SearchBox';
 
 const NewMessageScreen = ({ navigation }) => {
@@ -27,42 +27,54 @@ const NewMessageScreen = ({ navigation }) => {
   const teams = teamsQuery.data ?? [];
   const team = teams.find(({ id }) => id === selectedTeamId) ?? teams[0];
   const membersQuery = useMembers(team?.id);
+  const foldedFilter = foldSearchText(nameFilter);
+  const isFiltering = team !== undefined && foldedFilter !== '';
   const teammates = membersQuery.data
     ?.filter((member) => member.hasAccount && member.userId !== userId)
-    .filter((member) => foldSearchText(member.displayName).includes(foldSearchText(nameFilter)));
+    .filter((member) => foldSearchText(member.displayName).includes(foldedFilter));
 
+  const playerSearchRow = (
+    <SettingsRow
+      icon="account-search-outline"
+      title={t('messages.search.title')}
+      subtitle={t('messages.search.hint')}
+      onPress={() => navigation.navigate('PlayerSearch', { searchText: nameFilter })}
+    />
+  );
+
+  // The filter comes first and hides the search row, so that matches show above the keyboard.
   const header = (
-    <Column gap="md">
-      <SettingsRow
-        icon="account-search-outline"
-        title={t('messages.search.title')}
-        subtitle={t('messages.search.hint')}
-        onPress={() => navigation.navigate('PlayerSearch')}
-      />
+    <Column gap="sm">
       {team && (
-        <>
-          <Row spread wrap>
-            <SectionLabel>{t('messages.picker.teammates')}</SectionLabel>
-            {teams.length > 1 && (
-              <SelectChip
-                label={t('messages.picker.team')}
-                options={teams.map(({ id, name, color }) => ({
-                  value: id,
-                  label: name,
-                  dotColor: color,
-                }))}
-                value={team.id}
-                onChange={setSelectedTeamId}
-              />
-            )}
-          </Row>
-          <SearchBox
-            label={t('messages.picker.filter')}
-            value={nameFilter}
-            onChange={setNameFilter}
-          />
-        </>
+        <SearchBox
+          label={t('messages.picker.filter')}
+          value={nameFilter}
+          onChange={setNameFilter}
+        />
       )}
+      {!isFiltering && playerSearchRow}
+      {teams.length === 1 && <SectionLabel>{t('messages.picker.teammates')}</SectionLabel>}
+      {teams.length > 1 && (
+        <Row>
+          <SelectChip
+            label={t('messages.picker.team')}
+            options={teams.map(({ id, name, color }) => ({
+              value: id,
+              label: name,
+              dotColor: color,
+            }))}
+            value={team.id}
+            onChange={setSelectedTeamId}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+
+  const noMatchState = (
+    <Column>
+      <AppText color="secondary">{t('messages.picker.noMatch')}</AppText>
+      {playerSearchRow}
     </Column>
   );
 
@@ -83,15 +95,7 @@ const NewMessageScreen = ({ navigation }) => {
           />
         )}
         ListHeaderComponent={header}
-        emptyState={
-          team ? (
-            <AppText color="secondary" centered>
-              {t('messages.picker.empty')}
-            </AppText>
-          ) : (
-            <NoTeamState />
-          )
-        }
+        emptyState={isFiltering ? noMatchState : <NoTeammatesState team={team} />}
       />
     </Screen>
   );

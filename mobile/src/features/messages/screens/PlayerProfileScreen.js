@@ -7,8 +7,10 @@ import QueryState from '../../../components/QueryState';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
 import { useAccount } from '../../../services/context';
+import { canMessagePlayer } from '../canMessagePlayer';
 import PlayerDetails from '../components/PlayerDetails';
 import SafetyRows from '../components/SafetyRows';
+import UnreachableFooter from '../components/UnreachableFooter';
 import { usePlayer } from '../playerQueries';
 
 const PlayerProfileScreen = ({ navigation, route }) => {
@@ -17,21 +19,23 @@ const PlayerProfileScreen = ({ navigation, route }) => {
   const playerQuery = usePlayer(playerId);
   const { data: player, error } = playerQuery;
   const isSelf = useAccount().userId === playerId;
-  const canContact = player && !isSelf && player.hasAccount !== false && error?.code !== 'notFound';
+  const isOtherPlayer = player && !isSelf && error?.code !== 'notFound';
 
   const openConversation = () => {
     if (isFromConversation) navigation.goBack();
     else navigation.navigate('Conversation', { userId: playerId });
   };
 
-  const footer = canContact && !player.blocked && (
+  const footer = canMessagePlayer(player, error) ? (
     <Footer>
       <Button icon="message-text" label={t('messages.sendTo')} onPress={openConversation} />
     </Footer>
+  ) : (
+    <UnreachableFooter player={player} />
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={isOtherPlayer && footer}>
       <Header title={t('profile.title')} />
       <ScrollBody onRefresh={playerQuery.refetch}>
         <QueryState query={playerQuery}>{() => <PlayerDetails player={player} />}</QueryState>
@@ -43,7 +47,7 @@ const PlayerProfileScreen = ({ navigation, route }) => {
             onPress={() => navigation.navigate('ProfileEditor')}
           />
         )}
-        {canContact && (
+        {isOtherPlayer && player.hasAccount !== false && (
           <Column>
             <SafetyRows player={player} />
           </Column>

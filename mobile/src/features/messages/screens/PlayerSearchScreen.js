@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
 import Column from '../../../components/Column';
 import EmptyState from '../../../components/EmptyState';
 import Header from '../../../components/Header';
@@ -17,21 +18,34 @@ import { usePlayerSearch } from '../playerQueries';
 import { listPageItems } from '../queries';
 
 const SEARCH_DELAY_MS = 300;
-const SKELETON_HEIGHTS = [56, 56, 56];
+const SKELETON_HEIGHTS = [72, 72, 72];
 
-const PlayerSearchScreen = ({ navigation }) => {
+const PlayerSearchScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { joinParts, formatFieldError } = useFormat();
-  const { formatProfileSummary, listRegionOptions, listPlayStyleOptions } = useProfileLabels();
+  const { formatPlayStyle, formatRegion, listRegionOptions, listPlayStyleOptions } =
+    useProfileLabels();
   const [region, setRegion] = useState(null);
   const [playStyle, setPlayStyle] = useState(null);
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useState(route.params.searchText);
   const searchQuery = usePlayerSearch({
     region,
     playStyle,
     q: useDebouncedValue(searchText, SEARCH_DELAY_MS),
   });
   const fieldError = searchQuery.error?.fields?.q;
+  const hasFilters = Boolean(region || playStyle || searchText);
+
+  const clearFilters = () => {
+    setRegion(null);
+    setPlayStyle(null);
+    setSearchText('');
+  };
+
+  const describePlayer = (player) =>
+    [formatPlayStyle(player.playStyle), joinParts(formatRegion(player.region), player.regionDetail)]
+      .filter(Boolean)
+      .join('\n');
 
   const filters = (
     <Column gap="xs">
@@ -39,6 +53,7 @@ const PlayerSearchScreen = ({ navigation }) => {
         label={t('messages.search.text')}
         value={searchText}
         error={fieldError && formatFieldError(fieldError)}
+        busy={searchQuery.isPlaceholderData}
         onChange={setSearchText}
       />
       <Row wrap>
@@ -65,10 +80,11 @@ const PlayerSearchScreen = ({ navigation }) => {
   );
 
   return (
-    <Screen>
+    <Screen offlineMessage={t('messages.search.offline')}>
       <Header title={t('messages.search.title')} />
       <QueryList
-        query={searchQuery}
+        // Invalid text has no results. A retry would fail again.
+        query={fieldError ? { ...searchQuery, data: [] } : searchQuery}
         items={listPageItems(searchQuery.data)}
         skeletonHeights={SKELETON_HEIGHTS}
         automaticallyAdjustKeyboardInsets
@@ -76,7 +92,7 @@ const PlayerSearchScreen = ({ navigation }) => {
         renderItem={({ item }) => (
           <PersonRow
             person={item}
-            subtitle={joinParts(formatProfileSummary(item), item.regionDetail)}
+            subtitle={describePlayer(item)}
             trailing={<Icon name="chevron-right" size={20} color="secondary" />}
             onPress={() => navigation.navigate('PlayerProfile', { userId: item.id })}
           />
@@ -87,7 +103,15 @@ const PlayerSearchScreen = ({ navigation }) => {
             icon="account-search-outline"
             title={t('messages.search.emptyTitle')}
             message={t('messages.search.emptyMessage')}
-          />
+          >
+            {hasFilters && (
+              <Button
+                variant="secondary"
+                label={t('messages.search.clear')}
+                onPress={clearFilters}
+              />
+            )}
+          </EmptyState>
         }
       />
     </Screen>

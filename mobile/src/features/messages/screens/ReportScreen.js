@@ -47,7 +47,7 @@ const ReportScreen = ({ navigation, route }) => {
       header={<Header title={t('messages.report.title')} subtitle={displayName} />}
       submitLabel={t('messages.report.submit')}
     >
-      <AppText color="secondary">
+      <AppText variant="detail" color="secondary">
         {t('messages.report.prompt', { max: REPORTED_MESSAGE_COUNT })}
       </AppText>
       <Field form={form} name="reason" as={ReasonInput} />
