@@ -62,10 +62,10 @@ test('a new member confirms their address from the offer on Schedule', async ({
   await tapButton(page, /^Join with code/);
   await fillField(page, 'Invite code', inviteCode);
   await page.keyboard.press('Enter');
-  await expect(getButton(page, 'Set up')).toBeVisible();
+  await expect(getButton(page, /Set up email alerts/)).toBeVisible();
   await checkScreen(page, 'email-offer');
 
-  await tapButton(page, 'Set up');
+  await tapButton(page, /Set up email alerts/);
   await page.getByRole('textbox').fill(parseMailedCode(await server.takeMail(user.email)));
   await checkScreen(page, 'confirm-email');
   await tapButton(page, 'Confirm');

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
 
@@ -37,4 +37,15 @@ test('an offline read is sent on reconnect', async () => {
   await markReadOffline();
   await phone.setOnline(true);
   await waitFor(async () => expect((await club.member.get('/me/announcements')).items).toEqual([]));
+});
+
+test('a read announcement keeps its position in the sheet while another is unread', async () => {
+  await act(() => club.admin.post(`/teams/${club.team.id}/announcements`, { text: 'No parking' }));
+  await pressButton(/2 announcements/);
+  await act(async () => {
+    fireEvent.press(screen.getAllByRole('button', { name: 'Mark as read' })[0]);
+  });
+  const [firstButton, secondButton] = screen.getAllByRole('button', { name: /read$/i });
+  expect(firstButton).toBeDisabled();
+  expect(secondButton).toBeEnabled();
 });

@@ -1,8 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { listNotices, markNoticesRead } from '../../api/notifications';
+import { useFeedback } from '../../components/FeedbackProvider';
 import { useAccount, useApi, useOutboxItems } from '../../services/context';
 import { matchAreas } from '../../services/invalidation';
+import { createId } from '../../utils/ids';
 
 const NOTICES_QUERY_KEY = ['notices'];
 
@@ -11,10 +13,10 @@ export const markCachedNoticesRead = (queryClient, predicate) =>
     notices?.map((notice) => (predicate(notice) ? { ...notice, isRead: true } : notice)),
   );
 
-/** The outbox sender of `{keys}`. */
+/** The outbox sender of `{id, keys}`. */
 export const createNoticesReadSender = ({ api, queryClient }) => ({
-  getKey: ({ keys }) => keys[0],
-  getGroupKey: ({ keys }) => keys[0],
+  getKey: ({ id }) => id,
+  getGroupKey: ({ id }) => id,
   isAutomatic: true,
   send: async ({ keys }) => {
     await markNoticesRead(api, keys);
@@ -41,5 +43,9 @@ export const useNotices = () => {
 
 export const useMarkNoticesRead = () => {
   const { outbox } = useAccount();
-  return useCallback((keys) => outbox.enqueueItem('noticesRead', { keys }), [outbox]);
+  const { showError } = useFeedback();
+  return useCallback(
+    (keys) => outbox.enqueueItem('noticesRead', { id: createId(), keys }).catch(showError),
+    [outbox, showError],
+  );
 };

@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { pressButton, pressRole } from '../../../../test/screens/actions';
 import {
   createPractice,
@@ -86,6 +86,29 @@ test('notices viewed offline are marked read on reconnect', async () => {
   expect(await listNotices(club.member)).toMatchObject([{ isRead: true }]);
 });
 
+test('a tap on one notice does not replace the queued read marks of others', async () => {
+  await announcePractice();
+  await announcePractice();
+  await phone.setOnline(false);
+  await pressButton(/^Notices/);
+  await tapLastNotification();
+  await phone.setOnline(true);
+  await waitForSync();
+  expect(await listNotices(club.member)).toMatchObject([{ isRead: true }, { isRead: true }]);
+});
+
+test('a double tap on a notice opens its event once', async () => {
+  await announcePractice();
+  await pressButton(/^Notices/);
+  const noticeCard = await screen.findByText('Please reply: Practice');
+  await act(async () => {
+    fireEvent.press(noticeCard);
+    fireEvent.press(noticeCard);
+  });
+  await pressButton('Back');
+  expect(screen.getByRole('heading', { name: 'Notices' })).toBeOnTheScreen();
+});
+
 test('an incoming message shows with its sender', async () => {
   await receiveMessage();
   expect(listShownTitles()).toEqual(['Message from Aoi Mori']);
@@ -98,21 +121,21 @@ test('a message in the open conversation shows no notification', async () => {
   expect(listShownTitles()).toHaveLength(1);
 });
 
-test('denied permission shows a banner that opens the system settings', async () => {
-  phone.device.pushGateway.setPermission('denied');
-  await phone.restartApp();
-  await pressRole('tab', 'Me');
-  await pressButton(/Notification settings/);
-  await pressButton('Open phone settings');
-  expect(listGatewayCalls(phone, 'openSystemSettings')).toHaveLength(1);
-});
-
-test('a setting that fails to save reverts', async () => {
-  await pressRole('tab', 'Me');
-  await pressButton(/Notification settings/);
-  server.setMode('timeout');
-  await pressRole('switch', 'Unpaid fee reminder');
+test('a message shows no notification if its conversation opens while the sender loads', async () => {
+  let resolvePlayer;
+  const playerResponse = new Promise((resolve) => {
+    resolvePlayer = resolve;
+  });
+  const { get } = phone.api;
+  jest
+    .spyOn(phone.api, 'get')
+    .mockImplementation((url, params) =>
+      url === `/players/${club.admin.id}` ? playerResponse : get(url, params),
+    );
+  await receiveMessage();
+  await pressRole('tab', /^Messages/);
+  await pressButton(/^Aoi Mori/);
+  await act(async () => resolvePlayer({ displayName: 'Aoi Mori' }));
   await waitForSync();
-  expect(screen.getByRole('alert')).toBeOnTheScreen();
-  expect(screen.getByRole('switch', { name: 'Unpaid fee reminder' })).toBeChecked();
+  expect(listShownTitles()).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { applySettingsChanges } from '@takkyu/core/notifications/settings.js';
 import { useQuery } from '@tanstack/react-query';
 import { confirmEmail } from '../../api/auth';
 import {
@@ -32,7 +33,11 @@ export const useNotificationSettings = () => {
 
 export const useUpdateNotificationSettings = () =>
   useApiMutation(updateNotificationSettings, {
-    updateCache: (queryClient, settings) => queryClient.setQueryData(SETTINGS_QUERY_KEY, settings),
+    // Responses can arrive out of order, so each applies only its own `changes`.
+    updateCache: (queryClient, _result, changes) =>
+      queryClient.setQueryData(SETTINGS_QUERY_KEY, (settings) =>
+        applySettingsChanges(settings, changes),
+      ),
   });
 
 export const useConfirmEmail = () =>

@@ -1,5 +1,5 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
+import { useCallback, useContext } from 'react';
 
 const ROUTE_BUILDERS = {
   event: (eventId) => ({ name: 'EventDetail', params: { eventId } }),
@@ -17,14 +17,15 @@ export const isTargetRoute = (target, route) => {
   );
 };
 
-/** Returns a function that opens the screen of a target, `{type, id?}`. */
+/** Returns a function that opens the screen of a target, `{type, id?}`, unless it is on top. */
 export const useOpenTarget = () => {
-  const navigation = useNavigation();
+  const container = useContext(NavigationContainerRefContext);
   return useCallback(
     (target) => {
+      if (isTargetRoute(target, container.getCurrentRoute())) return;
       const { name, params } = getTargetRoute(target);
-      navigation.dispatch(StackActions.push(name, params));
+      container.dispatch(StackActions.push(name, params));
     },
-    [navigation],
+    [container],
   );
 };

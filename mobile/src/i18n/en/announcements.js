@@ -4,6 +4,7 @@ export default {
   unreadCount_one: 'Announcement',
   unreadCount_other: '{{count}} announcements',
   markRead: 'Mark as read',
+  archiveHint: 'You can read announcements again on your team’s page, under Me.',
   new: 'New announcement',
   text: 'Message to the team',
   textHint:

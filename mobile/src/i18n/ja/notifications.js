@@ -6,7 +6,7 @@ export default {
   messageFrom: '{{name}}さんからのメッセージ',
   newMessage: '新着メッセージ',
   empty: {
-    title: 'お知らせはありません',
+    title: 'お知らせは\nまだありません',
     message: 'チームの新しい予定、日時や場所の変更、未払いのお知らせがここに届きます。',
   },
   summary: {
@@ -21,6 +21,7 @@ export default {
   },
   settings: {
     title: '通知設定',
+    offline: 'オフラインのため変更できません。',
     master: '通知を受け取る',
     masterHint: '予定・集金・メッセージの通知です。オフにしても、アプリの中では確認できます。',
     leadTime: '予定の通知',
@@ -31,7 +32,7 @@ export default {
   permission: {
     message:
       'このままでは予定やメッセージの通知が届きません。アプリの中のお知らせと未読の件数は表示されます。',
-    denied: { title: 'スマホの設定で通知がオフです', action: 'スマホの設定を開く' },
+    denied: { title: 'スマホの設定で通知がオフです', action: '設定を開く' },
     undetermined: { title: '通知には許可が必要です', action: '通知を許可する' },
   },
   email: {
@@ -40,12 +41,13 @@ export default {
     confirmed: '{{email}} に届きます。',
     unconfirmed: '{{email}} の確認が済むまで、メールは届きません。',
     sendCode: '確認コードを送る',
-    offer: '見逃した連絡をメールで受け取れます',
-    acceptOffer: '設定する',
+    offer: 'お知らせの見逃し防止に',
+    acceptOffer: 'メール通知を設定',
     dismissOffer: 'あとで',
     title: 'メールアドレスの確認',
-    codePrompt:
-      '{{email}} に確認コードを送りました。{{minutes}}分以内に入力してください。届かないときは迷惑メールフォルダもご確認ください。',
+    codePrompt: '{{email}} に確認コードを送りました。',
+    codeHint:
+      '{{minutes}}分以内に入力してください。届かないときは迷惑メールフォルダもご確認ください。',
     submit: '確認する',
     done: 'メールアドレスを確認しました',
   },

@@ -4,10 +4,12 @@ import Column from '../../../components/Column';
 import { useFeedback } from '../../../components/FeedbackProvider';
 import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
+import { useTheme } from '../../../theme/theme';
 import { useDeleteAnnouncement } from '../queries';
 
 const AnnouncementActions = ({ announcement, onShowRecipients }) => {
   const { t } = useTranslation();
+  const { hasLargeText } = useTheme();
   const { confirmAction, showError } = useFeedback();
   const { id, teamId, readCount, recipientCount } = announcement;
   const deleteAnnouncement = useDeleteAnnouncement(teamId);
@@ -28,7 +30,7 @@ const AnnouncementActions = ({ announcement, onShowRecipients }) => {
         <Button
           small
           variant="secondary"
-          icon="eye-outline"
+          icon={hasLargeText ? undefined : 'eye-outline'}
           label={t('announcements.readCount', { readCount, recipientCount })}
           onPress={onShowRecipients}
         />

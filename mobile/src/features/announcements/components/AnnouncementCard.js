@@ -1,42 +1,33 @@
-import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
+import Row from '../../../components/Row';
 import { useFormat } from '../../../i18n/useFormat';
-import { useReads } from '../reads';
 
-/** `children` are an admin's actions. */
-const AnnouncementCard = ({ announcement, showsTeam, children }) => {
-  const { t } = useTranslation();
-  const { formatInstant, formatName, joinParts } = useFormat();
-  const { isUnread, markRead } = useReads();
+/** `children` are the card's buttons. */
+const AnnouncementCard = ({ announcement, isUnread, showsTeam, children }) => {
+  const { formatInstant, formatName } = useFormat();
   const { teamName, authorName, createdAt, text } = announcement;
 
   return (
-    <Card highlighted={isUnread(announcement)}>
-      <Column gap="sm">
-        <Column>
-          {showsTeam && (
-            <AppText variant="label" color="accentText">
-              {teamName}
-            </AppText>
-          )}
-          <AppText variant="detail" color="secondary">
-            {joinParts(formatName(authorName), formatInstant(createdAt))}
+    <Card highlighted={isUnread}>
+      <Column>
+        {showsTeam && (
+          <AppText variant="label" color="accentText">
+            {teamName}
           </AppText>
-        </Column>
-        <AppText selectable>{text}</AppText>
-        {isUnread(announcement) && (
-          <Button
-            small
-            icon="check"
-            label={t('announcements.markRead')}
-            onPress={() => markRead(announcement)}
-          />
         )}
-        {children}
+        <Row spread wrap gap="xs">
+          <AppText variant="detail" color="secondary">
+            {formatName(authorName)}
+          </AppText>
+          <AppText variant="detail" color="secondary">
+            {formatInstant(createdAt)}
+          </AppText>
+        </Row>
       </Column>
+      <AppText selectable>{text}</AppText>
+      {children}
     </Card>
   );
 };

@@ -4,26 +4,32 @@ import PersonRow from '../../../components/PersonRow';
 import QueryList from '../../../components/QueryList';
 import Sheet from '../../../components/Sheet';
 import { useFormat } from '../../../i18n/useFormat';
+import { useTheme } from '../../../theme/theme';
 import { useRecipients } from '../queries';
 
-const RecipientsSheet = ({ announcement, onClose }) => {
+const RecipientRow = ({ recipient }) => {
   const { t } = useTranslation();
-  const { formatInstant } = useFormat();
-  const recipientsQuery = useRecipients(announcement);
+  const { formatInstant, joinParts } = useFormat();
+  const { hasLargeText } = useTheme();
+  const { readAt } = recipient;
+  const status = readAt ? t('announcements.read') : t('announcements.unread');
+  const readTime = readAt && formatInstant(readAt);
 
-  const renderRecipient = ({ item: recipient }) => (
+  if (hasLargeText) return <PersonRow person={recipient} subtitle={joinParts(status, readTime)} />;
+  return (
     <PersonRow
       person={recipient}
-      subtitle={recipient.readAt && formatInstant(recipient.readAt)}
+      subtitle={readTime}
       trailing={
-        recipient.readAt ? (
-          <Badge icon="check" tone="good" label={t('announcements.read')} />
-        ) : (
-          <Badge label={t('announcements.unread')} />
-        )
+        readAt ? <Badge icon="check" tone="good" label={status} /> : <Badge label={status} />
       }
     />
   );
+};
+
+const RecipientsSheet = ({ announcement, onClose }) => {
+  const { t } = useTranslation();
+  const recipientsQuery = useRecipients(announcement);
 
   return (
     <Sheet title={t('announcements.recipients')} onClose={onClose}>
@@ -31,7 +37,7 @@ const RecipientsSheet = ({ announcement, onClose }) => {
         query={recipientsQuery}
         items={recipientsQuery.data}
         keyExtractor={({ userId }) => userId}
-        renderItem={renderRecipient}
+        renderItem={({ item }) => <RecipientRow recipient={item} />}
       />
     </Sheet>
   );

@@ -10,15 +10,18 @@ import Screen from '../../../components/Screen';
 import { useTeam } from '../../teams/queries';
 import AnnouncementActions from '../components/AnnouncementActions';
 import AnnouncementCard from '../components/AnnouncementCard';
+import MarkReadButton from '../components/MarkReadButton';
 import NewAnnouncementSheet from '../components/NewAnnouncementSheet';
 import RecipientsSheet from '../components/RecipientsSheet';
 import { useTeamAnnouncements } from '../queries';
+import { useReads } from '../reads';
 
 const AnnouncementsScreen = ({ route }) => {
   const { teamId } = route.params;
   const { t } = useTranslation();
   const team = useTeam(teamId).data;
   const announcementsQuery = useTeamAnnouncements(teamId);
+  const { isUnread } = useReads();
   const [isComposing, setIsComposing] = useState(false);
   const [selectedAnnouncement, setSelectedAnnouncement] = useState(null);
   const canManage = isAdmin(team?.role);
@@ -26,7 +29,8 @@ const AnnouncementsScreen = ({ route }) => {
   const openComposer = () => setIsComposing(true);
 
   const renderAnnouncement = ({ item: announcement }) => (
-    <AnnouncementCard announcement={announcement}>
+    <AnnouncementCard announcement={announcement} isUnread={isUnread(announcement)}>
+      {isUnread(announcement) && <MarkReadButton announcement={announcement} isUnread />}
       {announcement.readCount !== null && (
         <AnnouncementActions
           announcement={announcement}

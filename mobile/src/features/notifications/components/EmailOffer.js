@@ -1,15 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
-import Column from '../../../components/Column';
-import IconButton from '../../../components/IconButton';
-import Row from '../../../components/Row';
-import { spacing } from '../../../theme/tokens';
+import Banner from '../../../components/Banner';
 import { emailOfferDismissed, selectIsEmailOfferVisible } from '../notificationsSlice';
 import { useNotificationSettings } from '../queries';
-import ConfirmEmailButton from './ConfirmEmailButton';
+import { useEmailConfirmation } from '../useEmailConfirmation';
 
 /** Offers address confirmation after joining a team, until it is done or dismissed. */
 const EmailOffer = () => {
@@ -17,42 +11,22 @@ const EmailOffer = () => {
   const dispatch = useDispatch();
   const isVisible = useSelector(selectIsEmailOfferVisible);
   const { data: settings } = useNotificationSettings();
+  const { startConfirmation, isPending } = useEmailConfirmation();
   const needsConfirmation =
     settings?.pushEnabled && settings.emailEnabled && !settings.emailConfirmed;
   if (!isVisible || !needsConfirmation) return null;
 
   return (
-    <Card highlighted style={styles.card}>
-      <Row gap="xs">
-        <Column fill>
-          <AppText variant="detail" scaling="compact">
-            {t('notifications.email.offer')}
-          </AppText>
-        </Column>
-        <ConfirmEmailButton
-          small
-          variant="primary"
-          icon={null}
-          label={t('notifications.email.acceptOffer')}
-        />
-        <IconButton
-          icon="close"
-          background="transparent"
-          label={t('notifications.email.dismissOffer')}
-          onPress={() => dispatch(emailOfferDismissed())}
-        />
-      </Row>
-    </Card>
+    <Banner
+      icon="email-outline"
+      caption={t('notifications.email.offer')}
+      text={t('notifications.email.acceptOffer')}
+      busy={isPending}
+      dismissLabel={t('notifications.email.dismissOffer')}
+      onPress={startConfirmation}
+      onDismiss={() => dispatch(emailOfferDismissed())}
+    />
   );
 };
-
-const styles = StyleSheet.create({
-  card: {
-    marginHorizontal: spacing.lg,
-    marginBottom: spacing.sm,
-    paddingVertical: spacing.sm,
-    paddingRight: 0,
-  },
-});
 
 export default EmailOffer;

@@ -5,34 +5,35 @@ import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import Icon from '../../../components/Icon';
-import IconDisc from '../../../components/IconDisc';
-import ListRow from '../../../components/ListRow';
 import Row from '../../../components/Row';
 import { useFormat } from '../../../i18n/useFormat';
 import { useOpenTarget } from '../useOpenTarget';
 
 const NoticeCard = ({ notice, isNew }) => {
   const { t, i18n } = useTranslation();
-  const { formatInstant, joinParts } = useFormat();
+  const { formatInstant } = useFormat();
   const openTarget = useOpenTarget();
   const { title, body, icon, target } = describeNotice(notice, i18n.language);
 
   return (
     <Card accessible highlighted={isNew} onPress={target && (() => openTarget(target))}>
-      <ListRow
-        leading={<IconDisc icon={icon} size={36} color={isNew ? 'accentText' : 'secondary'} />}
-        title={title}
-        trailing={target && <Icon name="chevron-right" size={20} color="secondary" />}
-      />
-      <AppText>{body}</AppText>
       <Row>
+        <Icon name={icon} size={22} color={isNew ? 'accentText' : 'secondary'} />
         <Column fill>
-          <AppText variant="caption" color="secondary">
-            {joinParts(notice.teamName, formatInstant(notice.createdAt))}
+          <AppText variant="caption" color="secondary" scaling="compact">
+            {formatInstant(notice.createdAt)}
           </AppText>
         </Column>
         {isNew && <Badge tone="alert" label={t('notifications.new')} />}
+        {target && <Icon name="chevron-right" size={20} color="secondary" />}
       </Row>
+      <Column gap="xs">
+        <AppText variant="strong">{title}</AppText>
+        <AppText>{body}</AppText>
+        <AppText variant="detail" color="secondary">
+          {notice.teamName}
+        </AppText>
+      </Column>
     </Card>
   );
 };

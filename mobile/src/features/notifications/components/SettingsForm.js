@@ -2,6 +2,7 @@ import { ALL_DAY_REMINDER_TIME } from '@takkyu/core/notifications/reminders.js';
 import { LEAD_MINUTE_OPTIONS, MAIL_DELAY_MINUTES } from '@takkyu/core/notifications/settings.js';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';
 import { useFeedback } from '../../../components/FeedbackProvider';
@@ -10,33 +11,64 @@ import ToggleRow from '../../../components/ToggleRow';
 import { useMe } from '../../profile/queries';
 import { useUpdateNotificationSettings } from '../queries';
 import { formatLeadTime } from '../settingsLabels';
-import ConfirmEmailButton from './ConfirmEmailButton';
+import { useEmailConfirmation } from '../useEmailConfirmation';
 import PermissionBanner from './PermissionBanner';
 
-/** Each control saves at once, and reverts if the save fails. */
-const SettingsForm = ({ storedSettings }) => {
-  const { t } = useTranslation();
+/** The `value` and `onChange` of a control that saves at once, and reverts if the save fails. */
+const useSettingControl = (settings, name) => {
   const { showError } = useFeedback();
-  const { email } = useMe().data;
   const { mutateAsync, isPending, variables } = useUpdateNotificationSettings();
-  const settings = isPending ? { ...storedSettings, ...variables } : storedSettings;
-
-  const bindSetting = (name) => ({
-    value: settings[name],
+  return {
+    value: isPending ? variables[name] : settings[name],
     onChange: (value) => mutateAsync({ [name]: value }).catch(showError),
-  });
+  };
+};
+
+const EmailStatus = ({ isConfirmed }) => {
+  const { t } = useTranslation();
+  const { email } = useMe().data;
+  const { startConfirmation, isPending } = useEmailConfirmation();
+
+  if (isConfirmed) {
+    return (
+      <AppText variant="detail" color="good">
+        {t('notifications.email.confirmed', { email })}
+      </AppText>
+    );
+  }
+  return (
+    <>
+      <AppText variant="detail" color="accentText">
+        {t('notifications.email.unconfirmed', { email })}
+      </AppText>
+      <Button
+        variant="secondary"
+        label={t('notifications.email.sendCode')}
+        busy={isPending}
+        onPress={startConfirmation}
+      />
+    </>
+  );
+};
+
+const SettingsForm = ({ settings }) => {
+  const { t } = useTranslation();
+  const pushControl = useSettingControl(settings, 'pushEnabled');
+  const leadTimeControl = useSettingControl(settings, 'eventLeadMinutes');
+  const unpaidControl = useSettingControl(settings, 'unpaidReminder');
+  const emailControl = useSettingControl(settings, 'emailEnabled');
 
   return (
     <>
-      {settings.pushEnabled && <PermissionBanner />}
+      {pushControl.value && <PermissionBanner />}
       <Card>
         <ToggleRow
           label={t('notifications.settings.master')}
           hint={t('notifications.settings.masterHint')}
-          {...bindSetting('pushEnabled')}
+          {...pushControl}
         />
       </Card>
-      {settings.pushEnabled && (
+      {pushControl.value && (
         <>
           <Card>
             <SelectInput
@@ -45,7 +77,7 @@ const SettingsForm = ({ storedSettings }) => {
                 value,
                 label: formatLeadTime(t, value),
               }))}
-              {...bindSetting('eventLeadMinutes')}
+              {...leadTimeControl}
             />
             <AppText variant="detail" color="secondary">
               {t('notifications.settings.leadTimeHint', { time: ALL_DAY_REMINDER_TIME })}
@@ -54,25 +86,16 @@ const SettingsForm = ({ storedSettings }) => {
             <ToggleRow
               label={t('notifications.settings.unpaid')}
               hint={t('notifications.settings.unpaidHint')}
-              {...bindSetting('unpaidReminder')}
+              {...unpaidControl}
             />
           </Card>
           <Card>
             <ToggleRow
               label={t('notifications.email.label')}
               hint={t('notifications.email.hint', { minutes: MAIL_DELAY_MINUTES })}
-              {...bindSetting('emailEnabled')}
+              {...emailControl}
             />
-            {settings.emailEnabled && (
-              <>
-                <AppText variant="detail" color={settings.emailConfirmed ? 'good' : 'accentText'}>
-                  {settings.emailConfirmed
-                    ? t('notifications.email.confirmed', { email })
-                    : t('notifications.email.unconfirmed', { email })}
-                </AppText>
-                {!settings.emailConfirmed && <ConfirmEmailButton />}
-              </>
-            )}
+            {emailControl.value && <EmailStatus isConfirmed={settings.emailConfirmed} />}
           </Card>
         </>
       )}

@@ -19,15 +19,16 @@ export const useMessageBanners = (isEnabled) => {
 
     const unsubscribe = chat.subscribe('message:new', async ({ senderId, text }) => {
       const target = { type: 'conversation', id: senderId };
-      const isOnScreen = isAppInForeground() && isTargetRoute(target, container.getCurrentRoute());
-      if (senderId === userId || isOnScreen) return;
+      const isOnScreen = () =>
+        isAppInForeground() && isTargetRoute(target, container.getCurrentRoute());
+      if (senderId === userId || isOnScreen()) return;
 
       const title = await getPlayer(api, senderId).then(
         ({ displayName }) => t('notifications.messageFrom', { name: displayName }),
         () => t('notifications.newMessage'),
       );
-      // The user may have signed out during the request.
-      if (!isSubscribed) return;
+      // The user may have signed out or opened the conversation during the request.
+      if (!isSubscribed || isOnScreen()) return;
       const id = `conversation/${senderId}`;
       await device.pushGateway.showNotification({ id, title, body: text, payload: { target } });
     });

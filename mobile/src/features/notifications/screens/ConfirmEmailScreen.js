@@ -33,10 +33,11 @@ const ConfirmEmailScreen = ({ navigation }) => {
       header={<Header title={t('notifications.email.title')} />}
       submitLabel={t('notifications.email.submit')}
     >
-      <AppText color="secondary">
-        {t('notifications.email.codePrompt', { email, minutes: MAILED_CODE.minutes })}
-      </AppText>
+      <AppText color="secondary">{t('notifications.email.codePrompt', { email })}</AppText>
       <Field form={form} name="code" as={MailedCodeInput} onSubmitEditing={form.submitForm} />
+      <AppText variant="detail" color="secondary">
+        {t('notifications.email.codeHint', { minutes: MAILED_CODE.minutes })}
+      </AppText>
       <ResendCodeButton requestCode={requestConfirmationCode} />
     </FormScreen>
   );

@@ -10,12 +10,10 @@ const NotificationSettingsScreen = () => {
   const { t } = useTranslation();
   const query = useNotificationSettings();
   return (
-    <Screen>
+    <Screen offlineMessage={t('notifications.settings.offline')}>
       <Header title={t('notifications.settings.title')} />
       <ScrollBody>
-        <QueryState query={query}>
-          {(settings) => <SettingsForm storedSettings={settings} />}
-        </QueryState>
+        <QueryState query={query}>{(settings) => <SettingsForm settings={settings} />}</QueryState>
       </ScrollBody>
     </Screen>
   );
