@@ -108,6 +108,32 @@ test('a label that the header may truncate is repeated without a line limit', as
   expect(screen.getAllByText(label).at(-1)).not.toHaveProp('numberOfLines');
 });
 
+test.each([
+  ['an earlier date', { paidAt: '2026-12-20T03:00:00.000Z' }],
+  ['another method', { method: 'paypay' }],
+])('Undo restores a payment with %s after it is marked unpaid', async (_description, details) => {
+  await club.admin.put(club.getPaymentPath(club.member), { status: 'paid', ...details });
+  await openExpense();
+  await pressToggle('Mei Kudo');
+  await pressButton('Undo');
+  const { payments } = await club.member.get(club.expensePath);
+  expect(payments).toMatchObject([{ status: 'paid', ...details }]);
+});
+
+test('marking today’s cash payment unpaid shows no toast over the switches', async () => {
+  await club.admin.put(club.getPaymentPath(club.member), { status: 'paid' });
+  await openExpense();
+  await pressToggle('Mei Kudo');
+  await waitFor(() => expect(screen.queryByText(/Marked by/)).toBeNull());
+  expect(screen.queryByText('Mei Kudo is now unpaid.')).toBeNull();
+});
+
+test('the offline bar tells a treasurer that payments cannot be marked', async () => {
+  const phone = await openExpense();
+  await phone.setOnline(false);
+  expect(await screen.findByText('Offline. Payments cannot be marked.')).toBeOnTheScreen();
+});
+
 test('a note is saved without changing the status', async () => {
   await openExpense();
   await pressButton(/Mei Kudo/);

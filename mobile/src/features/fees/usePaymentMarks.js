@@ -1,3 +1,4 @@
+import { toLocalDay } from '@takkyu/core/common/dates.js';
 import { mergePayments } from '@takkyu/core/fees/expenses.js';
 import { useMutationState } from '@tanstack/react-query';
 import { useCallback } from 'react';
@@ -19,6 +20,10 @@ const useSavingPayments = (expense) => {
   });
 };
 
+/** True if `payment` has a date or method that marking it paid again (cash, today) would lose. */
+const hasCustomDetails = ({ paidAt, method }) =>
+  Boolean(paidAt) && (method !== 'cash' || toLocalDay(paidAt) !== toLocalDay(new Date()));
+
 /**
  * Returns `markPayment(payment, status)`, and `savedExpense` with in-flight marks applied as
  * `expense`. The cache holds only saved marks, so a failed request needs no rollback.
@@ -26,24 +31,30 @@ const useSavingPayments = (expense) => {
 export const usePaymentMarks = (savedExpense) => {
   const { t } = useTranslation();
   const { formatError, formatName } = useFormat();
-  const { showToast } = useFeedback();
+  const { showError, showToast } = useFeedback();
   const { mutateAsync: updatePayment } = useUpdatePayment();
   const savingPayments = useSavingPayments(savedExpense);
 
   const markPayment = useCallback(
-    async ({ expenseId, userId, displayName }, status) => {
+    async (payment, status) => {
+      const { expenseId, userId, paidAt, method } = payment;
+      const name = formatName(payment.displayName);
+      const restorePayment = () =>
+        updatePayment({ expenseId, userId, status: 'paid', paidAt, method }).catch(showError);
       try {
         await updatePayment({ expenseId, userId, status });
       } catch (error) {
-        showToast(
-          t('fees.payment.markFailed', {
-            name: formatName(displayName),
-            reason: formatError(error),
-          }),
-        );
+        showToast(t('fees.payment.markFailed', { name, reason: formatError(error) }));
+        return;
+      }
+      if (hasCustomDetails(payment)) {
+        showToast(t('fees.payment.markedUnpaid', { name }), {
+          label: t('collection.undo'),
+          onPress: restorePayment,
+        });
       }
     },
-    [updatePayment, showToast, formatError, formatName, t],
+    [updatePayment, showError, showToast, formatError, formatName, t],
   );
 
   return { expense: mergePayments(savedExpense, savingPayments), markPayment };

@@ -38,6 +38,8 @@ export default {
     saving: 'Saving…',
     paidOn: 'Paid {{day}}',
     markedBy: 'Marked by {{name}}',
+    markedUnpaid: '{{name}} is now unpaid.',
+    offline: 'Offline. Payments cannot be marked.',
     markFailed: 'Could not save the change for {{name}}. {{reason}}',
     none: 'You are not asked to pay this fee.',
     note: 'Note',

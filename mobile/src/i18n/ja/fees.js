@@ -38,6 +38,8 @@ export default {
     saving: '保存中…',
     paidOn: '{{day}} 支払済',
     markedBy: '記録：{{name}}',
+    markedUnpaid: '{{name}}さんを未払いにしました。',
+    offline: 'オフラインでは支払いを記録できません。',
     markFailed: '{{name}}さんの変更を保存できませんでした。{{reason}}',
     none: 'あなたはこの集金の対象ではありません。',
     note: 'メモ',
@@ -74,10 +76,9 @@ export default {
   },
   paidLines: {
     title: '支払済の人がいる集金を削除しますか？',
-    message_other:
-      'すでに{{count}}人が支払済です（合計{{amount}}）。このお金は帳簿に残しますか？返金した場合は、帳簿の収入からも除きます。',
-    retained: '帳簿に残して削除',
-    refunded: '返金済として削除',
+    message_other: '{{count}}人から集めた{{amount}}は、帳簿に残しますか？',
+    retained: '帳簿に残し削除',
+    refunded: '返金済で削除',
   },
   errors: {
     confirmationNeeded: '支払済の人がいます。記録を削除してよいか確認してください。',

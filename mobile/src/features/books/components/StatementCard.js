@@ -4,7 +4,7 @@ import Divider from '../../../components/Divider';
 import { useFormat } from '../../../i18n/useFormat';
 import FigureRow from '../../fees/components/FigureRow';
 
-const StatementRow = ({ amount, variant = 'total', ...rowProps }) => (
+const StatementRow = ({ amount, variant = 'strong', ...rowProps }) => (
   <FigureRow variant={variant} value={useFormat().formatYen(amount)} {...rowProps} />
 );
 

@@ -1,12 +1,11 @@
-import { View } from 'react-native';
-import AppText from '../../../components/AppText';
+import { StyleSheet, View } from 'react-native';
 import Column from '../../../components/Column';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { useFormat } from '../../../i18n/useFormat';
-import { createStylesHook } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
 import DetailLine from './DetailLine';
+import FigureRow from './FigureRow';
 
 /**
  * A title and a yen `amount` above full-width `details`, the parts of a DetailLine. With `onPress`,
@@ -14,23 +13,18 @@ import DetailLine from './DetailLine';
  */
 const AmountRow = ({ leading, title, amount, amountColor, details, hasChevron, ...props }) => {
   const { formatYen } = useFormat();
-  const styles = useStyles();
   const Container = props.onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...props}>
       {leading}
       <Column fill>
-        <View style={styles.titleLine}>
-          <AppText variant="strong">{title}</AppText>
-          <AppText
-            variant="smallFigure"
-            color={amountColor}
-            scaling="compact"
-            style={styles.amount}
-          >
-            {formatYen(amount)}
-          </AppText>
-        </View>
+        <FigureRow
+          variant="strong"
+          label={title}
+          value={formatYen(amount)}
+          color={amountColor}
+          accessible={false}
+        />
         <DetailLine parts={details} />
       </Column>
       {hasChevron && <Icon name="chevron-right" size={20} color="secondary" />}
@@ -38,17 +32,8 @@ const AmountRow = ({ leading, title, amount, amountColor, details, hasChevron, .
   );
 };
 
-const useStyles = createStylesHook(({ hasLargeText }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  // Large text beside the amount would leave the title a few characters per line.
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: hasLargeText ? 'wrap' : 'nowrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  amount: { flexShrink: 0 },
-}));
+});
 
 export default AmountRow;

@@ -93,7 +93,7 @@ const LineSelectionSheet = ({
 };
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg },
+  list: { gap: spacing.xs, paddingHorizontal: spacing.lg },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });
 

@@ -60,7 +60,11 @@ const PaymentRow = ({ payment, expenseAmount, onMark, onOpen }) => {
       onPress={onOpen && (() => onOpen(payment))}
     >
       <PaymentStatus payment={payment} expenseAmount={expenseAmount} />
-      {payment.note ? <AppText variant="caption">{payment.note}</AppText> : null}
+      {payment.note ? (
+        <AppText variant="caption" numberOfLines={3}>
+          {payment.note}
+        </AppText>
+      ) : null}
     </PayerRow>
   );
 };

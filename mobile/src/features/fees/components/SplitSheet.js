@@ -33,7 +33,7 @@ const SharePreview = ({ form, payments }) => {
   const maxShare = formatYen(Math.max(...shares));
   return (
     <FigureRow
-      variant="total"
+      variant="strong"
       label={t('collection.split.share', { count: shares.length })}
       value={minShare === maxShare ? minShare : formatRange(minShare, maxShare)}
       color="accentText"

@@ -13,7 +13,7 @@ import BalanceRow from '../components/BalanceRow';
 import BalancesOverview from '../components/BalancesOverview';
 import HowToPaySheet from '../components/HowToPaySheet';
 
-const SKELETON_HEIGHTS = [220, 90, 52, 52];
+const SKELETON_HEIGHTS = [140, 48, 52, 52];
 
 const BalancesScreen = ({ navigation, route }) => {
   const { teamId } = route.params;

@@ -15,11 +15,12 @@ const ExpenseDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const expenseQuery = useExpense(expenseId);
   const expense = expenseQuery.data;
+  const canManage = handlesFees(expense?.role);
 
   return (
-    <Screen>
+    <Screen offlineMessage={canManage ? t('fees.payment.offline') : undefined}>
       <Header title={expense?.label ?? t('fees.title')} subtitle={expense?.teamName}>
-        {handlesFees(expense?.role) && (
+        {canManage && (
           <IconButton
             icon="pencil"
             label={t('fees.editor.edit')}
