@@ -107,6 +107,26 @@ test.each([
   });
 });
 
+test('a slow deletion does not close a screen that was opened since', async () => {
+  let resolveDeletion;
+  const pendingResponse = new Promise((resolve) => {
+    resolveDeletion = resolve;
+  });
+  jest.spyOn(phone.api, 'delete').mockReturnValue(pendingResponse);
+  await openEditor();
+  await pressButton('Delete fee');
+  await pressButton('Delete, keep in the books');
+  await pressButton('Back');
+  await pressButton('Back');
+  await pressButton('New fee');
+
+  await act(async () => {
+    resolveDeletion();
+    await jest.advanceTimersByTimeAsync(10);
+  });
+  expect(screen.getByRole('heading', { name: 'New fee' })).toBeOnTheScreen();
+});
+
 test('cancelling the deletion of a paid expense keeps it', async () => {
   await openEditor();
   await pressButton('Delete fee');

@@ -75,8 +75,7 @@ const EntryEditorScreen = ({ navigation, route }) => {
             message: t('books.entry.deleteMessage'),
             confirmLabel: t('common.delete'),
           }}
-          mutation={deleteMutation}
-          input={{ teamId, id: entry.id }}
+          onDelete={() => deleteMutation.mutateAsync({ teamId, id: entry.id })}
         />
       )}
     </FormScreen>

@@ -1,20 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import Button from '../../../components/Button';
 import { useFeedback } from '../../../components/FeedbackProvider';
+import { SUBMIT_CANCELLED } from '../../../components/form/useAppForm';
 
-/** After the `dialog` is confirmed, runs `mutation` with `input` and closes the screen of `form`. */
-const DeleteButton = ({ form, label, icon = 'trash-can-outline', dialog, mutation, input }) => {
+/**
+ * Runs `onDelete`, after `dialog` is confirmed if there is one, and then pops `screenCount` screens
+ * starting with that of `form`. `onDelete` may resolve to `SUBMIT_CANCELLED`.
+ */
+const DeleteButton = ({
+  form,
+  label,
+  icon = 'trash-can-outline',
+  dialog,
+  screenCount = 1,
+  onDelete,
+}) => {
   const navigation = useNavigation();
   const { confirmAction, showError } = useFeedback();
+  const deletion = useMutation({ mutationFn: onDelete, onError: showError });
 
-  const closeScreen = () => {
+  const closeScreens = (result) => {
+    // The user may have moved to another screen during a slow request.
+    if (result === SUBMIT_CANCELLED || !navigation.isFocused()) return;
     form.markFinished();
-    navigation.goBack();
+    navigation.pop(screenCount);
   };
 
   const handlePress = async () => {
-    const isConfirmed = await confirmAction({ ...dialog, destructive: true });
-    if (isConfirmed) mutation.mutate(input, { onSuccess: closeScreen, onError: showError });
+    const isConfirmed = !dialog || (await confirmAction({ ...dialog, destructive: true }));
+    if (isConfirmed) deletion.mutate(undefined, { onSuccess: closeScreens });
   };
 
   return (
@@ -22,7 +37,7 @@ const DeleteButton = ({ form, label, icon = 'trash-can-outline', dialog, mutatio
       variant="dangerText"
       icon={icon}
       label={label}
-      busy={mutation.isPending}
+      busy={deletion.isPending}
       onPress={handlePress}
     />
   );

@@ -2,16 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { expenseFormSchema } from '@takkyu/core/fees/schemas.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
-import { useFeedback } from '../../../components/FeedbackProvider';
 import DateTimeInput from '../../../components/form/DateTimeInput';
 import Field from '../../../components/form/Field';
 import FormScreen from '../../../components/form/FormScreen';
-import { SUBMIT_CANCELLED, useAppForm } from '../../../components/form/useAppForm';
+import { useAppForm } from '../../../components/form/useAppForm';
 import Header from '../../../components/Header';
 import { pickChangedFields } from '../pickChangedFields';
 import { useExpenseActions } from '../useExpenseActions';
 import AmountInput from './AmountInput';
+import DeleteButton from './DeleteButton';
 import KindInput from './KindInput';
 
 // The editor and the Expense detail screen that opened it.
@@ -20,9 +19,7 @@ const EXPENSE_SCREEN_COUNT = 2;
 const EditExpenseForm = ({ expense }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showError } = useFeedback();
   const { saveChanges, recreateExpense, deleteExpense } = useExpenseActions(expense);
-  const [isDeleting, setIsDeleting] = useState(false);
   // A refetch must not advance `updatedAt`, or a stale edit would go undetected.
   const [original] = useState(expense);
   const { teamId, eventId, label, amount, dueDate, kind } = original;
@@ -43,19 +40,6 @@ const EditExpenseForm = ({ expense }) => {
     onSuccess: ({ id }) => navigation.popTo('ExpenseDetail', { expenseId: id }),
   });
 
-  const handleDelete = async () => {
-    setIsDeleting(true);
-    try {
-      if ((await deleteExpense()) === SUBMIT_CANCELLED) return;
-      form.markFinished();
-      navigation.pop(EXPENSE_SCREEN_COUNT);
-    } catch (error) {
-      showError(error);
-    } finally {
-      setIsDeleting(false);
-    }
-  };
-
   return (
     <FormScreen
       form={form}
@@ -73,12 +57,11 @@ const EditExpenseForm = ({ expense }) => {
         hint={expense.dueDateFollowsEvent && t('fees.editor.followsEvent')}
       />
       <Field form={form} name="kind" as={KindInput} />
-      <Button
-        variant="dangerText"
-        icon="trash-can-outline"
+      <DeleteButton
+        form={form}
         label={t('fees.delete.label')}
-        busy={isDeleting}
-        onPress={handleDelete}
+        screenCount={EXPENSE_SCREEN_COUNT}
+        onDelete={deleteExpense}
       />
     </FormScreen>
   );

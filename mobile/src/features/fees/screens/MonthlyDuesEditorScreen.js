@@ -89,8 +89,7 @@ const MonthlyDuesEditorScreen = ({ navigation, route }) => {
             message: t('collection.dues.stopMessage'),
             confirmLabel: t('collection.dues.stop'),
           }}
-          mutation={stopMutation}
-          input={dues}
+          onDelete={() => stopMutation.mutateAsync(dues)}
         />
       ) : (
         <Field
