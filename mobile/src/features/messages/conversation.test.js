@@ -138,6 +138,17 @@ test('an empty conversation with a blocked player does not ask for a message', a
   expect(screen.queryByText('Say hello')).toBeNull();
 });
 
+test('the menu of a deleted account offers neither Block nor Report', async () => {
+  await startConversation();
+  await typeAndSend('Hello');
+  await screen.findByText(/· Sent$/);
+  await act(() => mei.delete('/me', { password: mei.password }));
+  await phone.setOnline(true);
+  await screen.findByText('This player cannot receive messages.');
+  await pressButton('More options');
+  expect(screen.queryByRole('button', { name: /Block|Report/ })).toBeNull();
+});
+
 test('a new conversation opens offline without a load error', async () => {
   await pressRole('tab', /^Messages/);
   await pressButton('New');
@@ -190,6 +201,8 @@ describe('with more than one page of messages', () => {
     await screen.findByText('Message 60');
   });
 
+  const listOlderPageRequests = () => server.requests.filter(({ query }) => query.before);
+
   const scrollToTop = async () => {
     await act(async () => fireEvent(screen.getByText('Message 60'), 'endReached'));
     await advanceTime(100);
@@ -197,7 +210,7 @@ describe('with more than one page of messages', () => {
 
   test('scrolling to the top requests the older page', async () => {
     await scrollToTop();
-    expect(server.requests.flatMap(({ query }) => query.before ?? [])).toEqual(['11']);
+    expect(listOlderPageRequests()).toMatchObject([{ query: { before: '11' } }]);
   });
 
   test('the oldest page offers no older one', async () => {
@@ -209,6 +222,16 @@ describe('with more than one page of messages', () => {
     await phone.setOnline(false);
     await scrollToTop();
     expect(screen.getByRole('alert')).toHaveTextContent(/You are offline/);
+  });
+
+  test('a failed older page is requested again only by its button', async () => {
+    server.setMode('timeout');
+    await scrollToTop();
+    await scrollToTop();
+    expect(listOlderPageRequests()).toHaveLength(1);
+    await pressButton('Show older messages');
+    await advanceTime(100);
+    expect(listOlderPageRequests()).toHaveLength(2);
   });
 });
 

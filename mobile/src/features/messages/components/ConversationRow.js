@@ -63,7 +63,7 @@ const ConversationRow = ({ conversation, onPress }) => {
         <Avatar name={name} photoUrl={player.photoUrl} size={46} />
         <Column fill>
           <Row spread>
-            <AppText variant="strong" numberOfLines={1}>
+            <AppText variant="strong" numberOfLines={hasLargeText ? 2 : 1}>
               {name}
             </AppText>
             {!hasLargeText && status}

@@ -45,7 +45,8 @@ const MessageList = ({ listRef, playerId, thread, rows, canWrite }) => {
       renderItem={({ item }) => <MessageBubble {...item} canEdit={canWrite} />}
       renderScrollComponent={renderScrollView}
       initialNumToRender={15}
-      onEndReached={loadOlderPage}
+      // Showing the error resizes the content, which fires onEndReached again.
+      onEndReached={error ? undefined : loadOlderPage}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       // Android cannot select text in a clipped subview.

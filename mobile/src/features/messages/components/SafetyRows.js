@@ -4,12 +4,13 @@ import SettingsRow from '../../../components/SettingsRow';
 import { useFormat } from '../../../i18n/useFormat';
 import { useBlockActions } from '../useBlockActions';
 
-/** Block or Unblock, and Report. `onSelect` runs before either action. */
+/** Block or Unblock, and Report, for an account holder. `onSelect` runs before either action. */
 const SafetyRows = ({ player, onSelect }) => {
   const { t } = useTranslation();
   const { formatName } = useFormat();
   const navigation = useNavigation();
   const { blockPlayer, unblockPlayer } = useBlockActions();
+  if (player.hasAccount === false) return null;
 
   const toggleBlock = () => {
     onSelect?.();

@@ -47,7 +47,7 @@ const PlayerProfileScreen = ({ navigation, route }) => {
             onPress={() => navigation.navigate('ProfileEditor')}
           />
         )}
-        {isOtherPlayer && player.hasAccount !== false && (
+        {isOtherPlayer && (
           <Column>
             <SafetyRows player={player} />
           </Column>
