@@ -10,7 +10,8 @@ export const useLeagueLabels = (league) => {
   const { t } = useTranslation();
   const { formatDay, formatName, joinParts } = useFormat();
   const groupName = league.label && t('leagues.labelled', { label: league.label });
-  const title = joinParts(league.name, groupName) || t('leagues.title');
+  // The group comes first, because a header truncates a long name.
+  const title = joinParts(groupName, league.name) || t('leagues.title');
   const subtitle = joinParts(formatDay(league.date, 'weekdayMonthDay'), league.eventTitle);
   const progress = t('leagues.progress', {
     played: league.results.length,

@@ -4,7 +4,6 @@ import { PLAY_STYLES } from '@takkyu/core/profile/schemas.js';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { useProfileLabels } from '../profile/useProfileLabels';
-import { toHours } from './figures';
 
 export const useMatchLabels = () => {
   const { t } = useTranslation();
@@ -20,7 +19,6 @@ export const useMatchLabels = () => {
     formatLineUp: ({ sideA, sideB }) =>
       t('matches.lineUp', { a: formatPlayers(sideA), b: formatPlayers(sideB) }),
     formatWinsAndLosses: ({ wins, losses }) => t('records.winsAndLosses', { wins, losses }),
-    formatHours: (minutes) => t('records.hours', { hours: toHours(minutes) }),
     formatSplitName: ({ key }) =>
       PLAY_STYLES.includes(key)
         ? t('records.againstStyle', { style: formatPlayStyle(key) })

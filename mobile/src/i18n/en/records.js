@@ -22,7 +22,7 @@ export default {
   lossMark: 'L',
   winRateByMonth: 'Win rate by month',
   hours: '{{hours}} h',
-  practiceThisMonth: 'This month',
+  practiceThisMonth: 'Hours this month',
   practiceByMonth: 'Practice hours by month',
   practiceHint: 'Past events that count as practice: your own, and those you answered Yes to.',
   headToHead: 'Head-to-head',

@@ -20,7 +20,7 @@ export default {
   lossMark: '負',
   winRateByMonth: '月別の勝率',
   hours: '{{hours}}時間',
-  practiceThisMonth: '今月の練習',
+  practiceThisMonth: '今月の練習時間',
   practiceByMonth: '月別の練習時間',
   practiceHint: '「練習として記録」した予定の合計です。チームの予定は、参加した分だけ数えます。',
   headToHead: '相手別の対戦成績',

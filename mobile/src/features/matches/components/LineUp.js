@@ -12,8 +12,7 @@ import Touchable from '../../../components/Touchable';
 import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme/tokens';
 import { formatScore } from '../figures';
-import { splitName } from '../splitName';
-import PhraseRow from './PhraseRow';
+import NarrowName from './NarrowName';
 import PlayerAvatar from './PlayerAvatar';
 
 const PlayerSlot = ({ label, player, avatarSize, onPress }) => {
@@ -33,14 +32,7 @@ const PlayerSlot = ({ label, player, avatarSize, onPress }) => {
       ) : (
         <IconDisc icon="plus" size={avatarSize} />
       )}
-      <PhraseRow
-        phrases={splitName(name)}
-        variant="label"
-        color={player ? 'text' : 'accentText'}
-        scaling="compact"
-        centered
-        numberOfLines={onPress && 2}
-      />
+      <NarrowName name={name} full={!onPress} color={player ? 'text' : 'accentText'} centered />
     </Container>
   );
 };

@@ -1,16 +1,17 @@
 import { splitName } from '../splitName';
 import PhraseRow from './PhraseRow';
 
-/** A `name` in a narrow column: at most two lines, wrapped after its first word. */
-const NarrowName = ({ name, centered }) => {
+/** A `name` in a narrow column, wrapped after its first word. Unless `full`, it has two lines at most. */
+const NarrowName = ({ name, full, ...textProps }) => {
   const [firstWord, remainder] = splitName(name);
+  const linesPerPhrase = remainder ? 1 : 2;
   return (
     <PhraseRow
       phrases={[firstWord, remainder]}
       variant="label"
       scaling="compact"
-      centered={centered}
-      numberOfLines={remainder ? 1 : 2}
+      numberOfLines={full ? undefined : linesPerPhrase}
+      {...textProps}
     />
   );
 };

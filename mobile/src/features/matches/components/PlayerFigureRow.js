@@ -10,6 +10,7 @@ import PlayerAvatar from './PlayerAvatar';
 /** A `player` and their `figure`, above the `details` phrases and an optional `note`. */
 const PlayerFigureRow = ({
   player,
+  nameLineCount,
   figure,
   figureVariant = 'heading',
   figureColor = 'accentText',
@@ -23,7 +24,9 @@ const PlayerFigureRow = ({
       {!hasLargeText && <PlayerAvatar player={player} />}
       <Column fill>
         <Row wrap={hasLargeText} gap="xs">
-          <AppText variant="strong">{formatName(player.displayName)}</AppText>
+          <AppText variant="strong" numberOfLines={nameLineCount}>
+            {formatName(player.displayName)}
+          </AppText>
           <AppText
             variant={figureVariant}
             color={figureColor}

@@ -17,7 +17,7 @@ const RankCard = ({ rank, player, onPress, ...rowProps }) => {
           {rank}
         </AppText>
         <Column fill>
-          <PlayerFigureRow player={player} {...rowProps} />
+          <PlayerFigureRow player={player} nameLineCount={2} {...rowProps} />
         </Column>
       </Row>
     </Card>

@@ -9,14 +9,12 @@ import StatRow from '../../../components/StatRow';
 import Touchable from '../../../components/Touchable';
 import { useAccount } from '../../../services/context';
 import { useToday } from '../../../utils/useClock';
-import { formatWinRate, NO_VALUE } from '../figures';
-import { useMatchLabels } from '../useMatchLabels';
+import { formatWinRate, NO_VALUE, toHours } from '../figures';
 
 /** Three figures of the user's `record`, which is undefined until loaded, leading to all of it. */
 const OwnRecordLink = ({ record }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatHours } = useMatchLabels();
   const { userId } = useAccount();
   const currentMonth = getMonthStart(useToday());
   const practice = record?.practice.find(({ month }) => month === currentMonth);
@@ -29,7 +27,7 @@ const OwnRecordLink = ({ record }) => {
     },
     {
       label: t('records.practiceThisMonth'),
-      value: practice ? formatHours(practice.minutes) : NO_VALUE,
+      value: practice ? toHours(practice.minutes) : NO_VALUE,
     },
   ];
   const labelParts = [

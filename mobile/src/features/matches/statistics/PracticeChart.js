@@ -5,19 +5,20 @@ import Card from '../../../components/Card';
 import SectionLabel from '../../../components/SectionLabel';
 import { useFormat } from '../../../i18n/useFormat';
 import { toHours } from '../figures';
-import { useMatchLabels } from '../useMatchLabels';
 
 const PracticeChart = ({ months }) => {
   const { t } = useTranslation();
   const { formatDay, joinParts } = useFormat();
-  const { formatHours } = useMatchLabels();
   const maxMinutes = Math.max(...months.map(({ minutes }) => minutes));
   const bars = months.map(({ month, minutes }, index) => ({
     key: month,
     label: formatDay(month, 'month'),
     value: minutes,
     valueText: toHours(minutes),
-    description: joinParts(formatDay(month, 'month'), formatHours(minutes)),
+    description: joinParts(
+      formatDay(month, 'month'),
+      t('records.hours', { hours: toHours(minutes) }),
+    ),
     highlighted: index === months.length - 1,
   }));
   return (

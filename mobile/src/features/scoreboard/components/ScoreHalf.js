@@ -1,12 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import Row from '../../../components/Row';
+import { createStylesHook } from '../../../theme/theme';
 import { radii, spacing } from '../../../theme/tokens';
+import NarrowName from '../../matches/components/NarrowName';
 import PointsFigure from './PointsFigure';
+
+// Both halves reserve two lines of names and of status, so that their points line up.
+const TWO_LINE_HEIGHT = 50;
 
 /**
  * One side of the scoreboard. `leadingPoints` is the higher of both sides' points.
@@ -14,6 +18,7 @@ import PointsFigure from './PointsFigure';
  */
 const ScoreHalf = ({ names, points, leadingPoints, gamesWon, status, highlighted, onPress }) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const label = t('scoreboard.half', {
     name: names.join(t('matches.pairSeparator')),
     points,
@@ -32,18 +37,22 @@ const ScoreHalf = ({ names, points, leadingPoints, gamesWon, status, highlighted
       style={styles.half}
     >
       <Column centered style={styles.names}>
-        {names.map((name, index) => (
-          <AppText
-            key={index}
-            variant="heading"
-            centered
-            scaling="compact"
-            numberOfLines={2 / names.length}
-            style={styles.name}
-          >
-            {name}
-          </AppText>
-        ))}
+        {names.length === 1 ? (
+          <NarrowName name={names[0]} variant="heading" centered />
+        ) : (
+          names.map((name, index) => (
+            <AppText
+              key={index}
+              variant="heading"
+              centered
+              scaling="compact"
+              numberOfLines={1}
+              style={styles.name}
+            >
+              {name}
+            </AppText>
+          ))
+        )}
       </Column>
       <Row gap="xs" style={styles.gamesWon}>
         <AppText variant="hero" color="secondary" allowFontScaling={false}>
@@ -80,7 +89,7 @@ const ScoreHalf = ({ names, points, leadingPoints, gamesWon, status, highlighted
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ textScales }) => ({
   half: {
     flex: 1,
     alignSelf: 'stretch',
@@ -89,10 +98,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.lg,
   },
-  names: { minHeight: 50, justifyContent: 'flex-end' },
+  names: { minHeight: TWO_LINE_HEIGHT * textScales.compact, justifyContent: 'flex-end' },
   name: { alignSelf: 'stretch', paddingHorizontal: spacing.xs },
   gamesWon: { justifyContent: 'center', alignItems: 'baseline' },
-  status: { minHeight: 50 },
-});
+  status: { minHeight: TWO_LINE_HEIGHT * textScales.compact },
+}));
 
 export default ScoreHalf;
