@@ -99,8 +99,7 @@ const LeagueContent = ({ query }) => {
 
 const LeagueScreen = ({ route }) => {
   const query = useLeague(route.params.leagueId);
-  const isAvailable = query.data && query.error?.code !== 'notFound';
-  return isAvailable ? <LeagueContent query={query} /> : <LeaguePlaceholder query={query} />;
+  return query.data ? <LeagueContent query={query} /> : <LeaguePlaceholder query={query} />;
 };
 
 export default LeagueScreen;

@@ -23,8 +23,7 @@ const MatchDetailScreen = ({ navigation, route }) => {
   const { formatDay, formatName, joinParts } = useFormat();
   const { userId } = useAccount();
   const query = useMatch(matchId);
-  // The query keeps its data after a teammate deletes the match.
-  const match = query.error?.code === 'notFound' ? undefined : query.data;
+  const match = query.data;
   const { deleteMatch, isDeleting } = useMatchActions(match);
   const canEdit = match && canEditMatch(match, userId);
 
