@@ -18,45 +18,45 @@ const ActionDialog = ({ title, message, actions, cancelLabel, onResult }) => {
         onDismiss={() => onResult(null)}
         contentContainerStyle={styles.dialog}
       >
-        <ScrollView>
-          <View role="alertdialog" aria-label={title} style={styles.content}>
+        <View role="alertdialog" aria-label={title} style={styles.content}>
+          <ScrollView>
             <AppText role="heading" variant="heading">
               {title}
             </AppText>
             <AppText color="secondary" style={styles.message}>
               {message}
             </AppText>
-            {actions.map(({ value, label, destructive }) => (
-              <Button
-                key={label}
-                variant={destructive ? 'danger' : 'primary'}
-                label={label}
-                onPress={() => onResult(value)}
-              />
-            ))}
+          </ScrollView>
+          {actions.map(({ value, label, destructive }) => (
             <Button
-              variant="secondary"
-              label={cancelLabel ?? t('common.cancel')}
-              onPress={() => onResult(null)}
+              key={label}
+              variant={destructive ? 'danger' : 'primary'}
+              label={label}
+              onPress={() => onResult(value)}
             />
-          </View>
-        </ScrollView>
+          ))}
+          <Button
+            variant="secondary"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={() => onResult(null)}
+          />
+        </View>
       </Modal>
     </Portal>
   );
 };
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, hasLargeText }) => ({
   dialog: {
     maxHeight: '90%',
-    margin: spacing.xxl,
+    marginHorizontal: hasLargeText ? spacing.sm : spacing.xxl,
     borderRadius: radii.lg,
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  content: { gap: spacing.sm, padding: spacing.xl },
-  message: { marginBottom: spacing.sm },
+  content: { flexShrink: 1, gap: spacing.sm, padding: spacing.xl },
+  message: { marginVertical: spacing.sm },
 }));
 
 export default ActionDialog;

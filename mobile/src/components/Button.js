@@ -30,7 +30,12 @@ const Button = ({ label, icon, variant = 'primary', small, busy, disabled, style
       ) : (
         <>
           {icon && <Icon name={icon} size={small ? 18 : 20} color={iconColor ?? foreground} />}
-          <AppText variant={small ? 'label' : 'strong'} color={foreground} centered>
+          <AppText
+            variant={small ? 'label' : 'strong'}
+            color={foreground}
+            scaling="compact"
+            centered
+          >
             {label}
           </AppText>
         </>

@@ -2,7 +2,8 @@ import { createContext, useContext, useMemo, useState } from 'react';
 import { AccessibilityInfo, Keyboard, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useFormat } from '../i18n/useFormat';
-import { radii } from '../theme/tokens';
+import { useTheme } from '../theme/theme';
+import { radii, sizes } from '../theme/tokens';
 import { createId } from '../utils/ids';
 import ActionDialog from './ActionDialog';
 import AppText from './AppText';
@@ -25,6 +26,7 @@ export const useFeedback = () => useContext(FeedbackContext);
 
 const FeedbackProvider = ({ children }) => {
   const { formatError } = useFormat();
+  const { textScales } = useTheme();
   const [dialogProps, setDialogProps] = useState(null);
   const [toast, setToast] = useState(null);
 
@@ -62,13 +64,19 @@ const FeedbackProvider = ({ children }) => {
           key={toast.id}
           visible
           duration={TOAST_DURATION_MS}
-          action={toast.action}
+          action={
+            toast.action && {
+              ...toast.action,
+              contentStyle: styles.toastAction,
+              maxFontSizeMultiplier: textScales.compact,
+            }
+          }
           pointerEvents={toast.action ? 'box-none' : 'none'}
           onDismiss={() => setToast(null)}
           wrapperStyle={styles.toastWrapper}
           style={styles.toast}
         >
-          <AppText role="alert" variant="label" color="page">
+          <AppText role="alert" variant="label" color="page" scaling="compact">
             {toast.message}
           </AppText>
         </Snackbar>
@@ -80,6 +88,7 @@ const FeedbackProvider = ({ children }) => {
 const styles = StyleSheet.create({
   toastWrapper: { bottom: TOAST_BOTTOM_OFFSET },
   toast: { borderRadius: radii.md },
+  toastAction: { minHeight: sizes.touchTarget },
 });
 
 export default FeedbackProvider;

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../utils/useClock';
 import Column from './Column';
-import EqualColumns from './EqualColumns';
-import DateTimeInput from './form/DateTimeInput';
+import DateRangeInput from './form/DateRangeInput';
 import SegmentedControl from './SegmentedControl';
 
 /** State for a PeriodFilter. `range` is the inclusive `{from, to}` to query. */
@@ -16,10 +15,6 @@ export const usePeriod = (initialKind = 'all') => {
 
 const PeriodFilter = ({ period, onChange }) => {
   const { t } = useTranslation();
-  // Moving one bound past the other moves both, which keeps from <= to.
-  const setFrom = (from) => onChange({ ...period, from, to: from > period.to ? from : period.to });
-  const setTo = (to) => onChange({ ...period, to, from: to < period.from ? to : period.from });
-
   return (
     <Column gap="sm">
       <SegmentedControl
@@ -29,10 +24,7 @@ const PeriodFilter = ({ period, onChange }) => {
         onChange={(kind) => onChange({ ...period, kind })}
       />
       {period.kind === 'range' && (
-        <EqualColumns>
-          <DateTimeInput label={t('common.from')} value={period.from} onChange={setFrom} />
-          <DateTimeInput label={t('common.to')} value={period.to} onChange={setTo} />
-        </EqualColumns>
+        <DateRangeInput value={period} onChange={(range) => onChange({ ...period, ...range })} />
       )}
     </Column>
   );

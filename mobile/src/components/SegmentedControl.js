@@ -6,6 +6,7 @@ import AppText from './AppText';
 import Touchable from './Touchable';
 
 const SLIDE_DURATION_MS = 160;
+const MAX_WIDE_SEGMENT_COUNT = 3;
 
 /** `options` is a list of `{value, label}`. */
 const SegmentedControl = ({ label, options, value, onChange }) => {
@@ -33,7 +34,7 @@ const SegmentedControl = ({ label, options, value, onChange }) => {
             variant="label"
             color={option.value === value ? 'onAccent' : 'secondary'}
             centered
-            scaling="grid"
+            scaling={options.length > MAX_WIDE_SEGMENT_COUNT ? 'grid' : 'compact'}
             style={styles.label}
           >
             {option.label}

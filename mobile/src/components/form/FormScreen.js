@@ -20,7 +20,7 @@ const FormScreen = ({ form, header, submitLabel, submitVariant, children }) => {
       offlineMessage={t('common.offlineForm')}
       onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
     >
-      <ErrorText message={form.errorMessage} />
+      <ErrorText message={form.errorMessage} scaling="compact" />
       <Button
         label={submitLabel ?? t('common.save')}
         variant={submitVariant}

@@ -10,7 +10,7 @@ export default {
   notSet: '未設定',
   pending: '送信待ち',
   loading: '読み込み中',
-  loadFailed: '読み込めませんでした',
+  loadFailed: '読み込めません',
   notCached: 'この内容はまだ端末に保存されていません。電波の届く場所でお試しください。',
   notFoundTitle: '表示できません',
   offline: 'オフラインです。保存済みの内容を表示しています。',

@@ -8,6 +8,7 @@ import Divider from '../../../components/Divider';
 import ErrorText from '../../../components/ErrorText';
 import GuardedSheet from '../../../components/form/GuardedSheet';
 import { useAppForm } from '../../../components/form/useAppForm';
+import SheetFooter from '../../../components/SheetFooter';
 import WindowedList from '../../../components/WindowedList';
 import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme/tokens';
@@ -77,24 +78,22 @@ const LineSelectionSheet = ({
           </Column>
         }
       />
-      <Divider />
-      <Column gap="sm" style={styles.footer}>
+      <SheetFooter>
         {children}
-        <ErrorText message={form.errorMessage} />
+        <ErrorText message={form.errorMessage} scaling="compact" />
         <Button
           label={getSubmitLabel(selected, unselected)}
           disabled={selected.length === 0 && !allowsEmpty}
           busy={form.formState.isSubmitting}
           onPress={form.submitForm}
         />
-      </Column>
+      </SheetFooter>
     </GuardedSheet>
   );
 };
 
 const styles = StyleSheet.create({
   list: { gap: spacing.xs, paddingHorizontal: spacing.lg },
-  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });
 
 export default LineSelectionSheet;
