@@ -34,6 +34,25 @@ test('deleting the account erases it from the phone', async () => {
   await waitFor(async () => expect(await phone.readStorage()).not.toContain(club.member.id));
 });
 
+test('a last admin who deletes the team to hand over returns to the Me tab', async () => {
+  await openAccountScreen(club.admin);
+  await submitDeletion(club.admin.password);
+  await pressButton(/Urawa TTC/);
+  await pressButton('Delete team');
+  await fillField('Team name', 'Urawa TTC');
+  await pressButton('Delete team');
+  expect(await screen.findByText('No team yet')).toBeOnTheScreen();
+});
+
+test('the Me tab names the first team and counts the others', async () => {
+  jest.advanceTimersByTime(1000);
+  await club.member.post('/teams', { name: 'Morning Club' });
+  await club.member.post('/teams', { name: 'Evening Club' });
+  await launchApp(server, club.member);
+  await pressRole('tab', 'Me');
+  expect(await screen.findByText('Urawa TTC and 2 more')).toBeOnTheScreen();
+});
+
 test('the export is shared as a JSON file', async () => {
   const { device } = await openAccountScreen(club.member);
   await pressButton(/Export my data/);

@@ -21,10 +21,31 @@ test('the prompt for new users switches the form to sign-up', async () => {
   expect(screen.getByRole('button', { name: 'Create account' })).toBeOnTheScreen();
 });
 
-test('an invite link opened while signed out is explained', async () => {
-  const { device } = await launchApp(server);
-  await act(async () => device.links.emitUrl('takkyubiyori://join/ABCD2345'));
-  expect(screen.getByText('You are invited to a team')).toBeOnTheScreen();
+describe('an invite link opened while signed out', () => {
+  beforeEach(async () => {
+    const { device } = await launchApp(server);
+    await act(async () => device.links.emitUrl('takkyubiyori://join/ABCD2345'));
+  });
+
+  test('is explained', () => {
+    expect(screen.getByText('You are invited to a team')).toBeOnTheScreen();
+  });
+
+  test('keeps the line that says what the app is for', () => {
+    expect(screen.getByText(/for table tennis clubs/)).toBeOnTheScreen();
+  });
+
+  test('selects sign-up', () => {
+    expect(screen.getByRole('radio', { name: 'Sign up' })).toBeChecked();
+  });
+});
+
+test('switching the language leaves no field error in the previous one', async () => {
+  await launchApp(server);
+  await submitSignIn({ email: user.email, password: '' });
+  await screen.findByText('This is required.');
+  await pressButton('日本語');
+  expect(screen.queryByText('This is required.')).toBeNull();
 });
 
 test.each(['Terms of use', 'Privacy'])('%s shows the configured operator', async (title) => {
@@ -99,6 +120,6 @@ test('a mistyped current password does not end the session', async () => {
   await fillField('New password', 'backhand-flick');
   await pressButton('Save');
 
-  expect(await screen.findByText('Wrong password.')).toBeOnTheScreen();
+  expect(await screen.findByText('The current password is wrong.')).toBeOnTheScreen();
   expect(await phone.device.keychain.getToken()).toBe(user.token);
 });

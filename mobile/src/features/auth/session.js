@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { signOut } from '../../api/auth';
 import { useFeedback } from '../../components/FeedbackProvider';
 import { useAccount, useServices } from '../../services/context';
 import { signedIn, signedOut } from './sessionSlice';
@@ -21,43 +20,30 @@ export const useStartSession = () => {
   };
 };
 
-/** Returns a function that deletes the account's token and data from this device. */
-export const useClearSession = () => {
-  const { tokenStore } = useServices();
+/**
+ * Closes `account`, and deletes its token and data from this device. Resolves to false if a
+ * deletion failed. It never rejects, because a closed account must not stay on screen.
+ */
+export const eraseSession = async ({ device, tokenStore }, account, { keepOutbox }) => {
+  const results = await Promise.allSettled([
+    tokenStore.clearToken(),
+    account.eraseData({ keepOutbox }),
+  ]);
+  const failures = results.filter(({ status }) => status === 'rejected');
+  failures.forEach(({ reason }) => device.reportError(reason));
+  return failures.length === 0;
+};
+
+/** Returns a function that erases the session with its outbox, and returns to sign-in. */
+export const useEndSession = () => {
+  const { t } = useTranslation();
+  const { showToast } = useFeedback();
+  const services = useServices();
   const account = useAccount();
   const dispatch = useDispatch();
   return async () => {
-    await Promise.all([tokenStore.clearToken(), account.eraseData({ keepOutbox: false })]);
+    const isErased = await eraseSession(services, account, { keepOutbox: false });
     dispatch(signedOut());
-  };
-};
-
-export const useSignOut = () => {
-  const { t } = useTranslation();
-  const { api } = useServices();
-  const { outbox, listUnsavedWork } = useAccount();
-  const { confirmAction, showError } = useFeedback();
-  const clearSession = useClearSession();
-
-  const formatWarning = () => {
-    const unsentItems = { labelKey: 'auth.signOut.unsent', count: outbox.countUserItems() };
-    const lines = [unsentItems, ...listUnsavedWork()]
-      .filter(({ count }) => count > 0)
-      .map(({ labelKey, count }) => `• ${t(labelKey, { count })}`);
-    if (lines.length === 0) return t('auth.signOut.message');
-    return [t('auth.signOut.unsavedWork'), ...lines].join('\n');
-  };
-
-  return async () => {
-    const isConfirmed = await confirmAction({
-      title: t('auth.signOut.title'),
-      message: formatWarning(),
-      confirmLabel: t('auth.signOut.label'),
-      destructive: true,
-    });
-    if (!isConfirmed) return;
-    // Not awaited: signing out must work offline, and the only copy of the token is deleted next.
-    Promise.allSettled([signOut(api)]);
-    await clearSession().catch(showError);
+    if (!isErased) showToast(t('auth.signOut.eraseFailed'));
   };
 };

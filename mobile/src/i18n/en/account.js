@@ -1,6 +1,7 @@
 export default {
   title: 'Me',
   teams: 'Teams',
+  teamSummary: '{{name}} and {{otherCount}} more',
   settings: 'Settings',
   display: 'Language and appearance',
   language: 'Language',
@@ -8,7 +9,7 @@ export default {
   appearances: { dark: 'Dark', light: 'Light', system: 'Same as phone' },
   phoneLanguage: 'Phone’s language',
   privacy: 'Account and privacy',
-  privacyHint: 'Password, blocked players, your data',
+  privacyHint: 'Password, blocks, your data',
   signedInAs: 'Signed in as',
   about: 'About this app',
   yourData: 'Your data',

@@ -8,7 +8,7 @@ export default {
     submit: 'はじめる',
   },
   displayName: '表示名',
-  displayNameHint: 'チームの仲間に分かる名前にしましょう',
+  displayNameHint: 'チームの仲間に分かる名前で',
   playStyle: '戦型',
   playStyles: {
     shakehand_attack: 'シェーク攻撃型',
@@ -28,7 +28,7 @@ export default {
   photo: {
     choose: '写真を選ぶ',
     remove: '写真を削除',
-    denied: '写真へのアクセスが許可されていません。端末の設定から許可できます。',
+    denied: '写真へのアクセスが許可されていません。スマホの設定から許可できます。',
     failed: '写真を開けませんでした。別の写真をお試しください。',
   },
   errors: {

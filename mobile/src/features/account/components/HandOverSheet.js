@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
@@ -6,13 +5,12 @@ import ScrollBody from '../../../components/ScrollBody';
 import SettingsRow from '../../../components/SettingsRow';
 import Sheet from '../../../components/Sheet';
 
-/** Links to the `teams` that need another admin before the account can be deleted. */
-const HandOverSheet = ({ teams, onClose }) => {
+/** Lists the `teams` that need another admin before the account can be deleted. */
+const HandOverSheet = ({ teams, onSelect, onClose }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const openTeam = (teamId) => {
+  const selectTeam = (teamId) => {
     onClose();
-    navigation.navigate('Team', { teamId });
+    onSelect(teamId);
   };
   return (
     <Sheet title={t('account.handOver.title')} onClose={onClose}>
@@ -20,7 +18,12 @@ const HandOverSheet = ({ teams, onClose }) => {
         <AppText>{t('account.handOver.message')}</AppText>
         <Column>
           {teams.map(({ id, name }) => (
-            <SettingsRow key={id} icon="account-group" title={name} onPress={() => openTeam(id)} />
+            <SettingsRow
+              key={id}
+              icon="account-group"
+              title={name}
+              onPress={() => selectTeam(id)}
+            />
           ))}
         </Column>
       </ScrollBody>

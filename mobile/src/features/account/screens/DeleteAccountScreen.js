@@ -9,14 +9,14 @@ import { SUBMIT_CANCELLED, useAppForm } from '../../../components/form/useAppFor
 import Header from '../../../components/Header';
 import SectionLabel from '../../../components/SectionLabel';
 import PasswordInput from '../../auth/components/PasswordInput';
-import { useClearSession } from '../../auth/session';
+import { useEndSession } from '../../auth/session';
 import HandOverSheet from '../components/HandOverSheet';
 import { useDeleteAccount } from '../queries';
 
-const DeleteAccountScreen = () => {
+const DeleteAccountScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const { confirmAction, showError, showToast } = useFeedback();
-  const clearSession = useClearSession();
+  const { confirmAction, showToast } = useFeedback();
+  const endSession = useEndSession();
   const deletion = useDeleteAccount();
   const form = useAppForm({
     schema: accountDeletionSchema,
@@ -30,8 +30,17 @@ const DeleteAccountScreen = () => {
       });
       return isConfirmed ? deletion.mutateAsync(input) : SUBMIT_CANCELLED;
     },
-    onSuccess: () => clearSession().then(() => showToast(t('account.delete.done')), showError),
+    onSuccess: () => {
+      showToast(t('account.delete.done'));
+      endSession();
+    },
   });
+
+  // Replaces this screen, whose leave guard would interrupt leaving or deleting the team.
+  const openTeam = (teamId) => {
+    form.markFinished();
+    navigation.replace('Team', { teamId });
+  };
 
   return (
     <FormScreen
@@ -50,7 +59,11 @@ const DeleteAccountScreen = () => {
       </Card>
       <Field form={form} name="password" as={PasswordInput} label={t('auth.currentPassword')} />
       {deletion.error?.code === 'handOverTeams' && (
-        <HandOverSheet teams={deletion.error.details.teams} onClose={deletion.reset} />
+        <HandOverSheet
+          teams={deletion.error.details.teams}
+          onSelect={openTeam}
+          onClose={deletion.reset}
+        />
       )}
     </FormScreen>
   );

@@ -8,7 +8,7 @@ import SectionLabel from '../../../components/SectionLabel';
 import SettingsRow from '../../../components/SettingsRow';
 import { useFormat } from '../../../i18n/useFormat';
 import { selectDisplay } from '../../auth/displaySlice';
-import { useSignOut } from '../../auth/session';
+import { useSignOut } from '../../auth/useSignOut';
 import { useRecord } from '../../matches/queries';
 import { useSettingsSummary } from '../../notifications/settingsLabels';
 import { useMe } from '../../profile/queries';
@@ -26,7 +26,12 @@ const MeScreen = ({ navigation }) => {
     Promise.all([meQuery, teamsQuery, recordQuery].map((query) => query.refetch()));
   const notificationSummary = useSettingsSummary();
   const signOut = useSignOut();
-  const teamNames = teamsQuery.data?.map(({ name }) => name).join(t('common.listSeparator'));
+
+  const summarizeTeams = ([firstTeam, ...otherTeams]) => {
+    if (!firstTeam) return t('teams.empty.title');
+    if (otherTeams.length === 0) return firstTeam.name;
+    return t('account.teamSummary', { name: firstTeam.name, otherCount: otherTeams.length });
+  };
 
   return (
     <Screen>
@@ -38,7 +43,7 @@ const MeScreen = ({ navigation }) => {
           <SettingsRow
             icon="account-group"
             title={t('teams.myTeams')}
-            subtitle={teamNames === '' ? t('teams.empty.title') : teamNames}
+            subtitle={teamsQuery.data && summarizeTeams(teamsQuery.data)}
             onPress={() => navigation.navigate('MyTeams')}
           />
           <SettingsRow

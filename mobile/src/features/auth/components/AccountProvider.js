@@ -4,6 +4,7 @@ import { useStore } from 'react-redux';
 import { AccountContext, useServices } from '../../../services/context';
 import { openAccount } from '../../../services/openAccount';
 import { combineCleanups } from '../../../utils/combineCleanups';
+import { eraseSession } from '../session';
 import { sessionExpired } from '../sessionSlice';
 
 /** Keeps the account of `userId` open while mounted, and ends the session when it expires. */
@@ -19,8 +20,7 @@ const AccountProvider = ({ userId, features, children }) => {
     const accountPromise = openAccount({ ...services, userId, queryClient, store }, features);
 
     const expireSession = async () => {
-      const expiredAccount = await accountPromise;
-      await Promise.all([tokenStore.clearToken(), expiredAccount.eraseData({ keepOutbox: true })]);
+      await eraseSession(services, await accountPromise, { keepOutbox: true });
       store.dispatch(sessionExpired());
     };
 

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { signInSchema, signUpSchema } from '@takkyu/core/auth/schemas.js';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { signIn, signUp } from '../../../api/auth';
+import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import ErrorText from '../../../components/ErrorText';
@@ -22,12 +23,15 @@ const MODES = {
   signUp: { schema: signUpSchema, sendRequest: signUp },
 };
 
-const CredentialsForm = ({ isReturningUser }) => {
+const CredentialsForm = ({ isInvited, isReturningUser }) => {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const api = useApi();
   const startSession = useStartSession();
-  const [mode, setMode] = useState('signIn');
+  const [selectedMode, setSelectedMode] = useState(null);
+  // Not an initial state: the launch URL resolves after the first render.
+  const defaultMode = isInvited && !isReturningUser ? 'signUp' : 'signIn';
+  const mode = selectedMode ?? defaultMode;
   const { schema, sendRequest } = MODES[mode];
 
   const form = useAppForm({
@@ -37,9 +41,15 @@ const CredentialsForm = ({ isReturningUser }) => {
     onSubmit: async (credentials) => startSession(await sendRequest(api, credentials)),
   });
 
+  // Field errors are translated once, when they are set.
+  const { clearErrors } = form;
+  useEffect(() => {
+    clearErrors();
+  }, [clearErrors, i18n.language]);
+
   const changeMode = (nextMode) => {
     form.clearAllErrors();
-    setMode(nextMode);
+    setSelectedMode(nextMode);
   };
 
   return (
@@ -76,13 +86,17 @@ const CredentialsForm = ({ isReturningUser }) => {
         busy={form.formState.isSubmitting}
         onPress={form.submitForm}
       />
-      {mode === 'signIn' && (
+      {mode === 'signIn' ? (
         <Button
           small
           variant="text"
           label={t('auth.forgotPassword')}
           onPress={() => navigation.navigate('RequestReset', { email: form.getValues('email') })}
         />
+      ) : (
+        <AppText variant="detail" color="secondary" centered>
+          {t('auth.consent')}
+        </AppText>
       )}
     </Card>
   );

@@ -10,6 +10,8 @@ const PasswordInput = ({ isNew, ...props }) => {
   return (
     <TextBox
       secureTextEntry={!isVisible}
+      // Without this, iOS offers the kana keyboard while the password is visible.
+      keyboardType="ascii-capable"
       autoComplete={isNew ? 'new-password' : 'current-password'}
       autoCapitalize="none"
       autoCorrect={false}

@@ -39,11 +39,15 @@ const ResetPasswordScreen = ({ route }) => {
       header={<Header title={t('auth.reset.title')} />}
       submitLabel={t('auth.reset.submit')}
     >
+      <AppText variant="label">{email}</AppText>
       <AppText color="secondary">
-        {t('auth.reset.codePrompt', { email, minutes: MAILED_CODE.minutes })}
+        {t('auth.reset.codePrompt', { minutes: MAILED_CODE.minutes })}
       </AppText>
       <Field form={form} name="code" as={MailedCodeInput} />
       <Field form={form} name="password" as={PasswordInput} label={t('auth.newPassword')} isNew />
+      <AppText variant="detail" color="secondary">
+        {t('auth.reset.noMailHint')}
+      </AppText>
       <ResendCodeButton requestCode={() => requestResetCode(api, { email })} />
     </FormScreen>
   );

@@ -5,13 +5,14 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import ErrorText from '../../../components/ErrorText';
-import Logo from '../../../components/Logo';
 import Screen from '../../../components/Screen';
 import { useScrollProps } from '../../../components/useScrollProps';
 import { usePendingRoute } from '../../../services/context';
 import { sizes, spacing } from '../../../theme/tokens';
+import Brand from '../components/Brand';
 import CredentialsForm from '../components/CredentialsForm';
 import LegalLinks from '../components/LegalLinks';
 import { displayChanged } from '../displaySlice';
@@ -31,25 +32,16 @@ const SignInScreen = () => {
     <Screen offlineMessage={t('common.offlineForm')}>
       <KeyboardAwareScrollView {...useScrollProps()} bottomOffset={KEYBOARD_OFFSET}>
         <Column gap="md" style={styles.content}>
-          <Column gap="xs" centered style={styles.brand}>
-            <Logo />
-            <AppText role="heading" variant="title" style={styles.name}>
-              {t('auth.appNameStart')}
-              <AppText variant="title" color="accentText" style={styles.name}>
-                {t('auth.appNameEnd')}
+          <Brand />
+          {isInvited && (
+            <Card highlighted>
+              <AppText variant="strong" centered>
+                {t('auth.invited')}
               </AppText>
-            </AppText>
-            {isInvited && (
-              <AppText variant="heading" centered>
-                {t('auth.invited.title')}
-              </AppText>
-            )}
-            <AppText color="secondary" centered>
-              {t(isInvited ? 'auth.invited.message' : 'auth.tagline')}
-            </AppText>
-          </Column>
+            </Card>
+          )}
           <ErrorText message={isSessionExpired && t('errors.signedOut')} />
-          <CredentialsForm isReturningUser={isSessionExpired} />
+          <CredentialsForm isInvited={isInvited} isReturningUser={isSessionExpired} />
           <Column>
             <LegalLinks />
             <Button
@@ -68,8 +60,6 @@ const SignInScreen = () => {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },
-  brand: { paddingVertical: spacing.sm },
-  name: { fontSize: 36, lineHeight: 52 },
 });
 
 export default SignInScreen;

@@ -4,8 +4,11 @@ import Avatar from '../../../components/Avatar';
 import Button from '../../../components/Button';
 import Column from '../../../components/Column';
 import ErrorText from '../../../components/ErrorText';
+import IconDisc from '../../../components/IconDisc';
 import Row from '../../../components/Row';
 import { useDevice } from '../../../services/context';
+
+const PHOTO_SIZE = 64;
 
 /** `value` is `{photoUrl}` for the stored photo, `{uri, file}` for a picked one, or null. */
 const PhotoInput = ({ displayName, value, onChange }) => {
@@ -21,8 +24,17 @@ const PhotoInput = ({ displayName, value, onChange }) => {
 
   return (
     <Column gap="sm">
-      <Row gap="lg">
-        <Avatar name={displayName} photoUrl={value?.photoUrl} localUri={value?.uri} size={88} />
+      <Row gap="md">
+        {value || displayName.trim() ? (
+          <Avatar
+            name={displayName}
+            photoUrl={value?.photoUrl}
+            localUri={value?.uri}
+            size={PHOTO_SIZE}
+          />
+        ) : (
+          <IconDisc icon="account" color="secondary" size={PHOTO_SIZE} />
+        )}
         <Column fill>
           <Button
             small

@@ -35,7 +35,6 @@ const ProfileForm = ({ header, submitLabel, intro, onSaved }) => {
   return (
     <FormScreen form={form} header={header} submitLabel={submitLabel}>
       {intro}
-      <Field form={form} name="photo" as={PhotoInput} displayName={displayName} />
       <Field
         form={form}
         name="displayName"
@@ -43,6 +42,7 @@ const ProfileForm = ({ header, submitLabel, intro, onSaved }) => {
         hint={t('profile.displayNameHint')}
         autoComplete="name"
       />
+      <Field form={form} name="photo" as={PhotoInput} displayName={displayName} />
       <Field form={form} name="playStyle" as={PlayStyleInput} />
       <Field form={form} name="racket" label={t('profile.racket')} />
       <Field form={form} name="rubber" label={t('profile.rubber')} />
