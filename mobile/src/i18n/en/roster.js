@@ -8,6 +8,7 @@ export default {
     message: 'They count in attendance, fees and rankings, and an admin answers for them.',
     names: 'Names',
     namesHint: 'One name a line. You can paste from a spreadsheet or a chat.',
+    invalidNames: 'Correct the names marked in the preview.',
     columns: 'Which columns make the name?',
     preview: 'Preview',
     sameNameHint: 'If two people share a name, tell them apart, such as “Sato (Urawa)”.',
@@ -20,18 +21,17 @@ export default {
   statuses: {
     duplicate: 'Listed twice. Added once.',
     inTeam: 'Already in the team',
-    tooLong: 'Shorten this to {{max}} characters.',
   },
   link: {
     title: 'Link to an account',
-    hint: 'Once they have joined with the app',
+    hint: 'Once they use the app',
     message:
       'Which account belongs to {{name}}? If it is not listed, they need to join with an invite code first.',
     joined: 'Joined {{date}}',
     submit: 'Link',
     confirmTitle: 'Link {{name}} to {{accountName}}?',
     confirmMessage:
-      'All answers, payments and matches move to the account of {{accountName}}, and the two become one member. This cannot be undone.',
+      'They become one member, with all answers, payments and matches. This cannot be undone.',
     confirm: 'Link and move history',
     done: 'The history now belongs to {{accountName}}.',
   },

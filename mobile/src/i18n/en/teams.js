@@ -8,6 +8,7 @@ export default {
   create: { title: 'Create team', hint: 'You become its first admin' },
   edit: 'Edit team',
   name: 'Team name',
+  colorHint: 'Marks the team’s events on the calendar',
   join: {
     title: 'Join with code',
     hint: 'Eight characters from an admin',
@@ -23,9 +24,16 @@ export default {
   role: 'Role',
   roles: { admin: 'Admin', treasurer: 'Treasurer', member: 'Member' },
   roleHints: {
-    admin: 'Manages the team, its events and its fees',
+    admin: 'Manages the team, events and fees',
     treasurer: 'Creates fees and marks payments',
-    member: 'Answers attendance and sees their own fees',
+    member: 'Answers and sees their own fees',
+  },
+  roleChanged: '{{name}}’s role is now {{role}}.',
+  saving: 'Saving…',
+  promote: {
+    title: 'Make {{name}} an admin?',
+    message: 'An admin can remove any member and delete the team.',
+    label: 'Make admin',
   },
   stepDown: {
     title: 'Give up your admin role?',
@@ -54,21 +62,24 @@ export default {
     label: 'Remove from team',
     title: 'Remove {{name}}?',
     message: 'They lose access at once. Their payments and matches stay in the team’s records.',
+    done: '{{name}} was removed.',
   },
   leave: {
     label: 'Leave team',
     title: 'Leave {{name}}?',
     message: 'You will no longer see its events and fees. Coming back takes an invite code.',
+    done: 'You left {{name}}.',
   },
   delete: {
     title: 'Delete team',
     warning:
-      'This deletes {{name}} for every member, with all its events, answers, fees and matches. It cannot be undone.',
+      'This deletes {{name}} for every member, with all its events, answers, fees, books and matches. It cannot be undone.',
     hint: 'Type the team’s name to confirm',
+    done: '{{name}} was deleted.',
   },
   errors: {
     wrongTeamName: 'That is not the team’s name.',
-    lastAdmin: 'A team needs at least one admin. Make someone else an admin first.',
+    lastAdmin: 'You are the only admin. Make someone else an admin first, or delete the team.',
     teamFull: 'A team can have at most {{max}} members.',
     tooManyTeams: 'You can be in at most {{max}} teams.',
     inviteInvalid: 'This invite is no longer valid',

@@ -1,3 +1,4 @@
+import { toLocalDay } from '@takkyu/core/common/dates.js';
 import { foldName } from '@takkyu/core/common/text.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,14 +29,14 @@ const listCandidates = (members, displayName) => {
 const LinkMemberScreen = ({ navigation, route }) => {
   const { teamId, userId, displayName } = route.params;
   const { t } = useTranslation();
-  const { formatError, formatInstant, formatName } = useFormat();
+  const { formatDay, formatError } = useFormat();
   const { confirmAction, showToast } = useFeedback();
   const membersQuery = useMembers(teamId);
   const linkMember = useLinkMember();
   const [selectedAccount, setSelectedAccount] = useState(null);
 
   const confirmLink = async () => {
-    const names = { name: displayName, accountName: formatName(selectedAccount.displayName) };
+    const names = { name: displayName, accountName: selectedAccount.displayName };
     const isConfirmed = await confirmAction({
       title: t('roster.link.confirmTitle', names),
       message: t('roster.link.confirmMessage', names),
@@ -49,11 +50,14 @@ const LinkMemberScreen = ({ navigation, route }) => {
     linkMember.mutate({ teamId, userId, accountUserId: selectedAccount.userId }, { onSuccess });
   };
 
+  const formatLinkError = ({ code, details }) =>
+    formatError({ code, details: { ...details, date: details?.date && formatDay(details.date) } });
+
   const renderCandidate = ({ item: member }) => (
     <RadioRow
-      leading={<Avatar name={formatName(member.displayName)} photoUrl={member.photoUrl} />}
-      title={formatName(member.displayName)}
-      subtitle={t('roster.link.joined', { date: formatInstant(member.joinedAt) })}
+      leading={<Avatar name={member.displayName} photoUrl={member.photoUrl} />}
+      title={member.displayName}
+      subtitle={t('roster.link.joined', { date: formatDay(toLocalDay(member.joinedAt)) })}
       selected={member.userId === selectedAccount?.userId}
       onPress={() => setSelectedAccount(member)}
     />
@@ -61,7 +65,7 @@ const LinkMemberScreen = ({ navigation, route }) => {
 
   const footer = (
     <Footer offlineMessage={t('common.offlineForm')}>
-      <ErrorText message={linkMember.error && formatError(linkMember.error)} />
+      <ErrorText message={linkMember.error && formatLinkError(linkMember.error)} />
       <Button
         label={t('roster.link.submit')}
         disabled={!selectedAccount}

@@ -30,13 +30,16 @@ const InviteCard = ({ team: { name, inviteCode, inviteExpiresAt } }) => {
   return (
     <>
       <Card style={styles.card}>
-        <SectionLabel>{t('teams.invite.code')}</SectionLabel>
-        <AppText selectable variant="hero" allowFontScaling={false} style={styles.code}>
+        <SectionLabel centered>{t('teams.invite.code')}</SectionLabel>
+        <AppText selectable centered variant="hero" style={styles.code}>
           {code}
         </AppText>
-        <AppText variant="detail" color="accentText">
+        <AppText variant="detail" color="accentText" centered>
           {t('teams.invite.expires', { date })}
         </AppText>
+        <Button icon="share-variant" label={t('teams.invite.share')} onPress={shareInvite} />
+      </Card>
+      <Card style={styles.card}>
         <View accessible role="img" aria-label={t('teams.invite.qrCode')} style={styles.qrFrame}>
           <QRCode value={link} size={QR_CODE_SIZE} />
         </View>
@@ -44,15 +47,20 @@ const InviteCard = ({ team: { name, inviteCode, inviteExpiresAt } }) => {
           {t('teams.invite.qrHint')}
         </AppText>
       </Card>
-      <Button icon="share-variant" label={t('teams.invite.share')} onPress={shareInvite} />
     </>
   );
 };
 
 const useStyles = createStylesHook(({ colors }) => ({
-  card: { alignItems: 'center', paddingVertical: spacing.xl, borderRadius: radii.lg },
-  code: { fontSize: 32, lineHeight: 40 },
-  qrFrame: { padding: spacing.xxl, borderRadius: radii.md, backgroundColor: colors.qrBackground },
+  card: { paddingVertical: spacing.lg },
+  // The widest code, WWWW-WWWW, fits on one line at a width of 320.
+  code: { fontSize: 28, lineHeight: 36 },
+  qrFrame: {
+    alignSelf: 'center',
+    padding: spacing.xxl,
+    borderRadius: radii.md,
+    backgroundColor: colors.qrBackground,
+  },
 }));
 
 export default InviteCard;

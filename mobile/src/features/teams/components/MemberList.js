@@ -2,19 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { isAdmin } from '@takkyu/core/teams/roles.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Icon from '../../../components/Icon';
-import PersonRow from '../../../components/PersonRow';
+import Avatar from '../../../components/Avatar';
 import QueryList from '../../../components/QueryList';
-import { useFormat } from '../../../i18n/useFormat';
 import { useAccount } from '../../../services/context';
 import { useProfileLabels } from '../../profile/useProfileLabels';
 import { useMembers } from '../queries';
 import MemberSheet from './MemberSheet';
-import RoleBadge from './RoleBadge';
+import MembershipRow from './MembershipRow';
 
 const MemberList = ({ team, actions, header, footer }) => {
   const { t } = useTranslation();
-  const { joinParts } = useFormat();
   const { formatPlayStyle } = useProfileLabels();
   const { userId } = useAccount();
   const membersQuery = useMembers(team.id);
@@ -23,20 +20,18 @@ const MemberList = ({ team, actions, header, footer }) => {
   const openProfile = (member) => navigation.navigate('PlayerProfile', { userId: member.userId });
   const selectMember = isAdmin(team.role) ? setSelectedMember : openProfile;
 
+  const describeMember = (member) => {
+    if (member.userId === actions.pendingUserId) return t('teams.saving');
+    if (member.userId === userId) return t('teams.you');
+    return member.hasAccount ? formatPlayStyle(member.playStyle) : t('roster.noAccount');
+  };
+
   const renderMember = ({ item: member }) => (
-    <PersonRow
-      person={member}
-      subtitle={joinParts(
-        member.userId === userId && t('teams.you'),
-        !member.hasAccount && t('roster.noAccount'),
-        formatPlayStyle(member.playStyle),
-      )}
-      trailing={
-        <>
-          <RoleBadge role={member.role} />
-          <Icon name="chevron-right" size={20} color="secondary" />
-        </>
-      }
+    <MembershipRow
+      leading={<Avatar name={member.displayName} photoUrl={member.photoUrl} />}
+      title={member.displayName}
+      memberRole={member.role}
+      details={[describeMember(member)]}
       onPress={() => selectMember(member)}
     />
   );

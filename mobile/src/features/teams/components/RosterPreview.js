@@ -1,6 +1,6 @@
-import { countCodePoints } from '@takkyu/core/common/text.js';
-import { MAX_DISPLAY_NAME_LENGTH } from '@takkyu/core/profile/schemas.js';
+import { validateInput } from '@takkyu/core/common/validation.js';
 import { MAX_MEMBERS } from '@takkyu/core/teams/errors.js';
+import { memberNameSchema } from '@takkyu/core/teams/schemas.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
@@ -9,27 +9,40 @@ import Column from '../../../components/Column';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import SectionLabel from '../../../components/SectionLabel';
+import { useFormat } from '../../../i18n/useFormat';
 
 const STATUS_ICONS = {
   new: { name: 'plus-circle', color: 'good' },
   duplicate: { name: 'minus-circle-outline', color: 'secondary' },
   inTeam: { name: 'minus-circle-outline', color: 'secondary' },
-  tooLong: { name: 'alert-circle-outline', color: 'bad' },
+};
+const ERROR_ICON = { name: 'alert-circle-outline', color: 'bad' };
+
+const findNameError = (displayName) => {
+  try {
+    validateInput(memberNameSchema, { displayName });
+    return null;
+  } catch (error) {
+    return error.fields.displayName;
+  }
 };
 
 const PreviewRow = memo(({ name, status }) => {
   const { t } = useTranslation();
-  const icon = STATUS_ICONS[status];
+  const { formatFieldError } = useFormat();
+  const nameError = findNameError(name);
+  const isAdded = status === 'new' && !nameError;
+  const icon = nameError ? ERROR_ICON : STATUS_ICONS[status];
   return (
     <Row accessible gap="md">
       <Icon {...icon} size={20} />
       <Column fill>
-        <AppText color={status === 'new' ? 'text' : 'secondary'} numberOfLines={2}>
+        <AppText color={isAdded ? 'text' : 'secondary'} numberOfLines={2}>
           {name}
         </AppText>
-        {status !== 'new' && (
+        {!isAdded && (
           <AppText variant="detail" color={icon.color}>
-            {t(`roster.statuses.${status}`, { max: MAX_DISPLAY_NAME_LENGTH })}
+            {nameError ? formatFieldError(nameError) : t(`roster.statuses.${status}`)}
           </AppText>
         )}
       </Column>
@@ -46,11 +59,7 @@ const RosterPreview = ({ entries }) => {
       <Card>
         <Column gap="md">
           {entries.slice(0, MAX_MEMBERS).map(({ name, status }, index) => (
-            <PreviewRow
-              key={index}
-              name={name}
-              status={countCodePoints(name) > MAX_DISPLAY_NAME_LENGTH ? 'tooLong' : status}
-            />
+            <PreviewRow key={index} name={name} status={status} />
           ))}
         </Column>
       </Card>

@@ -46,6 +46,7 @@ const AddMembersScreen = ({ navigation, route }) => {
     },
   });
   const text = useWatch({ control: form.control, name: 'text' });
+  const namesError = form.formState.errors.names;
 
   const updateRoster = (newText, columnIndexes) => {
     form.setValue('text', newText, { shouldDirty: true });
@@ -73,7 +74,7 @@ const AddMembersScreen = ({ navigation, route }) => {
       <TextBox
         label={t('roster.add.names')}
         hint={t('roster.add.namesHint')}
-        error={form.formState.errors.names?.message}
+        error={Array.isArray(namesError) ? t('roster.add.invalidNames') : namesError?.message}
         value={text}
         onChange={changeText}
         multiline

@@ -1,6 +1,7 @@
 import { teamDeletionSchema } from '@takkyu/core/teams/schemas.js';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
+import { useFeedback } from '../../../components/FeedbackProvider';
 import Field from '../../../components/form/Field';
 import FormScreen from '../../../components/form/FormScreen';
 import { useAppForm } from '../../../components/form/useAppForm';
@@ -10,12 +11,16 @@ import { useDeleteTeam } from '../queries';
 const DeleteTeamScreen = ({ navigation, route }) => {
   const { teamId, name } = route.params;
   const { t } = useTranslation();
+  const { showToast } = useFeedback();
   const deleteTeam = useDeleteTeam();
   const form = useAppForm({
     schema: teamDeletionSchema,
     defaultValues: { name: '' },
     onSubmit: (input) => deleteTeam.mutateAsync({ id: teamId, ...input }),
-    onSuccess: () => navigation.popToTop(),
+    onSuccess: () => {
+      navigation.popToTop();
+      showToast(t('teams.delete.done', { name }));
+    },
   });
 
   return (

@@ -7,6 +7,7 @@ import Header from '../../../components/Header';
 import QueryState from '../../../components/QueryState';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
+import { useClock } from '../../../utils/useClock';
 import InviteCard from '../components/InviteCard';
 import { useCreateInvite, useRevokeInvite, useTeam } from '../queries';
 
@@ -17,8 +18,10 @@ const InviteScreen = ({ route }) => {
   const teamQuery = useTeam(teamId);
   const createInvite = useCreateInvite();
   const revokeInvite = useRevokeInvite();
+  // The server omits an expired code, but the cache can be older than the expiry.
+  const hasValidCode = useClock((now) => Date.parse(teamQuery.data?.inviteExpiresAt) > now);
 
-  const runMutation = (mutation) => mutation.mutate(teamId, { onError: showError });
+  const runMutation = (mutation) => mutation.mutateAsync(teamId).catch(showError);
 
   const replaceCode = async ({ inviteCode }, mutation, confirmLabel) => {
     const isConfirmed = await confirmAction({
@@ -67,7 +70,7 @@ const InviteScreen = ({ route }) => {
       <Header title={t('teams.invite.title')} subtitle={teamQuery.data?.name} />
       <ScrollBody onRefresh={teamQuery.refetch}>
         <QueryState query={teamQuery}>
-          {(team) => (team.inviteCode ? renderInvite(team) : renderNoInvite())}
+          {(team) => (hasValidCode ? renderInvite(team) : renderNoInvite())}
         </QueryState>
       </ScrollBody>
     </Screen>

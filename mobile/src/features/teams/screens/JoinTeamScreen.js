@@ -42,6 +42,7 @@ const JoinTeamScreen = ({ navigation, route }) => {
         name="code"
         label={t('teams.invite.code')}
         placeholder="ABCD-2345"
+        keyboardType="ascii-capable"
         autoCapitalize="characters"
         autoCorrect={false}
         onSubmitEditing={form.submitForm}

@@ -40,7 +40,13 @@ const TeamEditorScreen = ({ navigation, route }) => {
       header={<Header title={teamId ? t('teams.edit') : t('teams.create.title')} />}
     >
       <Field form={form} name="name" label={t('teams.name')} />
-      <Field form={form} name="color" as={ColorInput} label={t('common.color')} />
+      <Field
+        form={form}
+        name="color"
+        as={ColorInput}
+        label={t('common.color')}
+        hint={t('teams.colorHint')}
+      />
       <Field form={form} name="region" as={RegionInput} />
     </FormScreen>
   );

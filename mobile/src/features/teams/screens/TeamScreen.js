@@ -5,6 +5,7 @@ import Header from '../../../components/Header';
 import IconButton from '../../../components/IconButton';
 import QueryState from '../../../components/QueryState';
 import Screen from '../../../components/Screen';
+import ScrollBody from '../../../components/ScrollBody';
 import SectionLabel from '../../../components/SectionLabel';
 import SettingsRow from '../../../components/SettingsRow';
 import { useProfileLabels } from '../../profile/useProfileLabels';
@@ -35,6 +36,8 @@ const TeamScreen = ({ navigation, route }) => {
         destructive
         icon="exit-run"
         title={t('teams.leave.label')}
+        subtitle={actions.isLeaving && t('teams.saving')}
+        disabled={actions.isLeaving}
         onPress={() => actions.leaveTeam(team)}
       />
       {canManage && (
@@ -59,16 +62,13 @@ const TeamScreen = ({ navigation, route }) => {
           />
         )}
       </Header>
-      <QueryState query={teamQuery}>
-        {() => (
-          <MemberList
-            team={team}
-            actions={actions}
-            header={renderHeader()}
-            footer={renderFooter()}
-          />
-        )}
-      </QueryState>
+      {team ? (
+        <MemberList team={team} actions={actions} header={renderHeader()} footer={renderFooter()} />
+      ) : (
+        <ScrollBody>
+          <QueryState query={teamQuery} />
+        </ScrollBody>
+      )}
     </Screen>
   );
 };
