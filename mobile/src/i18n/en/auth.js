@@ -1,8 +1,8 @@
 export default {
   appNameStart: 'Takkyu ',
   appNameEnd: 'Biyori',
-  tagline: 'Practices, fees and matches for table tennis clubs and players.',
-  invited: 'You are invited to a team',
+  tagline: 'Table tennis practices, fees and matches',
+  invited: { title: 'You are invited to a team', message: 'Sign up or sign in to join it.' },
   signUpPrompt: 'New here? Sign up',
   languageNames: { ja: '日本語', en: 'English' },
   mode: 'Sign in or sign up',

@@ -5,7 +5,7 @@ export default {
   add: {
     title: 'Add members by name',
     hint: 'For those without the app',
-    message: 'They count in attendance, fees and rankings, and an admin answers for them.',
+    message: 'These members count in attendance, fees and rankings, and an admin answers for them.',
     names: 'Names',
     namesHint: 'One name a line. You can paste from a spreadsheet or a chat.',
     invalidNames: 'Correct the names marked in the preview.',
@@ -25,8 +25,8 @@ export default {
   link: {
     title: 'Link to an account',
     hint: 'Once they use the app',
-    message:
-      'Which account belongs to {{name}}? If it is not listed, they need to join with an invite code first.',
+    message: 'Which account belongs to {{name}}?',
+    notListedHint: 'Not listed? They need to join with an invite code first.',
     joined: 'Joined {{date}}',
     submit: 'Link',
     confirmTitle: 'Link {{name}} to {{accountName}}?',

@@ -1,8 +1,8 @@
 export default {
   appNameStart: '卓球',
   appNameEnd: '日和',
-  tagline: '卓球クラブの出欠・集金・試合の記録に',
-  invited: '招待が届いています',
+  tagline: '卓球の出欠・集金・試合記録アプリ',
+  invited: { title: 'チームからの招待です', message: '登録かログインで参加できます' },
   signUpPrompt: 'はじめての方はこちら',
   languageNames: { ja: '日本語', en: 'English' },
   mode: 'ログインまたは新規登録',

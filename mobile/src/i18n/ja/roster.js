@@ -5,7 +5,8 @@ export default {
   add: {
     title: '名前でメンバーを追加',
     hint: 'アプリを使わない方も名簿に',
-    message: '出欠・集金・ランキングの対象になります。出欠は管理者が代わりに入力します。',
+    message:
+      '追加した方も出欠・集金・ランキングの対象になります。出欠は管理者が代わりに入力します。',
     names: '名前',
     namesHint: '1行に1人ずつ。表計算ソフトやチャットから貼り付けられます。',
     invalidNames: '下の一覧で「！」の付いた名前を直してください。',
@@ -23,13 +24,12 @@ export default {
   link: {
     title: 'アカウントに引き継ぐ',
     hint: '本人がアプリで参加したら',
-    message:
-      '「{{name}}」のアカウントを選んでください。一覧にないときは、先に招待コードで参加してもらいます。',
-    joined: '{{date}}に参加',
+    message: '「{{name}}」のアカウントを選んでください。',
+    notListedHint: '一覧にないときは、先に招待コードで参加してもらいます。',
+    joined: '{{date}}参加',
     submit: '引き継ぐ',
     confirmTitle: '「{{name}}」の記録を引き継ぎますか？',
-    confirmMessage:
-      '出欠・支払い・試合の記録をすべて「{{accountName}}」のアカウントに移し、1人のメンバーにまとめます。元には戻せません。',
+    confirmMessage: '出欠・支払い・試合の記録を「{{accountName}}」にまとめます。元には戻せません。',
     confirm: '記録を引き継ぐ',
     done: '「{{accountName}}」に記録を引き継ぎました。',
   },

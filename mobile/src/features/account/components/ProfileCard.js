@@ -18,7 +18,7 @@ const ProfileCard = ({ me, record }) => {
   const { hasLargeText } = useTheme();
 
   const labels = { title: me.displayName, subtitle: formatProfileSummary(me) };
-  const avatar = <Avatar name={me.displayName} photoUrl={me.photoUrl} size={56} />;
+  const avatar = <Avatar name={me.displayName} photoUrl={me.photoUrl} size={64} />;
   const editButton = (
     <IconButton
       icon="pencil"

@@ -84,7 +84,10 @@ const LinkMemberScreen = ({ navigation, route }) => {
         keyExtractor={(member) => member.userId}
         renderItem={renderCandidate}
         ListHeaderComponent={
-          <AppText color="secondary">{t('roster.link.message', { name: displayName })}</AppText>
+          membersQuery.data && <AppText>{t('roster.link.message', { name: displayName })}</AppText>
+        }
+        ListFooterComponent={
+          membersQuery.data && <AppText color="secondary">{t('roster.link.notListedHint')}</AppText>
         }
       />
     </Screen>

@@ -5,7 +5,6 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import ErrorText from '../../../components/ErrorText';
 import Screen from '../../../components/Screen';
@@ -31,14 +30,17 @@ const SignInScreen = () => {
   return (
     <Screen offlineMessage={t('common.offlineForm')}>
       <KeyboardAwareScrollView {...useScrollProps()} bottomOffset={KEYBOARD_OFFSET}>
-        <Column gap="md" style={styles.content}>
+        <Column gap="lg" style={styles.content}>
           <Brand />
           {isInvited && (
-            <Card highlighted>
-              <AppText variant="strong" centered>
-                {t('auth.invited')}
+            <Column>
+              <AppText variant="strong" color="accentText" centered>
+                {t('auth.invited.title')}
               </AppText>
-            </Card>
+              <AppText variant="detail" centered>
+                {t('auth.invited.message')}
+              </AppText>
+            </Column>
           )}
           <ErrorText message={isSessionExpired && t('errors.signedOut')} />
           <CredentialsForm isInvited={isInvited} isReturningUser={isSessionExpired} />

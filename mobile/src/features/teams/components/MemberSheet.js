@@ -48,12 +48,7 @@ const MemberSheet = ({ teamId, member, actions, onOpenProfile, onClose }) => {
   return (
     <Sheet title={member.displayName} onClose={onClose}>
       <ScrollBody>
-        <Button
-          variant="secondary"
-          icon="account-outline"
-          label={t('profile.view')}
-          onPress={openProfile}
-        />
+        <Button variant="secondary" label={t('profile.view')} onPress={openProfile} />
         {member.hasAccount ? (
           <>
             <SectionLabel>{t('teams.role')}</SectionLabel>
@@ -80,12 +75,7 @@ const MemberSheet = ({ teamId, member, actions, onOpenProfile, onClose }) => {
           </Column>
         )}
         {member.userId !== userId && (
-          <Button
-            variant="dangerText"
-            icon="account-remove-outline"
-            label={t('teams.remove.label')}
-            onPress={removeMember}
-          />
+          <Button variant="dangerText" label={t('teams.remove.label')} onPress={removeMember} />
         )}
       </ScrollBody>
     </Sheet>

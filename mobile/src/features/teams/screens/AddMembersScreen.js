@@ -70,7 +70,6 @@ const AddMembersScreen = ({ navigation, route }) => {
           : t('roster.add.submitEmpty')
       }
     >
-      <AppText color="secondary">{t('roster.add.message')}</AppText>
       <TextBox
         label={t('roster.add.names')}
         hint={t('roster.add.namesHint')}
@@ -90,6 +89,9 @@ const AddMembersScreen = ({ navigation, route }) => {
         />
       )}
       {roster.names.length > 0 && <RosterPreview entries={classifyNames(roster.names, members)} />}
+      <AppText variant="detail" color="secondary">
+        {t('roster.add.message')}
+      </AppText>
     </FormScreen>
   );
 };
