@@ -35,10 +35,21 @@ test('a name that ends in an honorific gets no second one', async () => {
   expect(await screen.findByText(/^「松本さん」のアカウント/)).toBeOnTheScreen();
 });
 
-test('a refusal formats the date of the shared match', async () => {
-  linkMember.mockRejectedValue(accountErrors.sharedMatch({ details: { date: '2020-12-05' } }));
-  await pressRole('radio', 'Mei Kudo');
-  await pressButton('引き継ぐ');
-  await pressButton('記録を引き継ぐ');
-  expect(await screen.findByText(/^2020年12月5日の同じ試合/)).toBeOnTheScreen();
+describe('a refusal for a shared match', () => {
+  beforeEach(async () => {
+    linkMember.mockRejectedValue(accountErrors.sharedMatch({ details: { date: '2020-12-05' } }));
+    await pressRole('radio', 'Mei Kudo');
+    await pressButton('引き継ぐ');
+    await pressButton('記録を引き継ぐ');
+    await screen.findByRole('alert');
+  });
+
+  test('formats the date of the match', () => {
+    expect(screen.getByText(/^2020年12月5日の同じ試合/)).toBeOnTheScreen();
+  });
+
+  test('is hidden when another account is selected', async () => {
+    await pressRole('radio', 'Kenji Ono');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
 });

@@ -34,6 +34,8 @@ const LinkMemberScreen = ({ navigation, route }) => {
   const membersQuery = useMembers(teamId);
   const linkMember = useLinkMember();
   const [selectedAccount, setSelectedAccount] = useState(null);
+  const isSelectionRefused =
+    linkMember.isError && linkMember.variables.accountUserId === selectedAccount.userId;
 
   const confirmLink = async () => {
     const names = { name: displayName, accountName: selectedAccount.displayName };
@@ -65,7 +67,7 @@ const LinkMemberScreen = ({ navigation, route }) => {
 
   const footer = (
     <Footer offlineMessage={t('common.offlineForm')}>
-      <ErrorText message={linkMember.error && formatLinkError(linkMember.error)} />
+      <ErrorText message={isSelectionRefused && formatLinkError(linkMember.error)} />
       <Button
         label={t('roster.link.submit')}
         disabled={!selectedAccount}
