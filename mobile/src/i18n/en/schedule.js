@@ -140,6 +140,10 @@ export default {
     andLaterTitle_one: 'Delete {{title}} and {{count}} later event?',
     andLaterTitle_other: 'Delete {{title}} and {{count}} later events?',
     teamMessage: 'It is deleted for every member, with its answers and fee. This cannot be undone.',
+    paidMessage_one:
+      '{{count}} person has paid {{amount}}. Does the money stay in the books, or was it handed back? The event, its answers and its fee are deleted for good.',
+    paidMessage_other:
+      '{{count}} people have paid {{amount}} in total. Does the money stay in the books, or was it handed back? The event, its answers and its fee are deleted for good.',
   },
   errors: {
     eventCancelled: 'This event has been cancelled.',

@@ -134,6 +134,8 @@ export default {
     thisOneTitle: 'この日の「{{title}}」だけを削除しますか？',
     andLaterTitle_other: '「{{title}}」と、このあとの{{count}}件を削除しますか？',
     teamMessage: 'メンバー全員の予定から消え、出欠と集金も削除されます。元に戻せません。',
+    paidMessage_other:
+      '{{count}}人が支払済です（合計{{amount}}）。このお金は帳簿に残しますか？予定・出欠・集金は削除され、元に戻せません。',
   },
   errors: {
     eventCancelled: 'この予定は中止になりました。',

@@ -1,7 +1,6 @@
 import { eventFormSchema } from '@takkyu/core/schedule/schemas.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
 import Field from '../../../components/form/Field';
 import FormScreen from '../../../components/form/FormScreen';
 import { useAppForm } from '../../../components/form/useAppForm';
@@ -19,6 +18,7 @@ import { useSuggestions } from '../useSuggestions';
 import CalendarInput from './CalendarInput';
 import DatesInput from './DatesInput';
 import DayAndTimeInput from './DayAndTimeInput';
+import DeleteEventButton from './DeleteEventButton';
 import SuggestionChips from './SuggestionChips';
 import TeamEventFields from './TeamEventFields';
 
@@ -66,8 +66,7 @@ const EventForm = ({
   const changeDays = ([firstDay, ...laterDays]) =>
     setValues({ ...moveToDay(form.getValues(), firstDay), otherDays: laterDays });
 
-  const deleteEvent = async () => {
-    if (!(await onDelete())) return;
+  const handleDeleted = () => {
     form.markFinished();
     onDeleted();
   };
@@ -137,14 +136,7 @@ const EventForm = ({
         />
       )}
       <Field form={form} name="note" label={t('schedule.editor.note')} multiline />
-      {onDelete && (
-        <Button
-          variant="dangerText"
-          icon="trash-can-outline"
-          label={t('schedule.delete.action')}
-          onPress={deleteEvent}
-        />
-      )}
+      {onDelete && <DeleteEventButton onDelete={onDelete} onDeleted={handleDeleted} />}
     </FormScreen>
   );
 };

@@ -14,7 +14,8 @@ import SeriesScopeInput from '../components/SeriesScopeInput';
 import { getDuplicateValues, getNewEventValues, toFormValues } from '../eventForm';
 import { useCalendars, useCreateEvent, useEvent } from '../queries';
 import { calendarShown } from '../scheduleSlice';
-import { useEventActions } from '../useEventActions';
+import { useEventDeletion } from '../useEventDeletion';
+import { useSaveEvent } from '../useSaveEvent';
 
 const UnloadedEditor = ({ title, query }) => (
   <Screen>
@@ -25,7 +26,7 @@ const UnloadedEditor = ({ title, query }) => (
   </Screen>
 );
 
-const NewEventEditor = ({ navigation, day, sourceEventId }) => {
+const NewEventEditor = ({ navigation, day, calendarId, sourceEventId }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const id = useNewId();
@@ -45,7 +46,7 @@ const NewEventEditor = ({ navigation, day, sourceEventId }) => {
   const calendars = query.data.filter(canEditEvents);
   const defaultValues = sourceEvent
     ? getDuplicateValues(sourceEvent, { id, today })
-    : getNewEventValues({ id, calendarId: calendars[0].id, day: day ?? today, now });
+    : getNewEventValues({ id, calendarId: calendarId ?? calendars[0].id, day: day ?? today, now });
   return (
     <EventForm
       title={title}
@@ -64,7 +65,8 @@ const ExistingEventEditor = ({ navigation, eventId }) => {
   const [event, setEvent] = useState(query.data);
   if (!event && query.data) setEvent(query.data);
   const [andLater, setAndLater] = useState(false);
-  const { saveEvent, deleteEvent } = useEventActions(event, andLater);
+  const saveEvent = useSaveEvent(event, andLater);
+  const deleteEvent = useEventDeletion(event, andLater);
   const title = t('schedule.editor.editTitle');
   if (!event) return <UnloadedEditor title={title} query={query} />;
 
@@ -85,7 +87,10 @@ const ExistingEventEditor = ({ navigation, eventId }) => {
   );
 };
 
-/** Edits `params.eventId`. Without it, creates an event on `day` or a copy of `sourceEventId`. */
+/**
+ * Edits `params.eventId`. Without it, creates a copy of `sourceEventId`, or an event with the
+ * optional `day` and `calendarId`.
+ */
 const EventEditorScreen = ({ navigation, route: { params } }) =>
   params?.eventId ? (
     <ExistingEventEditor navigation={navigation} eventId={params.eventId} />
@@ -93,6 +98,7 @@ const EventEditorScreen = ({ navigation, route: { params } }) =>
     <NewEventEditor
       navigation={navigation}
       day={params?.day}
+      calendarId={params?.calendarId}
       sourceEventId={params?.sourceEventId}
     />
   );
