@@ -1,4 +1,5 @@
-import { toLocalDay, toLocalTime } from '@takkyu/core/common/dates.js';
+import { toLocalTime } from '@takkyu/core/common/dates.js';
+import { getEventDays } from '@takkyu/core/schedule/layout.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
@@ -10,7 +11,7 @@ export const useEventLabels = (events) => {
   return useMemo(
     () =>
       events.map((event) => {
-        const day = event.allDay ? event.start : toLocalDay(event.start);
+        const day = getEventDays(event).firstDay;
         const time = event.allDay ? t('schedule.allDay') : toLocalTime(event.start);
         return {
           ...event,

@@ -1,6 +1,5 @@
 import { isTransientError } from '@takkyu/core/common/errors.js';
 import { applyPendingAnswer } from '@takkyu/core/schedule/tally.js';
-import { notifyManager } from '@tanstack/react-query';
 import { putAnswer } from '../../api/events';
 import { useFeedback } from '../../components/FeedbackProvider';
 import { useAccount, useOutboxItem, useOutboxItems } from '../../services/context';
@@ -25,8 +24,6 @@ export const createAnswerSender = ({ api, queryClient, userId: callerId }) => {
     }));
     // Another user's newer answer won, and only the event's roster has that user's name.
     if (stored.answeredBy !== callerId) refetchEvent(stored.eventId);
-    // Observers must get the stored answer before the pending one is removed, or the row flickers.
-    await new Promise((resolve) => notifyManager.schedule(resolve));
   };
 
   return { getKey: getAnswerKey, getGroupKey: ({ eventId }) => eventId, send };

@@ -42,7 +42,6 @@ test('the next month is loaded before it is opened', async () => {
     ),
   );
   await phone.setOnline(false);
-  await pressButton('Show the whole month');
   await pressButton('Next month');
   expect(screen.getByText('Practice')).toBeOnTheScreen();
 });

@@ -16,43 +16,40 @@ export const useScheduleLabels = () => {
     return holidayKey && t(`calendar.holidays.${holidayKey}`);
   };
 
-  /** An event on several days always shows its dates. `withDay` adds the date to any other. */
-  const formatEventTime = (event, { withDay } = {}) => {
+  /**
+   * Returns the texts that make up an event's time, between which a line may break. An event on
+   * several days always shows its dates. `withDay` adds the date to any other.
+   */
+  const listEventTimeParts = (event, { withDay } = {}) => {
     const { allDay, start, end } = event;
     const { firstDay, lastDay } = getEventDays(event);
     if (firstDay !== lastDay) {
-      return allDay
-        ? formatRange(formatFullDay(firstDay), formatFullDay(lastDay))
-        : formatRange(formatFullInstant(start), formatFullInstant(end));
+      const from = allDay ? formatFullDay(firstDay) : formatFullInstant(start);
+      const to = allDay ? formatFullDay(lastDay) : formatFullInstant(end);
+      return [formatRange(from, ''), to];
     }
     const time = allDay ? t('schedule.allDay') : formatRange(toLocalTime(start), toLocalTime(end));
-    return joinParts(withDay && formatFullDay(firstDay), time);
+    return withDay ? [formatFullDay(firstDay) + t('common.partSeparator'), time] : [time];
   };
 
-  const formatTally = (tally) =>
+  /** Every term but the last ends with the separator. */
+  const listTallyTerms = (tally) =>
     listTallyParts(tally)
       .map(({ key, count }) => t(`schedule.tally.${key}`, { total: count }))
-      .join(' / ');
-
-  const formatAttendance = ({ tally, visitorCount }) =>
-    joinParts(
-      formatTally(tally),
-      visitorCount > 0 && t('schedule.visitors.count', { count: visitorCount }),
-    );
+      .map((term, index, terms) => (index < terms.length - 1 ? `${term} / ` : term));
 
   return {
     getHolidayName,
-    formatEventTime,
-    formatTally,
+    listEventTimeParts,
+    formatEventTime: (event, options) => listEventTimeParts(event, options).join(''),
+    listTallyTerms,
+    formatTally: (tally) => listTallyTerms(tally).join(''),
     formatDayHeading: (day, isToday) =>
       joinParts(isToday && t('calendar.today'), formatFullDay(day), getHolidayName(day)),
     formatTitle: ({ title, cancelledAt }) =>
       cancelledAt ? t('schedule.cancellation.titlePrefix', { title }) : title,
-    /** Returns the cancellation or the tally, or null if `event` has neither. */
-    formatStatus: (event) =>
-      event.cancelledAt
-        ? joinParts(t('schedule.cancellation.cancelled'), event.cancelReason)
-        : event.tally && formatAttendance(event),
+    formatCancellation: ({ cancelReason }) =>
+      joinParts(t('schedule.cancellation.cancelled'), cancelReason),
     getCalendarName: ({ teamId, name }) => (teamId ? name : t('calendar.personal')),
   };
 };

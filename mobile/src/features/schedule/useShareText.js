@@ -11,7 +11,7 @@ const joinParagraphs = (...paragraphs) => paragraphs.filter(Boolean).join('\n\n'
 export const useShareText = () => {
   const { t } = useTranslation();
   const { formatDay, formatInstant, formatName, formatYen, joinParts } = useFormat();
-  const { formatEventTime, formatStatus, formatTitle } = useScheduleLabels();
+  const { formatEventTime, formatTally, formatTitle } = useScheduleLabels();
 
   const formatPerson = ({ displayName, note }) => {
     const name = formatName(displayName);
@@ -24,6 +24,12 @@ export const useShareText = () => {
       label,
       names: people.map(formatPerson).join(t('schedule.share.nameSeparator')),
     });
+
+  const formatAttendance = ({ tally, visitorCount }) =>
+    joinParts(
+      formatTally(tally),
+      visitorCount > 0 && t('schedule.visitors.count', { count: visitorCount }),
+    );
 
   // A list row, shown until the detail loads, has neither `roster` nor `visitors`.
   const formatAttendees = ({ roster = [], visitors = [] }) =>
@@ -54,7 +60,7 @@ export const useShareText = () => {
           t('schedule.answerBy', { time: formatInstant(responseDeadline) }),
       ),
       event.note,
-      attendanceEnabled && joinLines(formatStatus(event), formatAttendees(event)),
+      attendanceEnabled && joinLines(formatAttendance(event), formatAttendees(event)),
     );
   };
 

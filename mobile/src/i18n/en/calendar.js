@@ -28,10 +28,11 @@ export default {
     title: 'Nothing planned',
     message: 'There are no events from {{from}} to {{to}}.',
     noTeam: 'Plan your own practice, or share a schedule with your club.',
-    hint: 'Nothing planned. Tap + to add.',
+    hint: 'Nothing planned.\nTap + to add.',
     hidden: 'The events of these days are in hidden calendars.',
     showAll: 'Show all calendars',
   },
+  holiday: 'Holiday',
   holidays: {
     newYear: 'New Year’s Day',
     comingOfAge: 'Coming of Age Day',

@@ -37,7 +37,7 @@ export default {
   },
   cancellation: {
     action: 'Cancel this event',
-    title: 'Cancel {{title}}?',
+    title: 'Cancel this event?',
     message: 'It stays on the schedule, struck through. Answers close and reminders stop.',
     reason: 'Reason (optional)',
     waive: 'Waive unpaid fees',
@@ -90,6 +90,7 @@ export default {
     nameSeparator: ', ',
   },
   roster: {
+    answerFor: 'Answer for {{name}}',
     answeredBy: 'Answered by {{name}}',
     editHint: 'Tap a member to answer for them.',
     showAll: 'Show all {{total}}',

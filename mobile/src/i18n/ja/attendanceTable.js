@@ -8,5 +8,5 @@ export default {
   csv: 'CSV',
   exportCsv: 'CSVで書き出す',
   fileName: '出欠表-{{month}}.csv',
-  empty: { title: 'この月の出欠はありません', message: '出欠をとるチームの予定がここに並びます。' },
+  empty: { title: '出欠はありません', message: 'この月に出欠をとる予定があると、ここに並びます。' },
 };

@@ -2,14 +2,14 @@ export default {
   title: 'カレンダー連携',
   hint: 'GoogleやiPhoneのカレンダーに表示',
   empty: {
-    title: 'いつものカレンダーに',
+    title: '予定をひとつに',
     message:
       '専用リンクを登録すると、チームと個人の予定がGoogleやiPhoneのカレンダーに自動で反映されます。',
   },
   create: '専用リンクを作る',
   link: 'あなた専用のリンク',
   privacy: 'リンクを知っている人は誰でも予定を見られます。ほかの人には教えないでください。',
-  share: 'リンクをコピー・送信',
+  share: 'コピー・送信',
   addToApple: 'iPhoneのカレンダーに追加',
   vendors: {
     apple: {

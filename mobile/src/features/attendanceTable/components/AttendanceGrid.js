@@ -4,28 +4,25 @@ import {
   getLastEndMs,
 } from '@takkyu/core/attendanceTable/table.js';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Animated, FlatList, StyleSheet, View } from 'react-native';
-import AppText from '../../../components/AppText';
+import { Animated, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useScrollProps } from '../../../components/useScrollProps';
 import { useOutboxItems } from '../../../services/context';
-import { spacing } from '../../../theme/tokens';
 import { useClock } from '../../../utils/useClock';
 import MemberAnswerSheet from '../../schedule/components/MemberAnswerSheet';
-import { ROW_HEIGHT, useColumnLayout } from '../useColumnLayout';
+import { useColumnLayout } from '../useColumnLayout';
 import { useEventLabels } from '../useEventLabels';
 import DatesRow from './DatesRow';
 import MemberRow from './MemberRow';
+import RateHint from './RateHint';
 import TotalsRow from './TotalsRow';
 
 const INITIAL_ROW_COUNT = 14;
 // The visible rows, and one screen of rows on each side.
 const WINDOW_SIZE = 3;
-
-const getRowLayout = (_rows, index) => ({ index, length: ROW_HEIGHT, offset: index * ROW_HEIGHT });
+// The window's height in rows. In a shorter window, pinned totals would hide most members.
+const MIN_PINNED_TOTALS_ROW_COUNT = 14;
 
 const AttendanceGrid = ({ attendance, canEdit, onRefresh }) => {
-  const { t } = useTranslation();
   const answerItems = useOutboxItems('answer');
   const pendingAnswers = useMemo(
     () => answerItems.filter(({ status }) => status === 'pending').map(({ payload }) => payload),
@@ -41,6 +38,16 @@ const AttendanceGrid = ({ attendance, canEdit, onRefresh }) => {
   const { layout, onScroll } = useColumnLayout(events.length);
   const { refreshControl } = useScrollProps({ onRefresh });
   const [selectedCell, setSelectedCell] = useState(null);
+  const { rowHeight } = layout;
+  const areTotalsPinned = useWindowDimensions().height >= MIN_PINNED_TOTALS_ROW_COUNT * rowHeight;
+  const totals = (
+    <>
+      <TotalsRow events={events} layout={layout} />
+      <RateHint scrollX={layout.scrollX} />
+    </>
+  );
+
+  const getRowLayout = (_rows, index) => ({ index, length: rowHeight, offset: index * rowHeight });
 
   const renderRow = ({ item: row }) => (
     <MemberRow
@@ -71,14 +78,12 @@ const AttendanceGrid = ({ attendance, canEdit, onRefresh }) => {
             initialNumToRender={INITIAL_ROW_COUNT}
             windowSize={WINDOW_SIZE}
             refreshControl={refreshControl}
+            ListFooterComponent={areTotalsPinned ? null : totals}
             style={styles.rows}
           />
-          <TotalsRow events={events} layout={layout} />
+          {areTotalsPinned && totals}
         </View>
       </Animated.ScrollView>
-      <AppText variant="caption" color="secondary" scaling="compact" style={styles.hint}>
-        {t('attendanceTable.rateHint')}
-      </AppText>
       {selectedCell && (
         <MemberAnswerSheet
           {...selectedCell}
@@ -93,7 +98,6 @@ const AttendanceGrid = ({ attendance, canEdit, onRefresh }) => {
 const styles = StyleSheet.create({
   // The totals follow the last row of a short list.
   rows: { flexGrow: 0 },
-  hint: { flexShrink: 0, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });
 
 export default AttendanceGrid;

@@ -29,7 +29,7 @@ const DatesRow = ({ events, layout, memberCount }) => {
       <CellText>{formatDay(day, 'weekday')}</CellText>
       <DayNumber day={day} isToday={day === today} />
       <CellText>{time}</CellText>
-      <CellLabel centered>{title}</CellLabel>
+      <CellLabel text={title} centered />
     </Touchable>
   );
 
@@ -46,7 +46,7 @@ const DatesRow = ({ events, layout, memberCount }) => {
 };
 
 const styles = StyleSheet.create({
-  cell: { paddingVertical: spacing.xs },
+  cell: { paddingHorizontal: 2, paddingVertical: spacing.xs },
 });
 
 export default DatesRow;

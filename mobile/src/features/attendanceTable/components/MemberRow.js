@@ -1,10 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAccount } from '../../../services/context';
-import { ROW_HEIGHT } from '../useColumnLayout';
 import AnswerCell from './AnswerCell';
 import TableRow from './TableRow';
 
@@ -36,7 +34,12 @@ const MemberRow = ({ row, events, layout, pendingAnswers, onSelectCell }) => {
   );
 
   return (
-    <TableRow events={events} layout={layout} renderCell={renderCell} style={styles.row}>
+    <TableRow
+      events={events}
+      layout={layout}
+      renderCell={renderCell}
+      style={{ height: layout.rowHeight }}
+    >
       <AppText
         variant="label"
         color={isOwnRow ? 'accentText' : 'text'}
@@ -53,9 +56,5 @@ const MemberRow = ({ row, events, layout, pendingAnswers, onSelectCell }) => {
     </TableRow>
   );
 };
-
-const styles = StyleSheet.create({
-  row: { height: ROW_HEIGHT },
-});
 
 export default memo(MemberRow);

@@ -1,14 +1,14 @@
 import { Animated, View } from 'react-native';
 import { createStylesHook } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
-import { NAME_WIDTH } from '../useColumnLayout';
 
 /** `children` stay at the left edge. `renderCell(event, index)` runs for the mounted columns. */
 const TableRow = ({ events, layout, renderCell, isHeading, style, children }) => {
   const styles = useStyles();
-  const { scrollX, columnWidth, startIndex, endIndex } = layout;
+  const { scrollX, nameWidth, columnWidth, startIndex, endIndex } = layout;
   const background = isHeading ? styles.headingBackground : styles.background;
   const stickyStyle = {
+    width: nameWidth,
     marginRight: startIndex * columnWidth,
     transform: [{ translateX: scrollX }],
   };
@@ -31,7 +31,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   headingBackground: { backgroundColor: colors.raised },
   stickyCell: {
     zIndex: 1,
-    width: NAME_WIDTH,
     justifyContent: 'center',
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,

@@ -4,12 +4,12 @@ import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
 import Row from '../../../components/Row';
 import { spacing } from '../../../theme/tokens';
-import { ANSWER_COLORS } from '../../schedule/components/AnswerBadge';
+import { ANSWER_COLORS } from '../../schedule/answerAppearance';
 import AnswerIcon from '../../schedule/components/AnswerIcon';
 import { useScheduleLabels } from '../../schedule/useScheduleLabels';
 import TableRow from './TableRow';
 
-const TALLY_KEYS = ['yes', 'no', 'maybe', 'noReply'];
+const TALLY_KEYS = Object.keys(ANSWER_COLORS);
 
 /** Each event's tally. Its labels are also the legend of the symbols. */
 const TotalsRow = ({ events, layout }) => {

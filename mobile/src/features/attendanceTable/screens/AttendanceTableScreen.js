@@ -3,18 +3,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getAttendanceCsv } from '../../../api/attendanceTable';
-import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Header from '../../../components/Header';
-import IconButton from '../../../components/IconButton';
 import QueryState from '../../../components/QueryState';
 import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
 import SelectChip from '../../../components/SelectChip';
 import { useShareCsv } from '../../../components/useShareCsv';
-import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme/tokens';
+import MonthStepper from '../../schedule/calendar/MonthStepper';
 import RefusedAnswerNotice from '../../schedule/components/RefusedAnswerNotice';
 import NoTeamState from '../../teams/components/NoTeamState';
 import { useTeams } from '../../teams/queries';
@@ -23,7 +21,6 @@ import MonthAttendance from '../components/MonthAttendance';
 /** `route.params` may have a `teamId`, and a `month` as YYYY-MM or any day of it. */
 const AttendanceTableScreen = ({ route: { params = {} } }) => {
   const { t } = useTranslation();
-  const { formatDay } = useFormat();
   const [teamId, setTeamId] = useState(params.teamId);
   const [month, setMonth] = useState(() => getMonthStart(params.month ?? toLocalDay(Date.now())));
   const teamsQuery = useTeams();
@@ -47,7 +44,7 @@ const AttendanceTableScreen = ({ route: { params = {} } }) => {
         )}
       </Header>
       {teams.length > 1 && (
-        <Row style={styles.toolbar}>
+        <Row style={styles.teamRow}>
           <SelectChip
             label={t('teams.team')}
             options={teams.map(({ id, name, color }) => ({
@@ -62,21 +59,7 @@ const AttendanceTableScreen = ({ route: { params = {} } }) => {
       )}
       {team ? (
         <>
-          <Row spread style={styles.toolbar}>
-            <IconButton
-              icon="chevron-left"
-              label={t('calendar.previous.month')}
-              onPress={() => setMonth(getMonthStart(month, -1))}
-            />
-            <AppText role="heading" variant="heading" scaling="compact">
-              {formatDay(month, 'yearMonth')}
-            </AppText>
-            <IconButton
-              icon="chevron-right"
-              label={t('calendar.next.month')}
-              onPress={() => setMonth(getMonthStart(month, 1))}
-            />
-          </Row>
+          <MonthStepper month={month} onChange={setMonth} />
           <RefusedAnswerNotice />
           <MonthAttendance key={`${team.id}/${month}`} team={team} month={month} />
         </>
@@ -90,7 +73,7 @@ const AttendanceTableScreen = ({ route: { params = {} } }) => {
 };
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+  teamRow: { paddingHorizontal: spacing.lg },
 });
 
 export default AttendanceTableScreen;

@@ -24,7 +24,7 @@ const FeedInstructions = ({ url }) => {
       <Card>
         <Column gap="md">
           <SectionLabel>{t('feed.link')}</SectionLabel>
-          <AppText selectable variant="label" color="accentText">
+          <AppText selectable variant="label" color="accentText" scaling="compact">
             {url}
           </AppText>
           <AppText variant="detail" color="secondary">

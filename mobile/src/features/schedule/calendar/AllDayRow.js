@@ -2,27 +2,29 @@ import { layOutAllDayEvents } from '@takkyu/core/schedule/layout.js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
+import { sizes } from '../../../theme/tokens';
 import EventBlock from './EventBlock';
-import { GUTTER_WIDTH } from './HourLines';
+import { useGutterWidth } from './HourLines';
 
-// The half lane shows that the row scrolls.
-const MAX_VISIBLE_LANES = 3.5;
+const LANE_HEIGHT = sizes.touchTarget;
 
-const AllDayRow = ({ events, days }) => {
+const AllDayRow = ({ events, days, isWeek }) => {
   const { t } = useTranslation();
+  const gutterWidth = useGutterWidth({ isWeek });
   const blocks = layOutAllDayEvents(events, days);
   if (blocks.length === 0) return null;
 
-  const isWide = days.length === 1;
-  const laneHeight = isWide ? 36 : 26;
-  const height = Math.max(...blocks.map(({ laneCount }) => laneCount)) * laneHeight;
+  const height = Math.max(...blocks.map(({ laneCount }) => laneCount)) * LANE_HEIGHT;
   const toPercent = (dayCount) => `${(dayCount / days.length) * 100}%`;
   return (
-    <ScrollView
-      style={[styles.row, { maxHeight: MAX_VISIBLE_LANES * laneHeight }]}
-      contentContainerStyle={styles.content}
-    >
-      <AppText aria-hidden variant="cell" color="secondary" centered style={styles.label}>
+    <ScrollView style={styles.row} contentContainerStyle={styles.content}>
+      <AppText
+        aria-hidden
+        variant="cell"
+        color="secondary"
+        centered
+        style={[styles.label, { width: gutterWidth }]}
+      >
         {t('schedule.allDay')}
       </AppText>
       <View style={[styles.lanes, { height }]}>
@@ -30,10 +32,10 @@ const AllDayRow = ({ events, days }) => {
           <EventBlock
             key={event.id}
             event={event}
-            isWide={isWide}
+            isWide={!isWeek}
             frame={{
-              top: lane * laneHeight,
-              height: laneHeight,
+              top: lane * LANE_HEIGHT,
+              height: LANE_HEIGHT,
               left: toPercent(from),
               width: toPercent(to - from),
             }}
@@ -45,9 +47,9 @@ const AllDayRow = ({ events, days }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
+  row: { maxHeight: '40%', flexGrow: 0, flexShrink: 0 },
   content: { flexDirection: 'row' },
-  label: { width: GUTTER_WIDTH, paddingTop: 4 },
+  label: { paddingTop: 4 },
   lanes: { flex: 1 },
 });
 

@@ -1,8 +1,7 @@
 import AppText from '../../../components/AppText';
 import { useScheduleLabels } from '../useScheduleLabels';
-import GridCard from './GridCard';
+import CompactCalendar from './CompactCalendar';
 import Timeline from './Timeline';
-import WeekStrip from './WeekStrip';
 
 const HOUR_HEIGHT = 68;
 
@@ -10,15 +9,14 @@ const DayView = ({ query, events, day, today, swipe, onSelectDay }) => {
   const holidayName = useScheduleLabels().getHolidayName(day);
   return (
     <>
-      <GridCard swipe={swipe}>
-        <WeekStrip
-          day={day}
-          selectedDay={day}
-          today={today}
-          events={events}
-          onDayPress={onSelectDay}
-        />
-      </GridCard>
+      <CompactCalendar
+        unit="week"
+        day={day}
+        today={today}
+        events={events}
+        swipe={swipe}
+        onSelectDay={onSelectDay}
+      />
       {holidayName && (
         <AppText variant="label" color="bad" centered scaling="compact">
           {holidayName}

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import ColorDot from '../../../components/ColorDot';
+import { sizes } from '../../../theme/tokens';
 import DayButton from './DayButton';
 
 const MAX_DOT_COUNT = 4;
+const DOT_SIZE = 6;
 
 /** A `dayComponent` with a dot for each event, and a dash for a cancelled one. */
 const DotCell = ({ date, state, marking, onPress, style }) => (
@@ -10,7 +12,7 @@ const DotCell = ({ date, state, marking, onPress, style }) => (
     marking={marking}
     isOutsideMonth={state === 'disabled'}
     onPress={() => onPress(date)}
-    style={[styles.cell, style]}
+    style={[styles.cell, { minHeight: marking.height ?? sizes.touchTarget }, style]}
   >
     <View style={styles.dots}>
       {marking.events
@@ -19,7 +21,7 @@ const DotCell = ({ date, state, marking, onPress, style }) => (
           cancelledAt ? (
             <View key={id} style={[styles.dash, { backgroundColor: calendarColor }]} />
           ) : (
-            <ColorDot key={id} color={calendarColor} size={6} />
+            <ColorDot key={id} color={calendarColor} size={DOT_SIZE} />
           ),
         )}
     </View>
@@ -27,8 +29,8 @@ const DotCell = ({ date, state, marking, onPress, style }) => (
 );
 
 const styles = StyleSheet.create({
-  cell: { minHeight: 34 },
-  dots: { flexDirection: 'row', justifyContent: 'center', gap: 2, marginTop: 1 },
+  cell: { justifyContent: 'center' },
+  dots: { height: DOT_SIZE, flexDirection: 'row', justifyContent: 'center', gap: 2, marginTop: 1 },
   dash: { width: 8, height: 2, marginVertical: 2 },
 });
 

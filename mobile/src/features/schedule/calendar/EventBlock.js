@@ -1,23 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
-import AppText from '../../../components/AppText';
 import Touchable from '../../../components/Touchable';
 import { useFormat } from '../../../i18n/useFormat';
-import { createStylesHook } from '../../../theme/theme';
-import { radii, spacing } from '../../../theme/tokens';
-import { useOwnPendingAnswer } from '../answers';
+import { createStylesHook, useTheme } from '../../../theme/theme';
+import { radii } from '../../../theme/tokens';
 import { useCancelledStyles } from '../cancelledStyles';
 import { useScheduleLabels } from '../useScheduleLabels';
+import BlockDetails from './BlockDetails';
+import CellLabel, { getLineHeight } from './CellLabel';
 
-/** An event on the timeline or in its all-day row. `frame` is its absolute position. */
-const EventBlock = ({ event: row, isWide, frame }) => {
+const BORDER_WIDTH = 1;
+const VERTICAL_PADDING = 3;
+
+/** An event on the timeline or in its all-day row. `frame` is its absolute position and size. */
+const EventBlock = ({ event, isWide, frame }) => {
   const navigation = useNavigation();
   const styles = useStyles();
   const cancelledStyles = useCancelledStyles();
+  const { textScales } = useTheme();
   const { joinParts } = useFormat();
-  const { formatEventTime, formatStatus, formatTitle } = useScheduleLabels();
-  const { event } = useOwnPendingAnswer(row);
-  const textProps = { color: event.cancelledAt ? 'secondary' : 'onAccent', scaling: 'compact' };
-  const status = isWide && formatStatus(event);
+  const { formatEventTime, formatTitle } = useScheduleLabels();
+  const color = event.cancelledAt ? 'secondary' : 'onAccent';
+  const titleStyle = event.cancelledAt && cancelledStyles.text;
+  const textHeight = frame.height - 2 * (BORDER_WIDTH + VERTICAL_PADDING);
 
   return (
     <Touchable
@@ -29,25 +33,20 @@ const EventBlock = ({ event: row, isWide, frame }) => {
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
       style={[
         styles.block,
-        isWide && styles.wide,
         frame,
         { backgroundColor: event.calendarColor },
         event.cancelledAt && cancelledStyles.block,
       ]}
     >
-      <AppText
-        variant={isWide ? 'label' : 'cell'}
-        numberOfLines={event.allDay ? 1 : undefined}
-        style={[styles.text, event.cancelledAt && cancelledStyles.text]}
-        {...textProps}
-      >
-        {event.title}
-      </AppText>
-      {isWide && !event.allDay && (
-        <AppText variant="detail" style={styles.text} {...textProps}>
-          {joinParts(formatEventTime(event), event.place)}
-          {status && `\n${status}`}
-        </AppText>
+      {isWide ? (
+        <BlockDetails event={event} height={textHeight} color={color} titleStyle={titleStyle} />
+      ) : (
+        <CellLabel
+          text={event.title}
+          color={color}
+          maxLineCount={Math.floor(textHeight / getLineHeight(textScales))}
+          textStyle={titleStyle}
+        />
       )}
     </Touchable>
   );
@@ -57,15 +56,12 @@ const useStyles = createStylesHook(({ colors }) => ({
   block: {
     position: 'absolute',
     minWidth: 0,
-    minHeight: 0,
-    padding: 2,
+    paddingVertical: VERTICAL_PADDING,
     borderRadius: radii.xs,
-    borderWidth: 1,
+    borderWidth: BORDER_WIDTH,
     borderColor: colors.page,
     overflow: 'hidden',
   },
-  wide: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
-  text: { flexShrink: 0 },
 }));
 
 export default EventBlock;

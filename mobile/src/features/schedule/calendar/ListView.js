@@ -1,5 +1,6 @@
 import { addDays } from '@takkyu/core/common/dates.js';
 import { listAgendaRows } from '@takkyu/core/schedule/layout.js';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -14,12 +15,15 @@ import { sizes, spacing } from '../../../theme/tokens';
 import EventCard from '../components/EventCard';
 import { useScheduleLabels } from '../useScheduleLabels';
 import { useUnansweredFilter } from '../useUnansweredFilter';
-import CollapsibleGrid from './CollapsibleGrid';
+import CompactCalendar from './CompactCalendar';
 import EmptyAgenda from './EmptyAgenda';
 import { listAgendaDays } from './periods';
+import { useHasRoomForMonth } from './useHasRoomForMonth';
 
 // Enough cards to fill a tall phone below the week strip.
 const INITIAL_CARD_COUNT = 6;
+// A month and one card. Banners above the view can leave it less, even in a tall window.
+const MIN_PINNED_HEIGHT = 440;
 
 const getRowKey = ({ event }) => event.id;
 
@@ -31,6 +35,25 @@ const ListView = ({ query, events, day, today, unit, swipe, onSelectDay }) => {
   const days = listAgendaDays(day);
   const nextDay = addDays(days.at(-1), 1);
   const filter = useUnansweredFilter(listAgendaRows(events, days).map(({ event }) => event));
+  const [viewHeight, setViewHeight] = useState(Infinity);
+  // Unless pinned, the calendar scrolls with the list, which would otherwise have no room.
+  const isCalendarPinned = useHasRoomForMonth() && viewHeight >= MIN_PINNED_HEIGHT;
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [day, unit]);
+
+  const calendar = (
+    <CompactCalendar
+      unit={unit}
+      day={day}
+      today={today}
+      events={events}
+      swipe={swipe}
+      onSelectDay={onSelectDay}
+    />
+  );
 
   const filterChip = (filter.isActive || filter.unansweredCount > 0) && (
     <Chip
@@ -48,8 +71,10 @@ const ListView = ({ query, events, day, today, unit, swipe, onSelectDay }) => {
     <Column gap="sm">
       {row.isFirstOfDay && (
         <Row spread style={index === 0 && styles.firstHeading}>
-          <SectionLabel>{formatDayHeading(row.day, row.day === today)}</SectionLabel>
-          {index === 0 && <Column>{filterChip}</Column>}
+          <SectionLabel style={index === 0 && styles.firstLabel}>
+            {formatDayHeading(row.day, row.day === today)}
+          </SectionLabel>
+          {index === 0 && filterChip}
         </Row>
       )}
       <EventCard event={row.event} />
@@ -57,7 +82,7 @@ const ListView = ({ query, events, day, today, unit, swipe, onSelectDay }) => {
   );
 
   const emptyState = filter.isActive ? (
-    <Row spread>
+    <Row spread style={styles.firstHeading}>
       <AppText color="secondary">{t('calendar.empty.answered')}</AppText>
       {filterChip}
     </Row>
@@ -68,18 +93,10 @@ const ListView = ({ query, events, day, today, unit, swipe, onSelectDay }) => {
   );
 
   return (
-    <>
-      <CollapsibleGrid
-        isExpanded={unit === 'month'}
-        swipe={swipe}
-        day={day}
-        selectedDay={day}
-        today={today}
-        events={events}
-        onDayPress={onSelectDay}
-      />
+    <Column fill onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}>
+      {isCalendarPinned && calendar}
       <QueryList
-        key={day}
+        ref={listRef}
         query={query}
         items={listAgendaRows(filter.events, days)}
         keyExtractor={getRowKey}
@@ -87,6 +104,8 @@ const ListView = ({ query, events, day, today, unit, swipe, onSelectDay }) => {
         initialNumToRender={INITIAL_CARD_COUNT}
         hasFloatingButton
         emptyState={emptyState}
+        ListHeaderComponent={isCalendarPinned ? null : calendar}
+        ListHeaderComponentStyle={styles.listHeader}
         ListFooterComponent={
           query.data && (
             <Button
@@ -98,13 +117,24 @@ const ListView = ({ query, events, day, today, unit, swipe, onSelectDay }) => {
           )
         }
       />
-    </>
+    </Column>
   );
 };
 
 const styles = StyleSheet.create({
   empty: { paddingTop: spacing.sm },
-  firstHeading: { minHeight: sizes.touchTarget, marginTop: -spacing.xs, marginBottom: -spacing.sm },
+  listHeader: { marginHorizontal: -spacing.lg, marginTop: -spacing.xs, marginBottom: spacing.xs },
+  firstLabel: { paddingVertical: spacing.sm },
+  firstHeading: {
+    minHeight: sizes.touchTarget,
+    // A filter that does not fit goes above the heading, which stays next to its card.
+    flexWrap: 'wrap-reverse',
+    alignContent: 'center',
+    gap: 0,
+    columnGap: spacing.sm,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.sm,
+  },
 });
 
 export default ListView;

@@ -30,7 +30,7 @@ const MonthGrid = ({ day, dayComponent, onDayPress, ...markingOptions }) => {
 };
 
 const styles = StyleSheet.create({
-  calendar: { paddingLeft: 2, paddingRight: 2 },
+  calendar: { paddingLeft: 0, paddingRight: 0 },
 });
 
 export default MonthGrid;

@@ -4,7 +4,7 @@ import ScrollBody from '../../../components/ScrollBody';
 import { useTheme } from '../../../theme/theme';
 import { sizes, spacing } from '../../../theme/tokens';
 import MonthGrid from './MonthGrid';
-import { DAYS_PER_WEEK, listGridDays } from './periods';
+import { countGridWeeks, listGridDays } from './periods';
 import PeriodStatus from './PeriodStatus';
 import SwipeArea from './SwipeArea';
 import TitleCell, { getMinCellHeight } from './TitleCell';
@@ -13,8 +13,7 @@ import { WEEKDAY_LABELS_HEIGHT } from './WeekdayLabels';
 const MonthView = ({ query, events, day, today, swipe, onOpenDay }) => {
   const { textScales } = useTheme();
   const [viewHeight, setViewHeight] = useState(0);
-  const days = listGridDays(day);
-  const weekHeight = (viewHeight - WEEKDAY_LABELS_HEIGHT) / (days.length / DAYS_PER_WEEK);
+  const weekHeight = (viewHeight - WEEKDAY_LABELS_HEIGHT) / countGridWeeks(day);
 
   return (
     <>
@@ -34,13 +33,13 @@ const MonthView = ({ query, events, day, today, swipe, onOpenDay }) => {
           />
         </SwipeArea>
       </ScrollBody>
-      <PeriodStatus query={query} days={days} />
+      <PeriodStatus query={query} days={listGridDays(day)} />
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: sizes.floatingButton + spacing.lg },
+  content: { paddingBottom: sizes.floatingButton + 2 * spacing.lg },
 });
 
 export default MonthView;

@@ -1,19 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import Header from '../../../components/Header';
 import IconButton from '../../../components/IconButton';
 import { useFormat } from '../../../i18n/useFormat';
 import NoticeBell from '../../notifications/components/NoticeBell';
 import { listWeekDays } from './periods';
 
-// A narrower window has no room for the large title beside four buttons.
-const LARGE_TITLE_MIN_WIDTH = 375;
-
 /** The title of the month, week or day that contains `day`, and the buttons that move it. */
 const PeriodHeader = ({ view, day, today, unit, onShift, onSelectDay }) => {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
-  const { width, fontScale } = useWindowDimensions();
 
   const getDayParts = (value) => {
     const [year, month, date] = value.split('-').map(Number);
@@ -44,7 +39,7 @@ const PeriodHeader = ({ view, day, today, unit, onShift, onSelectDay }) => {
   };
 
   return (
-    <Header root largeTitle={width / fontScale >= LARGE_TITLE_MIN_WIDTH} {...getTitles()}>
+    <Header root {...getTitles()}>
       <IconButton
         icon="chevron-left"
         label={t(`calendar.previous.${unit}`)}

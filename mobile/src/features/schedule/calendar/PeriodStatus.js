@@ -15,8 +15,8 @@ const PeriodStatus = ({ query: { data, error, refetch }, days }) => {
   const hasFailed = !data && Boolean(error);
   const unloadedMessage = hasFailed ? t('common.loadFailed') : t('common.loading');
   return (
-    <Row role="status" spread style={[styles.bar, !hasFailed && styles.inert]}>
-      <AppText variant="detail" scaling="compact">
+    <Row role="status" spread wrap style={[styles.bar, !hasFailed && styles.inert]}>
+      <AppText variant="detail" scaling="compact" style={styles.message}>
         {data ? t('calendar.empty.hint') : unloadedMessage}
       </AppText>
       {hasFailed && (
@@ -33,10 +33,15 @@ const useStyles = createStylesHook(({ colors }) => ({
     right: sizes.floatingButton + spacing.lg + spacing.md,
     bottom: spacing.xl,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
+    alignContent: 'center',
+    gap: 0,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.raised,
   },
+  message: { paddingVertical: spacing.sm },
   inert: { pointerEvents: 'none' },
 }));
 

@@ -5,13 +5,15 @@ import ScrollBody from '../../../components/ScrollBody';
 import { sizes, spacing } from '../../../theme/tokens';
 import AllDayRow from './AllDayRow';
 import EventBlock from './EventBlock';
-import HourLines, { GUTTER_WIDTH, HOURS_PER_DAY } from './HourLines';
+import HourLines, { HOURS_PER_DAY, useGutterWidth } from './HourLines';
 import NowLine from './NowLine';
 import PeriodStatus from './PeriodStatus';
 import SwipeArea from './SwipeArea';
 
 const DEFAULT_FIRST_MINUTE = 9 * 60;
-const MAX_WIDE_LANE_COUNT = 3;
+const MAX_WIDE_LANE_COUNT = 2;
+// Clears the floating button, and holds a block that extends past midnight.
+const BOTTOM_INSET = sizes.floatingButton + 2 * spacing.lg;
 
 /** Returns the minute to scroll to: the earliest event, else the current time, else the morning. */
 const getFirstMinute = (columns, today) => {
@@ -30,22 +32,25 @@ const Timeline = ({ query, events, days, today, hourHeight, swipe }) => {
   const scrollView = useRef(null);
   const columns = layOutTimedEvents(events, days);
   const minuteHeight = hourHeight / 60;
+  const isWeek = days.length > 1;
+  const gutterWidth = useGutterWidth({ isWeek });
 
   const scrollToFirstEvent = () => {
-    const y = Math.max(getFirstMinute(columns, today) * minuteHeight - hourHeight, 0);
+    const y = Math.max(getFirstMinute(columns, today) * minuteHeight - spacing.md, 0);
     scrollView.current?.scrollTo({ y, animated: false });
   };
 
   const getFrame = ({ from, to, lane, laneCount }) => ({
     top: from * minuteHeight,
-    height: (to - from) * minuteHeight,
+    // A short event extends into the time after it, under any block that starts there.
+    height: Math.max((to - from) * minuteHeight, sizes.touchTarget),
     left: `${(lane / laneCount) * 100}%`,
     width: `${100 / laneCount}%`,
   });
 
   return (
-    <View style={styles.timeline}>
-      <AllDayRow events={events} days={days} />
+    <View style={[styles.timeline, !isWeek && styles.dayTimeline]}>
+      <AllDayRow events={events} days={days} isWeek={isWeek} />
       <ScrollBody
         // Scrolls anew for each period, and when its events first arrive.
         key={`${days[0]}/${query.data !== undefined}`}
@@ -54,16 +59,16 @@ const Timeline = ({ query, events, days, today, hourHeight, swipe }) => {
         onContentSizeChange={scrollToFirstEvent}
         contentContainerStyle={styles.content}
       >
-        <SwipeArea swipe={swipe} style={{ height: HOURS_PER_DAY * hourHeight }}>
-          <HourLines hourHeight={hourHeight} />
-          <View style={styles.columns}>
+        <SwipeArea swipe={swipe} style={{ height: HOURS_PER_DAY * hourHeight + BOTTOM_INSET }}>
+          <HourLines hourHeight={hourHeight} isWeek={isWeek} />
+          <View style={[styles.columns, { marginLeft: gutterWidth }]}>
             {columns.map(({ day, blocks }) => (
               <View key={day} style={styles.column}>
                 {blocks.map((block) => (
                   <EventBlock
                     key={block.event.id}
                     event={block.event}
-                    isWide={days.length === 1 && block.laneCount <= MAX_WIDE_LANE_COUNT}
+                    isWide={!isWeek && block.laneCount <= MAX_WIDE_LANE_COUNT}
                     frame={getFrame(block)}
                   />
                 ))}
@@ -79,9 +84,10 @@ const Timeline = ({ query, events, days, today, hourHeight, swipe }) => {
 };
 
 const styles = StyleSheet.create({
-  timeline: { flex: 1, paddingHorizontal: spacing.sm },
-  content: { paddingTop: spacing.md, paddingBottom: sizes.floatingButton + spacing.xxl },
-  columns: { flex: 1, flexDirection: 'row', marginLeft: GUTTER_WIDTH },
+  timeline: { flex: 1 },
+  dayTimeline: { paddingTop: spacing.xs, paddingRight: spacing.lg },
+  content: { paddingTop: spacing.md },
+  columns: { flex: 1, flexDirection: 'row' },
   column: { flex: 1 },
 });
 

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { createStylesHook, useTheme } from '../../../theme/theme';
 import { useCancelledStyles } from '../cancelledStyles';
 import { useScheduleLabels } from '../useScheduleLabels';
@@ -8,6 +9,8 @@ const DAY_NUMBER_HEIGHT = 30;
 const LABEL_GAP = 2;
 const MIN_ROW_COUNT = 2;
 const WRAPPED_LINE_COUNT = 2;
+// In the narrowest cell.
+const CHARACTERS_PER_LINE = 3;
 
 const getRowHeight = (textScales) => getLineHeight(textScales) + LABEL_GAP;
 
@@ -16,6 +19,7 @@ export const getMinCellHeight = (textScales) =>
 
 /** A `dayComponent` with as many titles as fit in `marking.height`, and a count of the rest. */
 const TitleCell = ({ date, state, marking, onPress }) => {
+  const { t } = useTranslation();
   const styles = useStyles();
   const cancelledStyles = useCancelledStyles();
   const { textScales } = useTheme();
@@ -27,6 +31,7 @@ const TitleCell = ({ date, state, marking, onPress }) => {
   const showsHoliday = Boolean(holidayName) && events.length < rowCount;
   const labelCount = showsHoliday ? events.length + 1 : events.length;
   const maxLineCount = labelCount * WRAPPED_LINE_COUNT <= rowCount ? WRAPPED_LINE_COUNT : 1;
+  const isHolidayNameTooLong = holidayName?.length > maxLineCount * CHARACTERS_PER_LINE;
 
   return (
     <DayButton
@@ -36,22 +41,24 @@ const TitleCell = ({ date, state, marking, onPress }) => {
       style={[styles.cell, { height }]}
     >
       {showsHoliday && (
-        <CellLabel color="bad" centered maxLineCount={maxLineCount}>
-          {holidayName}
-        </CellLabel>
+        <CellLabel
+          text={isHolidayNameTooLong ? t('calendar.holiday') : holidayName}
+          color="bad"
+          centered
+          maxLineCount={maxLineCount}
+        />
       )}
       {shownEvents.map(({ id, title, calendarColor, cancelledAt }) => (
         <CellLabel
           key={id}
+          text={title}
           color="onAccent"
           maxLineCount={maxLineCount}
           style={[{ backgroundColor: calendarColor }, cancelledAt && cancelledStyles.block]}
           textStyle={cancelledAt && cancelledStyles.text}
-        >
-          {title}
-        </CellLabel>
+        />
       ))}
-      {overflowCount > 0 && <CellLabel color="secondary" centered>{`+${overflowCount}`}</CellLabel>}
+      {overflowCount > 0 && <CellLabel text={`+${overflowCount}`} color="secondary" centered />}
     </DayButton>
   );
 };

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
 import DotCell from './DotCell';
 import { buildMarkings } from './markings';
 import { listWeekDays } from './periods';
@@ -27,7 +27,7 @@ const WeekStrip = ({ day, onDayPress, ...markingOptions }) => (
 const styles = StyleSheet.create({
   // Each cell extends over its weekday label, which makes it a full-height touch target.
   days: { flexDirection: 'row', marginTop: -WEEKDAY_LABELS_HEIGHT },
-  cell: { flex: 1, minHeight: sizes.touchTarget + spacing.md, paddingTop: WEEKDAY_LABELS_HEIGHT },
+  cell: { flex: 1, paddingTop: WEEKDAY_LABELS_HEIGHT, paddingBottom: spacing.xs },
 });
 
 export default WeekStrip;

@@ -26,6 +26,8 @@ export const listMonthDays = (day) => listDaysThrough(getMonthStart(day), getMon
 export const listGridDays = (day) =>
   listDaysThrough(getWeekStart(getMonthStart(day)), listWeekDays(getMonthEnd(day)).at(-1));
 
+export const countGridWeeks = (day) => listGridDays(day).length / DAYS_PER_WEEK;
+
 /** Returns the days that the list shows while `day` is selected. */
 export const listAgendaDays = (day) => listDaysThrough(day, getAgendaEnd(day));
 

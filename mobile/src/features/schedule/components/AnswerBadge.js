@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import Badge from '../../../components/Badge';
-
-export const ANSWER_ICONS = { yes: 'circle-outline', no: 'close', maybe: 'triangle-outline' };
-export const ANSWER_COLORS = { yes: 'good', no: 'bad', maybe: 'accentText', noReply: 'secondary' };
+import { ANSWER_COLORS, ANSWER_ICONS } from '../answerAppearance';
 
 /** `answer` is null for no reply. */
 const AnswerBadge = ({ answer }) => {

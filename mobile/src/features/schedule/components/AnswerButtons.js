@@ -1,24 +1,26 @@
 import { canAnswer } from '@takkyu/core/schedule/attendance.js';
 import { ANSWERS } from '@takkyu/core/schedule/schemas.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Row from '../../../components/Row';
+import { createStylesHook } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
 import { useClock } from '../../../utils/useClock';
+import { ANSWER_ICONS } from '../answerAppearance';
 import { useSubmitAnswer } from '../answers';
-import AnswerBadge, { ANSWER_ICONS } from './AnswerBadge';
+import AnswerBadge from './AnswerBadge';
 
 /** The user's own Yes, No and Maybe, or their final answer once they can no longer change it. */
 const AnswerButtons = ({ event, small }) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const submitAnswer = useSubmitAnswer(event);
   const isEditable = useClock((now) => canAnswer(event, now));
 
   if (!isEditable) {
     return (
-      <Row spread={!small} accessible>
+      <Row spread={!small} wrap={small} accessible>
         <AppText variant="detail" color="secondary">
           {small ? t('schedule.yourAnswer') : t('schedule.finalAnswer')}
         </AppText>
@@ -46,8 +48,15 @@ const AnswerButtons = ({ event, small }) => {
   );
 };
 
-const styles = StyleSheet.create({
-  button: { flex: 1, alignSelf: 'stretch', gap: spacing.xs, paddingHorizontal: spacing.xs },
-});
+const useStyles = createStylesHook(({ hasLargeText }) => ({
+  button: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: hasLargeText ? 'column' : 'row',
+    gap: hasLargeText ? 0 : spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+}));
 
 export default AnswerButtons;

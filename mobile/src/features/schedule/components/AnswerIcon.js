@@ -1,5 +1,5 @@
 import Icon from '../../../components/Icon';
-import { ANSWER_COLORS, ANSWER_ICONS } from './AnswerBadge';
+import { ANSWER_COLORS, ANSWER_ICONS } from '../answerAppearance';
 
 const ICONS = { ...ANSWER_ICONS, noReply: 'minus' };
 

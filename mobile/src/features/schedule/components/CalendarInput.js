@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Chip from '../../../components/Chip';
 import InputFrame from '../../../components/form/InputFrame';
 import Row from '../../../components/Row';
+import { spacing } from '../../../theme/tokens';
 import { useScheduleLabels } from '../useScheduleLabels';
 
 const CalendarInput = ({ calendars, hint, error, value, onChange }) => {
@@ -9,7 +11,7 @@ const CalendarInput = ({ calendars, hint, error, value, onChange }) => {
   const { getCalendarName } = useScheduleLabels();
   return (
     <InputFrame hideLabel hint={hint} error={error}>
-      <Row role="radiogroup" aria-label={t('schedule.editor.calendar')} wrap>
+      <Row role="radiogroup" aria-label={t('schedule.editor.calendar')} wrap style={styles.chips}>
         {calendars.map((calendar) => (
           <Chip
             key={calendar.id}
@@ -25,5 +27,9 @@ const CalendarInput = ({ calendars, hint, error, value, onChange }) => {
     </InputFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  chips: { gap: 0, columnGap: spacing.sm },
+});
 
 export default CalendarInput;

@@ -1,16 +1,16 @@
 import { cancellationSchema } from '@takkyu/core/schedule/schemas.js';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
+import Column from '../../../components/Column';
 import Field from '../../../components/form/Field';
 import FormSheet from '../../../components/form/FormSheet';
 import { useAppForm } from '../../../components/form/useAppForm';
 import ToggleRow from '../../../components/ToggleRow';
 import { useCancelEvent } from '../queries';
-import { useScheduleLabels } from '../useScheduleLabels';
+import EventTimeText from './EventTimeText';
 
 const CancelSheet = ({ event, onClose }) => {
   const { t } = useTranslation();
-  const { formatEventTime } = useScheduleLabels();
   const { mutateAsync } = useCancelEvent();
   const form = useAppForm({
     schema: cancellationSchema,
@@ -21,12 +21,17 @@ const CancelSheet = ({ event, onClose }) => {
   return (
     <FormSheet
       form={form}
-      title={t('schedule.cancellation.title', { title: event.title })}
+      title={t('schedule.cancellation.title')}
       submitLabel={t('schedule.cancellation.confirm')}
       submitVariant="danger"
       onClose={onClose}
     >
-      <AppText variant="strong">{formatEventTime(event, { withDay: true })}</AppText>
+      <Column>
+        <AppText variant="strong" numberOfLines={2}>
+          {event.title}
+        </AppText>
+        <EventTimeText event={event} withDay variant="strong" />
+      </Column>
       <AppText color="secondary">{t('schedule.cancellation.message')}</AppText>
       <Field form={form} name="reason" label={t('schedule.cancellation.reason')} />
       {event.unpaid && (

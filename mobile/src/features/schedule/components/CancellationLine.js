@@ -7,7 +7,7 @@ const CancellationLine = ({ event }) => (
   <Row>
     <Icon name="cancel" size={18} color="bad" />
     <AppText variant="label" color="bad">
-      {useScheduleLabels().formatStatus(event)}
+      {useScheduleLabels().formatCancellation(event)}
     </AppText>
   </Row>
 );

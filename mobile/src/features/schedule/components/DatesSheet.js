@@ -2,21 +2,20 @@ import { getMonthStart } from '@takkyu/core/common/dates.js';
 import { MAX_SERIES_LENGTH } from '@takkyu/core/schedule/schemas.js';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Chip from '../../../components/Chip';
 import Column from '../../../components/Column';
+import Divider from '../../../components/Divider';
 import ErrorText from '../../../components/ErrorText';
-import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
-import ScrollBody from '../../../components/ScrollBody';
 import Sheet from '../../../components/Sheet';
-import { useFormat } from '../../../i18n/useFormat';
 import { sizes, spacing } from '../../../theme/tokens';
 import { useToday } from '../../../utils/useClock';
-import CheckboxCell from '../calendar/CheckboxCell';
+import DotCell from '../calendar/DotCell';
 import MonthGrid from '../calendar/MonthGrid';
+import MonthStepper from '../calendar/MonthStepper';
 import { WEEKDAY_LABELS_HEIGHT } from '../calendar/WeekdayLabels';
 import { repeatWeekly } from '../eventForm';
 import { useMonthEvents } from '../queries';
@@ -34,7 +33,6 @@ const applyDayPress = ({ days, isWeekly }, day) => {
 /** Picks days on a month grid. `onClose` receives them, however the sheet is closed. */
 const DatesSheet = ({ calendarId, initialDays, onClose }) => {
   const { t } = useTranslation();
-  const { formatDay } = useFormat();
   const today = useToday();
   const [month, setMonth] = useState(getMonthStart(initialDays[0]));
   const [{ days, isWeekly, isOverLimit }, setSelection] = useState({
@@ -48,39 +46,27 @@ const DatesSheet = ({ calendarId, initialDays, onClose }) => {
   );
 
   return (
-    <Sheet title={t('schedule.series.chooseDates')} onClose={() => onClose(days)}>
-      <ScrollBody>
-        <Row spread>
-          <IconButton
-            icon="chevron-left"
-            label={t('calendar.previous.month')}
-            onPress={() => setMonth(getMonthStart(month, -1))}
-          />
-          <AppText variant="strong">{formatDay(month, 'yearMonth')}</AppText>
-          <IconButton
-            icon="chevron-right"
-            label={t('calendar.next.month')}
-            onPress={() => setMonth(getMonthStart(month, 1))}
-          />
-        </Row>
-        <View style={styles.grid}>
-          <MonthGrid
-            day={month}
-            today={today}
-            checkedDays={days}
-            events={events.filter((event) => event.calendarId === calendarId)}
-            dayComponent={CheckboxCell}
-            onDayPress={pressDay}
-          />
-        </View>
-        <Row spread>
-          <Column fill>
-            <AppText aria-live="polite" variant="label" color={isWeekly ? 'accentText' : 'text'}>
-              {isWeekly
-                ? t('schedule.series.weeklyHint')
-                : t('schedule.series.dateCount', { count: days.length })}
-            </AppText>
-          </Column>
+    <Sheet
+      title={isWeekly ? t('schedule.series.weeklyHint') : t('schedule.series.chooseDates')}
+      onClose={() => onClose(days)}
+    >
+      <MonthStepper month={month} onChange={setMonth} />
+      <ScrollView contentContainerStyle={styles.grid}>
+        <MonthGrid
+          day={month}
+          today={today}
+          checkedDays={days}
+          events={events.filter((event) => event.calendarId === calendarId)}
+          dayComponent={DotCell}
+          onDayPress={pressDay}
+        />
+      </ScrollView>
+      <Divider />
+      <Column gap="xs" style={styles.footer}>
+        <Row spread wrap style={styles.status}>
+          <AppText aria-live="polite" variant="label" scaling="compact">
+            {t('schedule.series.dateCount', { count: days.length })}
+          </AppText>
           <Chip
             role="checkbox"
             aria-checked={isWeekly}
@@ -88,12 +74,11 @@ const DatesSheet = ({ calendarId, initialDays, onClose }) => {
             disabled={days.length === 0}
             muted={days.length === 0}
             icon="repeat"
+            accessibilityHint={isWeekly ? t('schedule.series.weeklyHint') : undefined}
             label={t('schedule.series.weekly')}
             onPress={() => setSelection({ days, isWeekly: !isWeekly })}
           />
         </Row>
-      </ScrollBody>
-      <Column gap="sm" style={styles.footer}>
         <ErrorText
           message={isOverLimit && t('schedule.series.tooMany', { max: MAX_SERIES_LENGTH })}
         />
@@ -110,6 +95,7 @@ const DatesSheet = ({ calendarId, initialDays, onClose }) => {
 const styles = StyleSheet.create({
   // Room for six weeks, so that the month arrows stay in place from one month to the next.
   grid: { minHeight: WEEKDAY_LABELS_HEIGHT + 6 * sizes.touchTarget },
+  status: { gap: 0, columnGap: spacing.sm },
   footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });
 

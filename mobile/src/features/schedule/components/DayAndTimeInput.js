@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import DateTimeInput from '../../../components/form/DateTimeInput';
 import InputFrame from '../../../components/form/InputFrame';
-import Row from '../../../components/Row';
+import { createStylesHook } from '../../../theme/theme';
+import { spacing } from '../../../theme/tokens';
 import { joinDateTime, splitDateTime } from '../eventForm';
 
 /** `value` is YYYY-MM-DDTHH:MM. `labelsKey` names the texts `{label, date, time}`. */
 const DayAndTimeInput = ({ labelsKey, hideLabel, hasTime = true, error, value, onChange }) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [day, time] = splitDateTime(value);
   return (
     <InputFrame label={t(`${labelsKey}.label`)} hideLabel={hideLabel} error={error}>
-      <Row>
+      <View style={styles.inputs}>
         <View style={styles.date}>
           <DateTimeInput
             label={t(`${labelsKey}.date`)}
@@ -31,14 +33,15 @@ const DayAndTimeInput = ({ labelsKey, hideLabel, hasTime = true, error, value, o
             />
           </View>
         )}
-      </Row>
+      </View>
     </InputFrame>
   );
 };
 
-const styles = StyleSheet.create({
-  date: { flex: 3 },
-  time: { flex: 2 },
-});
+const useStyles = createStylesHook(({ hasLargeText }) => ({
+  inputs: { flexDirection: hasLargeText ? 'column' : 'row', gap: spacing.sm },
+  date: hasLargeText ? {} : { flex: 3 },
+  time: hasLargeText ? {} : { flex: 2 },
+}));
 
 export default DayAndTimeInput;

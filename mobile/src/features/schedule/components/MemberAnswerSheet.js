@@ -14,7 +14,7 @@ const MemberAnswerSheet = ({ event, member, answer, subtitle, onClose, children 
   const { t } = useTranslation();
   const { formatName } = useFormat();
   const submitAnswer = useSubmitAnswer(event);
-  const title = t('schedule.answerFor', { name: formatName(member.displayName) });
+  const title = t('schedule.roster.answerFor', { name: formatName(member.displayName) });
 
   const selectAnswer = (newAnswer) => {
     onClose();

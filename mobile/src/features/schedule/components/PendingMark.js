@@ -3,13 +3,12 @@ import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 
-/** No taller than a line of text, so the buttons below it do not move when it appears. */
-const PendingMark = () => {
+const PendingMark = ({ style }) => {
   const { t } = useTranslation();
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={style}>
       <Icon name="clock-outline" size={14} color="accentText" />
-      <AppText variant="caption" color="accentText">
+      <AppText variant="caption" color="accentText" scaling="compact">
         {t('common.pending')}
       </AppText>
     </Row>

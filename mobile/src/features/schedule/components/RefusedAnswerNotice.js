@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import Card from '../../../components/Card';
-import Column from '../../../components/Column';
 import ErrorText from '../../../components/ErrorText';
 import { useFeedback } from '../../../components/FeedbackProvider';
 import IconButton from '../../../components/IconButton';
@@ -33,13 +33,13 @@ const RefusedAnswerNotice = ({ eventId }) => {
   };
   return (
     <Card style={styles.card}>
-      <Column fill>
+      <ScrollView style={styles.message}>
         <ErrorText
           message={
             memberName ? t('schedule.refused.member', values) : t('schedule.refused.own', values)
           }
         />
-      </Column>
+      </ScrollView>
       <IconButton
         icon="close"
         label={t('schedule.refused.dismiss')}
@@ -59,6 +59,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: spacing.sm,
     borderColor: colors.bad,
   },
+  // A long message in large text must not push its dismiss button off the screen.
+  message: { flex: 1, maxHeight: 140 },
 }));
 
 export default RefusedAnswerNotice;

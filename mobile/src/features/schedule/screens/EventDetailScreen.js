@@ -1,5 +1,6 @@
 import { canEditEvents } from '@takkyu/core/schedule/events.js';
 import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
 import { useFeedback } from '../../../components/FeedbackProvider';
 import Footer from '../../../components/Footer';
 import Header from '../../../components/Header';
@@ -9,9 +10,9 @@ import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
 import { useDevice } from '../../../services/context';
 import EventSections from '../components/EventSections';
-import RecordMatchButton from '../components/RecordMatchButton';
 import RefusedAnswerNotice from '../components/RefusedAnswerNotice';
 import { useEventOrCachedRow } from '../queries';
+import { useMatchRecording } from '../useMatchRecording';
 import { useScheduleLabels } from '../useScheduleLabels';
 import { useShareText } from '../useShareText';
 
@@ -22,12 +23,20 @@ const EventDetailScreen = ({ navigation, route }) => {
   const { formatEventText } = useShareText();
   const { shareText } = useDevice();
   const { showError } = useFeedback();
+  const { isUpcoming, openMatchEditor } = useMatchRecording();
   const query = useEventOrCachedRow(eventId);
   const event = query.data;
 
-  const footer = event && !event.cancelledAt && (
+  // Until its day, an event's main action is the answer, and this link is a row of EventSections.
+  const footer = event && !event.cancelledAt && !isUpcoming(event) && (
     <Footer>
-      <RecordMatchButton event={event} />
+      <Button
+        small
+        variant="secondary"
+        icon="table-tennis"
+        label={t('schedule.recordMatch')}
+        onPress={() => openMatchEditor(event)}
+      />
     </Footer>
   );
 

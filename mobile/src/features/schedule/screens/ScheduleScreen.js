@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Column from '../../../components/Column';
 import FloatingButton from '../../../components/FloatingButton';
@@ -15,28 +15,26 @@ import EmailOffer from '../../notifications/components/EmailOffer';
 import CalendarChips from '../calendar/CalendarChips';
 import DaySheet from '../calendar/DaySheet';
 import DayView from '../calendar/DayView';
+import GridToggle from '../calendar/GridToggle';
 import ListView from '../calendar/ListView';
 import MonthView from '../calendar/MonthView';
 import PeriodHeader from '../calendar/PeriodHeader';
 import { shiftPeriod } from '../calendar/periods';
 import ScheduleMenu from '../calendar/ScheduleMenu';
 import { useSwipe } from '../calendar/SwipeArea';
+import { useHasRoomForMonth } from '../calendar/useHasRoomForMonth';
 import WeekView from '../calendar/WeekView';
 import RefusedAnswerNotice from '../components/RefusedAnswerNotice';
 import { useMonthEvents } from '../queries';
 import { selectScheduleSettings, viewChanged } from '../scheduleSlice';
 
 const VIEWS = { month: MonthView, week: WeekView, day: DayView, list: ListView };
-// In a shorter window, a whole month would push the first event's answer buttons off the screen.
-const EXPANDED_GRID_MIN_HEIGHT = 740;
-// In a narrower window, the menu button would make the views' labels wrap.
-const MENU_BESIDE_VIEWS_MIN_WIDTH = 300;
 
 /** `route.params.day` is the selected day. Without it, the selection follows today. */
 const ScheduleScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { width, height, fontScale } = useWindowDimensions();
+  const hasRoomForMonth = useHasRoomForMonth();
   const { view, hiddenCalendarIds, isGridExpanded } = useSelector(selectScheduleSettings);
   const [openDay, setOpenDay] = useState(null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -47,7 +45,7 @@ const ScheduleScreen = ({ navigation, route }) => {
     ({ calendarId }) => !hiddenCalendarIds.includes(calendarId),
   );
 
-  const isExpanded = isGridExpanded ?? height / fontScale >= EXPANDED_GRID_MIN_HEIGHT;
+  const isExpanded = isGridExpanded ?? hasRoomForMonth;
   const listUnit = isExpanded ? 'month' : 'week';
   const period = { day, today, unit: view === 'list' ? listUnit : view };
   const selectDay = useCallback(
@@ -56,20 +54,14 @@ const ScheduleScreen = ({ navigation, route }) => {
   );
   const swipe = useSwipe((offset) => selectDay(shiftPeriod(period, offset)));
   const CalendarView = VIEWS[view];
-  const isMenuBesideViews = width / fontScale >= MENU_BESIDE_VIEWS_MIN_WIDTH;
-  const menuButton = (
-    <IconButton
-      icon="dots-horizontal"
-      label={t('calendar.menu.title')}
-      onPress={() => setIsMenuOpen(true)}
-    />
-  );
 
   return (
     <Screen>
       <PeriodHeader {...period} view={view} onShift={swipe.slidePeriod} onSelectDay={selectDay} />
       <PinnedAnnouncements />
-      <Row gap="xs" style={[styles.views, isMenuBesideViews && styles.menuInset]}>
+      {!openDay && <RefusedAnswerNotice />}
+      <EmailOffer />
+      <Row gap="xs" style={styles.views}>
         <Column fill>
           <SegmentedControl
             label={t('calendar.view')}
@@ -81,16 +73,18 @@ const ScheduleScreen = ({ navigation, route }) => {
             onChange={(value) => dispatch(viewChanged(value))}
           />
         </Column>
-        {isMenuBesideViews && menuButton}
+        <IconButton
+          icon="dots-horizontal"
+          label={t('calendar.menu.title')}
+          onPress={() => setIsMenuOpen(true)}
+        />
       </Row>
-      <Row gap="xs" style={!isMenuBesideViews && styles.menuInset}>
+      <Row gap="xs" style={view === 'list' && styles.toggleInset}>
         <Column fill>
           <CalendarChips />
         </Column>
-        {!isMenuBesideViews && menuButton}
+        {view === 'list' && <GridToggle isExpanded={isExpanded} />}
       </Row>
-      {!openDay && <RefusedAnswerNotice />}
-      <EmailOffer />
       <View style={styles.body}>
         <CalendarView
           {...period}
@@ -122,8 +116,8 @@ const ScheduleScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-  views: { paddingLeft: spacing.lg, paddingRight: spacing.lg },
-  menuInset: { paddingRight: spacing.md },
+  views: { paddingLeft: spacing.lg, paddingRight: spacing.md },
+  toggleInset: { paddingRight: spacing.md },
   body: { flex: 1, overflow: 'hidden' },
 });
 
