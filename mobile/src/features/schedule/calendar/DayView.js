@@ -1,4 +1,6 @@
+import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
+import { spacing } from '../../../theme/tokens';
 import { useScheduleLabels } from '../useScheduleLabels';
 import CompactCalendar from './CompactCalendar';
 import Timeline from './Timeline';
@@ -18,7 +20,7 @@ const DayView = ({ query, events, day, today, swipe, onSelectDay }) => {
         onSelectDay={onSelectDay}
       />
       {holidayName && (
-        <AppText variant="label" color="bad" centered scaling="compact">
+        <AppText variant="label" color="bad" centered scaling="compact" style={styles.holiday}>
           {holidayName}
         </AppText>
       )}
@@ -33,5 +35,9 @@ const DayView = ({ query, events, day, today, swipe, onSelectDay }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  holiday: { flexShrink: 0, paddingTop: spacing.xs },
+});
 
 export default DayView;

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import ColorDot from '../../../components/ColorDot';
-import { sizes } from '../../../theme/tokens';
 import DayButton from './DayButton';
 
 const MAX_DOT_COUNT = 4;
@@ -12,7 +11,7 @@ const DotCell = ({ date, state, marking, onPress, style }) => (
     marking={marking}
     isOutsideMonth={state === 'disabled'}
     onPress={() => onPress(date)}
-    style={[styles.cell, { minHeight: marking.height ?? sizes.touchTarget }, style]}
+    style={[styles.cell, { minHeight: marking.height }, style]}
   >
     <View style={styles.dots}>
       {marking.events

@@ -11,12 +11,10 @@ import Divider from '../../../components/Divider';
 import ErrorText from '../../../components/ErrorText';
 import Row from '../../../components/Row';
 import Sheet from '../../../components/Sheet';
-import { sizes, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
 import { useToday } from '../../../utils/useClock';
-import DotCell from '../calendar/DotCell';
-import MonthGrid from '../calendar/MonthGrid';
+import DotGrid, { MAX_DOT_GRID_HEIGHT } from '../calendar/DotGrid';
 import MonthStepper from '../calendar/MonthStepper';
-import { WEEKDAY_LABELS_HEIGHT } from '../calendar/WeekdayLabels';
 import { repeatWeekly } from '../eventForm';
 import { useMonthEvents } from '../queries';
 
@@ -52,12 +50,12 @@ const DatesSheet = ({ calendarId, initialDays, onClose }) => {
     >
       <MonthStepper month={month} onChange={setMonth} />
       <ScrollView contentContainerStyle={styles.grid}>
-        <MonthGrid
+        <DotGrid
           day={month}
           today={today}
           checkedDays={days}
           events={events.filter((event) => event.calendarId === calendarId)}
-          dayComponent={DotCell}
+
           onDayPress={pressDay}
         />
       </ScrollView>
@@ -94,7 +92,7 @@ const DatesSheet = ({ calendarId, initialDays, onClose }) => {
 
 const styles = StyleSheet.create({
   // Room for six weeks, so that the month arrows stay in place from one month to the next.
-  grid: { minHeight: WEEKDAY_LABELS_HEIGHT + 6 * sizes.touchTarget },
+  grid: { minHeight: MAX_DOT_GRID_HEIGHT },
   status: { gap: 0, columnGap: spacing.sm },
   footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });
