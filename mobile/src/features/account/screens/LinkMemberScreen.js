@@ -67,7 +67,10 @@ const LinkMemberScreen = ({ navigation, route }) => {
 
   const footer = (
     <Footer offlineMessage={t('common.offlineForm')}>
-      <ErrorText message={isSelectionRefused && formatLinkError(linkMember.error)} />
+      <ErrorText
+        message={isSelectionRefused && formatLinkError(linkMember.error)}
+        scaling="compact"
+      />
       <Button
         label={t('roster.link.submit')}
         disabled={!selectedAccount}
