@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
 import { waitForSync } from '../../../../test/screens/notifications';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
@@ -6,11 +6,12 @@ import teamsTexts from '../../i18n/en/teams';
 
 const OFFER_TEXT = 'Set up email alerts';
 
+let club;
 let phone;
 
 beforeEach(async () => {
   const server = createFakeServer();
-  const club = await server.createClub();
+  club = await server.createClub();
   phone = await launchApp(server, await server.signUp('Sora Ito'));
   await pressRole('tab', 'Me');
   await pressButton(/Join with code/);
@@ -24,4 +25,13 @@ test('a dismissed offer stays hidden after a restart', async () => {
   await phone.restartApp();
   await waitForSync();
   expect(screen.queryByText(OFFER_TEXT)).toBeNull();
+});
+
+test('the offer is hidden only while an announcement is pinned', async () => {
+  await act(() => club.admin.post(`/teams/${club.team.id}/announcements`, { text: 'No parking' }));
+  await screen.findByText('No parking');
+  expect(screen.queryByText(OFFER_TEXT)).toBeNull();
+  await pressButton(/No parking/);
+  await pressButton('Mark as read');
+  expect(await screen.findByText(OFFER_TEXT)).toBeOnTheScreen();
 });

@@ -31,11 +31,11 @@ const AnnouncementBanner = ({ announcements }) => {
   );
 };
 
-/** A banner that opens the user's unread announcements, if there are any. */
-const PinnedAnnouncements = () => {
+/** A banner that opens the user's unread announcements, or `fallback` if there are none. */
+const PinnedAnnouncements = ({ fallback }) => {
   const { isUnread } = useReads();
   const announcements = useUnreadAnnouncements().data?.filter(isUnread) ?? [];
-  return announcements.length > 0 ? <AnnouncementBanner announcements={announcements} /> : null;
+  return announcements.length > 0 ? <AnnouncementBanner announcements={announcements} /> : fallback;
 };
 
 export default PinnedAnnouncements;

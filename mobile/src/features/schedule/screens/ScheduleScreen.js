@@ -58,9 +58,8 @@ const ScheduleScreen = ({ navigation, route }) => {
   return (
     <Screen>
       <PeriodHeader {...period} view={view} onShift={swipe.slidePeriod} onSelectDay={selectDay} />
-      <PinnedAnnouncements />
+      <PinnedAnnouncements fallback={<EmailOffer />} />
       {!openDay && <RefusedAnswerNotice />}
-      <EmailOffer />
       <Row gap="xs" style={styles.views}>
         <Column fill>
           <SegmentedControl
