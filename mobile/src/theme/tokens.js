@@ -47,7 +47,7 @@ export const palettes = {
 
 export const avatarColors = Object.values(CALENDAR_COLORS);
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
+export const spacing = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
 
 export const radii = { xs: 6, sm: 10, md: 14, lg: 20, xl: 28, full: 999 };
 

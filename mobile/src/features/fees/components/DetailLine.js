@@ -1,23 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import AppText from '../../../components/AppText';
+import PhraseRow from '../../../components/PhraseRow';
 
-/** The non-empty `parts`, separated by dots. It wraps between parts, so a date stays whole. */
+/** The non-empty `parts` as secondary text, separated by dots. */
 const DetailLine = ({ parts }) => {
   const { t } = useTranslation();
-  const shownParts = parts.filter(Boolean);
   return (
-    <View style={styles.line}>
-      {shownParts.map((part, index) => (
-        <AppText key={index} variant="detail" color="secondary">
-          {part}
-          {index < shownParts.length - 1 && t('common.partSeparator')}
-        </AppText>
-      ))}
-    </View>
+    <PhraseRow
+      phrases={parts}
+      separator={t('common.partSeparator')}
+      variant="detail"
+      color="secondary"
+    />
   );
 };
-
-const styles = StyleSheet.create({ line: { flexDirection: 'row', flexWrap: 'wrap' } });
 
 export default DetailLine;

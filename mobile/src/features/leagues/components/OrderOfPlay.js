@@ -3,9 +3,9 @@ import { findResult, hasPlayer } from '@takkyu/core/leagues/results.js';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
+import PhraseRow from '../../../components/PhraseRow';
 import Row from '../../../components/Row';
 import SectionLabel from '../../../components/SectionLabel';
-import PhraseRow from '../../matches/components/PhraseRow';
 import { useMatchLabels } from '../../matches/useMatchLabels';
 import PairingRow from './PairingRow';
 

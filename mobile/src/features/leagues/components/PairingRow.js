@@ -5,11 +5,11 @@ import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Column from '../../../components/Column';
 import Icon from '../../../components/Icon';
+import PhraseRow from '../../../components/PhraseRow';
 import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
 import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme/tokens';
-import PhraseRow from '../../matches/components/PhraseRow';
 import { useLeagueLabels } from '../useLeagueLabels';
 
 /** One `pairing` of `league`, with its result if it has one. `tableName` is optional. */

@@ -5,13 +5,13 @@ import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Column from '../../../components/Column';
 import Icon from '../../../components/Icon';
+import PhraseRow from '../../../components/PhraseRow';
 import Row from '../../../components/Row';
 import { useFormat } from '../../../i18n/useFormat';
 import { useAccount } from '../../../services/context';
 import { createStylesHook } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
 import { formatScore } from '../figures';
-import PhraseRow from './PhraseRow';
 import PlayerAvatar from './PlayerAvatar';
 
 const StatusBadge = ({ match }) => {

@@ -5,11 +5,11 @@ import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import IconDisc from '../../../components/IconDisc';
+import PhraseRow from '../../../components/PhraseRow';
 import Row from '../../../components/Row';
 import { useAccount } from '../../../services/context';
 import { selectScoredMatch } from '../scoredMatchSlice';
 import { useMatchLabels } from '../useMatchLabels';
-import PhraseRow from './PhraseRow';
 import Shortcut from './Shortcut';
 
 /** The links above the matches of `teamId`, or above the personal ones if it is null. */

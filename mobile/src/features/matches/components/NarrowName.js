@@ -1,5 +1,5 @@
+import PhraseRow from '../../../components/PhraseRow';
 import { splitName } from '../splitName';
-import PhraseRow from './PhraseRow';
 
 /** A `name` in a narrow column, wrapped after its first word. Unless `full`, it has two lines at most. */
 const NarrowName = ({ name, full, ...textProps }) => {

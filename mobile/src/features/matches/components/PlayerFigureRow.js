@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
+import PhraseRow from '../../../components/PhraseRow';
 import Row from '../../../components/Row';
 import { useFormat } from '../../../i18n/useFormat';
 import { useTheme } from '../../../theme/theme';
-import PhraseRow from './PhraseRow';
 import PlayerAvatar from './PlayerAvatar';
 
 /** A `player` and their `figure`, above the `details` phrases and an optional `note`. */

@@ -4,10 +4,10 @@ import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
+import PhraseRow from '../../../components/PhraseRow';
 import ProgressBar from '../../../components/ProgressBar';
 import Row from '../../../components/Row';
 import SectionLabel from '../../../components/SectionLabel';
-import PhraseRow from '../components/PhraseRow';
 import { formatWinRate } from '../figures';
 import { useMatchLabels } from '../useMatchLabels';
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
+import PhraseRow from '../../../components/PhraseRow';
 import Row from '../../../components/Row';
 import { spacing } from '../../../theme/tokens';
 import { useScheduleLabels } from '../useScheduleLabels';
-import TextParts from './TextParts';
 
 // Without large text, this many terms fit on one line of the narrowest card.
 const TERMS_PER_LINE = 3;
@@ -23,7 +23,12 @@ const TallyText = ({ event, isNarrow, color, visitorColor = color, ...textProps 
   const terms = useScheduleLabels().listTallyTerms(event.tally);
   return (
     <Row wrap style={styles.row}>
-      <TextParts parts={isNarrow ? terms : mergeFirstLine(terms)} color={color} {...textProps} />
+      <PhraseRow
+        gap="none"
+        phrases={isNarrow ? terms : mergeFirstLine(terms)}
+        color={color}
+        {...textProps}
+      />
       {event.visitorCount > 0 && (
         <AppText color={visitorColor} {...textProps}>
           {t('schedule.visitors.count', { count: event.visitorCount })}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../../components/AppText';
-import { spacing } from '../../../theme/tokens';
+import AppText from './AppText';
+import { spacing } from '../theme/tokens';
 
 /**
  * Text that wraps between `phrases`, each followed by `separator` except the last. In one Text, a
@@ -17,7 +17,7 @@ const PhraseRow = ({ phrases, separator = '', gap = 'xs', centered, ...textProps
 );
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
   centered: { alignSelf: 'stretch', justifyContent: 'center' },
 });
 
