@@ -2,9 +2,8 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import * as booksApi from '../../api/books';
 import { useApi } from '../../services/context';
 import { matchAreas } from '../../services/invalidation';
+import { joinPages } from '../../services/pages';
 import { useApiMutation } from '../../services/useApiMutation';
-
-const joinPages = ({ pages }) => ({ ...pages[0], items: pages.flatMap((page) => page.items) });
 
 /** `period` is `{year}`, `{from, to}` or `{}`. `data` is `{settings, statement, items}`. */
 export const useBooks = (teamId, period) => {

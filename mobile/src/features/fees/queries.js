@@ -3,6 +3,7 @@ import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-quer
 import * as expensesApi from '../../api/expenses';
 import { useApi } from '../../services/context';
 import { matchAreas } from '../../services/invalidation';
+import { joinPages } from '../../services/pages';
 import { useApiMutation } from '../../services/useApiMutation';
 
 const getExpenseKey = (expenseId) => ['expense', expenseId];
@@ -10,11 +11,6 @@ const getExpenseKey = (expenseId) => ['expense', expenseId];
 /** Matches the cached event detail, which embeds a copy of its expense. */
 const getEventFilter = (expenseId) => ({
   predicate: ({ state }) => state.data?.expense?.id === expenseId,
-});
-
-const joinPages = ({ pages }) => ({
-  items: pages.flatMap((page) => page.items),
-  summary: pages[0].summary,
 });
 
 /** `filter` is `{teamId?, from?, to?}`. */

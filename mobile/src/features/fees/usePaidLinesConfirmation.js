@@ -3,6 +3,12 @@ import { useFeedback } from '../../components/FeedbackProvider';
 import { SUBMIT_CANCELLED } from '../../components/form/useAppForm';
 import { useFormat } from '../../i18n/useFormat';
 
+/** The dialog actions that say what happened to the money of deleted paid lines. */
+export const listRefundActions = (t) => [
+  { value: 'retained', label: t('fees.paidLines.retained'), destructive: true },
+  { value: 'refunded', label: t('fees.paidLines.refunded'), destructive: true },
+];
+
 /**
  * Returns `runWithRefundChoice({paidCount, paidAmount}, sendRequest)`, which asks whether the money
  * was refunded and then calls `sendRequest({confirm: true, refunded})`. It resolves to the
@@ -17,10 +23,7 @@ export const useRefundChoice = () => {
     const choice = await chooseAction({
       title: t('fees.paidLines.title'),
       message: t('fees.paidLines.message', { count: paidCount, amount: formatYen(paidAmount) }),
-      actions: [
-        { value: 'retained', label: t('fees.paidLines.retained'), destructive: true },
-        { value: 'refunded', label: t('fees.paidLines.refunded'), destructive: true },
-      ],
+      actions: listRefundActions(t),
     });
     if (choice === null) return SUBMIT_CANCELLED;
     return sendRequest({ confirm: true, refunded: choice === 'refunded' });

@@ -2,8 +2,9 @@ import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-quer
 import * as leaguesApi from '../../api/leagues';
 import { useApi } from '../../services/context';
 import { matchAreas } from '../../services/invalidation';
+import { listPageItems } from '../../services/pages';
 import { useApiMutation } from '../../services/useApiMutation';
-import { getLeagueQueryKey, joinPages } from '../matches/matchCache';
+import { getLeagueQueryKey } from '../matches/matchCache';
 
 const PAGE_SIZE = 10;
 const LISTS_QUERY_KEY = ['leagues'];
@@ -12,7 +13,7 @@ const isAffectedBy = matchAreas('leagues', 'matches', 'schedule', 'teams', 'prof
 const listCachedLeagues = (queryClient) =>
   queryClient
     .getQueriesData({ queryKey: LISTS_QUERY_KEY })
-    .flatMap(([, list]) => (list ? joinPages(list) : []));
+    .flatMap(([, list]) => listPageItems(list));
 
 /** The leagues of `teamId`, limited to `eventId` unless it is null. */
 export const getLeaguesQuery = (api, teamId, eventId = null) => ({
@@ -31,13 +32,13 @@ export const useLeagues = (teamId, eventId) => {
   const filterTeamList = () => {
     const teamList = queryClient.getQueryData(getLeaguesQuery(api, teamId).queryKey);
     const items = teamList
-      ? joinPages(teamList).filter((league) => league.eventId === eventId)
+      ? listPageItems(teamList).filter((league) => league.eventId === eventId)
       : [];
     return items.length > 0 ? { pages: [{ items, next: null }], pageParams: [null] } : undefined;
   };
   return useInfiniteQuery({
     ...getLeaguesQuery(api, teamId, eventId),
-    select: joinPages,
+    select: listPageItems,
     initialData: filterTeamList,
     initialDataUpdatedAt: 0,
   });

@@ -1,3 +1,5 @@
+import { listPageItems } from '../../services/pages';
+
 /** A match is cached in the paginated list of its team, by itself once opened, and in its league. */
 
 const LISTS_QUERY_KEY = ['matches'];
@@ -8,12 +10,10 @@ export const getMatchQueryKey = (matchId) => ['match', matchId];
 
 export const getLeagueQueryKey = (leagueId) => ['league', leagueId];
 
-export const joinPages = ({ pages }) => pages.flatMap((page) => page.items);
-
 export const findListedMatch = (queryClient, matchId) =>
   queryClient
     .getQueriesData({ queryKey: LISTS_QUERY_KEY })
-    .flatMap(([, list]) => (list ? joinPages(list) : []))
+    .flatMap(([, list]) => listPageItems(list))
     .find(({ id }) => id === matchId);
 
 const updatePages = (queryClient, teamId, updateItems) =>

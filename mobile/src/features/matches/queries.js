@@ -2,12 +2,12 @@ import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-quer
 import * as matchesApi from '../../api/matches';
 import { useApi } from '../../services/context';
 import { matchAreas } from '../../services/invalidation';
+import { listPageItems } from '../../services/pages';
 import { useApiMutation } from '../../services/useApiMutation';
 import {
   findListedMatch,
   getListQueryKey,
   getMatchQueryKey,
-  joinPages,
   removeListedMatch,
   replaceCachedMatch,
 } from './matchCache';
@@ -24,7 +24,7 @@ export const getMatchesQuery = (api, teamId) => ({
 });
 
 export const useMatches = (teamId) =>
-  useInfiniteQuery({ ...getMatchesQuery(useApi(), teamId), select: joinPages });
+  useInfiniteQuery({ ...getMatchesQuery(useApi(), teamId), select: listPageItems });
 
 export const useMatch = (matchId) => {
   const api = useApi();

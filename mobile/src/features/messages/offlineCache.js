@@ -1,3 +1,4 @@
+import { listPageItems } from '../../services/pages';
 import { eraseQueries, subscribeToQueryData } from '../../services/queryCache';
 import { combineCleanups } from '../../utils/combineCleanups';
 import {
@@ -5,7 +6,6 @@ import {
   findConversation,
   getConversationsQuery,
   getThreadQuery,
-  listPageItems,
 } from './queries';
 
 const RECENT_THREAD_COUNT = 10;

@@ -7,13 +7,9 @@ import {
 import * as playersApi from '../../api/players';
 import { useApi } from '../../services/context';
 import { matchAreas } from '../../services/invalidation';
+import { listPageItems } from '../../services/pages';
 import { useApiMutation } from '../../services/useApiMutation';
-import {
-  CONVERSATIONS_QUERY_KEY,
-  CURSOR_PAGINATION,
-  getThreadQueryKey,
-  listPageItems,
-} from './queries';
+import { CONVERSATIONS_QUERY_KEY, CURSOR_PAGINATION, getThreadQueryKey } from './queries';
 
 // Profiles are cached briefly and never persisted, since their owners may hide or delete them.
 const PROFILE_CACHE_TIME_MS = 60_000;

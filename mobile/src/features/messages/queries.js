@@ -3,14 +3,13 @@ import { useEffect } from 'react';
 import { getThread, listConversations, listOlderMessages } from '../../api/conversations';
 import { useApi } from '../../services/context';
 import { matchAreas } from '../../services/invalidation';
+import { listPageItems } from '../../services/pages';
 import { useApiMutation } from '../../services/useApiMutation';
 import { EMPTY_THREAD, mergeNewestPage, prependOlderPage, trimThread } from './thread';
 
 export const CONVERSATIONS_QUERY_KEY = ['conversations'];
 
 export const CURSOR_PAGINATION = { initialPageParam: null, getNextPageParam: (page) => page.next };
-
-export const listPageItems = (data) => data?.pages.flatMap((page) => page.items) ?? [];
 
 export const findConversation = (conversations, playerId) =>
   conversations.find(({ player }) => player.id === playerId);

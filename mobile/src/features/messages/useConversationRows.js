@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAccount, useOutboxItems } from '../../services/context';
-import { listPageItems, useConversations } from './queries';
+import { listPageItems } from '../../services/pages';
+import { useConversations } from './queries';
 
 const isReadLocally = (conversation, markerItems) =>
   markerItems.some(

@@ -4,6 +4,7 @@ import { shallowEqual } from 'react-redux';
 import { useFeedback } from '../../components/FeedbackProvider';
 import { useFormat } from '../../i18n/useFormat';
 import { useApi } from '../../services/context';
+import { listRefundActions } from '../fees/usePaidLinesConfirmation';
 import { loadPaidLines } from './paidLines';
 import { useDeleteEvent } from './queries';
 
@@ -34,10 +35,7 @@ export const useEventDeletion = (event, andLater) => {
     const amount = formatYen(paidAmount);
     return {
       message: t('schedule.delete.paidMessage', { count: paidCount, amount }),
-      actions: [
-        { value: 'retained', label: t('fees.paidLines.retained'), destructive: true },
-        { value: 'refunded', label: t('fees.paidLines.refunded'), destructive: true },
-      ],
+      actions: listRefundActions(t),
     };
   };
 

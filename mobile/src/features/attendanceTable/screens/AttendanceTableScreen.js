@@ -16,6 +16,7 @@ import MonthStepper from '../../schedule/calendar/MonthStepper';
 import RefusedAnswerNotice from '../../schedule/components/RefusedAnswerNotice';
 import NoTeamState from '../../teams/components/NoTeamState';
 import { useTeams } from '../../teams/queries';
+import { toTeamOption } from '../../teams/teamOptions';
 import MonthAttendance from '../components/MonthAttendance';
 
 /** `route.params` may have a `teamId`, and a `month` as YYYY-MM or any day of it. */
@@ -47,11 +48,7 @@ const AttendanceTableScreen = ({ route: { params = {} } }) => {
         <Row style={styles.teamRow}>
           <SelectChip
             label={t('teams.team')}
-            options={teams.map(({ id, name, color }) => ({
-              value: id,
-              label: name,
-              dotColor: color,
-            }))}
+            options={teams.map(toTeamOption)}
             value={team.id}
             onChange={setTeamId}
           />

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
 import OptionSheet from '../../../components/OptionSheet';
 import Row from '../../../components/Row';
-import { toTeamOption } from '../teamOptions';
+import { toTeamOption } from '../../teams/teamOptions';
 
 /** Opens the screen `routeName` for one of `teams`, after asking which if there are several. */
 const TeamShortcut = ({ teams, routeName, icon, label }) => {

@@ -14,8 +14,8 @@ import SettingsRow from '../../../components/SettingsRow';
 import { useNewId } from '../../../utils/ids';
 import { useToday } from '../../../utils/useClock';
 import { useTeams } from '../../teams/queries';
+import { toTeamOption } from '../../teams/teamOptions';
 import { useCreateExpense } from '../queries';
-import { toTeamOption } from '../teamOptions';
 import AmountInput from './AmountInput';
 import KindInput from './KindInput';
 

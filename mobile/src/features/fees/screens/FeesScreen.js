@@ -7,8 +7,8 @@ import ScrollBody from '../../../components/ScrollBody';
 import SelectChip from '../../../components/SelectChip';
 import NoTeamState from '../../teams/components/NoTeamState';
 import { useTeams } from '../../teams/queries';
+import { toTeamOption } from '../../teams/teamOptions';
 import ExpenseList from '../components/ExpenseList';
-import { toTeamOption } from '../teamOptions';
 
 const FeesScreen = () => {
   const { t } = useTranslation();

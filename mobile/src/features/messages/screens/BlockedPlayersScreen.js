@@ -5,10 +5,10 @@ import Header from '../../../components/Header';
 import PersonRow from '../../../components/PersonRow';
 import QueryList from '../../../components/QueryList';
 import Screen from '../../../components/Screen';
+import { listPageItems } from '../../../services/pages';
 import { useTheme } from '../../../theme/theme';
 import UnblockButton from '../components/UnblockButton';
 import { useBlockedPlayers } from '../playerQueries';
-import { listPageItems } from '../queries';
 
 const BlockedPlayerRow = ({ player }) => {
   const { hasLargeText } = useTheme();

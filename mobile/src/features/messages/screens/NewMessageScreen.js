@@ -14,6 +14,7 @@ import SettingsRow from '../../../components/SettingsRow';
 import { useAccount } from '../../../services/context';
 import { useProfileLabels } from '../../profile/useProfileLabels';
 import { useMembers, useTeams } from '../../teams/queries';
+import { toTeamOption } from '../../teams/teamOptions';
 import NoTeammatesState from '../components/NoTeammatesState';
 import SearchBox from '../components/SearchBox';
 
@@ -58,11 +59,7 @@ const NewMessageScreen = ({ navigation }) => {
         <Row>
           <SelectChip
             label={t('messages.picker.team')}
-            options={teams.map(({ id, name, color }) => ({
-              value: id,
-              label: name,
-              dotColor: color,
-            }))}
+            options={teams.map(toTeamOption)}
             value={team.id}
             onChange={setSelectedTeamId}
           />

@@ -11,11 +11,11 @@ import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import SelectChip from '../../../components/SelectChip';
 import { useFormat } from '../../../i18n/useFormat';
+import { listPageItems } from '../../../services/pages';
 import { useDebouncedValue } from '../../../utils/useDebouncedValue';
 import { useProfileLabels } from '../../profile/useProfileLabels';
 import SearchBox from '../components/SearchBox';
 import { usePlayerSearch } from '../playerQueries';
-import { listPageItems } from '../queries';
 
 const SEARCH_DELAY_MS = 300;
 const SKELETON_HEIGHTS = [72, 72, 72];
