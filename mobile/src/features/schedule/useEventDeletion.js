@@ -2,13 +2,14 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { useFeedback } from '../../components/FeedbackProvider';
+import { SUBMIT_CANCELLED } from '../../components/form/useAppForm';
 import { useFormat } from '../../i18n/useFormat';
 import { useApi } from '../../services/context';
 import { listRefundActions } from '../fees/usePaidLinesConfirmation';
 import { loadPaidLines } from './paidLines';
 import { useDeleteEvent } from './queries';
 
-/** Returns `deleteEvent()`, which asks first and resolves to true if the event was deleted. */
+/** Returns `deleteEvent()`, which asks first and resolves to `SUBMIT_CANCELLED` if declined. */
 export const useEventDeletion = (event, andLater) => {
   const { t } = useTranslation();
   const { formatYen } = useFormat();
@@ -44,16 +45,15 @@ export const useEventDeletion = (event, andLater) => {
 
   const confirmAndDelete = async (paidLines) => {
     const choice = await chooseAction({ title: getTitle(), ...getQuestion(paidLines) });
-    if (choice === null) return false;
+    if (choice === null) return SUBMIT_CANCELLED;
     try {
-      await sendDeletion({ confirm: false });
+      return await sendDeletion({ confirm: false });
     } catch (error) {
       if (error.code !== 'confirmationNeeded') throw error;
       // The choice holds only for the count and sum that the dialog showed.
       if (!shallowEqual(error.details, paidLines)) return confirmAndDelete(error.details);
-      await sendDeletion({ confirm: true, refunded: choice === 'refunded' });
+      return sendDeletion({ confirm: true, refunded: choice === 'refunded' });
     }
-    return true;
   };
 
   return async () => confirmAndDelete(await loadPaidLines({ api, queryClient }, event, andLater));

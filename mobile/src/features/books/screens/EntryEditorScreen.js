@@ -2,6 +2,7 @@ import { entryFormSchema } from '@takkyu/core/books/schemas.js';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../../components/FeedbackProvider';
 import DateTimeInput from '../../../components/form/DateTimeInput';
+import DeleteButton from '../../../components/form/DeleteButton';
 import Field from '../../../components/form/Field';
 import FormScreen from '../../../components/form/FormScreen';
 import { SUBMIT_CANCELLED, useAppForm } from '../../../components/form/useAppForm';
@@ -10,7 +11,6 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useNewId } from '../../../utils/ids';
 import { useToday } from '../../../utils/useClock';
 import AmountInput from '../../fees/components/AmountInput';
-import DeleteButton from '../../fees/components/DeleteButton';
 import { useTeam } from '../../teams/queries';
 import EntryKindInput from '../components/EntryKindInput';
 import { useCreateEntry, useDeleteEntry, useUpdateEntry } from '../queries';
@@ -76,6 +76,7 @@ const EntryEditorScreen = ({ navigation, route }) => {
             confirmLabel: t('common.delete'),
           }}
           onDelete={() => deleteMutation.mutateAsync({ teamId, id: entry.id })}
+          onDeleted={() => navigation.goBack()}
         />
       )}
     </FormScreen>

@@ -3,6 +3,7 @@ import { expenseFormSchema } from '@takkyu/core/fees/schemas.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import DateTimeInput from '../../../components/form/DateTimeInput';
+import DeleteButton from '../../../components/form/DeleteButton';
 import Field from '../../../components/form/Field';
 import FormScreen from '../../../components/form/FormScreen';
 import { useAppForm } from '../../../components/form/useAppForm';
@@ -10,7 +11,6 @@ import Header from '../../../components/Header';
 import { pickChangedFields } from '../pickChangedFields';
 import { useExpenseActions } from '../useExpenseActions';
 import AmountInput from './AmountInput';
-import DeleteButton from './DeleteButton';
 import KindInput from './KindInput';
 
 // The editor and the Expense detail screen that opened it.
@@ -60,8 +60,8 @@ const EditExpenseForm = ({ expense }) => {
       <DeleteButton
         form={form}
         label={t('fees.delete.label')}
-        screenCount={EXPENSE_SCREEN_COUNT}
         onDelete={deleteExpense}
+        onDeleted={() => navigation.pop(EXPENSE_SCREEN_COUNT)}
       />
     </FormScreen>
   );

@@ -1,6 +1,7 @@
 import { LAST_DUE_DAY } from '@takkyu/core/fees/monthlyDues.js';
 import { DUES_STARTS, monthlyDuesFormSchema } from '@takkyu/core/fees/schemas.js';
 import { useTranslation } from 'react-i18next';
+import DeleteButton from '../../../components/form/DeleteButton';
 import Field from '../../../components/form/Field';
 import FormScreen from '../../../components/form/FormScreen';
 import SelectInput from '../../../components/form/SelectInput';
@@ -9,7 +10,6 @@ import Header from '../../../components/Header';
 import { useNewId } from '../../../utils/ids';
 import { useTeam } from '../../teams/queries';
 import AmountInput from '../components/AmountInput';
-import DeleteButton from '../components/DeleteButton';
 import SegmentedInput from '../components/SegmentedInput';
 import {
   useCreateMonthlyDues,
@@ -90,6 +90,7 @@ const MonthlyDuesEditorScreen = ({ navigation, route }) => {
             confirmLabel: t('collection.dues.stop'),
           }}
           onDelete={() => stopMutation.mutateAsync(dues)}
+          onDeleted={() => navigation.goBack()}
         />
       ) : (
         <Field

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { canDeleteLeague } from '@takkyu/core/leagues/leagues.js';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
-import { useFeedback } from '../../../components/FeedbackProvider';
+import DeleteButton from '../../../components/form/DeleteButton';
 import { useAccount } from '../../../services/context';
 import { useDeleteLeague } from '../queries';
 
@@ -11,27 +10,19 @@ const DeleteLeagueButton = ({ league }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { userId } = useAccount();
-  const { confirmAction, showError } = useFeedback();
-  const { mutate, isPending } = useDeleteLeague();
-
-  const confirmAndDelete = async () => {
-    const isConfirmed = await confirmAction({
-      title: t('leagues.delete.title'),
-      message: t('leagues.delete.message'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (isConfirmed) mutate(league, { onSuccess: () => navigation.goBack(), onError: showError });
-  };
+  const { mutateAsync } = useDeleteLeague();
 
   if (!canDeleteLeague(league, userId)) return null;
   return (
-    <Button
-      variant="dangerText"
-      icon="trash-can-outline"
+    <DeleteButton
       label={t('leagues.delete.action')}
-      busy={isPending}
-      onPress={confirmAndDelete}
+      dialog={{
+        title: t('leagues.delete.title'),
+        message: t('leagues.delete.message'),
+        confirmLabel: t('common.delete'),
+      }}
+      onDelete={() => mutateAsync(league)}
+      onDeleted={() => navigation.goBack()}
     />
   );
 };

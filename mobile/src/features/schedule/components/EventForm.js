@@ -1,6 +1,7 @@
 import { eventFormSchema } from '@takkyu/core/schedule/schemas.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import DeleteButton from '../../../components/form/DeleteButton';
 import Field from '../../../components/form/Field';
 import FormScreen from '../../../components/form/FormScreen';
 import { useAppForm } from '../../../components/form/useAppForm';
@@ -18,13 +19,12 @@ import { useSuggestions } from '../useSuggestions';
 import CalendarInput from './CalendarInput';
 import DatesInput from './DatesInput';
 import DayAndTimeInput from './DayAndTimeInput';
-import DeleteEventButton from './DeleteEventButton';
 import SuggestionChips from './SuggestionChips';
 import TeamEventFields from './TeamEventFields';
 
 /**
- * `calendars` are those to choose from, and `children` go above the fields. `onDelete` is absent for
- * a new event, and otherwise resolves to true once the event is deleted.
+ * `calendars` are those to choose from, and `children` go above the fields. `onDelete` and
+ * `onDeleted` are those of DeleteButton, and are absent for a new event.
  */
 const EventForm = ({
   title,
@@ -65,11 +65,6 @@ const EventForm = ({
 
   const changeDays = ([firstDay, ...laterDays]) =>
     setValues({ ...moveToDay(form.getValues(), firstDay), otherDays: laterDays });
-
-  const handleDeleted = () => {
-    form.markFinished();
-    onDeleted();
-  };
 
   return (
     <FormScreen
@@ -136,7 +131,14 @@ const EventForm = ({
         />
       )}
       <Field form={form} name="note" label={t('schedule.editor.note')} multiline />
-      {onDelete && <DeleteEventButton onDelete={onDelete} onDeleted={handleDeleted} />}
+      {onDelete && (
+        <DeleteButton
+          form={form}
+          label={t('schedule.delete.action')}
+          onDelete={onDelete}
+          onDeleted={onDeleted}
+        />
+      )}
     </FormScreen>
   );
 };

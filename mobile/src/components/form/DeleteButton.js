@@ -1,35 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import Button from '../../../components/Button';
-import { useFeedback } from '../../../components/FeedbackProvider';
-import { SUBMIT_CANCELLED } from '../../../components/form/useAppForm';
+import Button from '../Button';
+import { useFeedback } from '../FeedbackProvider';
+import { SUBMIT_CANCELLED } from './useAppForm';
 
 /**
- * Runs `onDelete`, after `dialog` is confirmed if there is one, and then pops `screenCount` screens
- * starting with that of `form`. `onDelete` may resolve to `SUBMIT_CANCELLED`.
+ * Runs `onDelete`, after `dialog` is confirmed if there is one, and then `onDeleted`, which can
+ * navigate past the leave guard of the optional `form`. `onDelete` may resolve to `SUBMIT_CANCELLED`.
  */
-const DeleteButton = ({
-  form,
-  label,
-  icon = 'trash-can-outline',
-  dialog,
-  screenCount = 1,
-  onDelete,
-}) => {
+const DeleteButton = ({ form, label, icon = 'trash-can-outline', dialog, onDelete, onDeleted }) => {
   const navigation = useNavigation();
   const { confirmAction, showError } = useFeedback();
   const deletion = useMutation({ mutationFn: onDelete, onError: showError });
 
-  const closeScreens = (result) => {
+  const handleResult = (result) => {
     // The user may have moved to another screen during a slow request.
     if (result === SUBMIT_CANCELLED || !navigation.isFocused()) return;
-    form.markFinished();
-    navigation.pop(screenCount);
+    form?.markFinished();
+    onDeleted();
   };
 
   const handlePress = async () => {
     const isConfirmed = !dialog || (await confirmAction({ ...dialog, destructive: true }));
-    if (isConfirmed) deletion.mutate(undefined, { onSuccess: closeScreens });
+    if (isConfirmed) deletion.mutate(undefined, { onSuccess: handleResult });
   };
 
   return (
