@@ -11,6 +11,17 @@ export const pressRole = async (role, name) =>
 
 export const pressButton = (name) => pressRole('button', name);
 
+/** Presses `element` twice before React re-renders. */
+export const doublePress = (element) =>
+  act(async () => {
+    fireEvent.press(element);
+    fireEvent.press(element);
+    await jest.advanceTimersByTimeAsync(10);
+  });
+
+export const doublePressButton = async (name) =>
+  doublePress(await screen.findByRole('button', { name }));
+
 export const fillField = async (label, text) =>
   dispatchEvent(await screen.findByLabelText(label), 'changeText', text);
 

@@ -21,6 +21,11 @@ const GuardedSheet = ({ title, isDirty, onClose, children }) => {
     else onClose();
   };
 
+  const discardChanges = () => {
+    setIsConfirmingDiscard(false);
+    onClose();
+  };
+
   return (
     <Sheet
       title={isConfirmingDiscard ? t('common.discard.title') : title}
@@ -30,7 +35,7 @@ const GuardedSheet = ({ title, isDirty, onClose, children }) => {
       {isConfirmingDiscard && (
         <ScrollBody>
           <AppText color="secondary">{t('common.discard.message')}</AppText>
-          <Button variant="danger" label={t('common.discard.confirm')} onPress={onClose} />
+          <Button variant="danger" label={t('common.discard.confirm')} onPress={discardChanges} />
           <Button variant="secondary" label={t('common.discard.cancel')} onPress={keepEditing} />
         </ScrollBody>
       )}

@@ -1,6 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createAdapter } from '../../../../test/fakes/api/adapter';
-import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
+import {
+  doublePressButton,
+  fillField,
+  pressButton,
+  pressRole,
+} from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
 import { createClubWithPractice, GYM_FEE } from '../../../../test/support/practices';
 
@@ -35,15 +40,6 @@ const launchOnFeesTab = async () => {
   await pressRole('tab', 'Fees');
 };
 
-const doubleTapButton = async (name) => {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-    await jest.advanceTimersByTimeAsync(10);
-  });
-};
-
 beforeEach(async () => {
   server = createFakeServer();
   club = await createClubWithPractice(server, { expense: GYM_FEE });
@@ -61,7 +57,7 @@ describe('All attendees paid', () => {
   });
 
   test('a double tap sends one settlement', async () => {
-    await doubleTapButton('Mark 1 paid · ¥1,000');
+    await doublePressButton('Mark 1 paid · ¥1,000');
     expect(listSettlements()).toEqual([{ lines: [getMemberLine()], method: 'cash' }]);
   });
 
@@ -134,7 +130,7 @@ describe('Settle all', () => {
   });
 
   test('a double tap sends one settlement', async () => {
-    await doubleTapButton('Settle all · ¥1,000');
+    await doublePressButton('Settle all · ¥1,000');
     expect(listSettlements()).toEqual([{ lines: [getMemberLine()], method: 'cash' }]);
   });
 

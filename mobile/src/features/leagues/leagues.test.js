@@ -1,6 +1,6 @@
 import { listRounds } from '@takkyu/core/leagues/orderOfPlay.js';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { doublePress, fillField, pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
 import { createTestClock } from '../../../../test/support/clock.js';
 import { buildLeagueMatch, createLeagueClub } from '../../../../test/support/leagues.js';
@@ -80,10 +80,7 @@ test('a double tap records one forfeit', async () => {
   await openLeague();
   await pressButton('Mei Kudo vs Aoi Mori: not played');
   const button = await screen.findByRole('button', { name: 'Mei Kudo forfeits' });
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await doublePress(button);
   await screen.findAllByLabelText('Aoi Mori vs Mei Kudo: W/O');
   const forfeitRequests = server.requests.filter(({ url }) => url.endsWith('/forfeits'));
   expect(new Set(forfeitRequests.map(({ body }) => body.id)).size).toBe(1);

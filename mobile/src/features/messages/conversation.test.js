@@ -1,5 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
+import {
+  doublePressButton,
+  fillField,
+  pressButton,
+  pressRole,
+} from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
 import { sendMessage, sendMessages } from '../../../../test/support/messages';
 import authTexts from '../../i18n/en/auth';
@@ -32,14 +37,6 @@ const openConversation = async () => {
 const typeAndSend = async (text) => {
   await fillField('Message', text);
   await pressButton('Send');
-};
-
-const pressButtonTwice = async (name) => {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
 };
 
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -98,7 +95,7 @@ test('messages queued offline survive a restart and are sent in order', async ()
 test('a double tap on Send sends once', async () => {
   await startConversation();
   await fillField('Message', 'Hello');
-  await pressButtonTwice('Send');
+  await doublePressButton('Send');
   await advanceTime(100);
   expect(await listStoredTexts()).toEqual(['Hello']);
 });
@@ -117,7 +114,7 @@ test('a refused message shows the reason', async () => {
 
 test('Edit puts a refused message in the input once, even on a double tap', async () => {
   await sendRefusedMessage('Hello');
-  await pressButtonTwice('Edit');
+  await doublePressButton('Edit');
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
 });
 

@@ -1,5 +1,5 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { pressButton, pressRole } from '../../../../test/screens/actions';
+import { act, render, screen } from '@testing-library/react-native';
+import { doublePress, pressButton, pressRole } from '../../../../test/screens/actions';
 import {
   createPractice,
   listGatewayCalls,
@@ -101,10 +101,7 @@ test('a double tap on a notice opens its event once', async () => {
   await announcePractice();
   await pressButton(/^Notices/);
   const noticeCard = await screen.findByText('Please reply: Practice');
-  await act(async () => {
-    fireEvent.press(noticeCard);
-    fireEvent.press(noticeCard);
-  });
+  await doublePress(noticeCard);
   await pressButton('Back');
   expect(screen.getByRole('heading', { name: 'Notices' })).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
-import { act, fireEvent, fireEventAsync, screen, within } from '@testing-library/react-native';
-import { pressButton, pressRole } from '../../../../test/screens/actions';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import { doublePressButton, pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
 import { createTestClock } from '../../../../test/support/clock.js';
 import { createMatchClub, parseGames } from '../../../../test/support/matches.js';
@@ -25,14 +25,6 @@ const startSingles = async (bestOf) => {
 
 const scorePoints = async (name, count) => {
   for (let index = 0; index < count; index += 1) await pressButton(new RegExp(`^${name}, points`));
-};
-
-const doublePressButton = async (name) => {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
 };
 
 const selectInGroup = (groupLabel, name) =>

@@ -1,8 +1,8 @@
 import { DAY_MS } from '@takkyu/core/common/dates.js';
 import { commonErrors } from '@takkyu/core/common/errors.js';
 import { INVITE_DAYS } from '@takkyu/core/teams/invites.js';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
+import { act, screen } from '@testing-library/react-native';
+import { doublePress, fillField, pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
 
 let server;
@@ -162,10 +162,7 @@ test('a double tap on Save sends one request', async () => {
   await pressButton(/Create team/);
   await fillField('Team name', 'Morning Club');
   const saveButton = screen.getByRole('button', { name: 'Save' });
-  await act(async () => {
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-  });
+  await doublePress(saveButton);
   await screen.findByText('1 member');
   expect(server.requests.filter(({ body }) => body?.name === 'Morning Club')).toHaveLength(1);
 });

@@ -2,15 +2,14 @@ import { foldName } from '@takkyu/core/common/text.js';
 import { getPlayerKey, isGuest } from '@takkyu/core/matches/players.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';
 import Column from '../../../components/Column';
+import GuardedSheet from '../../../components/form/GuardedSheet';
 import TextBox from '../../../components/form/TextBox';
 import PersonRow from '../../../components/PersonRow';
 import ScrollBody from '../../../components/ScrollBody';
-import Sheet from '../../../components/Sheet';
 import { useScrollProps } from '../../../components/useScrollProps';
 import WindowedList from '../../../components/WindowedList';
 import { useFormat } from '../../../i18n/useFormat';
@@ -26,19 +25,14 @@ const PlayerPicker = ({ players, currentPlayer, onSelect, onClose }) => {
   const { hasLargeText } = useTheme();
   const scrollProps = useScrollProps();
   const [searchText, setSearchText] = useState('');
-  const [step, setStep] = useState('list');
+  const [isEditingGuest, setIsEditingGuest] = useState(false);
   const guestForm = useGuestForm(onSelect);
   const { isDirty } = guestForm.formState;
   const matchesSearch = ({ displayName }) => foldName(displayName).includes(foldName(searchText));
 
   const openGuestForm = (guest) => {
     guestForm.reset(guest);
-    setStep('guest');
-  };
-
-  const closeGuestForm = () => {
-    Keyboard.dismiss();
-    setStep(isDirty ? 'discard' : 'list');
+    setIsEditingGuest(true);
   };
 
   const renderPlayer = ({ item: player }) => (
@@ -57,35 +51,23 @@ const PlayerPicker = ({ players, currentPlayer, onSelect, onClose }) => {
     />
   );
 
-  // Every step renders in the same Sheet, so a selection dismisses only one native modal.
-  if (step === 'guest') {
+  // Both steps render in the same sheet, so a selection dismisses only one native modal.
+  if (isEditingGuest) {
     return (
-      <Sheet title={t('matches.guest')} onClose={closeGuestForm}>
+      <GuardedSheet
+        title={t('matches.guest')}
+        isDirty={isDirty}
+        onClose={() => setIsEditingGuest(false)}
+      >
         <ScrollBody>
           <GuestFields form={guestForm} />
           <Button label={t('common.done')} onPress={guestForm.submitForm} />
         </ScrollBody>
-      </Sheet>
-    );
-  }
-  if (step === 'discard') {
-    const keepEditing = () => setStep('guest');
-    return (
-      <Sheet title={t('common.discard.title')} onClose={keepEditing}>
-        <ScrollBody>
-          <AppText color="secondary">{t('common.discard.message')}</AppText>
-          <Button
-            variant="danger"
-            label={t('common.discard.confirm')}
-            onPress={() => setStep('list')}
-          />
-          <Button variant="secondary" label={t('common.discard.cancel')} onPress={keepEditing} />
-        </ScrollBody>
-      </Sheet>
+      </GuardedSheet>
     );
   }
   return (
-    <Sheet title={t('matches.picker.title')} onClose={onClose}>
+    <GuardedSheet title={t('matches.picker.title')} onClose={onClose}>
       <WindowedList
         {...scrollProps}
         data={players.filter(matchesSearch)}
@@ -119,7 +101,7 @@ const PlayerPicker = ({ players, currentPlayer, onSelect, onClose }) => {
           </Column>
         }
       />
-    </Sheet>
+    </GuardedSheet>
   );
 };
 
