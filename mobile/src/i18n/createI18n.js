@@ -1,4 +1,5 @@
 import 'intl-pluralrules';
+import { addHonorific } from '@takkyu/core/common/honorific.js';
 import { createInstance } from 'i18next';
 import * as en from './en';
 import * as ja from './ja';
@@ -27,5 +28,6 @@ export const createI18n = (language) => {
     // React Native renders strings as plain text, so HTML escaping would corrupt them.
     interpolation: { escapeValue: false },
   });
+  i18n.services.formatter.add('honorific', addHonorific);
   return i18n;
 };

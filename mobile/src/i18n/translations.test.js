@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { resources } from './createI18n';
+import { createI18n, resources } from './createI18n';
 
 const REPOSITORY_ROOT = path.resolve(__dirname, '../../..');
 const KEY_SUFFIX = /_(one|other|withYear)$/;
@@ -57,6 +57,16 @@ test('every field error code has a text', () => {
   const codes = listCaptures(coreSource, /(?:defineRule\(\s*|\bcode: )'(\w+)'/g);
   expect(codes).toContain('tooLong');
   expect(listMissingKeys(codes.map((code) => `fieldErrors.${code}`))).toEqual([]);
+});
+
+test('no Japanese text appends さん to a name by itself', () => {
+  expect(JSON.stringify(resources.ja)).not.toContain('}}さん');
+});
+
+test('the honorific format applies to a name in a text', () => {
+  expect(createI18n('ja').t('notifications.messageFrom', { name: '松本' })).toBe(
+    '松本さんからのメッセージ',
+  );
 });
 
 test('every text is used', () => {

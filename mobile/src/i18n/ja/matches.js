@@ -51,7 +51,7 @@ export default {
     noResults: '見つかりませんでした。ゲストとして追加できます。',
     attending: '参加',
     addGuest: 'ゲストを追加',
-    editGuest: '{{name}}さんを編集',
+    editGuest: '{{name, honorific}}を編集',
     guestName: 'ゲストの名前',
     styleHint: '任意です。入力すると戦型別の成績が分かります。',
   },

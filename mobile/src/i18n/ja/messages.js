@@ -47,7 +47,7 @@ export default {
   block: {
     label: 'ブロック',
     undo: 'ブロック解除',
-    title: '{{name}}さんをブロックしますか？',
+    title: '{{name, honorific}}をブロックしますか？',
     message: 'お互いにメッセージの送信と検索ができなくなります。チームはそのままです。',
     notice: 'この相手をブロック中です',
   },

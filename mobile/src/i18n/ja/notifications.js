@@ -3,7 +3,7 @@ export default {
   new: '新着',
   channelName: 'お知らせとメッセージ',
   backlogTitle: '新しいお知らせが{{total}}件あります',
-  messageFrom: '{{name}}さんからのメッセージ',
+  messageFrom: '{{name, honorific}}からのメッセージ',
   newMessage: '新着メッセージ',
   empty: {
     title: 'お知らせは\nまだありません',

@@ -24,14 +24,14 @@ export default {
   link: {
     title: 'アカウントに引き継ぐ',
     hint: '本人がアプリで参加したら',
-    message: '「{{name}}」のアカウントを選んでください。',
+    message: '{{name, honorific}}のアカウントを選んでください。',
     notListedHint: '一覧にないときは、先に招待コードで参加してもらいます。',
     joined: '{{date}}参加',
     submit: '引き継ぐ',
-    confirmTitle: '「{{name}}」の記録を引き継ぎますか？',
-    confirmMessage: '出欠・支払い・試合の記録を「{{accountName}}」にまとめます。元には戻せません。',
+    confirmTitle: '{{name, honorific}}の記録を引き継ぎますか？',
+    confirmMessage: '出欠・支払い・試合の記録を{{accountName, honorific}}にまとめます。元には戻せません。',
     confirm: '記録を引き継ぐ',
-    done: '「{{accountName}}」に記録を引き継ぎました。',
+    done: '{{accountName, honorific}}に記録を引き継ぎました。',
   },
   errors: {
     memberHasAccount: 'このメンバーは自分のアカウントを持っています。',

@@ -65,8 +65,8 @@ export default {
     add: 'ビジターを追加',
     name: 'ビジターの名前',
     hint: 'この予定だけの参加者です。メンバーの出欠とは別に数えます。',
-    remove: '{{name}}さんを外す',
-    removeTitle: '{{name}}さんを外しますか？',
+    remove: '{{name, honorific}}を外す',
+    removeTitle: '{{name, honorific}}を外しますか？',
     removeMessage: '集金と試合の記録は残ります。',
     removeConfirm: '外す',
   },
@@ -84,8 +84,8 @@ export default {
     nameSeparator: '、',
   },
   roster: {
-    answerFor: '{{name}}さんの出欠',
-    answeredBy: '{{name}}さんが代理で回答',
+    answerFor: '{{name, honorific}}の出欠',
+    answeredBy: '{{name, honorific}}が代理で回答',
     editHint: '名前をタップすると代理で回答できます。',
     showAll: '{{total}}人全員を表示',
     title: '全員の出欠',
@@ -93,7 +93,7 @@ export default {
   refused: {
     own: '「{{eventTitle}}」への回答（{{answer}}）は登録できませんでした。{{reason}}',
     member:
-      '「{{eventTitle}}」への{{memberName}}さんの回答（{{answer}}）は登録できませんでした。{{reason}}',
+      '「{{eventTitle}}」への{{memberName, honorific}}の回答（{{answer}}）は登録できませんでした。{{reason}}',
     dismiss: 'お知らせを閉じる',
   },
   editor: {

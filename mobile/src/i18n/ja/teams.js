@@ -27,10 +27,10 @@ export default {
     treasurer: '集金の作成と支払いの記録',
     member: '出欠の回答と自分の支払いの確認',
   },
-  roleChanged: '「{{name}}」を{{role}}にしました。',
+  roleChanged: '{{name, honorific}}を{{role}}にしました。',
   saving: '変更しています…',
   promote: {
-    title: '「{{name}}」を管理者にしますか？',
+    title: '{{name, honorific}}を管理者にしますか？',
     message: '管理者は、メンバーを外したりチームを削除したりできます。',
     label: '管理者にする',
   },
@@ -59,9 +59,9 @@ export default {
   },
   remove: {
     label: 'チームから外す',
-    title: '「{{name}}」をチームから外しますか？',
+    title: '{{name, honorific}}をチームから外しますか？',
     message: 'すぐにチームを見られなくなります。支払いと試合の記録はチームに残ります。',
-    done: '「{{name}}」をチームから外しました。',
+    done: '{{name, honorific}}をチームから外しました。',
   },
   leave: {
     label: 'チームを退会',

@@ -1,3 +1,4 @@
+import { addHonorific } from '@takkyu/core/common/honorific.js';
 import { describeNotice } from '@takkyu/core/notifications/wording.js';
 import { toZonedDay, toZonedTime } from '../../platform/timeZone.js';
 
@@ -12,7 +13,7 @@ const WORDING = {
   ja: {
     subject: '【卓球日和】未読のお知らせがあります',
     describeConversation: ({ senderName, messageCount }) =>
-      `${senderName}さんからメッセージが${messageCount}件届いています`,
+      `${addHonorific(senderName)}からメッセージが${messageCount}件届いています`,
     closing:
       '詳しくは卓球日和アプリでご確認ください。\nこのメールは、アプリの「通知設定」から停止できます。',
   },
