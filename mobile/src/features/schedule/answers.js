@@ -29,26 +29,30 @@ export const createAnswerSender = ({ api, queryClient, userId: callerId }) => {
   return { getKey: getAnswerKey, getGroupKey: ({ eventId }) => eventId, send };
 };
 
-/** Returns `submitAnswer(answer, member?, note?)`, which queues the user's or a member's answer. */
-export const useSubmitAnswer = (event) => {
+/** Returns `queueAnswer(answer, member?, note?)`, which rejects if storage fails. */
+export const useQueueAnswer = (event) => {
   const { outbox, userId } = useAccount();
-  const { showError } = useFeedback();
   return (answer, member, note) => {
     const target = { eventId: event.id, userId: member?.userId ?? userId };
     // This item replaces a queued one, whose note must survive a second tap on the same answer.
     const queued = outbox.findItem('answer', getAnswerKey(target))?.payload;
     const queuedNote = queued?.answer === answer ? queued.note : undefined;
-    return outbox
-      .enqueueItem('answer', {
-        ...target,
-        answer,
-        note: note ?? queuedNote,
-        // A refusal must be explained even after the event is deleted.
-        eventTitle: event.title,
-        memberName: member?.displayName,
-      })
-      .catch(showError);
+    return outbox.enqueueItem('answer', {
+      ...target,
+      answer,
+      note: note ?? queuedNote,
+      // A refusal must be explained even after the event is deleted.
+      eventTitle: event.title,
+      memberName: member?.displayName,
+    });
   };
+};
+
+/** Returns `submitAnswer(answer, member?)`, which queues the answer and shows a failure as a toast. */
+export const useSubmitAnswer = (event) => {
+  const queueAnswer = useQueueAnswer(event);
+  const { showError } = useFeedback();
+  return (answer, member) => queueAnswer(answer, member).catch(showError);
 };
 
 /** Applies the user's own queued answer to `row`. Other queued answers cause no re-render. */

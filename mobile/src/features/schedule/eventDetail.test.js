@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../../../../test/screens/actions';
+import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
 import { createTestClock } from '../../../../test/support/clock.js';
 import { createClubWithPractice } from '../../../../test/support/practices.js';
@@ -16,9 +16,10 @@ beforeEach(async () => {
 });
 
 const openPractice = async () => {
-  await launchApp(server, club.member);
+  const phone = await launchApp(server, club.member);
   await pressButton('Practice');
   await screen.findByRole('button', { name: 'Share as text' });
+  return phone;
 };
 
 test('an upcoming event opens the match editor with its notice of a future date', async () => {
@@ -52,4 +53,15 @@ test('a cancelled event does not offer to record a match', async () => {
   await club.admin.put(`${club.eventPath}/cancellation`, {});
   await openPractice();
   expect(screen.queryByRole('button', { name: RECORD_MATCH })).toBeNull();
+});
+
+test('an answer note that storage rejects stays in its sheet', async () => {
+  const phone = await openPractice();
+  await pressRole('radio', 'Yes');
+  await pressButton('Add a note');
+  await fillField('Note', 'From 19:30');
+  jest.spyOn(phone.storage, 'setMany').mockRejectedValueOnce(new Error('Disk full'));
+  await pressButton('Save');
+  await screen.findByText(/^Something went wrong/);
+  expect(screen.getByLabelText('Note')).toBeOnTheScreen();
 });

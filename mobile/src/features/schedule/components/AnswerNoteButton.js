@@ -6,16 +6,16 @@ import Field from '../../../components/form/Field';
 import FormSheet from '../../../components/form/FormSheet';
 import { useAppForm } from '../../../components/form/useAppForm';
 import { useAccount } from '../../../services/context';
-import { useSubmitAnswer } from '../answers';
+import { useQueueAnswer } from '../answers';
 
 const AnswerNoteSheet = ({ event, member, onClose }) => {
   const { t } = useTranslation();
-  const submitAnswer = useSubmitAnswer(event);
+  const queueAnswer = useQueueAnswer(event);
   const isOwn = useAccount().userId === member.userId;
   const form = useAppForm({
     schema: answerNoteSchema,
     defaultValues: { note: member.note },
-    onSubmit: ({ note }) => submitAnswer(member.answer, isOwn ? undefined : member, note),
+    onSubmit: ({ note }) => queueAnswer(member.answer, isOwn ? undefined : member, note),
     onSuccess: onClose,
   });
   return (
