@@ -48,7 +48,8 @@ export const useAppForm = ({ schema, defaultValues, toInput, onSubmit, onSuccess
       setSubmitError(error);
       return;
     }
-    if (result === SUBMIT_CANCELLED) return;
+    // The phase is already "finished" if the user left the screen during the request.
+    if (result === SUBMIT_CANCELLED || phase.current === 'finished') return;
     phase.current = 'finished';
     onSuccess?.(result, input);
   };

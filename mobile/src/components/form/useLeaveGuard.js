@@ -17,7 +17,12 @@ export const useLeaveGuard = (form) => {
       destructive: true,
     });
 
-  usePreventRemove(form.formState.isDirty, async ({ data }) => {
-    if (form.isFinished() || (await confirmDiscard())) navigation.dispatch(data.action);
+  const { isDirty, isSubmitting } = form.formState;
+  usePreventRemove(isDirty || isSubmitting, async ({ data }) => {
+    const canLeave = form.isFinished() || !isDirty || (await confirmDiscard());
+    if (!canLeave) return;
+    // A save that is still in flight must not navigate when it ends.
+    form.markFinished();
+    navigation.dispatch(data.action);
   });
 };

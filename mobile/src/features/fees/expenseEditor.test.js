@@ -127,6 +127,30 @@ test('a slow deletion does not close a screen that was opened since', async () =
   expect(screen.getByRole('heading', { name: 'New fee' })).toBeOnTheScreen();
 });
 
+test('a slow save does not navigate after its form was left', async () => {
+  let resolveSave;
+  const pendingResponse = new Promise((resolve) => {
+    resolveSave = resolve;
+  });
+  const { patch } = phone.api;
+  jest
+    .spyOn(phone.api, 'patch')
+    .mockImplementation((...request) => pendingResponse.then(() => patch(...request)));
+  await openEditor();
+  await fillField('Amount', '1200');
+  await pressButton('Save');
+  await pressButton('Back');
+  await pressButton('Discard');
+  await pressButton('Back');
+  await pressButton('New fee');
+
+  await act(async () => {
+    resolveSave();
+    await jest.advanceTimersByTimeAsync(10);
+  });
+  expect(screen.getByRole('heading', { name: 'New fee' })).toBeOnTheScreen();
+});
+
 test('cancelling the deletion of a paid expense keeps it', async () => {
   await openEditor();
   await pressButton('Delete fee');

@@ -28,11 +28,10 @@ const DeleteAccountScreen = ({ navigation }) => {
         confirmLabel: t('account.delete.confirm'),
         destructive: true,
       });
-      return isConfirmed ? deletion.mutateAsync(input) : SUBMIT_CANCELLED;
-    },
-    onSuccess: () => {
+      if (!isConfirmed) return SUBMIT_CANCELLED;
+      await deletion.mutateAsync(input);
       showToast(t('account.delete.done'));
-      endSession();
+      return endSession();
     },
   });
 
