@@ -1,5 +1,5 @@
 export const getAttendance = (api, teamId, month) =>
   api.get(`/teams/${teamId}/attendance`, { month });
 
-export const getAttendanceCsv = (api, teamId, month) =>
-  api.get(`/teams/${teamId}/attendance.csv`, { month });
+export const getAttendanceCsv = (api, teamId, { month, language }) =>
+  api.get(`/teams/${teamId}/attendance.csv`, { month, language });

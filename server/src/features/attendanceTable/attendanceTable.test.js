@@ -109,6 +109,11 @@ test('the CSV has symbols, rates and totals, and no formula', async () => {
   ]);
 });
 
+test('the CSV is in the requested language', async () => {
+  const { member, path } = await createClub();
+  assert.match(await member.get(`${path}.csv?month=2027-01-01&language=en`), /"No reply"/);
+});
+
 test('an outsider gets 404 for both formats', async () => {
   const { path } = await createClub();
   const outsider = await server.signUp();

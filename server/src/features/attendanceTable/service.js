@@ -2,7 +2,6 @@ import { buildAttendanceTable } from '@takkyu/core/attendanceTable/table.js';
 import { getMonthStart } from '@takkyu/core/common/dates.js';
 import { isMember } from '@takkyu/core/teams/roles.js';
 import { toZonedInstant } from '../../platform/timeZone.js';
-import { findOwnUser } from '../auth/queries.js';
 import { requireRole } from '../teams/access.js';
 import { listMembers } from '../teams/queries.js';
 import { buildCsvRows } from './csvRows.js';
@@ -34,6 +33,5 @@ export const getAttendance = async ({ db, settings }, userId, teamId, { month })
 export const listCsvRows = async (context, userId, teamId, query) => {
   const attendance = await getAttendance(context, userId, teamId, query);
   const table = buildAttendanceTable(attendance, context.clock.now());
-  const { language } = await findOwnUser(context.db, userId);
-  return buildCsvRows(table, { language, timeZone: context.settings.TIME_ZONE });
+  return buildCsvRows(table, { language: query.language, timeZone: context.settings.TIME_ZONE });
 };

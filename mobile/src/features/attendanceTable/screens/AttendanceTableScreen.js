@@ -27,7 +27,9 @@ const AttendanceTableScreen = ({ route: { params = {} } }) => {
   const teamsQuery = useTeams();
   const teams = teamsQuery.data ?? [];
   const team = teams.find(({ id }) => id === teamId) ?? teams[0];
-  const { shareCsv, isPending } = useShareCsv((api) => getAttendanceCsv(api, team.id, month));
+  const { shareCsv, isPending } = useShareCsv((api, language) =>
+    getAttendanceCsv(api, team.id, { month, language }),
+  );
 
   return (
     <Screen>

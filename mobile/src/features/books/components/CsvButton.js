@@ -5,9 +5,9 @@ import { useShareCsv } from '../../../components/useShareCsv';
 
 /** Shares the "statement" or "payments" `report` for the days of `statement`. */
 const CsvButton = ({ teamId, report, statement: { from, to } }) => {
-  const { t, i18n } = useTranslation();
-  const { shareCsv, isPending } = useShareCsv((api) =>
-    getCsv(api, teamId, report, { from, to, language: i18n.language }),
+  const { t } = useTranslation();
+  const { shareCsv, isPending } = useShareCsv((api, language) =>
+    getCsv(api, teamId, report, { from, to, language }),
   );
   return (
     <Button
