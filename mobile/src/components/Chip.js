@@ -27,7 +27,7 @@ const Chip = ({ label, selected, muted, dotColor, icon, trailingIcon, ...props }
 };
 
 const useStyles = createStylesHook(({ colors, textScales }) => ({
-  target: { flexShrink: 1, maxWidth: 240 * textScales.grid, justifyContent: 'center' },
+  target: { flexShrink: 1, maxWidth: 240 * textScales.compact, justifyContent: 'center' },
   chip: {
     minHeight: 36,
     flexDirection: 'row',

@@ -11,7 +11,7 @@ const EmptyState = ({ icon, title, message, children }) => {
   return (
     <Column gap="md" centered style={styles.container}>
       <IconDisc icon={icon} size={hasLargeText ? 56 : 88} background="accentTint" />
-      <AppText role="heading" variant="title" centered>
+      <AppText role="heading" variant={hasLargeText ? 'heading' : 'title'} centered>
         {title}
       </AppText>
       <AppText color="secondary" centered>

@@ -15,6 +15,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     right: spacing.lg,
     bottom: spacing.lg,
     borderRadius: radii.full,
+    // Separates it from an accent button that scrolls beneath it.
+    borderWidth: 2,
+    borderColor: colors.page,
     boxShadow: `0 2px 12px ${colors.accentBorder}`,
   },
 }));

@@ -7,8 +7,11 @@ import Column from './Column';
 import IconButton from './IconButton';
 import Row from './Row';
 
-/** `root` omits the back button. `children` are the trailing actions. */
-const Header = ({ title, subtitle, root, largeTitle = root, leading, children }) => {
+/**
+ * `root` omits the back button. `children` are the trailing actions.
+ * `filter` is a trailing chip, which is shortened before the title is.
+ */
+const Header = ({ title, subtitle, root, largeTitle = root, leading, filter, children }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -21,13 +24,13 @@ const Header = ({ title, subtitle, root, largeTitle = root, leading, children })
         />
       )}
       {leading}
-      <Column style={styles.titles}>
+      <Column style={[styles.titles, filter && styles.wholeTitles]}>
         <AppText
           role="heading"
           variant={largeTitle ? 'title' : 'heading'}
           scaling="compact"
-          numberOfLines={largeTitle ? 1 : 2}
-          adjustsFontSizeToFit={largeTitle}
+          numberOfLines={root ? 1 : 2}
+          adjustsFontSizeToFit={root}
         >
           {title}
         </AppText>
@@ -37,6 +40,7 @@ const Header = ({ title, subtitle, root, largeTitle = root, leading, children })
           </AppText>
         ) : null}
       </Column>
+      {filter}
       {children}
     </Row>
   );
@@ -45,6 +49,7 @@ const Header = ({ title, subtitle, root, largeTitle = root, leading, children })
 const styles = StyleSheet.create({
   header: { minHeight: 64, gap: 0, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   titles: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+  wholeTitles: { flexShrink: 0, paddingRight: spacing.md },
 });
 
 export default Header;

@@ -3,7 +3,7 @@ import ColorDot from './ColorDot';
 import RadioRow from './RadioRow';
 
 /** `options` is a list of `{value, label, hint?, dotColor?}`. */
-const RadioGroup = ({ label, options, value, onChange }) => (
+const RadioGroup = ({ label, options, value, onChange, onSelectedLayout }) => (
   <View role="radiogroup" aria-label={label}>
     {options.map((option) => (
       <RadioRow
@@ -12,6 +12,7 @@ const RadioGroup = ({ label, options, value, onChange }) => (
         title={option.label}
         subtitle={option.hint}
         selected={option.value === value}
+        onLayout={option.value === value ? onSelectedLayout : undefined}
         onPress={() => onChange(option.value)}
       />
     ))}

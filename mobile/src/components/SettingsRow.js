@@ -1,18 +1,22 @@
-import { createStylesHook } from '../theme/theme';
+import { createStylesHook, useTheme } from '../theme/theme';
 import { spacing } from '../theme/tokens';
 import Icon from './Icon';
 import IconDisc from './IconDisc';
 import ListRow from './ListRow';
 
-const SettingsRow = ({ icon, destructive, ...rowProps }) => (
-  <ListRow
-    leading={<IconDisc icon={icon} color={destructive ? 'bad' : 'accentText'} />}
-    titleColor={destructive ? 'bad' : 'text'}
-    trailing={<Icon name="chevron-right" size={20} color="secondary" />}
-    style={useStyles().row}
-    {...rowProps}
-  />
-);
+const SettingsRow = ({ icon, destructive, ...rowProps }) => {
+  const { hasLargeText } = useTheme();
+  const styles = useStyles();
+  return (
+    <ListRow
+      leading={!hasLargeText && <IconDisc icon={icon} color={destructive ? 'bad' : 'accentText'} />}
+      titleColor={destructive ? 'bad' : 'text'}
+      trailing={<Icon name="chevron-right" size={20} color="secondary" />}
+      style={styles.row}
+      {...rowProps}
+    />
+  );
+};
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: { paddingVertical: spacing.md, borderBottomWidth: 1, borderColor: colors.hairline },

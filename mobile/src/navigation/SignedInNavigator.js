@@ -2,6 +2,7 @@ import QueryState from '../components/QueryState';
 import Screen from '../components/Screen';
 import ScrollBody from '../components/ScrollBody';
 import { features } from '../features';
+import SignOutButton from '../features/auth/components/SignOutButton';
 import NotificationDelivery from '../features/notifications/delivery/NotificationDelivery';
 import { useMe } from '../features/profile/queries';
 import ProfileSetupScreen from '../features/profile/screens/ProfileSetupScreen';
@@ -32,6 +33,7 @@ const SignedInNavigator = () => {
       <Screen>
         <ScrollBody>
           <QueryState query={meQuery} />
+          {meQuery.isError && <SignOutButton />}
         </ScrollBody>
       </Screen>
     );

@@ -32,7 +32,7 @@ beforeEach(async () => {
 });
 
 test('a name that ends in an honorific gets no second one', async () => {
-  expect(await screen.findByText(/^「松本さん」のアカウント/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^松本さんのアカウント/)).toBeOnTheScreen();
 });
 
 describe('a refusal for a shared match', () => {

@@ -13,7 +13,7 @@ export default {
   loadFailed: '読み込めません',
   notCached: 'この内容はまだ端末に保存されていません。電波の届く場所でお試しください。',
   notFoundTitle: '表示できません',
-  offline: 'オフラインです。保存済みの内容を表示しています。',
+  offline: 'オフライン：保存済みの内容を表示中',
   formerMember: '退会したメンバー',
   offlineForm: 'オフラインです',
   labelWithValue: '{{label}}：{{value}}',
@@ -53,7 +53,7 @@ export default {
     cancel: '入力を続ける',
   },
   recovery: {
-    title: '画面を表示できません',
+    title: '画面を開けません',
     message:
       '送信待ちの内容は残っています。何度も起きるときは、電波の届く場所でデータを読み込み直してください。',
     restart: '最初の画面に戻る',

@@ -2,7 +2,7 @@ export default {
   team: 'チーム',
   myTeams: '所属チーム',
   empty: {
-    title: 'チームがありません',
+    title: 'チームに入ろう',
     message: 'チームを作るか、管理者から届いた招待コードで参加しましょう。',
   },
   create: { title: 'チームを作る', hint: '作った人が管理者になります' },

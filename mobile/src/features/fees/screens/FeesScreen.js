@@ -19,16 +19,21 @@ const FeesScreen = () => {
 
   return (
     <Screen>
-      <Header root title={t('fees.title')} subtitle={teams.length === 1 && teams[0].name}>
-        {teams.length > 1 && (
-          <SelectChip
-            label={t('teams.team')}
-            options={[{ value: null, label: t('fees.allTeams') }, ...teams.map(toTeamOption)]}
-            value={selectedTeam?.id ?? null}
-            onChange={setSelectedTeamId}
-          />
-        )}
-      </Header>
+      <Header
+        root
+        title={t('fees.title')}
+        subtitle={teams.length === 1 && teams[0].name}
+        filter={
+          teams.length > 1 && (
+            <SelectChip
+              label={t('teams.team')}
+              options={[{ value: null, label: t('fees.allTeams') }, ...teams.map(toTeamOption)]}
+              value={selectedTeam?.id ?? null}
+              onChange={setSelectedTeamId}
+            />
+          )
+        }
+      />
       {teams.length > 0 ? (
         <ExpenseList teams={teams} selectedTeam={selectedTeam} />
       ) : (

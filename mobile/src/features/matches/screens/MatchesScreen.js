@@ -21,16 +21,20 @@ const MatchesScreen = () => {
 
   return (
     <Screen offlineMessage={t('matches.offline')}>
-      <Header root title={t('matches.title')}>
-        {firstTeam && (
-          <SelectChip
-            label={t('teams.team')}
-            options={options}
-            value={selected.value}
-            onChange={(value) => dispatch(teamSelected(value))}
-          />
-        )}
-      </Header>
+      <Header
+        root
+        title={t('matches.title')}
+        filter={
+          firstTeam && (
+            <SelectChip
+              label={t('teams.team')}
+              options={options}
+              value={selected.value}
+              onChange={(value) => dispatch(teamSelected(value))}
+            />
+          )
+        }
+      />
       {selected ? (
         <MatchList teamId={selected.value} hasTeams={Boolean(firstTeam)} />
       ) : (

@@ -1,14 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import Header from '../../../components/Header';
 import IconButton from '../../../components/IconButton';
 import { useFormat } from '../../../i18n/useFormat';
 import NoticeBell from '../../notifications/components/NoticeBell';
 import { listWeekDays } from './periods';
 
+// A narrower window has no room for a large title beside four buttons.
+const MIN_LARGE_TITLE_WIDTH = 360;
+
 /** The title of the month, week or day that contains `day`, and the buttons that move it. */
 const PeriodHeader = ({ view, day, today, unit, onShift, onSelectDay }) => {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
+  const { width } = useWindowDimensions();
 
   const getDayParts = (value) => {
     const [year, month, date] = value.split('-').map(Number);
@@ -39,7 +44,7 @@ const PeriodHeader = ({ view, day, today, unit, onShift, onSelectDay }) => {
   };
 
   return (
-    <Header root {...getTitles()}>
+    <Header root largeTitle={width >= MIN_LARGE_TITLE_WIDTH} {...getTitles()}>
       <IconButton
         icon="chevron-left"
         label={t(`calendar.previous.${unit}`)}
