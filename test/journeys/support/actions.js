@@ -3,6 +3,7 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { PASSWORD } from '../../support/users.js';
+import { checkNarrowLayout } from './layout.js';
 
 /** `name` matches exactly if it is a string. Use a RegExp for a row with more text. */
 export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
@@ -48,7 +49,10 @@ export const signUp = async (page) => {
   await tapButton(page, 'Create account');
 };
 
-/** Fails on a serious accessibility violation. Saves `name`.png if SCREENSHOT_DIRECTORY is set. */
+/**
+ * Fails on a serious accessibility violation or a layout fault. Saves `name`.png if
+ * SCREENSHOT_DIRECTORY is set.
+ */
 export const checkScreen = async (page, name) => {
   await page.evaluate(() =>
     Promise.allSettled(document.getAnimations().map(({ finished }) => finished)),
@@ -66,4 +70,5 @@ export const checkScreen = async (page, name) => {
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
   expect(seriousViolations, `accessibility of ${name}`).toEqual([]);
+  await checkNarrowLayout(page, name);
 };
