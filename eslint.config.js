@@ -10,7 +10,7 @@ const REACT_NATIVE_FILES = ['mobile/**/*.js', 'dev/preview/client/**/*.js', 'tes
 const CONFIG_FILES = ['mobile/*.config.js'];
 const TOOL_ENTRY_FILES = ['**/*.config.js', 'test/journeys/support/globalSetup.js'];
 
-const [, reactNativeBase, reactNativeBabel] = reactNativeConfig;
+const [, reactNativeBase] = reactNativeConfig;
 
 const restrictImports = (zones) => ({
   'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
@@ -23,13 +23,6 @@ export default [
   { ...reactNativeBase, files: REACT_NATIVE_FILES },
   {
     files: REACT_NATIVE_FILES,
-    languageOptions: {
-      parser: reactNativeBabel.languageOptions.parser,
-      parserOptions: {
-        requireConfigFile: false,
-        babelOptions: { configFile: false, presets: ['module:@react-native/babel-preset'] },
-      },
-    },
     rules: { curly: 'off', 'react-native/no-color-literals': 'error', 'react/jsx-key': 'error' },
   },
   { files: CONFIG_FILES, languageOptions: { globals: globals.node } },
