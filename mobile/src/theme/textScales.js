@@ -5,7 +5,7 @@
 const SCALE_LIMITS = {
   // Text that wraps and scrolls.
   body: { maxScale: 2, minWidth: 200 },
-  // Titles, figures, and one-line controls such as chips and badges.
+  // Titles, figures, and controls such as buttons, chips and badges.
   compact: { maxScale: 1.4, minWidth: 250 },
   // Columns that share the screen's width, such as tabs, segments and calendar cells.
   grid: { maxScale: 1.4, minWidth: 320 },
