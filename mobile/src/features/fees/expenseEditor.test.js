@@ -107,6 +107,14 @@ test.each([
   });
 });
 
+test('a payment made while the deletion dialog is open repeats it with the new sum', async () => {
+  await openEditor();
+  await pressButton('Delete fee');
+  await act(() => club.admin.put(club.getPaymentPath(club.admin), { status: 'paid' }));
+  await pressButton('Delete, it was handed back');
+  expect(await screen.findByText(/^2 people have already paid ¥2,000/)).toBeOnTheScreen();
+});
+
 test('a slow deletion does not close a screen that was opened since', async () => {
   let resolveDeletion;
   const pendingResponse = new Promise((resolve) => {
@@ -160,7 +168,10 @@ test('cancelling the deletion of a paid expense keeps it', async () => {
 
 test('an expense without payments is deleted after a plain confirmation', async () => {
   await openEditor();
-  await act(() => club.admin.put(club.getPaymentPath(club.member), { status: 'unpaid' }));
+  await act(async () => {
+    await club.admin.put(club.getPaymentPath(club.member), { status: 'unpaid' });
+    await jest.advanceTimersByTimeAsync(1000);
+  });
   await pressButton('Delete fee');
   await pressButton('Delete');
   expect(await screen.findByText('No fees yet')).toBeOnTheScreen();

@@ -4,15 +4,14 @@ import { SUBMIT_CANCELLED } from '../../components/form/useAppForm';
 import { useFormat } from '../../i18n/useFormat';
 import { useNewId } from '../../utils/ids';
 import { useCreateExpense, useDeleteExpense, useExpense, useUpdateExpense } from './queries';
-import { usePaidLinesConfirmation, useRefundChoice } from './usePaidLinesConfirmation';
+import { getPaidExpenseText, useConfirmedDeletion } from './useConfirmedDeletion';
 
 /** The writes to one expense. Each resolves to `SUBMIT_CANCELLED` if the user declines a dialog. */
-export const useExpenseActions = ({ id, label }) => {
+export const useExpenseActions = ({ id, label, paidCount, collected }) => {
   const { t } = useTranslation();
   const { formatDay, formatYen, joinParts } = useFormat();
   const { confirmAction } = useFeedback();
-  const runWithConfirmation = usePaidLinesConfirmation();
-  const runWithRefundChoice = useRefundChoice();
+  const confirmAndDelete = useConfirmedDeletion();
   const { refetch: refetchExpense } = useExpense(id);
   const newId = useNewId();
   const createMutation = useCreateExpense();
@@ -63,22 +62,15 @@ export const useExpenseActions = ({ id, label }) => {
     }
   };
 
-  const sendDeletion = (confirmation) => deleteMutation.mutateAsync({ id, ...confirmation });
-
-  const deleteExpense = async () => {
-    // The dialog must state the current count and sum, not the cached ones.
-    const { data: latest } = await refetchExpense({ throwOnError: true });
-    const { paidCount, collected: paidAmount } = latest;
-    if (paidCount > 0) return runWithRefundChoice({ paidCount, paidAmount }, sendDeletion);
-
-    const isConfirmed = await confirmAction({
-      title: t('fees.delete.title', { label }),
-      message: t('fees.delete.message'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
+  const deleteExpense = () =>
+    confirmAndDelete({
+      paidLines: { paidCount, paidAmount: collected },
+      getDialogText: (paid) =>
+        paid.count > 0
+          ? getPaidExpenseText(t, paid)
+          : { title: t('fees.delete.title', { label }), message: t('fees.delete.message') },
+      sendRequest: (confirmation) => deleteMutation.mutateAsync({ id, ...confirmation }),
     });
-    return isConfirmed ? runWithConfirmation(sendDeletion) : SUBMIT_CANCELLED;
-  };
 
   return { saveChanges, recreateExpense, deleteExpense };
 };

@@ -1,19 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
-import { useFeedback } from '../../components/FeedbackProvider';
-import { SUBMIT_CANCELLED } from '../../components/form/useAppForm';
-import { useFormat } from '../../i18n/useFormat';
 import { useApi } from '../../services/context';
-import { listRefundActions } from '../fees/usePaidLinesConfirmation';
+import { useConfirmedDeletion } from '../fees/useConfirmedDeletion';
 import { loadPaidLines } from './paidLines';
 import { useDeleteEvent } from './queries';
 
 /** Returns `deleteEvent()`, which asks first and resolves to `SUBMIT_CANCELLED` if declined. */
 export const useEventDeletion = (event, andLater) => {
   const { t } = useTranslation();
-  const { formatYen } = useFormat();
-  const { chooseAction } = useFeedback();
+  const confirmAndDelete = useConfirmedDeletion();
   const api = useApi();
   const queryClient = useQueryClient();
   const { mutateAsync } = useDeleteEvent();
@@ -26,35 +21,16 @@ export const useEventDeletion = (event, andLater) => {
       : t('schedule.delete.title', { title });
   };
 
-  const getQuestion = ({ paidCount, paidAmount }) => {
-    if (paidCount === 0) {
-      return {
-        message: event.teamId ? t('schedule.delete.teamMessage') : t('schedule.delete.message'),
-        actions: [{ value: 'delete', label: t('common.delete'), destructive: true }],
-      };
-    }
-    const amount = formatYen(paidAmount);
-    return {
-      message: t('schedule.delete.paidMessage', { count: paidCount, amount }),
-      actions: listRefundActions(t),
-    };
+  const getMessage = ({ count, amount }) => {
+    if (count > 0) return t('schedule.delete.paidMessage', { count, amount });
+    return event.teamId ? t('schedule.delete.teamMessage') : t('schedule.delete.message');
   };
 
-  const sendDeletion = (confirmation) =>
-    mutateAsync({ id: event.id, options: { ...confirmation, andLater } });
-
-  const confirmAndDelete = async (paidLines) => {
-    const choice = await chooseAction({ title: getTitle(), ...getQuestion(paidLines) });
-    if (choice === null) return SUBMIT_CANCELLED;
-    try {
-      return await sendDeletion({ confirm: false });
-    } catch (error) {
-      if (error.code !== 'confirmationNeeded') throw error;
-      // The choice holds only for the count and sum that the dialog showed.
-      if (!shallowEqual(error.details, paidLines)) return confirmAndDelete(error.details);
-      return sendDeletion({ confirm: true, refunded: choice === 'refunded' });
-    }
-  };
-
-  return async () => confirmAndDelete(await loadPaidLines({ api, queryClient }, event, andLater));
+  return async () =>
+    confirmAndDelete({
+      paidLines: await loadPaidLines({ api, queryClient }, event, andLater),
+      getDialogText: (paid) => ({ title: getTitle(), message: getMessage(paid) }),
+      sendRequest: (confirmation) =>
+        mutateAsync({ id: event.id, options: { ...confirmation, andLater } }),
+    });
 };

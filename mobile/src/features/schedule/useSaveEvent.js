@@ -2,7 +2,7 @@ import { validateInput } from '@takkyu/core/common/validation.js';
 import { eventFormSchema } from '@takkyu/core/schedule/schemas.js';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../components/FeedbackProvider';
-import { usePaidLinesConfirmation } from '../fees/usePaidLinesConfirmation';
+import { getPaidExpenseText, useConfirmedDeletion } from '../fees/useConfirmedDeletion';
 import { pickChangedFields, toEventInput, toFormValues } from './eventForm';
 import { useUpdateEvent } from './queries';
 
@@ -16,14 +16,26 @@ const getSeriesOptions = () => ({
 export const useSaveEvent = (event, andLater) => {
   const { t } = useTranslation();
   const { confirmAction } = useFeedback();
-  const runWithConfirmation = usePaidLinesConfirmation();
+  const confirmAndDelete = useConfirmedDeletion();
   const { mutateAsync } = useUpdateEvent();
 
-  const sendChanges = (changes) =>
-    runWithConfirmation((confirmation) => {
+  const sendChanges = async (changes) => {
+    const sendRequest = (confirmation) => {
       const options = { ...confirmation, ...(andLater && getSeriesOptions()) };
       return mutateAsync({ id: event.id, changes, options });
-    });
+    };
+    try {
+      return await sendRequest({ confirm: false });
+    } catch (error) {
+      if (error.code !== 'confirmationNeeded') throw error;
+      // The edit turns off an expense that has paid lines.
+      return confirmAndDelete({
+        paidLines: error.details,
+        getDialogText: (paid) => getPaidExpenseText(t, paid),
+        sendRequest,
+      });
+    }
+  };
 
   const confirmStaleEdit = () =>
     confirmAction({

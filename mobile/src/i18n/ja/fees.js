@@ -77,8 +77,8 @@ export default {
   paidLines: {
     title: '支払済の人がいる集金を削除しますか？',
     message_other: '{{count}}人から集めた{{amount}}は、帳簿に残しますか？',
-    retained: '帳簿に残し削除',
-    refunded: '返金済で削除',
+    retained: '帳簿に残して削除',
+    refunded: '返金済として削除',
   },
   errors: {
     confirmationNeeded: '支払済の人がいます。記録を削除してよいか確認してください。',
