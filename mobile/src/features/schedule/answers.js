@@ -1,5 +1,6 @@
 import { isTransientError } from '@takkyu/core/common/errors.js';
 import { applyPendingAnswer } from '@takkyu/core/schedule/tally.js';
+import { useMemo } from 'react';
 import { putAnswer } from '../../api/events';
 import { useFeedback } from '../../components/FeedbackProvider';
 import { useAccount, useOutboxItem, useOutboxItems } from '../../services/context';
@@ -63,12 +64,19 @@ export const useOwnPendingAnswer = (row) => {
   return { event: isPending ? applyPendingAnswer(row, item.payload, userId) : row, isPending };
 };
 
+/** The answers that are waiting to be sent, oldest first. */
+export const useQueuedAnswers = () => {
+  const items = useOutboxItems('answer');
+  return useMemo(
+    () => items.filter(({ status }) => status === 'pending').map(({ payload }) => payload),
+    [items],
+  );
+};
+
 /** Applies every queued answer for `detail`, including an admin's edits of other members. */
 export const usePendingAnswers = (detail) => {
   const { userId } = useAccount();
-  const answers = useOutboxItems('answer')
-    .filter(({ status, payload }) => status === 'pending' && payload.eventId === detail.id)
-    .map(({ payload }) => payload);
+  const answers = useQueuedAnswers().filter(({ eventId }) => eventId === detail.id);
   return {
     event: answers.reduce((event, answer) => applyPendingAnswer(event, answer, userId), detail),
     pendingUserIds: answers.map((answer) => answer.userId),

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
 import { createTestClock } from '../../../../test/support/clock.js';
@@ -78,6 +78,14 @@ test('the Unanswered filter hides answered events', async () => {
   await pressRole('checkbox', 'Unanswered 2');
   expect(screen.queryAllByText('Doubles').length).toBe(0);
   expect(screen.getAllByText('Practice').length).toBe(2);
+});
+
+test('an offline answer lowers the Unanswered count', async () => {
+  const phone = await launchApp(server, club.member);
+  await screen.findByRole('checkbox', { name: 'Unanswered 3' });
+  await phone.setOnline(false);
+  await fireEventAsync.press(screen.getAllByRole('radio', { name: 'Yes' })[0]);
+  expect(screen.getByRole('checkbox', { name: 'Unanswered 2' })).toBeOnTheScreen();
 });
 
 test("an event's text names its attendees, their notes and its visitors", async () => {

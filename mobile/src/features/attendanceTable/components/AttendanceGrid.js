@@ -6,8 +6,8 @@ import {
 import { useMemo, useState } from 'react';
 import { Animated, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useScrollProps } from '../../../components/useScrollProps';
-import { useOutboxItems } from '../../../services/context';
 import { useClock } from '../../../utils/useClock';
+import { useQueuedAnswers } from '../../schedule/answers';
 import MemberAnswerSheet from '../../schedule/components/MemberAnswerSheet';
 import { useColumnLayout } from '../useColumnLayout';
 import { useEventLabels } from '../useEventLabels';
@@ -23,11 +23,7 @@ const WINDOW_SIZE = 3;
 const MIN_PINNED_TOTALS_ROW_COUNT = 14;
 
 const AttendanceGrid = ({ attendance, canEdit, onRefresh }) => {
-  const answerItems = useOutboxItems('answer');
-  const pendingAnswers = useMemo(
-    () => answerItems.filter(({ status }) => status === 'pending').map(({ payload }) => payload),
-    [answerItems],
-  );
+  const pendingAnswers = useQueuedAnswers();
   // Unlike the current time, this changes only when a rate does.
   const lastEndMs = useClock((now) => getLastEndMs(attendance.events, now));
   const table = useMemo(
