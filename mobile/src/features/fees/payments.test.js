@@ -102,7 +102,7 @@ test.each([
 });
 
 test('a label that the header may truncate is repeated without a line limit', async () => {
-  const label = 'Gym fee for the autumn city tournament';
+  const label = 'Gym fee for the autumn city tournament in the annex hall';
   await club.admin.patch(club.expensePath, { label });
   await openExpense();
   expect(screen.getAllByText(label).at(-1)).not.toHaveProp('numberOfLines');

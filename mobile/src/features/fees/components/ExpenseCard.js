@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
+import FullTitle from '../../../components/FullTitle';
 import Row from '../../../components/Row';
 import { useFormat } from '../../../i18n/useFormat';
 import { getDisplayedAmount } from '../displayedAmount';
@@ -11,9 +12,6 @@ import DetailLine from './DetailLine';
 import ExpenseProgress from './ExpenseProgress';
 import FeeBadge from './FeeBadge';
 import FigureRow from './FigureRow';
-
-// The header can truncate a longer label, at 320 points wide with large full-width characters.
-const MAX_HEADER_LABEL_LENGTH = 14;
 
 /** The amount, due date and totals at the top of Expense detail. */
 const ExpenseCard = ({ expense }) => {
@@ -25,7 +23,7 @@ const ExpenseCard = ({ expense }) => {
   return (
     <Card stripeColor={expense.teamColor}>
       <Column accessible>
-        {label.length > MAX_HEADER_LABEL_LENGTH && <AppText variant="strong">{label}</AppText>}
+        <FullTitle title={label} buttonCount={2} />
         <Row spread wrap>
           <AppText variant="figure" color="accentText">
             {formatYen(getDisplayedAmount(expense))}

@@ -1,10 +1,10 @@
 import { eventFormSchema } from '@takkyu/core/schedule/schemas.js';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import DeleteButton from '../../../components/form/DeleteButton';
 import Field from '../../../components/form/Field';
 import FormScreen from '../../../components/form/FormScreen';
 import { useAppForm } from '../../../components/form/useAppForm';
+import { useFormValues } from '../../../components/form/useFormValues';
 import Header from '../../../components/Header';
 import ToggleRow from '../../../components/ToggleRow';
 import {
@@ -43,28 +43,19 @@ const EventForm = ({
   const form = useAppForm({
     schema: eventFormSchema,
     defaultValues,
-    toInput: (values) => toEventInput(values, isTeamCalendar(values.calendarId)),
+    toInput: (fields) => toEventInput(fields, isTeamCalendar(fields.calendarId)),
     onSubmit,
     onSuccess,
   });
-  const [calendarId, allDay, isPractice, start, otherDays] = useWatch({
-    control: form.control,
-    name: ['calendarId', 'allDay', 'isPractice', 'start', 'otherDays'],
-  });
+  const [values, changeValues] = useFormValues(form);
+  const { calendarId, allDay, isPractice } = values;
   const hasCalendarChoice = calendars.some(({ id }) => id !== calendarId);
   const isNew = !onDelete;
-  const days = listSelectedDays({ start, otherDays });
+  const days = listSelectedDays(values);
   const suggestions = useSuggestions(calendarId);
 
-  const setValues = (values) => {
-    for (const [name, value] of Object.entries(values)) {
-      form.setValue(name, value, { shouldDirty: true });
-    }
-    if (form.formState.isSubmitted) form.trigger();
-  };
-
   const changeDays = ([firstDay, ...laterDays]) =>
-    setValues({ ...moveToDay(form.getValues(), firstDay), otherDays: laterDays });
+    changeValues({ ...moveToDay(values, firstDay), otherDays: laterDays });
 
   return (
     <FormScreen
@@ -88,7 +79,7 @@ const EventForm = ({
       {isNew && (
         <SuggestionChips
           suggestions={suggestions.titles}
-          onSelect={(event) => setValues(getSuggestedValues(form.getValues(), event))}
+          onSelect={(event) => changeValues(getSuggestedValues(values, event))}
         />
       )}
       <Field form={form} name="allDay" as={ToggleRow} label={t('schedule.allDay')} />
@@ -98,7 +89,7 @@ const EventForm = ({
         as={DayAndTimeInput}
         labelsKey="schedule.editor.start"
         hasTime={!allDay}
-        onChange={(newStart) => setValues(moveStart(form.getValues(), newStart))}
+        onChange={(newStart) => changeValues(moveStart(values, newStart))}
       />
       <Field
         form={form}
@@ -112,7 +103,7 @@ const EventForm = ({
       {isNew && (
         <SuggestionChips
           suggestions={suggestions.places}
-          onSelect={({ place }) => setValues({ place })}
+          onSelect={({ place }) => changeValues({ place })}
         />
       )}
       {isTeamCalendar(calendarId) && <TeamEventFields form={form} />}

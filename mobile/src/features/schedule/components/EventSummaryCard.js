@@ -1,24 +1,15 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
+import FullTitle from '../../../components/FullTitle';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
-import { createStylesHook, useTheme } from '../../../theme/theme';
-import { fontSizes, sizes, spacing } from '../../../theme/tokens';
+import { createStylesHook } from '../../../theme/theme';
 import { useCancelledStyles } from '../cancelledStyles';
 import CancellationLine from './CancellationLine';
 import EventTimeText from './EventTimeText';
 
-const HEADER_BUTTONS_WIDTH = 3 * sizes.touchTarget + 2 * spacing.lg;
-const HEADER_LINE_COUNT = 2;
 const BODY_LINE_HEIGHT = 22;
-
-/** The number of full-width characters that the screen's header shows before it truncates. */
-const useHeaderTitleLength = () => {
-  const titleWidth = useWindowDimensions().width - HEADER_BUTTONS_WIDTH;
-  const characterWidth = fontSizes.lg * useTheme().textScales.compact;
-  return HEADER_LINE_COUNT * Math.floor(titleWidth / characterWidth);
-};
 
 const SummaryLine = ({ icon, children }) => {
   const styles = useStyles();
@@ -33,12 +24,11 @@ const SummaryLine = ({ icon, children }) => {
 };
 
 const EventSummaryCard = ({ event, showsNote }) => {
-  const headerTitleLength = useHeaderTitleLength();
   const cancelledStyles = useCancelledStyles();
   return (
     <Card stripeColor={event.calendarColor}>
       {event.cancelledAt && <CancellationLine event={event} />}
-      {event.title.length > headerTitleLength && <AppText variant="strong">{event.title}</AppText>}
+      <FullTitle title={event.title} buttonCount={3} />
       <SummaryLine icon="clock-outline">
         <EventTimeText
           event={event}
