@@ -61,6 +61,17 @@ test('a deadline after the start is refused beside its field', async () => {
   expect(await screen.findByText('The deadline cannot be after the start.')).toBeOnTheScreen();
 });
 
+test('a weekly repeat over the date limit is refused with its date count', async () => {
+  await startTeamEvent();
+  await pressButton('Add more dates');
+  for (const date of [8, 9, 10, 11, 12]) await pressRole('checkbox', new RegExp(`Jan ${date}\\b`));
+  await pressRole('checkbox', 'Every week until…');
+  await pressButton('Next month');
+  await pressButton('Next month');
+  await pressRole('checkbox', 'Thu, Mar 18');
+  expect(screen.getByRole('alert')).toHaveTextContent(/That would be 61 dates/);
+});
+
 test('a plain member is offered no team calendar', async () => {
   await launchApp(server, club.member);
   await pressButton('New event');

@@ -36,7 +36,7 @@ export default {
     kind: 'Category',
     date: 'Date',
     label: 'Description (optional)',
-    hint: 'Fees marked paid are already in the books. Do not enter them again.',
+    incomeHint: 'Fees marked paid are already in the books. Do not enter them again.',
     saved: 'Recorded {{amount}} on {{day}}.',
     conflictTitle: 'Someone else changed this entry',
     conflictMessage: 'Replace their version with yours?',

@@ -25,7 +25,7 @@ export default {
     dateCount_other: '{{count}} dates',
     weekly: 'Every week until…',
     weeklyHint: 'Now tap the last day',
-    tooMany: 'You can add up to {{max}} dates at once.',
+    tooMany: 'That would be {{total}} dates. You can add up to {{max}} at once.',
     save: 'Save {{total}} events',
     scope: 'Edit or delete',
     thisOne: 'This one',
@@ -38,7 +38,7 @@ export default {
   cancellation: {
     action: 'Cancel this event',
     title: 'Cancel this event?',
-    message: 'It stays on the schedule, struck through. Answers close and reminders stop.',
+    message: 'The event stays on the schedule, struck through. Answers close and reminders stop.',
     reason: 'Reason (optional)',
     waive: 'Waive unpaid fees',
     waiveHint: 'Fees already paid stay as they are',

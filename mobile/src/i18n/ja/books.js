@@ -34,7 +34,7 @@ export default {
     kind: '科目',
     date: '日付',
     label: '摘要（任意）',
-    hint: '支払済にした集金は自動で記帳されるため、入力は不要です。',
+    incomeHint: '支払済にした集金は自動で記帳されるため、入力は不要です。',
     saved: '{{day}}付で{{amount}}を記帳しました。',
     conflictTitle: 'ほかの人がこの記帳を変更しました',
     conflictMessage: 'あなたの入力内容で上書きしますか？',

@@ -27,7 +27,7 @@ export default {
     title: '割り勘',
     total: '合計金額',
     hint: '合計がぴったり合うように分けます。支払済の人と個別の金額の人はそのままで、残りをほかの人で割ります。',
-    share_other: '{{count}}人で割ると1人',
+    share_other: '1人あたり（{{count}}人）',
     submit: '割り勘にする',
   },
   history: {

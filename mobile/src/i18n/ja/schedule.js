@@ -24,7 +24,7 @@ export default {
     dateCount_other: '{{count}}日分',
     weekly: '毎週くり返す',
     weeklyHint: '最後の日をタップ',
-    tooMany: '一度に登録できるのは{{max}}日分までです。',
+    tooMany: '{{total}}日分になります。一度に登録できるのは{{max}}日分までです。',
     save: '{{total}}件の予定を保存',
     scope: '変更・削除する範囲',
     thisOne: 'この日だけ',
@@ -37,7 +37,7 @@ export default {
     title: '予定を中止しますか？',
     message: '予定は取り消し線つきで残ります。出欠の受付とリマインダーは止まります。',
     reason: '理由（任意）',
-    waive: '未払い分を免除する',
+    waive: '未払い分を免除',
     waiveHint: '支払済の記録はそのまま残ります',
     confirm: '中止して全員に知らせる',
     cancelled: '中止',
@@ -49,7 +49,7 @@ export default {
     message: 'これまでの出欠はそのままで、リマインダーも再開します。',
     feeMessage:
       'これまでの出欠はそのままで、リマインダーも再開します。免除した集金は自動では戻りません。',
-    confirm: '元に戻して全員に知らせる',
+    confirm: '元に戻して知らせる',
   },
   answerNote: {
     add: 'ひとこと添える',
@@ -71,7 +71,7 @@ export default {
     removeConfirm: '外す',
   },
   replyRequest: {
-    action: '未回答の人に回答をお願い',
+    action: '未回答の人にお願い',
     sent: 'お願いを送りました',
     notified_other: '{{count}}人にお知らせしました。',
     unreachable_other: 'アプリを使っていない{{count}}人には、直接ご確認ください。',
@@ -136,7 +136,7 @@ export default {
     andLaterTitle_other: '「{{title}}」と、このあとの{{count}}件を削除しますか？',
     teamMessage: 'メンバー全員の予定から消え、出欠と集金も削除されます。元に戻せません。',
     paidMessage_other:
-      '{{count}}人が支払済です（合計{{amount}}）。このお金は帳簿に残しますか？予定・出欠・集金は削除され、元に戻せません。',
+      '{{count}}人から集めた{{amount}}は帳簿に残しますか？出欠と集金も消え、元に戻せません。',
   },
   errors: {
     eventCancelled: 'この予定は中止になりました。',

@@ -19,6 +19,7 @@ const EntryKindInput = ({ value, onChange }) => {
       />
       <SelectInput
         label={t('books.entry.kind')}
+        hint={direction === 'income' && t('books.entry.incomeHint')}
         options={ENTRY_KINDS[direction].map((kind) => ({
           value: kind,
           label: t(`books.kinds.${kind}`),

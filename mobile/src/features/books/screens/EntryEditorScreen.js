@@ -65,7 +65,7 @@ const EntryEditorScreen = ({ navigation, route }) => {
       <Field form={form} name="kind" as={EntryKindInput} />
       <Field form={form} name="amount" as={AmountInput} />
       <Field form={form} name="date" as={DateTimeInput} label={t('books.entry.date')} />
-      <Field form={form} name="label" label={t('books.entry.label')} hint={t('books.entry.hint')} />
+      <Field form={form} name="label" label={t('books.entry.label')} />
       {entry && (
         <DeleteButton
           form={form}

@@ -54,7 +54,7 @@ const MemberBalanceScreen = ({ navigation, route }) => {
   const footer = lines.length > 0 && (
     <Footer offlineMessage={t('common.offlineForm')}>
       <Field form={form} name="method" as={MethodInput} hideLabel />
-      <ErrorText message={form.errorMessage} />
+      <ErrorText message={form.errorMessage} scaling="compact" />
       <Button
         label={
           settlesAllDue

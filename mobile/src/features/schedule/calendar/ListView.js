@@ -70,7 +70,7 @@ const ListView = ({ query, events, day, today, unit, swipe, onSelectDay }) => {
   const renderRow = ({ item: row, index }) => (
     <Column gap="sm">
       {row.isFirstOfDay && (
-        <Row spread style={index === 0 && styles.firstHeading}>
+        <Row style={index === 0 && styles.firstHeading}>
           <SectionLabel style={index === 0 && styles.firstLabel}>
             {formatDayHeading(row.day, row.day === today)}
           </SectionLabel>
@@ -82,10 +82,12 @@ const ListView = ({ query, events, day, today, unit, swipe, onSelectDay }) => {
   );
 
   const emptyState = filter.isActive ? (
-    <Row spread style={styles.firstHeading}>
-      <AppText color="secondary">{t('calendar.empty.answered')}</AppText>
-      {filterChip}
-    </Row>
+    <Column gap="lg">
+      <Row style={styles.firstHeading}>{filterChip}</Row>
+      <AppText color="secondary" centered>
+        {t('calendar.empty.answered')}
+      </AppText>
+    </Column>
   ) : (
     <Column style={styles.empty}>
       <EmptyAgenda days={days} unfilteredEvents={query.data} />
@@ -124,12 +126,13 @@ const ListView = ({ query, events, day, today, unit, swipe, onSelectDay }) => {
 const styles = StyleSheet.create({
   empty: { paddingTop: spacing.sm },
   listHeader: { marginHorizontal: -spacing.lg, marginTop: -spacing.xs, marginBottom: spacing.xs },
-  firstLabel: { paddingVertical: spacing.sm },
+  firstLabel: { flexGrow: 1, paddingVertical: spacing.sm },
   firstHeading: {
     minHeight: sizes.touchTarget,
     // A filter that does not fit goes above the heading, which stays next to its card.
     flexWrap: 'wrap-reverse',
     alignContent: 'center',
+    justifyContent: 'flex-end',
     gap: 0,
     columnGap: spacing.sm,
     marginTop: -spacing.xs,

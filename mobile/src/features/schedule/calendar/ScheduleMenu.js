@@ -3,18 +3,20 @@ import { getMonthStart } from '@takkyu/core/common/dates.js';
 import { listAgendaRows } from '@takkyu/core/schedule/layout.js';
 import { useTranslation } from 'react-i18next';
 import Column from '../../../components/Column';
+import ErrorText from '../../../components/ErrorText';
 import { useFeedback } from '../../../components/FeedbackProvider';
+import ColorInput from '../../../components/form/ColorInput';
 import ScrollBody from '../../../components/ScrollBody';
 import SectionLabel from '../../../components/SectionLabel';
 import SettingsRow from '../../../components/SettingsRow';
 import Sheet from '../../../components/Sheet';
+import SheetFooter from '../../../components/SheetFooter';
 import { useFormat } from '../../../i18n/useFormat';
 import { useDevice } from '../../../services/context';
-import { useCalendars } from '../queries';
+import { useCalendars, useUpdateCalendar } from '../queries';
 import { useScheduleLabels } from '../useScheduleLabels';
 import { useShareText } from '../useShareText';
 import { listMonthDays } from './periods';
-import PersonalColorInput from './PersonalColorInput';
 
 /** Actions for the month of `day`. Each calendar is shared alone, so no other leaks into a chat. */
 const ScheduleMenu = ({ day, events, onClose }) => {
@@ -22,9 +24,10 @@ const ScheduleMenu = ({ day, events, onClose }) => {
   const navigation = useNavigation();
   const { shareText } = useDevice();
   const { showError } = useFeedback();
-  const { formatDay } = useFormat();
+  const { formatDay, formatError } = useFormat();
   const { getCalendarName } = useScheduleLabels();
   const { formatMonthText } = useShareText();
+  const colorMutation = useUpdateCalendar();
   const calendars = useCalendars().data ?? [];
   const personalCalendar = calendars.find(({ teamId }) => !teamId);
   const month = getMonthStart(day);
@@ -42,6 +45,9 @@ const ScheduleMenu = ({ day, events, onClose }) => {
     shareText(formatMonthText(name, month, listCalendarEvents(id)))
       .finally(onClose)
       .catch(showError);
+
+  const savePersonalColor = (color) =>
+    colorMutation.mutate({ id: personalCalendar.id, color }, { onSuccess: onClose });
 
   return (
     <Sheet title={t('calendar.menu.title')} onClose={onClose}>
@@ -78,8 +84,20 @@ const ScheduleMenu = ({ day, events, onClose }) => {
             ))}
           </Column>
         )}
-        {personalCalendar && <PersonalColorInput calendar={personalCalendar} onSaved={onClose} />}
+        {personalCalendar && (
+          <ColorInput
+            label={t('calendar.personalColor')}
+            hint={t('calendar.personalColorHint')}
+            value={colorMutation.isPending ? colorMutation.variables.color : personalCalendar.color}
+            onChange={savePersonalColor}
+          />
+        )}
       </ScrollBody>
+      {colorMutation.error && (
+        <SheetFooter>
+          <ErrorText message={formatError(colorMutation.error)} scaling="compact" />
+        </SheetFooter>
+      )}
     </Sheet>
   );
 };

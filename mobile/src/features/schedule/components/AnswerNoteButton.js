@@ -34,7 +34,7 @@ const AnswerNoteSheet = ({ event, member, onClose }) => {
 };
 
 /** Shows and edits the note of `member`, a roster entry that has an answer. */
-const AnswerNoteButton = ({ event, member }) => {
+const AnswerNoteButton = ({ event, member, style }) => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -49,6 +49,7 @@ const AnswerNoteButton = ({ event, member }) => {
             : t('schedule.answerNote.add')
         }
         onPress={() => setIsOpen(true)}
+        style={style}
       />
       {isOpen && <AnswerNoteSheet event={event} member={member} onClose={() => setIsOpen(false)} />}
     </>

@@ -32,7 +32,6 @@ const CancelSheet = ({ event, onClose }) => {
         </AppText>
         <EventTimeText event={event} withDay variant="strong" />
       </Column>
-      <AppText color="secondary">{t('schedule.cancellation.message')}</AppText>
       <Field form={form} name="reason" label={t('schedule.cancellation.reason')} />
       {event.unpaid && (
         <Field
@@ -43,6 +42,9 @@ const CancelSheet = ({ event, onClose }) => {
           hint={t('schedule.cancellation.waiveHint')}
         />
       )}
+      <AppText variant="detail" color="secondary">
+        {t('schedule.cancellation.message')}
+      </AppText>
     </FormSheet>
   );
 };

@@ -24,8 +24,9 @@ const toggleDay = (days, day) =>
 /** While `isWeekly`, the tapped `day` is the end of the weekly repeat. */
 const applyDayPress = ({ days, isWeekly }, day) => {
   const nextDays = isWeekly ? repeatWeekly(days, day) : toggleDay(days, day);
-  const isOverLimit = nextDays.length > MAX_SERIES_LENGTH;
-  return isOverLimit ? { days, isWeekly, isOverLimit } : { days: nextDays, isWeekly: false };
+  if (nextDays.length > MAX_SERIES_LENGTH)
+    return { days, isWeekly, rejectedCount: nextDays.length };
+  return { days: nextDays, isWeekly: false };
 };
 
 /** Picks days on a month grid. `onClose` receives them, however the sheet is closed. */
@@ -33,7 +34,7 @@ const DatesSheet = ({ calendarId, initialDays, onClose }) => {
   const { t } = useTranslation();
   const today = useToday();
   const [month, setMonth] = useState(getMonthStart(initialDays[0]));
-  const [{ days, isWeekly, isOverLimit }, setSelection] = useState({
+  const [{ days, isWeekly, rejectedCount }, setSelection] = useState({
     days: initialDays,
     isWeekly: false,
   });
@@ -78,7 +79,11 @@ const DatesSheet = ({ calendarId, initialDays, onClose }) => {
           />
         </Row>
         <ErrorText
-          message={isOverLimit && t('schedule.series.tooMany', { max: MAX_SERIES_LENGTH })}
+          scaling="compact"
+          message={
+            rejectedCount &&
+            t('schedule.series.tooMany', { total: rejectedCount, max: MAX_SERIES_LENGTH })
+          }
         />
         <Button
           label={t('common.done')}

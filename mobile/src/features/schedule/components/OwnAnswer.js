@@ -1,5 +1,6 @@
 import { canAnswer } from '@takkyu/core/schedule/attendance.js';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Row from '../../../components/Row';
 import SectionLabel from '../../../components/SectionLabel';
 import { useAccount } from '../../../services/context';
@@ -16,6 +17,8 @@ const OwnAnswer = ({ event: storedEvent }) => {
   const { event, pendingUserIds } = usePendingAnswers(storedEvent);
   const isEditable = useClock((now) => canAnswer(event, now));
   const ownEntry = event.roster?.find((member) => member.userId === userId);
+  const canAddNote = isEditable && Boolean(ownEntry?.answer);
+  const isPending = pendingUserIds.includes(userId);
   return (
     <>
       <Row spread wrap>
@@ -23,10 +26,18 @@ const OwnAnswer = ({ event: storedEvent }) => {
         <DeadlineBadge event={event} />
       </Row>
       <AnswerButtons event={event} />
-      {isEditable && ownEntry?.answer && <AnswerNoteButton event={event} member={ownEntry} />}
-      {pendingUserIds.includes(userId) && <PendingMark />}
+      {(canAddNote || isPending) && (
+        <Row spread>
+          {canAddNote && <AnswerNoteButton event={event} member={ownEntry} style={styles.note} />}
+          {isPending && <PendingMark />}
+        </Row>
+      )}
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  note: { flexShrink: 1, paddingHorizontal: 0 },
+});
 
 export default OwnAnswer;

@@ -35,6 +35,7 @@ const RefusedAnswerNotice = ({ eventId }) => {
     <Card style={styles.card}>
       <ScrollView style={styles.message}>
         <ErrorText
+          scaling="compact"
           message={
             memberName ? t('schedule.refused.member', values) : t('schedule.refused.own', values)
           }
