@@ -73,7 +73,9 @@ test('a forfeit is a walkover for the opponent', async () => {
   await openLeague();
   await pressButton('Mei Kudo vs Aoi Mori: not played');
   await pressButton('Mei Kudo forfeits');
-  expect(await screen.findByLabelText('Aoi Mori vs Mei Kudo: W/O')).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText('Aoi Mori vs Mei Kudo: Mei Kudo forfeited'),
+  ).toBeOnTheScreen();
 });
 
 test('a double tap records one forfeit', async () => {
@@ -81,7 +83,7 @@ test('a double tap records one forfeit', async () => {
   await pressButton('Mei Kudo vs Aoi Mori: not played');
   const button = await screen.findByRole('button', { name: 'Mei Kudo forfeits' });
   await doublePress(button);
-  await screen.findAllByLabelText('Aoi Mori vs Mei Kudo: W/O');
+  await screen.findAllByLabelText('Aoi Mori vs Mei Kudo: Mei Kudo forfeited');
   const forfeitRequests = server.requests.filter(({ url }) => url.endsWith('/forfeits'));
   expect(new Set(forfeitRequests.map(({ body }) => body.id)).size).toBe(1);
 });
@@ -95,12 +97,20 @@ test('the order of play lists finished rounds last', async () => {
   expect(headings).toEqual(['Round 2', 'Round 3', 'Round 1']);
 });
 
+test('the order of play names the player who forfeited', async () => {
+  await openLeague();
+  await pressButton('Mei Kudo vs Aoi Mori: not played');
+  await pressButton('Mei Kudo forfeits');
+  await pressRole('radio', 'Order of play');
+  expect(await screen.findByText('Mei Kudo forfeited')).toBeOnTheScreen();
+});
+
 test('removing a pending forfeit deletes the copy stored with its response lost', async () => {
   await openLeague();
   await pressButton('Mei Kudo vs Aoi Mori: not played');
   server.setMode('timeout');
   await pressButton('Mei Kudo forfeits');
-  await pressButton('Aoi Mori vs Mei Kudo: W/O · Pending');
+  await pressButton('Aoi Mori vs Mei Kudo: Mei Kudo forfeited · Pending');
   const { url, body } = server.requests.findLast(({ method }) => method === 'POST');
   server.setMode('online');
   await act(() => club.member.post(url, body));

@@ -30,15 +30,20 @@ export const useLeagueLabels = (league) => {
     return formatScore(A, B);
   };
 
-  const describePairing = (pairing) => {
+  const formatForfeit = ({ indexB }) =>
+    t('leagues.forfeit.summary', { name: getPlayerName(indexB) });
+
+  const describeResult = (pairing) => {
     const result = findResult(league.results, pairing);
-    return t('common.labelWithValue', {
-      label: formatPairing(pairing),
-      value: result
-        ? joinParts(formatOutcome(result, pairing.indexA), result.outboxItem && t('common.pending'))
-        : t('leagues.notPlayed'),
-    });
+    if (!result) return t('leagues.notPlayed');
+    return joinParts(
+      result.games ? formatOutcome(result, pairing.indexA) : formatForfeit(result),
+      result.outboxItem && t('common.pending'),
+    );
   };
+
+  const describePairing = (pairing) =>
+    t('common.labelWithValue', { label: formatPairing(pairing), value: describeResult(pairing) });
 
   const formatTieBreak = ({ criterion, won, lost }) =>
     t(`leagues.tieBreaks.${criterion}`, { won, lost });
@@ -65,6 +70,7 @@ export const useLeagueLabels = (league) => {
     getPlayerName,
     formatPairing,
     formatOutcome,
+    formatForfeit,
     describePairing,
     formatTieBreak,
     formatShareText,

@@ -57,6 +57,7 @@ export default {
   shareLine: '{{rank}}. {{name}} {{points}} pts ({{wins}} W · {{losses}} L)',
   forfeit: {
     action: '{{name}} forfeits',
+    summary: '{{name}} forfeited',
     won: 'W/O',
     lost: 'Forfeit',
     recorded: '{{name}} forfeited this match.',

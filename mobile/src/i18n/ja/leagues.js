@@ -3,7 +3,7 @@ export default {
   labelled: '{{label}}リーグ',
   new: 'リーグ戦を作る',
   empty: {
-    title: 'リーグ戦がありません',
+    title: 'リーグ戦は\nまだありません',
     message: '参加者を選ぶだけで、試合順・星取表・順位ができあがります。',
   },
   setup: {
@@ -54,6 +54,7 @@ export default {
   shareLine: '{{rank}}位 {{name}} {{points}}点（{{wins}}勝{{losses}}敗）',
   forfeit: {
     action: '{{name, honorific}}が棄権',
+    summary: '{{name, honorific}}が棄権',
     won: '不戦勝',
     lost: '棄権',
     recorded: 'この試合は{{name, honorific}}の棄権です。',

@@ -16,7 +16,7 @@ import { useLeagueLabels } from '../useLeagueLabels';
 const PairingRow = ({ league, pairing, tableName, onPress }) => {
   const { t } = useTranslation();
   const { joinParts } = useFormat();
-  const { getPlayerName, formatOutcome, describePairing } = useLeagueLabels(league);
+  const { getPlayerName, formatOutcome, formatForfeit, describePairing } = useLeagueLabels(league);
   const result = findResult(league.results, pairing);
   return (
     <Touchable
@@ -34,6 +34,7 @@ const PairingRow = ({ league, pairing, tableName, onPress }) => {
           gap="sm"
           variant="strong"
         />
+        {result && !result.games && <AppText variant="label">{formatForfeit(result)}</AppText>}
         <Row wrap>
           {tableName && (
             <AppText variant="detail" color="secondary">
@@ -45,13 +46,12 @@ const PairingRow = ({ league, pairing, tableName, onPress }) => {
           )}
         </Row>
       </Column>
-      {result ? (
+      {result?.games && (
         <AppText variant="heading" scaling="compact">
           {formatOutcome(result, pairing.indexA)}
         </AppText>
-      ) : (
-        <Icon name="plus-circle-outline" color="accentText" />
       )}
+      {!result && <Icon name="plus-circle-outline" color="accentText" />}
     </Touchable>
   );
 };
