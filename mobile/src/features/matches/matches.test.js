@@ -36,6 +36,18 @@ test('a deleted match leaves the list', async () => {
   expect(await screen.findByText('No matches yet')).toBeOnTheScreen();
 });
 
+test('a slow deletion does not close a screen opened in the meantime', async () => {
+  const phone = await openMatches(club.member);
+  let resolveRequest;
+  const response = new Promise((resolve) => {
+    resolveRequest = resolve;
+  });
+  jest.spyOn(phone.api, 'delete').mockReturnValueOnce(response);
+  for (const name of [/11–7/, 'Delete match', 'Delete', 'Edit match']) await pressButton(name);
+  await act(async () => resolveRequest());
+  expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+});
+
 test('a match that a teammate deleted while it was open can no longer be edited', async () => {
   await openMatches(club.member);
   await pressButton(/11–7/);

@@ -5,7 +5,7 @@ import { useAccount } from '../../services/context';
 import { useDeleteMatch, useUpdateMatch } from './queries';
 import { useMatchLabels } from './useMatchLabels';
 
-/** The writes to one `match`, each with its confirmation dialog. */
+/** The writes to one `match` and their confirmation dialogs. */
 export const useMatchActions = (match) => {
   const { t } = useTranslation();
   const { formatSide } = useMatchLabels();
@@ -14,16 +14,12 @@ export const useMatchActions = (match) => {
   const updateMutation = useUpdateMatch();
   const deleteMutation = useDeleteMatch();
 
-  const confirmRemoval = () =>
-    confirmAction({
-      title: t('matches.delete.title'),
-      message: t('matches.delete.message', {
-        a: formatSide(match, 'A'),
-        b: formatSide(match, 'B'),
-      }),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
+  const getDeleteDialog = () => ({
+    title: t('matches.delete.title'),
+    message: t('matches.delete.message', { a: formatSide(match, 'A'), b: formatSide(match, 'B') }),
+    confirmLabel: t('common.delete'),
+    destructive: true,
+  });
 
   const saveChanges = async (changes) => {
     try {
@@ -40,12 +36,8 @@ export const useMatchActions = (match) => {
     }
   };
 
-  const deleteMatch = async (onSuccess) => {
-    if (await confirmRemoval()) deleteMutation.mutate(match, { onSuccess, onError: showError });
-  };
-
   const discardQueuedMatch = async () => {
-    if (!(await confirmRemoval())) return;
+    if (!(await confirmAction(getDeleteDialog()))) return;
     const { id, teamId, leagueId } = match;
     await outbox.enqueueItem('match', { id, teamId, leagueId, isDeleted: true }).catch(showError);
   };
@@ -62,9 +54,9 @@ export const useMatchActions = (match) => {
 
   return {
     saveChanges,
-    deleteMatch,
+    getDeleteDialog,
+    deleteMatch: () => deleteMutation.mutateAsync(match),
     discardQueuedMatch,
     discardRefusedEdit,
-    isDeleting: deleteMutation.isPending,
   };
 };

@@ -1,7 +1,7 @@
 import { canEditMatch } from '@takkyu/core/matches/matches.js';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
+import DeleteButton from '../../../components/form/DeleteButton';
 import Header from '../../../components/Header';
 import IconButton from '../../../components/IconButton';
 import QueryState from '../../../components/QueryState';
@@ -24,7 +24,7 @@ const MatchDetailScreen = ({ navigation, route }) => {
   const { userId } = useAccount();
   const query = useMatch(matchId);
   const match = query.data;
-  const { deleteMatch, isDeleting } = useMatchActions(match);
+  const { getDeleteDialog, deleteMatch } = useMatchActions(match);
   const canEdit = match && canEditMatch(match, userId);
 
   return (
@@ -69,12 +69,11 @@ const MatchDetailScreen = ({ navigation, route }) => {
                   : t('matches.personalHint')}
               </AppText>
               {canEdit && (
-                <Button
-                  variant="dangerText"
-                  icon="trash-can-outline"
+                <DeleteButton
                   label={t('matches.delete.action')}
-                  busy={isDeleting}
-                  onPress={() => deleteMatch(() => navigation.goBack())}
+                  dialog={getDeleteDialog()}
+                  onDelete={deleteMatch}
+                  onDeleted={() => navigation.goBack()}
                 />
               )}
             </>
