@@ -1,29 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import Badge from '../../../components/Badge';
-import PersonRow from '../../../components/PersonRow';
+import PersonBadgeRow from '../../../components/PersonBadgeRow';
 import QueryList from '../../../components/QueryList';
 import Sheet from '../../../components/Sheet';
 import { useFormat } from '../../../i18n/useFormat';
-import { useTheme } from '../../../theme/theme';
 import { useRecipients } from '../queries';
 
 const RecipientRow = ({ recipient }) => {
   const { t } = useTranslation();
-  const { formatInstant, joinParts } = useFormat();
-  const { hasLargeText } = useTheme();
+  const { formatInstant } = useFormat();
   const { readAt } = recipient;
-  const status = readAt ? t('announcements.read') : t('announcements.unread');
-  const readTime = readAt && formatInstant(readAt);
-
-  if (hasLargeText) return <PersonRow person={recipient} subtitle={joinParts(status, readTime)} />;
+  const badge = readAt
+    ? { label: t('announcements.read'), icon: 'check', tone: 'good' }
+    : { label: t('announcements.unread') };
   return (
-    <PersonRow
-      person={recipient}
-      subtitle={readTime}
-      trailing={
-        readAt ? <Badge icon="check" tone="good" label={status} /> : <Badge label={status} />
-      }
-    />
+    <PersonBadgeRow person={recipient} badge={badge} subtitle={readAt && formatInstant(readAt)} />
   );
 };
 

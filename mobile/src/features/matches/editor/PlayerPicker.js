@@ -3,17 +3,15 @@ import { getPlayerKey, isGuest } from '@takkyu/core/matches/players.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
-import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';
 import Column from '../../../components/Column';
 import GuardedSheet from '../../../components/form/GuardedSheet';
 import TextBox from '../../../components/form/TextBox';
-import PersonRow from '../../../components/PersonRow';
+import PersonBadgeRow from '../../../components/PersonBadgeRow';
 import ScrollBody from '../../../components/ScrollBody';
 import { useScrollProps } from '../../../components/useScrollProps';
 import WindowedList from '../../../components/WindowedList';
 import { useFormat } from '../../../i18n/useFormat';
-import { useTheme } from '../../../theme/theme';
 import { useProfileLabels } from '../../profile/useProfileLabels';
 import GuestFields, { useGuestForm } from './GuestFields';
 
@@ -22,7 +20,6 @@ const PlayerPicker = ({ players, currentPlayer, onSelect, onClose }) => {
   const { t } = useTranslation();
   const { joinParts } = useFormat();
   const { formatPlayStyle } = useProfileLabels();
-  const { hasLargeText } = useTheme();
   const scrollProps = useScrollProps();
   const [searchText, setSearchText] = useState('');
   const [isEditingGuest, setIsEditingGuest] = useState(false);
@@ -36,17 +33,10 @@ const PlayerPicker = ({ players, currentPlayer, onSelect, onClose }) => {
   };
 
   const renderPlayer = ({ item: player }) => (
-    <PersonRow
+    <PersonBadgeRow
       person={player}
-      subtitle={joinParts(
-        player.isAttending && hasLargeText && t('matches.picker.attending'),
-        isGuest(player) && t('matches.guest'),
-        formatPlayStyle(player.playStyle),
-      )}
-      trailing={
-        player.isAttending &&
-        !hasLargeText && <Badge tone="good" label={t('matches.picker.attending')} />
-      }
+      badge={player.isAttending ? { label: t('matches.picker.attending'), tone: 'good' } : null}
+      subtitle={joinParts(isGuest(player) && t('matches.guest'), formatPlayStyle(player.playStyle))}
       onPress={() => onSelect(player)}
     />
   );

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { isAdmin } from '@takkyu/core/teams/roles.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Avatar from '../../../components/Avatar';
+import Icon from '../../../components/Icon';
+import PersonBadgeRow from '../../../components/PersonBadgeRow';
 import QueryList from '../../../components/QueryList';
 import { useAccount } from '../../../services/context';
 import { useProfileLabels } from '../../profile/useProfileLabels';
 import { useMembers } from '../queries';
+import { getRoleBadge } from '../roleBadge';
 import MemberSheet from './MemberSheet';
-import MembershipRow from './MembershipRow';
 
 const MemberList = ({ team, actions, header, footer }) => {
   const { t } = useTranslation();
@@ -27,11 +28,11 @@ const MemberList = ({ team, actions, header, footer }) => {
   };
 
   const renderMember = ({ item: member }) => (
-    <MembershipRow
-      leading={<Avatar name={member.displayName} photoUrl={member.photoUrl} />}
-      title={member.displayName}
-      memberRole={member.role}
-      details={[describeMember(member)]}
+    <PersonBadgeRow
+      person={member}
+      badge={getRoleBadge(t, member.role)}
+      subtitle={describeMember(member)}
+      trailing={<Icon name="chevron-right" size={20} color="secondary" />}
       onPress={() => selectMember(member)}
     />
   );

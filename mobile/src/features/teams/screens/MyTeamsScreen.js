@@ -1,28 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import Card from '../../../components/Card';
 import Header from '../../../components/Header';
 import QueryList from '../../../components/QueryList';
 import Screen from '../../../components/Screen';
-import { useProfileLabels } from '../../profile/useProfileLabels';
 import AddTeamButtons from '../components/AddTeamButtons';
-import MembershipRow from '../components/MembershipRow';
 import NoTeamState from '../components/NoTeamState';
+import TeamCard from '../components/TeamCard';
 import { useTeams } from '../queries';
 
-const MyTeamsScreen = ({ navigation }) => {
-  const { t } = useTranslation();
-  const { formatRegion } = useProfileLabels();
-  const teamsQuery = useTeams();
+const renderTeam = ({ item }) => <TeamCard team={item} />;
 
-  const renderTeam = ({ item: team }) => (
-    <Card stripeColor={team.color} onPress={() => navigation.navigate('Team', { teamId: team.id })}>
-      <MembershipRow
-        title={team.name}
-        memberRole={team.role}
-        details={[t('teams.memberCount', { count: team.memberCount }), formatRegion(team.region)]}
-      />
-    </Card>
-  );
+const MyTeamsScreen = () => {
+  const { t } = useTranslation();
+  const teamsQuery = useTeams();
 
   return (
     <Screen>
