@@ -37,6 +37,12 @@ test('an admin opens a profile from the member sheet', async () => {
   expect(await screen.findByText('Viscaria')).toBeOnTheScreen();
 });
 
+test('a report without a reason asks for one', async () => {
+  await launchOnTeamScreen(club.member);
+  for (const name of [/Kenji Ono/, 'Report', 'Send report']) await pressButton(name);
+  expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
+});
+
 test('the profile of a blocked player says why it has no Message button', async () => {
   await club.member.put(`/blocks/${club.treasurer.id}`);
   await launchOnTeamScreen(club.member);

@@ -26,7 +26,7 @@ export default {
     teammates: 'Teammates',
     team: 'Team',
     filter: 'Filter by name',
-    noMatch: 'Nobody in this team has that name.',
+    noMatch: 'No teammate with that name uses the app.',
     emptyTitle: 'No teammates yet',
     emptyMessage: 'Members of your team appear here once they join in the app.',
   },
@@ -60,6 +60,7 @@ export default {
     prompt:
       'The app’s operator receives this report with up to {{max}} of the latest messages between you. The player is not told.',
     reason: 'Reason',
+    reasonRequired: 'Choose a reason.',
     reasons: {
       harassment: 'Harassment or threats',
       spam: 'Spam or selling',

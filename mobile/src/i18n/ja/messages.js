@@ -29,7 +29,7 @@ export default {
     teammates: 'メンバー',
     team: 'チーム',
     filter: '名前で絞り込む',
-    noMatch: 'この名前のメンバーはいません。',
+    noMatch: 'この名前でアプリを使っているメンバーはいません。',
     emptyTitle: 'チームの仲間は\nまだいません',
     emptyMessage: 'アプリでチームに参加した人が、ここに表示されます。',
   },
@@ -62,6 +62,7 @@ export default {
     prompt:
       'この相手との最近のメッセージ（最大{{max}}件）を添えて、運営に通報します。相手には通知されません。',
     reason: '理由',
+    reasonRequired: '理由を選んでください。',
     reasons: {
       harassment: '嫌がらせ・脅迫',
       spam: '宣伝・勧誘',

@@ -53,7 +53,7 @@ const Composer = ({ playerId, recipientName, onQueued }) => {
 
   return (
     <>
-      <ErrorText message={errorMessage} />
+      <ErrorText message={errorMessage} scaling="compact" />
       <Row style={styles.row}>
         <UncontrolledTextInput
           multiline

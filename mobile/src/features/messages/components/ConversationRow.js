@@ -60,7 +60,7 @@ const ConversationRow = ({ conversation, onPress }) => {
       onPress={onPress}
     >
       <Row gap="md">
-        <Avatar name={name} photoUrl={player.photoUrl} size={46} />
+        {!hasLargeText && <Avatar name={name} photoUrl={player.photoUrl} size={46} />}
         <Column fill>
           <Row spread>
             <AppText variant="strong" numberOfLines={hasLargeText ? 2 : 1}>

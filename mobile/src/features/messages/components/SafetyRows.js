@@ -4,17 +4,17 @@ import SettingsRow from '../../../components/SettingsRow';
 import { useFormat } from '../../../i18n/useFormat';
 import { useBlockActions } from '../useBlockActions';
 
-/** Block or Unblock, and Report, for an account holder. `onSelect` runs before either action. */
+/** Block and Report, for an account holder. `onSelect` runs before either action. */
 const SafetyRows = ({ player, onSelect }) => {
   const { t } = useTranslation();
   const { formatName } = useFormat();
   const navigation = useNavigation();
-  const { blockPlayer, unblockPlayer } = useBlockActions();
+  const { blockPlayer } = useBlockActions();
   if (player.hasAccount === false) return null;
 
-  const toggleBlock = () => {
+  const confirmBlock = () => {
     onSelect?.();
-    return player.blocked ? unblockPlayer(player) : blockPlayer(player);
+    return blockPlayer(player);
   };
 
   const openReport = () => {
@@ -27,12 +27,14 @@ const SafetyRows = ({ player, onSelect }) => {
 
   return (
     <>
-      <SettingsRow
-        icon="cancel"
-        destructive={!player.blocked}
-        title={player.blocked ? t('messages.block.undo') : t('messages.block.label')}
-        onPress={toggleBlock}
-      />
+      {!player.blocked && (
+        <SettingsRow
+          icon="cancel"
+          destructive
+          title={t('messages.block.label')}
+          onPress={confirmBlock}
+        />
+      )}
       <SettingsRow
         icon="flag-outline"
         destructive

@@ -20,7 +20,7 @@ const ReasonInput = ({ value, error, onChange }) => {
     label: t(`messages.report.reasons.${reason}`),
   }));
   return (
-    <InputFrame label={label} error={error}>
+    <InputFrame label={label} error={error && t('messages.report.reasonRequired')}>
       <RadioGroup label={label} options={options} value={value} onChange={onChange} />
     </InputFrame>
   );
