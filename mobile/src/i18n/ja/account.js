@@ -1,7 +1,7 @@
 export default {
   title: 'マイページ',
   teams: 'チーム',
-  teamSummary: '{{name}} ほか{{otherCount}}チーム',
+  teamSummary: '{{name}}\nほか{{otherCount}}チーム',
   settings: '設定',
   display: '言語と表示',
   language: '言語',

@@ -19,7 +19,7 @@ export default {
   personalHint: 'この試合は自分だけに表示されます。',
   offline: 'オフラインです。記録は接続後に送信します。',
   empty: {
-    title: 'まだ試合がありません',
+    title: '試合の記録は\nまだありません',
     message: '記録すると、勝率や最近の調子が分かります。',
     personalMessage: '自分だけの記録です。ランキングには入りません。',
   },
@@ -38,9 +38,9 @@ export default {
     saved: '記録しました。「試合」タブで確認できます。',
   },
   pad: {
-    hint: '負けた側の得点をタップ',
+    hint: '負けた側は何点？',
     sideHint: '左側が負けたゲームは、先に左の枠をタップ',
-    full: '直すときは得点をタップ',
+    full: '枠をタップして修正',
     key: '負けた側 {{points}}点',
     usePad: 'かんたん入力',
     useKeyboard: '直接入力',

@@ -12,7 +12,7 @@ export default {
   summary: {
     on: 'オン・予定の{{leadTime}}',
     off: 'オフ',
-    denied: 'スマホの設定でオフになっています',
+    denied: 'スマホの設定でオフです',
   },
   lead: {
     days_other: '{{count}}日前',
@@ -32,7 +32,7 @@ export default {
   permission: {
     message:
       'このままでは予定やメッセージの通知が届きません。アプリの中のお知らせと未読の件数は表示されます。',
-    denied: { title: 'スマホの設定で通知がオフです', action: '設定を開く' },
+    denied: { title: 'スマホの通知がオフです', action: '設定を開く' },
     undetermined: { title: '通知には許可が必要です', action: '通知を許可する' },
   },
   email: {

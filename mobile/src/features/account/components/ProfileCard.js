@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
 import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import Divider from '../../../components/Divider';
 import IconButton from '../../../components/IconButton';
-import ListRow from '../../../components/ListRow';
+import PhraseRow from '../../../components/PhraseRow';
 import Row from '../../../components/Row';
 import { useTheme } from '../../../theme/theme';
 import OwnRecordLink from '../../matches/statistics/OwnRecordLink';
@@ -14,32 +15,33 @@ import { useProfileLabels } from '../../profile/useProfileLabels';
 const ProfileCard = ({ me, record }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatProfileSummary } = useProfileLabels();
+  const { formatPlayStyle, formatRegion } = useProfileLabels();
   const { hasLargeText } = useTheme();
 
-  const labels = { title: me.displayName, subtitle: formatProfileSummary(me) };
-  const avatar = <Avatar name={me.displayName} photoUrl={me.photoUrl} size={64} />;
-  const editButton = (
-    <IconButton
-      icon="pencil"
-      label={t('profile.edit')}
-      onPress={() => navigation.navigate('ProfileEditor')}
-    />
+  const summary = (
+    <Column>
+      <AppText variant="strong">{me.displayName}</AppText>
+      <PhraseRow
+        phrases={[formatPlayStyle(me.playStyle), formatRegion(me.region)]}
+        gap="sm"
+        variant="detail"
+        color="secondary"
+      />
+    </Column>
   );
 
   return (
     <Card>
-      {hasLargeText ? (
-        <Column>
-          <Row spread>
-            {avatar}
-            {editButton}
-          </Row>
-          <ListRow {...labels} />
-        </Column>
-      ) : (
-        <ListRow leading={avatar} trailing={editButton} {...labels} />
-      )}
+      <Row gap="md">
+        <Avatar name={me.displayName} photoUrl={me.photoUrl} size={64} />
+        <Column fill>{!hasLargeText && summary}</Column>
+        <IconButton
+          icon="pencil"
+          label={t('profile.edit')}
+          onPress={() => navigation.navigate('ProfileEditor')}
+        />
+      </Row>
+      {hasLargeText && summary}
       <Divider />
       <OwnRecordLink record={record} />
     </Card>

@@ -23,7 +23,10 @@ const SettingsStep = ({ form, header, values, ratingsQuery, onChange, onBack }) 
 
   const footer = (
     <Footer offlineMessage={t('common.offlineForm')}>
-      <ErrorText message={(errors.groups ?? errors.eventId)?.message ?? form.errorMessage} />
+      <ErrorText
+        message={(errors.groups ?? errors.eventId)?.message ?? form.errorMessage}
+        scaling="compact"
+      />
       <Button
         label={t('leagues.setup.start')}
         disabled={!ratingsQuery.data}

@@ -55,7 +55,7 @@ const MatchForm = ({ isNew, defaultValues, onSubmit, onSuccess }) => {
       offlineMessage={isNew ? t('matches.offline') : t('common.offlineForm')}
       onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
     >
-      <ErrorText message={form.errorMessage} />
+      <ErrorText message={form.errorMessage} scaling="compact" />
       {!entry.isTyping && <ScorePad entry={entry} />}
       <Row>
         {entry.isTyping && (

@@ -4,7 +4,7 @@ import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
-import { createStylesHook } from '../../../theme/theme';
+import { createStylesHook, useTheme } from '../../../theme/theme';
 import { radii, spacing } from '../../../theme/tokens';
 import NarrowName from '../components/NarrowName';
 import PlayerAvatar from '../components/PlayerAvatar';
@@ -15,6 +15,7 @@ const STEP_HEIGHTS_BY_RANK = { 1: 84, 2: 68, 3: 56 };
 /** The first three of the ranking's `rows`. Players who share a rank stand equally high. */
 const Podium = ({ rows: [first, second, third] }) => {
   const { t } = useTranslation();
+  const { textScales } = useTheme();
   const styles = useStyles();
   return (
     <Row style={styles.podium}>
@@ -31,7 +32,7 @@ const Podium = ({ rows: [first, second, third] }) => {
               style={[
                 styles.step,
                 isTop && styles.topStep,
-                { minHeight: STEP_HEIGHTS_BY_RANK[row.rank] },
+                { minHeight: STEP_HEIGHTS_BY_RANK[row.rank] * textScales.compact },
               ]}
             >
               <AppText variant="smallFigure" color="accentText" scaling="compact">

@@ -98,10 +98,14 @@ const useStyles = createStylesHook(({ textScales }) => ({
     paddingVertical: spacing.sm,
     borderRadius: radii.lg,
   },
-  names: { minHeight: TWO_LINE_HEIGHT * textScales.compact, justifyContent: 'flex-end' },
-  name: { alignSelf: 'stretch', paddingHorizontal: spacing.xs },
+  names: {
+    minHeight: TWO_LINE_HEIGHT * textScales.compact,
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.xs,
+  },
+  name: { alignSelf: 'stretch' },
   gamesWon: { justifyContent: 'center', alignItems: 'baseline' },
-  status: { minHeight: TWO_LINE_HEIGHT * textScales.compact },
+  status: { minHeight: TWO_LINE_HEIGHT * textScales.compact, paddingHorizontal: spacing.xs },
 }));
 
 export default ScoreHalf;
