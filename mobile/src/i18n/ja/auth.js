@@ -41,7 +41,7 @@ export default {
     unsent_other: '未送信の内容 {{count}}件',
     drafts_other: '書きかけの文章 {{count}}件',
     eraseFailed: 'スマホ内のデータを一部消せませんでした。アプリを削除すると消えます。',
-    scoredMatch: '得点板で記録中の試合',
+    scoredMatch: '得点板の試合',
   },
   errors: {
     wrongCode: '確認コードが違うか、有効期限が切れています。',

@@ -23,7 +23,7 @@ const ProfileCard = ({ me, record }) => {
       <AppText variant="strong">{me.displayName}</AppText>
       <PhraseRow
         phrases={[formatPlayStyle(me.playStyle), formatRegion(me.region)]}
-        gap="sm"
+        separator={t('common.partSeparator')}
         variant="detail"
         color="secondary"
       />

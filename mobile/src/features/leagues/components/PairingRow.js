@@ -34,7 +34,11 @@ const PairingRow = ({ league, pairing, tableName, onPress }) => {
           gap="sm"
           variant="strong"
         />
-        {result && !result.games && <AppText variant="label">{formatForfeit(result)}</AppText>}
+        {result && !result.games && (
+          <AppText variant="label" color="bad">
+            {formatForfeit(result)}
+          </AppText>
+        )}
         <Row wrap>
           {tableName && (
             <AppText variant="detail" color="secondary">

@@ -24,7 +24,12 @@ const TeamCard = ({ team }) => {
           <AppText variant="strong">{team.name}</AppText>
           <Row wrap>
             {roleBadge && <Badge {...roleBadge} />}
-            <PhraseRow phrases={details} gap="sm" variant="detail" color="secondary" />
+            <PhraseRow
+              phrases={details}
+              separator={t('common.partSeparator')}
+              variant="detail"
+              color="secondary"
+            />
           </Row>
         </Column>
         <Icon name="chevron-right" size={20} color="secondary" />
