@@ -4,7 +4,7 @@ import { createStylesHook } from '../../theme/theme';
 import Row from '../Row';
 import DateTimeInput from './DateTimeInput';
 
-// In points at text scale 1. A narrower input breaks a date that shows its year.
+// In points at text scale 1. A narrower input breaks its date.
 const MIN_INPUT_WIDTH = 195;
 
 /** `value` is the inclusive `{from, to}`. Moving one bound past the other moves both. */
@@ -16,6 +16,7 @@ const DateRangeInput = ({ value: { from, to }, onChange }) => {
       <View style={styles.input}>
         <DateTimeInput
           label={t('common.from')}
+          dayStyle="weekdayMonthDay_withYear"
           value={from}
           onChange={(day) => onChange({ from: day, to: day > to ? day : to })}
         />
@@ -23,6 +24,7 @@ const DateRangeInput = ({ value: { from, to }, onChange }) => {
       <View style={styles.input}>
         <DateTimeInput
           label={t('common.to')}
+          dayStyle="weekdayMonthDay_withYear"
           value={to}
           onChange={(day) => onChange({ from: day < from ? day : from, to: day })}
         />

@@ -17,7 +17,13 @@ const MODES = {
 };
 
 /** `value` is YYYY-MM-DD in "date" mode and HH:MM in "time" mode. */
-const DateTimeInput = ({ mode = 'date', value, onChange, ...frameProps }) => {
+const DateTimeInput = ({
+  mode = 'date',
+  dayStyle = 'weekdayMonthDay',
+  value,
+  onChange,
+  ...frameProps
+}) => {
   const { formatDay } = useFormat();
   const [isOpen, setIsOpen] = useState(false);
   const { icon, toDate, fromDate } = MODES[mode];
@@ -31,7 +37,7 @@ const DateTimeInput = ({ mode = 'date', value, onChange, ...frameProps }) => {
     <>
       <PickerButton
         {...frameProps}
-        valueText={mode === 'date' ? formatDay(value, 'weekdayMonthDay') : value}
+        valueText={mode === 'date' ? formatDay(value, dayStyle) : value}
         icon={icon}
         onPress={() => setIsOpen(true)}
       />

@@ -32,7 +32,7 @@ export const useInputBoxStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.card,
   },
-  padded: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  padded: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   focused: { borderColor: colors.accentText },
   invalid: { borderColor: colors.bad },
 }));
