@@ -114,7 +114,7 @@ test('a solo player logs a practice and a match, and finds both in their record'
   await fillField(page, 'Title', 'Serve drills');
   const pastDay = new Date(Date.now() - 48 * HOUR_MS).toISOString().slice(0, 10);
   await pickDateTime(page, 'Start date', pastDay);
-  await page.getByRole('switch', { name: 'Count as practice' }).click();
+  await expect(page.getByRole('switch', { name: 'Count as practice' })).toBeChecked();
   await tapButton(page, 'Save');
 
   await openTab(page, 'Matches');

@@ -72,6 +72,25 @@ test('a weekly repeat over the date limit is refused with its date count', async
   expect(screen.getByRole('alert')).toHaveTextContent(/That would be 61 dates/);
 });
 
+test('a weekly repeat cannot be finished before its last day is chosen', async () => {
+  await startTeamEvent();
+  await pressButton('Add more dates');
+  await pressRole('checkbox', 'Every week until…');
+  expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
+});
+
+test("a solo player's new event counts as practice", async () => {
+  await launchApp(server, await server.signUp());
+  await pressButton('New event');
+  expect(await screen.findByRole('switch', { name: 'Count as practice' })).toBeChecked();
+});
+
+test("a team member's new personal event does not count as practice", async () => {
+  await launchApp(server, club.member);
+  await pressButton('New event');
+  expect(await screen.findByRole('switch', { name: 'Count as practice' })).not.toBeChecked();
+});
+
 test('a plain member is offered no team calendar', async () => {
   await launchApp(server, club.member);
   await pressButton('New event');

@@ -81,7 +81,7 @@ export const getDefaultDeadline = ({ allDay, start }, now) => {
   return allDay ? joinDateTime(getDay(start), '00:00') : start;
 };
 
-export const getNewEventValues = ({ id, calendarId, day, now }) => {
+export const getNewEventValues = ({ id, calendarId, day, now, hasTeam }) => {
   const values = {
     id,
     calendarId,
@@ -93,7 +93,7 @@ export const getNewEventValues = ({ id, calendarId, day, now }) => {
     place: '',
     note: '',
     // Null follows the calendar: on for a team's, off for the personal one.
-    isPractice: null,
+    isPractice: hasTeam ? null : true,
     attendanceEnabled: false,
     responseDeadline: null,
     hasExpense: false,

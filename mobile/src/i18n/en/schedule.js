@@ -105,6 +105,7 @@ export default {
     newTitle: 'New event',
     editTitle: 'Edit event',
     calendar: 'Calendar',
+    teamHint: 'The team sees this. Switch on attendance or a fee below.',
     personalHint: 'Only you see this event. Choose a team to ask for answers or collect a fee.',
     title: 'Title',
     start: { label: 'Starts', date: 'Start date', time: 'Start time' },

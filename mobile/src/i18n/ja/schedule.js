@@ -100,6 +100,7 @@ export default {
     newTitle: '新しい予定',
     editTitle: '予定を編集',
     calendar: 'カレンダー',
+    teamHint: 'チーム全員に見えます。出欠確認と集金は下で設定します。',
     personalHint: '自分だけに表示されます。出欠確認や集金をするときはチームを選んでください。',
     title: 'タイトル',
     start: { label: '開始', date: '開始日', time: '開始時刻' },

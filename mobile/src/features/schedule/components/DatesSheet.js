@@ -45,10 +45,7 @@ const DatesSheet = ({ calendarId, initialDays, onClose }) => {
   );
 
   return (
-    <Sheet
-      title={isWeekly ? t('schedule.series.weeklyHint') : t('schedule.series.chooseDates')}
-      onClose={() => onClose(days)}
-    >
+    <Sheet title={t('schedule.series.chooseDates')} onClose={() => onClose(days)}>
       <MonthStepper month={month} onChange={setMonth} />
       <ScrollView contentContainerStyle={styles.grid}>
         <DotGrid
@@ -56,7 +53,6 @@ const DatesSheet = ({ calendarId, initialDays, onClose }) => {
           today={today}
           checkedDays={days}
           events={events.filter((event) => event.calendarId === calendarId)}
-
           onDayPress={pressDay}
         />
       </ScrollView>
@@ -86,8 +82,8 @@ const DatesSheet = ({ calendarId, initialDays, onClose }) => {
           }
         />
         <Button
-          label={t('common.done')}
-          disabled={days.length === 0}
+          label={isWeekly ? t('schedule.series.weeklyHint') : t('common.done')}
+          disabled={isWeekly || days.length === 0}
           onPress={() => onClose(days)}
         />
       </Column>

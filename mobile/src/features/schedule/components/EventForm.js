@@ -72,7 +72,11 @@ const EventForm = ({
           name="calendarId"
           as={CalendarInput}
           calendars={calendars}
-          hint={!isTeamCalendar(calendarId) && t('schedule.editor.personalHint')}
+          hint={t(
+            isTeamCalendar(calendarId)
+              ? 'schedule.editor.teamHint'
+              : 'schedule.editor.personalHint',
+          )}
         />
       )}
       <Field form={form} name="title" label={t('schedule.editor.title')} />

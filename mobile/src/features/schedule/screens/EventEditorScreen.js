@@ -46,7 +46,13 @@ const NewEventEditor = ({ navigation, day, calendarId, sourceEventId }) => {
   const calendars = query.data.filter(canEditEvents);
   const defaultValues = sourceEvent
     ? getDuplicateValues(sourceEvent, { id, today })
-    : getNewEventValues({ id, calendarId: calendarId ?? calendars[0].id, day: day ?? today, now });
+    : getNewEventValues({
+        id,
+        calendarId: calendarId ?? calendars[0].id,
+        day: day ?? today,
+        now,
+        hasTeam: query.data.some(({ teamId }) => teamId),
+      });
   return (
     <EventForm
       title={title}
