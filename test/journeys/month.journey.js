@@ -123,8 +123,10 @@ test('an organiser runs a month', async ({ server, openPhone }) => {
     const newcomer = await join('Taro Y');
     await openTeam(page);
     await tapButton(page, /^Taro Yamada/);
+    await checkScreen(page, 'member-without-account');
     await tapButton(page, /^Link to an account/);
     await selectRadio(page, /^Taro Y/);
+    await checkScreen(page, 'link-member');
     await tapButton(page, 'Link');
     await confirmDialog(page, 'Link and move history');
     await expect(page.getByText('The history now belongs to Taro Y.')).toBeVisible();

@@ -60,7 +60,7 @@ test('a month-old cache opens with the server unreachable', async ({ server, ope
   const { page } = await openPrefetchedPhone({ server, openPhone }, CACHE_AGE_MS + DAY_MS);
   await page.clock.setSystemTime(Date.now() + CACHE_AGE_MS);
   await restartWithoutServer(page, (route) => route.abort());
-  await expect(getText(page, 'Offline. Showing what is saved on your phone.')).toBeVisible();
+  await expect(getText(page, 'Offline. Showing only what your phone saved.')).toBeVisible();
   await checkScreen(page, 'offline-schedule');
   await expectCachedScreens(page);
 });

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
@@ -10,6 +11,9 @@ import Button from './Button';
 const ActionDialog = ({ title, message, actions, cancelLabel, onResult }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const scrollView = useRef(null);
+  // iOS has no persistent scrollbar to show that the message continues.
+  const showScrollbar = () => scrollView.current?.flashScrollIndicators();
   return (
     <Portal>
       <Modal
@@ -19,7 +23,7 @@ const ActionDialog = ({ title, message, actions, cancelLabel, onResult }) => {
         contentContainerStyle={styles.dialog}
       >
         <View role="alertdialog" aria-label={title} style={styles.content}>
-          <ScrollView>
+          <ScrollView ref={scrollView} persistentScrollbar onContentSizeChange={showScrollbar}>
             <AppText role="heading" variant="heading">
               {title}
             </AppText>

@@ -13,7 +13,7 @@ export default {
   loadFailed: 'Could not load',
   notCached: 'This is not saved on your phone yet. Try again when you have a connection.',
   notFoundTitle: 'No longer available',
-  offline: 'Offline. Showing what is saved on your phone.',
+  offline: 'Offline. Showing only what your phone saved.',
   formerMember: 'Former member',
   offlineForm: 'Offline',
   labelWithValue: '{{label}}: {{value}}',

@@ -13,7 +13,7 @@ export default {
   loadFailed: '読み込めません',
   notCached: 'この内容はまだ端末に保存されていません。電波の届く場所でお試しください。',
   notFoundTitle: '表示できません',
-  offline: 'オフライン：保存済みの内容を表示中',
+  offline: 'オフライン：保存済みの内容のみ表示',
   formerMember: '退会したメンバー',
   offlineForm: 'オフラインです',
   labelWithValue: '{{label}}：{{value}}',
