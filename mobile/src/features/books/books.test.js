@@ -51,7 +51,7 @@ test('moving the start of a range past its end moves both', async () => {
   await openBooks();
   await pressRole('radio', 'Range');
   await pickDateTime('From', new Date(2027, 4, 1));
-  expect(screen.getByRole('button', { name: 'To: Sat, May 1' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'To: Sat, May 1, 2027' })).toBeOnTheScreen();
 });
 
 test('tapping Spending again keeps the selected category', async () => {
