@@ -7,7 +7,7 @@ CREATE TABLE teams (
   payment_note text NOT NULL DEFAULT '',
   fiscal_start_month integer NOT NULL DEFAULT 4 CHECK (fiscal_start_month BETWEEN 1 AND 12),
   -- The balance before every record. It has no date, so each year opens where the last one closed.
-  opening_balance integer NOT NULL DEFAULT 0,
+  opening_balance integer,
   created_by uuid NOT NULL REFERENCES users,
   created_at timestamptz(3) NOT NULL
 );

@@ -9,10 +9,10 @@ const buildEmptyBooks = (openingBalance) => ({
     year: 2026,
     from: '2026-04-01',
     to: '2027-03-31',
-    opening: openingBalance,
+    opening: openingBalance ?? 0,
     income: { total: 0, kinds: [] },
     spending: { total: 0, kinds: [] },
-    closing: openingBalance,
+    closing: openingBalance ?? 0,
     arrears: 0,
     months: [{ month: '2026-04-01', income: 0, spending: 0 }],
   },
@@ -20,7 +20,7 @@ const buildEmptyBooks = (openingBalance) => ({
   next: null,
 });
 
-const openBooks = async ({ openingBalance = 0 } = {}) => {
+const openBooks = async ({ openingBalance = null } = {}) => {
   const server = createFakeServer();
   const { treasurer } = await server.createClub();
   // The API fake has no books routes.
@@ -42,8 +42,8 @@ test('new books lead to the starting balance', async () => {
   expect(screen.getByLabelText('Starting balance')).toBeOnTheScreen();
 });
 
-test('books with a starting balance do not ask for one', async () => {
-  await openBooks({ openingBalance: 5000 });
+test('books with a starting balance of 0 do not ask for one', async () => {
+  await openBooks({ openingBalance: 0 });
   expect(screen.queryByRole('button', { name: 'Enter the starting balance' })).toBeNull();
 });
 

@@ -13,6 +13,7 @@ export default {
   outsideBalance: '{{label}} (not in the balance)',
   paymentCount_one: '{{count}} payment',
   paymentCount_other: '{{count}} payments',
+  eventFeeLabel: '{{label}} ({{day}})',
   deletedExpense: 'Fee deleted',
   empty:
     'Nothing in this period. Collected fees appear here by themselves. Add gym hire, balls or other income below.',

@@ -12,6 +12,7 @@ export default {
   views: { statement: '収支報告', cashbook: '出納帳' },
   outsideBalance: '{{label}}（残高には含みません）',
   paymentCount_other: '{{count}}人分',
+  eventFeeLabel: '{{label}}（{{day}}分）',
   deletedExpense: '削除済みの集金',
   empty:
     'この期間の記録はありません。集金は自動で記帳されます。支出やその他の収入は下のボタンから追加してください。',

@@ -109,6 +109,35 @@ test('the statement CSV has a byte-order mark, and a negative balance is a numbe
   assert.match(csv, /"Closing balance",,-1400\r\n/);
 });
 
+test("the statement CSV lists a day's income before its spending", async () => {
+  const { admin, booksPath, downloadCsv } = await createClubWithBooks();
+  const lowestId = '00000000-0000-4000-8000-000000000000';
+  await admin.post(`${booksPath}/entries`, {
+    ...GYM_HIRE,
+    id: lowestId,
+    date: '2027-01-07',
+    amount: 400,
+  });
+  assert.match(await downloadCsv('statement.csv'), /,1000,,1000\r\n.*"Komaba",,400,600/);
+});
+
+test("the statement CSV names a fee's event and its date", async () => {
+  const { downloadCsv } = await createClubWithBooks();
+  assert.match(await downloadCsv('statement.csv'), /"Gym fee \(2027-01-09 Practice\)"/);
+});
+
+test("a deleted practice's ledger row keeps its date", async () => {
+  const { admin, eventPath, booksPath } = await createClubWithBooks();
+  await admin.delete(`${eventPath}?confirm=true`);
+  assert.equal((await admin.get(booksPath)).items[0].eventDate, '2027-01-09');
+});
+
+test('a spending entry leaves openingBalance null', async () => {
+  const { admin, booksPath } = await createClubWithBooks();
+  await admin.post(`${booksPath}/entries`, GYM_HIRE);
+  assert.equal((await admin.get(booksPath)).settings.openingBalance, null);
+});
+
 test('the name =1+1 stays text in the payments CSV', async () => {
   const { member, downloadCsv } = await createClubWithBooks();
   await member.patch('/me', { displayName: '=1+1' });

@@ -43,13 +43,19 @@ const buildDirectionRows = (statement, direction, wording) => {
   ];
 };
 
+const formatDescription = ({ label, eventDate, eventTitle }) => {
+  const eventText = [eventDate, eventTitle].filter(Boolean).join(' ');
+  return eventText ? `${label} (${eventText})` : label;
+};
+
 const buildLedgerRows = (ledger, opening, wording) => {
   let balance = opening;
-  return ledger.map(({ date, kind, label, amount }) => {
+  return ledger.map((row) => {
+    const { date, kind, amount } = row;
     const isIncome = getDirection(kind) === 'income';
     balance += isIncome ? amount : -amount;
     const amountCells = isIncome ? [amount, null] : [null, amount];
-    return [date, wording.kinds[kind], label, ...amountCells, balance];
+    return [date, wording.kinds[kind], formatDescription(row), ...amountCells, balance];
   });
 };
 

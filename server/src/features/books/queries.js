@@ -1,3 +1,4 @@
+import { ENTRY_KINDS } from '@takkyu/core/books/kinds.js';
 import { addDays } from '@takkyu/core/common/dates.js';
 import sql, { empty } from 'sql-template-tag';
 import { toZonedInstant } from '../../platform/timeZone.js';
@@ -12,6 +13,7 @@ const selectPaidDate = ({ timeZone }) => sql`(paid_at AT TIME ZONE ${timeZone}):
 const isPaidWithin = (period) =>
   sql`(paid_at >= ${getStartInstant(period)} AND paid_at < ${getEndInstant(period)})`;
 
+/** `openingBalance` is null until someone enters it. */
 export const findSettings = (db, teamId) =>
   db.queryRow(sql`
     SELECT name AS "teamName", fiscal_start_month AS "fiscalStartMonth",
@@ -51,18 +53,22 @@ export const sumArrears = async (db, period, today) => {
 /** The cashbook entries, and one row for each expense and day on which fees were collected. */
 const selectLedger = (period) => sql`
   SELECT id, 'cashbook' AS source, date, kind, label, amount, NULL AS "paymentCount",
-    updated_at AS "updatedAt"
+    updated_at AS "updatedAt", NULL AS "eventTitle", NULL AS "eventDate"
   FROM cashbook_entries
   WHERE team_id = ${period.teamId} AND date BETWEEN ${period.from} AND ${period.to}
   UNION ALL
   SELECT expense_id, CASE WHEN x.id IS NULL THEN 'deletedExpense' ELSE 'expense' END,
-    daily.date, daily.kind, daily.label, daily.amount, daily.count, NULL
+    daily.date, daily.kind, daily.label, daily.amount, daily.count, NULL, e.title,
+    coalesce(e.start_date, (e.starts_at AT TIME ZONE ${period.timeZone})::date,
+      CASE WHEN daily.kind = 'participation' THEN daily.due_date END)
   FROM (
-    SELECT expense_id, ${selectPaidDate(period)} AS date, kind, label, sum(amount) AS amount, count(*)
+    SELECT expense_id, ${selectPaidDate(period)} AS date, kind, label, due_date,
+      sum(amount) AS amount, count(*)
     FROM (${selectCollectedPayments(period.teamId)}) collected
-    WHERE ${isPaidWithin(period)} GROUP BY 1, 2, 3, 4
+    WHERE ${isPaidWithin(period)} GROUP BY 1, 2, 3, 4, 5
   ) daily
-  LEFT JOIN expenses x ON x.id = daily.expense_id`;
+  LEFT JOIN expenses x ON x.id = daily.expense_id
+  LEFT JOIN events e ON e.id = x.event_id`;
 
 /** Resolves to up to `limit + 1` rows that sort after `sortKey`, latest first. */
 export const listLedgerPage = (db, period, { limit, sortKey }) =>
@@ -71,8 +77,11 @@ export const listLedgerPage = (db, period, { limit, sortKey }) =>
     ${sortKey ? sql`WHERE (date, id) < (${sortKey.date}, ${sortKey.id})` : empty}
     ORDER BY date DESC, id DESC LIMIT ${limit + 1}`);
 
+/** A day's income sorts before its spending, so that the running balance has no false deficit. */
 export const listLedger = (db, period) =>
-  db.queryRows(sql`SELECT * FROM (${selectLedger(period)}) ledger ORDER BY date, id`);
+  db.queryRows(sql`
+    SELECT * FROM (${selectLedger(period)}) ledger
+    ORDER BY date, kind = ANY(${ENTRY_KINDS.spending}), "eventDate", id`);
 
 /** The lines that fall due or were paid within the period, retained ones included. */
 export const listPaymentLines = (db, period) =>

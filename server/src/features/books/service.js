@@ -30,7 +30,7 @@ const loadStatement = async (context, { settings, range, period }) => {
     queries.listMonthlyTotals(context.db, period),
     queries.sumArrears(context.db, period, getToday(context)),
   ]);
-  return buildStatement({ range, openingBalance: settings.openingBalance, totals, arrears });
+  return buildStatement({ range, openingBalance: settings.openingBalance ?? 0, totals, arrears });
 };
 
 /** Only the first page has a `statement`. */

@@ -4,11 +4,11 @@ import { selectMemberPhotoUrl } from '../teams/queries.js';
 
 /** All money collected from fees: paid lines, and those retained from deleted expenses. */
 export const selectCollectedPayments = (teamId) => sql`
-  SELECT x.id AS expense_id, x.label, x.kind, p.amount, p.paid_at, p.method
+  SELECT x.id AS expense_id, x.label, x.kind, x.due_date, p.amount, p.paid_at, p.method
   FROM expenses x JOIN payments p ON p.expense_id = x.id AND p.status = 'paid'
   WHERE x.team_id = ${teamId}
   UNION ALL
-  SELECT expense_id, label, kind, amount, paid_at, method
+  SELECT expense_id, label, kind, due_date, amount, paid_at, method
   FROM retained_payments WHERE team_id = ${teamId}`;
 
 const selectUnpaidLines = (teamId) => sql`

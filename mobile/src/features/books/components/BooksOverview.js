@@ -23,14 +23,11 @@ const BooksOverview = ({
     { label: t('books.income'), value: formatYen(statement.income.total), color: 'good' },
     { label: t('books.spending'), value: formatYen(statement.spending.total) },
   ];
-  // Fee income arrives without anyone setting up the books, so it does not count here.
-  const areBooksNew =
-    settings.openingBalance === 0 && statement.opening === 0 && statement.spending.total === 0;
 
   return (
     <>
       <BalanceCard label={t('books.balance')} amount={statement.closing} stats={stats} />
-      {areBooksNew && (
+      {settings.openingBalance === null && (
         <Button
           small
           variant="secondary"

@@ -18,7 +18,7 @@ const BooksSettingsSheet = ({ teamId, settings, onClose }) => {
   const updateSettings = useUpdateBooksSettings();
   const form = useAppForm({
     schema: booksSettingsFormSchema,
-    defaultValues: { ...settings, openingBalance: String(settings.openingBalance) },
+    defaultValues: { ...settings, openingBalance: String(settings.openingBalance ?? '') },
     onSubmit: (input) => updateSettings.mutateAsync({ ...input, teamId }),
     onSuccess: onClose,
   });

@@ -24,9 +24,10 @@ const LedgerRow = ({ teamId, row }) => {
   const { formatDay } = useFormat();
   const { hasLargeText } = useTheme();
   const navigation = useNavigation();
-  const { id, source, kind, label, amount, paymentCount } = row;
+  const { id, source, kind, label, amount, paymentCount, eventTitle, eventDate } = row;
   const isIncome = getDirection(kind) === 'income';
   const kindName = t(`books.kinds.${kind}`);
+  const title = eventDate ? t('books.eventFeeLabel', { label, day: formatDay(eventDate) }) : label;
   const pressHandlers = {
     cashbook: () => navigation.navigate('EntryEditor', { teamId, entry: row }),
     expense: () => navigation.navigate('ExpenseDetail', { expenseId: id }),
@@ -39,12 +40,13 @@ const LedgerRow = ({ teamId, row }) => {
           <IconDisc icon={KIND_ICONS[kind]} color={isIncome ? 'good' : 'accentText'} />
         )
       }
-      title={label || kindName}
+      title={title || kindName}
       amount={isIncome ? amount : -amount}
       amountColor={isIncome ? 'good' : 'text'}
       details={[
         formatDay(row.date),
         paymentCount ? t('books.paymentCount', { count: paymentCount }) : label && kindName,
+        eventTitle,
         source === 'deletedExpense' && t('books.deletedExpense'),
       ]}
       onPress={pressHandlers[source]}
