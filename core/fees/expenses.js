@@ -69,3 +69,7 @@ export const mergePayments = (expense, changedPayments) => {
     ),
   };
 };
+
+/** Returns those of `membersWithoutLine` who attend the event. A cancelled event has none. */
+export const listUnbilledAttendees = ({ membersWithoutLine, attendeeIds, eventCancelled }) =>
+  eventCancelled ? [] : membersWithoutLine.filter(({ userId }) => attendeeIds.includes(userId));

@@ -11,6 +11,10 @@ export const getDuesDate = (monthStart, dueDay) => {
   return dueDate < monthEnd ? dueDate : monthEnd;
 };
 
+/** Returns the `dueDay` of dues that fall on `dueDate`. A month's last day is `LAST_DUE_DAY`. */
+export const getDueDay = (dueDate) =>
+  dueDate === getMonthEnd(dueDate) ? LAST_DUE_DAY : Number(dueDate.slice(-2));
+
 const formatDuesLabel = ({ label, language }, monthStart) => {
   const [year, month] = monthStart.split('-').map(Number);
   return language === 'ja'

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildDuesInput, getDuesDate } from './monthlyDues.js';
+import { buildDuesInput, getDueDay, getDuesDate } from './monthlyDues.js';
 
 for (const [dueDay, monthStart, expected] of [
   [1, '2027-12-01', '2027-12-01'],
@@ -17,3 +17,12 @@ test('a Japanese label names the year and month', () => {
   const { label } = buildDuesInput({ label: '会費', language: 'ja', dueDay: 1 }, '2027-12-01');
   assert.equal(label, '会費（2027年12月分）');
 });
+
+for (const [dueDate, expected] of [
+  ['2027-02-28', 31],
+  ['2027-03-28', 28],
+]) {
+  test(`the due day of ${dueDate} is ${expected}`, () => {
+    assert.equal(getDueDay(dueDate), expected);
+  });
+}

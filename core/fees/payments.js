@@ -82,18 +82,23 @@ export const getFeeBadge = ({ unpaid, owes, role }) => {
   return owes || handlesFees(role) ? 'unpaid' : 'collecting';
 };
 
-/** Returns an expense's badge from its visible lines: "unpaid", "settled", "paid" or null. */
-export const getExpenseBadge = ({ unpaid, totalCount, role }) => {
+/** Returns an expense's badge: "unpaid", "cancelled", "settled", "paid" or null. */
+export const getExpenseBadge = ({ unpaid, eventCancelled, totalCount, role }) => {
   if (totalCount === 0) return null;
   if (unpaid) return 'unpaid';
-  return handlesFees(role) ? 'settled' : 'paid';
+  if (!handlesFees(role)) return 'paid';
+  return eventCancelled ? 'cancelled' : 'settled';
 };
 
-/** Throws `confirmationNeeded`, with the paid lines' count and sum, unless `isConfirmed`. */
-export const assertDeletionConfirmed = (payments, isConfirmed) => {
+/**
+ * Throws `confirmationNeeded`, with the paid lines' count and sum, unless `confirmation.confirm`
+ * is true and `confirmation.paidAmount`, if present, equals that sum.
+ */
+export const assertDeletionConfirmed = (payments, confirmation) => {
   const paidPayments = payments.filter(isPaid);
-  if (isConfirmed || paidPayments.length === 0) return;
-  throw feeErrors.confirmationNeeded({
-    details: { paidCount: paidPayments.length, paidAmount: sumAmounts(paidPayments) },
-  });
+  if (paidPayments.length === 0) return;
+  const paidAmount = sumAmounts(paidPayments);
+  const { confirm, paidAmount: expectedAmount = paidAmount } = confirmation;
+  if (confirm && expectedAmount === paidAmount) return;
+  throw feeErrors.confirmationNeeded({ details: { paidCount: paidPayments.length, paidAmount } });
 };

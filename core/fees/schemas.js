@@ -10,6 +10,7 @@ import {
   pageFields,
   periodFields,
   queryBoolean,
+  queryInteger,
   record,
   required,
   text,
@@ -51,11 +52,17 @@ export const expenseChangesSchema = record({
   updatedAt: instant(),
 });
 
-export const expenseQuerySchema = record({ teamId: id(), ...periodFields, ...pageFields });
+export const expenseQuerySchema = record({
+  teamId: id(),
+  arrearsOnly: queryBoolean(),
+  ...periodFields,
+  ...pageFields,
+});
 
 export const confirmationQuerySchema = record({
   confirm: queryBoolean(),
   refunded: queryBoolean(),
+  paidAmount: queryInteger(0, Number.MAX_SAFE_INTEGER),
 });
 
 export const newPaymentSchema = record({ userId: required(id()) });

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { createClubWithPractice, createClubWithSeries, GYM_FEE } from '../support/practices.js';
 import { waitForChange } from '../support/server.js';
 import { testContract, testParity } from './testContract.js';
 
@@ -77,6 +78,52 @@ testContract('deleting paid lines requires confirmation', async (backend) => {
   await assert.rejects(admin.delete(path), { code: 'confirmationNeeded', details });
   await admin.delete(`${path}?confirm=true`);
   await assert.rejects(admin.get(path), { status: 404 });
+});
+
+testContract('a deletion with an outdated paidAmount is rejected', async (backend) => {
+  const { admin, path } = await createDues(backend);
+  await admin.put(`${path}/payments/${admin.id}`, { status: 'paid' });
+  await assert.rejects(admin.delete(`${path}?confirm=true&refunded=true&paidAmount=1000`), {
+    code: 'confirmationNeeded',
+    details: { paidCount: 2, paidAmount: 2000 },
+  });
+});
+
+testContract('paidAmount is the sum over all deleted events of a series', async (backend) => {
+  const { admin, events, paths } = await createClubWithSeries(backend, { expense: GYM_FEE });
+  for (const { expenseId } of events) {
+    await admin.put(`/expenses/${expenseId}/payments/${admin.id}`, { status: 'paid' });
+  }
+  const url = `${paths[0]}?andLater=true&confirm=true`;
+  await assert.rejects(admin.delete(`${url}&paidAmount=1000`), { code: 'confirmationNeeded' });
+  await assert.doesNotReject(admin.delete(`${url}&paidAmount=3000`));
+});
+
+testContract('summary.upcoming excludes lines that are due today', async (backend) => {
+  const { admin, team } = await createDues(backend);
+  await admin.post('/expenses', { ...DUES, teamId: team.id, dueDate: '2027-01-07' });
+  const { outstanding, upcoming } = (await admin.get('/expenses')).summary;
+  assert.deepEqual({ outstanding, upcoming }, { outstanding: 5000, upcoming: 2000 });
+});
+
+testContract('arrearsOnly lists due expenses that have a visible unpaid line', async (backend) => {
+  const { admin, member, team } = await backend.createClub();
+  const createExpense = (dueDate) => admin.post('/expenses', { ...DUES, teamId: team.id, dueDate });
+  const paidExpense = await createExpense('2027-01-06');
+  await admin.put(`/expenses/${paidExpense.id}/payments/${member.id}`, { status: 'paid' });
+  await createExpense('2027-01-07');
+  await createExpense('2027-01-08');
+  const { items } = await member.get('/expenses?arrearsOnly=true');
+  assert.deepEqual(
+    items.map(({ dueDate }) => dueDate),
+    ['2027-01-07'],
+  );
+});
+
+testContract("an expense reports its event's cancellation", async (backend) => {
+  const { admin, eventPath } = await createClubWithPractice(backend, { expense: GYM_FEE });
+  await admin.put(`${eventPath}/cancellation`, {});
+  assert.equal((await admin.get('/expenses')).items[0].eventCancelled, true);
 });
 
 testContract('members are notified of a new expense', async ({ createClub, connect }) => {

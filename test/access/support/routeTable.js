@@ -23,7 +23,7 @@ const note = 'A note';
 const page = { limit: '10', cursor: '' };
 const period = { from: '2027-01-01', to: '2027-01-31' };
 const csvPeriod = { ...period, language: 'en' };
-const confirmation = { confirm: 'true', refunded: 'false', andLater: 'true' };
+const confirmation = { confirm: 'true', refunded: 'false', paidAmount: '1000', andLater: 'true' };
 const entry = { id, date, kind: 'gymHire', label: 'Gym', amount: 3000 };
 const dues = { id, label: 'Dues', amount: 2000, dueDay: 25 };
 const photo = await createImage().jpeg().toBuffer();
@@ -125,7 +125,11 @@ const buildFeeRows = ({ ids }) => {
   const waivers = { waivedUserIds: [ids.member], restoredUserIds: [ids.admin] };
   const lines = [{ expenseId: ids.expense, userId: ids.member, amount: 1000 }];
   return [
-    ['GET /expenses', MEMBERS, { query: { teamId: ids.team, ...period, ...page } }],
+    [
+      'GET /expenses',
+      MEMBERS,
+      { query: { teamId: ids.team, arrearsOnly: 'false', ...period, ...page } },
+    ],
     ['POST /expenses', FEE_ROLES, { body: { ...expense, id, teamId: ids.team } }],
     ['GET /expenses/:expense', MEMBERS],
     ['PATCH /expenses/:expense', FEE_ROLES, { body: expense }],

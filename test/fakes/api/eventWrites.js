@@ -47,7 +47,7 @@ const checkMonthCapacity = (store, events, calendar) => {
 };
 
 /** `input` creates or edits the expense, null deletes it, and undefined syncs its due date. */
-const saveEventExpense = (store, event, input, { calendar, actor, confirmation }) => {
+const saveEventExpense = (store, event, input, { calendar, actor }) => {
   const stored = findEventExpense(store, event.id);
   const eventDate = getEventDate(event, zone);
   if (!stored) {
@@ -57,7 +57,7 @@ const saveEventExpense = (store, event, input, { calendar, actor, confirmation }
       insertExpense(store, buildExpense(values, eventDate, actor));
     });
   }
-  if (input === null) removeExpense(store, stored.id, confirmation);
+  if (input === null) removeExpense(store, stored.id);
   else replaceExpense(store, syncExpenseWithEvent(stored, input ?? {}, eventDate, actor.now));
   return stored.id;
 };
@@ -82,11 +82,11 @@ const storeRevisions = (context, revisions, expenseInput, scope) => {
   if (notice) addNotices(store, notice, scope.actor);
 };
 
-const checkExpenseDeletion = (store, events, { confirm }) => {
+const checkExpenseDeletion = (store, events, confirmation) => {
   const expenses = events.map(({ id }) => findEventExpense(store, id)).filter(Boolean);
   assertDeletionConfirmed(
     expenses.flatMap(({ id }) => listPayments(store, id)),
-    confirm,
+    confirmation,
   );
 };
 

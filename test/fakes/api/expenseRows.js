@@ -1,11 +1,6 @@
 /** Expense reads and writes shared by the fees and schedule routes. */
 import { buildExpenseDetail } from '@takkyu/core/fees/expenses.js';
-import {
-  assertDeletionConfirmed,
-  buildPayment,
-  repricePayments,
-  waiveUnpaidPayments,
-} from '@takkyu/core/fees/payments.js';
+import { buildPayment, repricePayments, waiveUnpaidPayments } from '@takkyu/core/fees/payments.js';
 import { getEventDate } from '@takkyu/core/schedule/events.js';
 import { findRole, listMembers, getMemberPhotoUrl } from './memberships.js';
 import { listRows, sortRows } from './store.js';
@@ -46,9 +41,8 @@ export const waiveUnpaidLines = (store, payments) => {
   for (const payment of waiveUnpaidPayments(payments)) savePayment(store, payment);
 };
 
-/** The fake has no books, so `confirmation.refunded` has no effect. */
-export const removeExpense = (store, expenseId, confirmation) => {
-  assertDeletionConfirmed(listPayments(store, expenseId), confirmation.confirm);
+/** The fake has no books, so it retains no paid lines. */
+export const removeExpense = (store, expenseId) => {
   store.expenses.delete(expenseId);
   store.paymentsByExpenseId.delete(expenseId);
 };
@@ -95,6 +89,7 @@ export const serializeExpenseDetail = (store, userId, stored) => {
     teamColor: store.calendars.get(team.calendarId).color,
     eventTitle: event ? event.title : null,
     eventDate: event ? getEventDate(event, zone) : null,
+    eventCancelled: Boolean(event?.cancelledAt),
   };
   const payments = serializePayments(store, team, stored.id);
   const members = listMembers(store, team.id);

@@ -6,6 +6,7 @@ import { feeErrors } from '@takkyu/core/fees/errors.js';
 import { applyExpenseChanges, buildExpense } from '@takkyu/core/fees/expenses.js';
 import {
   applyPaymentChanges,
+  assertDeletionConfirmed,
   buildPayment,
   summarizePayments,
 } from '@takkyu/core/fees/payments.js';
@@ -40,7 +41,11 @@ const notifyExpenseChange = ({ live }, expense) => {
   if (expense.eventId) live.notifyTeam(expense.teamId, 'schedule', expense.eventId);
 };
 
-const listExpenses = ({ store }, { userId, query }) => {
+const summarizeExpenses = (details) =>
+  summarizePayments(details.flatMap(({ payments }) => payments));
+
+const listExpenses = ({ store, clock }, { userId, query }) => {
+  const isUpcoming = ({ dueDate }) => dueDate > zone.toDay(clock.now());
   const sortKey = decodeCursor(query.cursor, sortKeySchema);
   if (query.teamId) requireTeam(store, userId, query.teamId, isMember);
   const details = listRows(store.expenses)
@@ -51,9 +56,11 @@ const listExpenses = ({ store }, { userId, query }) => {
     .filter(({ payments }) => payments.length > 0);
   const items = sortRows(details, 'dueDate', 'id')
     .reverse()
+    .filter((detail) => !query.arrearsOnly || (detail.unpaid && !isUpcoming(detail)))
     .filter((detail) => !sortKey || formatSortKey(detail) < formatSortKey(sortKey))
     .map(({ payments, attendeeIds, membersWithoutLine, ...item }) => item);
-  const summary = sortKey ? null : summarizePayments(details.flatMap(({ payments }) => payments));
+  const upcoming = summarizeExpenses(details.filter(isUpcoming)).outstanding;
+  const summary = sortKey ? null : { ...summarizeExpenses(details), upcoming };
   return { ...toPage(items, query.limit, sortKeySchema), summary };
 };
 
@@ -91,7 +98,8 @@ const updateExpense = (context, request) => {
 
 const deleteExpense = (context, request) => {
   const expense = requireExpense(context.store, request, handlesFees);
-  rows.removeExpense(context.store, expense.id, request.query);
+  assertDeletionConfirmed(rows.listPayments(context.store, expense.id), request.query);
+  rows.removeExpense(context.store, expense.id);
   bumpEventVersion(context, expense);
   notifyExpenseChange(context, expense);
 };

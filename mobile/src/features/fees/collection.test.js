@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createAdapter } from '../../../../test/fakes/api/adapter';
 import {
   doublePressButton,
@@ -33,10 +33,10 @@ const getMemberLine = () => ({
   amount: 1000,
 });
 
-const launchOnFeesTab = async () => {
+const launchOnFeesTab = async (user = club.treasurer) => {
   const adapter = (config) =>
     config.url in stubbedBodies ? stubAdapter(config) : server.adapter(config);
-  await launchApp({ ...server, adapter }, club.treasurer);
+  await launchApp({ ...server, adapter }, user);
   await pressRole('tab', 'Fees');
 };
 
@@ -59,6 +59,21 @@ describe('All attendees paid', () => {
   test('a double tap sends one settlement', async () => {
     await doublePressButton('Mark 1 paid · ¥1,000');
     expect(listSettlements()).toEqual([{ lines: [getMemberLine()], method: 'cash' }]);
+  });
+
+  test('Undo after a later mark reverts only that mark', async () => {
+    const payment = await act(() =>
+      club.admin.put(club.getPaymentPath(club.member), { status: 'paid' }),
+    );
+    stubTeamRoute('/settlements', { payments: [payment] });
+    await pressRole('checkbox', /^Kenji Ono/);
+    await pressButton(/^Mark \d paid/);
+    await screen.findByRole('button', { name: 'Undo' });
+    await pressRole('switch', 'Aoi Mori paid');
+    await screen.findByText('Marked Aoi Mori paid.');
+    await pressButton('Undo');
+    await screen.findByText('Undone.');
+    expect(screen.getByRole('switch', { checked: true })).toHaveAccessibleName('Mei Kudo paid');
   });
 
   test('"Everyone" selects every line', async () => {
@@ -139,4 +154,11 @@ describe('Settle all', () => {
     await pressButton('Settle all · ¥1,000');
     expect(listSettlements()).toMatchObject([{ method: 'paypay' }]);
   });
+});
+
+test('"What to pay" names the treasurer if the team has no payment note', async () => {
+  stubTeamRoute(`/balances/${club.member.id}`, { due: [], upcoming: [], paymentNote: '' });
+  await launchOnFeesTab(club.member);
+  await pressButton('What to pay');
+  expect(await screen.findByText('Ask Kenji Ono.')).toBeOnTheScreen();
 });

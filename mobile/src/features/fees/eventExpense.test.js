@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createAdapter } from '../../../../test/fakes/api/adapter';
 import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
 import { createClubWithPractice, GYM_FEE, PRACTICE } from '../../../../test/support/practices';
@@ -10,8 +11,8 @@ beforeEach(() => {
   server = createFakeServer();
 });
 
-const openEvent = async (user) => {
-  const phone = await launchApp(server, user);
+const openEvent = async (user, adapter = server.adapter) => {
+  const phone = await launchApp({ ...server, adapter }, user);
   await pressRole('radio', 'List');
   await pressButton('Practice');
   await screen.findByRole('heading', { name: 'Practice' });
@@ -56,4 +57,42 @@ test('a plain member has no toggles on the event', async () => {
   await openEvent(member);
   await screen.findByText('Gym fee · ¥1,000');
   expect(screen.queryByRole('switch')).toBeNull();
+});
+
+test('a treasurer adds an attending late joiner on the event', async () => {
+  const club = await createClubWithPractice(server, { expense: GYM_FEE });
+  await club.admin.put(club.getAnswerPath(await club.join('Haru Sano')), { answer: 'yes' });
+  await openEvent(club.treasurer);
+  await pressButton('Add Haru Sano');
+  expect(await screen.findByText('0/4 paid')).toBeOnTheScreen();
+});
+
+test('a late joiner is told that they have no line yet', async () => {
+  const { join } = await createClubWithPractice(server, { expense: GYM_FEE });
+  await openEvent(await join('Haru Sano'));
+  expect(await screen.findByText(/^You have not been added to this fee yet/)).toBeOnTheScreen();
+});
+
+test('the cancel sheet names the sum already paid', async () => {
+  const club = await createClubWithPractice(server, { expense: GYM_FEE });
+  await club.admin.put(club.getPaymentPath(club.member), { status: 'paid' });
+  await openEvent(club.admin);
+  await pressButton('Cancel this event');
+  expect(await screen.findByText(/^1 person has paid ¥1,000/)).toBeOnTheScreen();
+});
+
+test('the cancel sheet names the members without the app', async () => {
+  const { admin, team, member } = await createClubWithPractice(server);
+  const membersPath = `/teams/${team.id}/members`;
+  // The API fake has no members without an account.
+  const items = (await admin.get(membersPath)).items.map((item) => ({
+    ...item,
+    hasAccount: item.userId !== member.id,
+  }));
+  const membersAdapter = createAdapter(() => ({ status: 200, body: { items, next: null } }));
+  await openEvent(admin, (config) =>
+    config.url === membersPath ? membersAdapter(config) : server.adapter(config),
+  );
+  await pressButton('Cancel this event');
+  expect(await screen.findByText(/without the app yourself: Mei Kudo$/)).toBeOnTheScreen();
 });

@@ -66,6 +66,24 @@ test('an offline save fails immediately and keeps the input for a retry', async 
   expect(await screen.findByRole('heading', { name: 'Dues' })).toBeOnTheScreen();
 });
 
+describe('choosing Monthly dues after typing an amount', () => {
+  beforeEach(async () => {
+    await pressButton('New fee');
+    await fillField('Amount', '1500');
+    await pressButton(/Monthly dues/);
+    await screen.findByRole('heading', { name: 'Set up monthly dues' });
+  });
+
+  test('keeps the amount', () => {
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1500');
+  });
+
+  test('asks before Back discards it', async () => {
+    await pressButton('Back');
+    expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+  });
+});
+
 test('a 403 shows the permission message', async () => {
   server.setMode('forbidden');
   await submitNewExpense('2000');
@@ -103,6 +121,7 @@ test.each([
   await screen.findByText('No fees yet');
   expect(deleteRequest).toHaveBeenCalledWith(club.expensePath, undefined, {
     confirm: true,
+    paidAmount: 1000,
     refunded,
   });
 });

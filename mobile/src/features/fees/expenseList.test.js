@@ -84,3 +84,25 @@ test('reaching the end of the list loads the next page', async () => {
   await act(() => jest.advanceTimersByTimeAsync(10));
   expect(countItems()).toBe(51);
 });
+
+test('"Only due now" hides upcoming fees', async () => {
+  await club.admin.post('/expenses', {
+    teamId: club.team.id,
+    label: 'Dues',
+    amount: 500,
+    dueDate: '2027-01-07',
+  });
+  await launchOnFeesTab(club.member);
+  await pressRole('switch', 'Only due now (¥500)');
+  await screen.findByText('Dues');
+  expect(screen.queryByText('Gym fee')).toBeNull();
+});
+
+test('the prepaid fee of a cancelled event reads Cancelled, not All paid', async () => {
+  await club.admin.put(club.getPaymentPath(club.member), { status: 'paid' });
+  await club.admin.put(`${club.eventPath}/cancellation`, { waiveFees: true });
+  await launchOnFeesTab(club.treasurer);
+  expect(await screen.findByRole('button', { name: /Gym fee/ })).toHaveTextContent(
+    /1\/1Cancelled$/,
+  );
+});

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 import { useFeedback } from '../../components/FeedbackProvider';
 import { SUBMIT_CANCELLED } from '../../components/form/useAppForm';
 import { useFormat } from '../../i18n/useFormat';
@@ -14,9 +13,9 @@ export const getPaidExpenseText = (t, paid) => ({
  * Returns `confirmAndDelete({paidLines, getDialogText, sendRequest})`, which asks first and
  * resolves to the request's result, or to `SUBMIT_CANCELLED` if the user declines.
  *
- * - `paidLines`: the expected `{paidCount, paidAmount}`. If the server's differ, it asks again.
+ * - `paidLines`: the expected `{paidCount, paidAmount}`. If the server's sum differs, it asks again.
  * - `getDialogText({count, amount})`: returns the `{title, message}` for those paid lines.
- * - `sendRequest({confirm, refunded?})`: sends the request that deletes them.
+ * - `sendRequest({confirm, paidAmount, refunded})`: sends the request that deletes them.
  */
 export const useConfirmedDeletion = () => {
   const { t } = useTranslation();
@@ -36,13 +35,10 @@ export const useConfirmedDeletion = () => {
     });
     if (choice === null) return SUBMIT_CANCELLED;
     try {
-      return await sendRequest({ confirm: false });
+      return await sendRequest({ confirm: true, paidAmount, refunded: choice === 'refunded' });
     } catch (error) {
       if (error.code !== 'confirmationNeeded') throw error;
-      // The choice holds only for the count and sum that the dialog showed.
-      return shallowEqual(error.details, paidLines)
-        ? sendRequest({ confirm: true, refunded: choice === 'refunded' })
-        : confirmAndDelete({ paidLines: error.details, getDialogText, sendRequest });
+      return confirmAndDelete({ paidLines: error.details, getDialogText, sendRequest });
     }
   };
 

@@ -1,4 +1,3 @@
-import { toLocalDay } from '@takkyu/core/common/dates.js';
 import { mergePayments } from '@takkyu/core/fees/expenses.js';
 import { useMutationState } from '@tanstack/react-query';
 import { useCallback } from 'react';
@@ -20,41 +19,35 @@ const useSavingPayments = (expense) => {
   });
 };
 
-/** True if `payment` has a date or method that marking it paid again (cash, today) would lose. */
-const hasCustomDetails = ({ paidAt, method }) =>
-  Boolean(paidAt) && (method !== 'cash' || toLocalDay(paidAt) !== toLocalDay(new Date()));
-
 /**
  * Returns `markPayment(payment, status)`, and `savedExpense` with in-flight marks applied as
  * `expense`. The cache holds only saved marks, so a failed request needs no rollback.
+ * `trackChange` comes from `useLastChange`.
  */
-export const usePaymentMarks = (savedExpense) => {
+export const usePaymentMarks = (savedExpense, trackChange) => {
   const { t } = useTranslation();
   const { formatError, formatName } = useFormat();
-  const { showError, showToast } = useFeedback();
+  const { showToast } = useFeedback();
   const { mutateAsync: updatePayment } = useUpdatePayment();
   const savingPayments = useSavingPayments(savedExpense);
 
   const markPayment = useCallback(
-    async (payment, status) => {
-      const { expenseId, userId, paidAt, method } = payment;
+    (payment, status) => {
+      const { expenseId, userId, status: previousStatus, paidAt, method } = payment;
       const name = formatName(payment.displayName);
-      const restorePayment = () =>
-        updatePayment({ expenseId, userId, status: 'paid', paidAt, method }).catch(showError);
-      try {
+      const previousFields = { status: previousStatus, ...(paidAt && { paidAt, method }) };
+      const saveMark = async () => {
         await updatePayment({ expenseId, userId, status });
-      } catch (error) {
-        showToast(t('fees.payment.markFailed', { name, reason: formatError(error) }));
-        return;
-      }
-      if (hasCustomDetails(payment)) {
-        showToast(t('fees.payment.markedUnpaid', { name }), {
-          label: t('collection.undo'),
-          onPress: restorePayment,
-        });
-      }
+        return {
+          message: t(`fees.payment.marked.${status}`, { name }),
+          undo: () => updatePayment({ expenseId, userId, ...previousFields }),
+        };
+      };
+      return trackChange(saveMark).catch((error) =>
+        showToast(t('fees.payment.markFailed', { name, reason: formatError(error) })),
+      );
     },
-    [updatePayment, showError, showToast, formatError, formatName, t],
+    [updatePayment, trackChange, showToast, formatError, formatName, t],
   );
 
   return { expense: mergePayments(savedExpense, savingPayments), markPayment };

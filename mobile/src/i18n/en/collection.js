@@ -1,5 +1,6 @@
 export default {
   undo: 'Undo',
+  undone: 'Undone.',
   everyone: 'Everyone',
   status: 'Status',
   method: 'Payment method',
@@ -30,6 +31,7 @@ export default {
     share_one: '{{count}} person pays',
     share_other: '{{count}} people each pay',
     submit: 'Split',
+    done: 'Saved the shares.',
   },
   history: {
     title: 'History',
@@ -48,7 +50,7 @@ export default {
   },
   balances: {
     title: 'By member',
-    debtorCount: 'People who owe',
+    debtorCount: 'People with fees due',
     collectedToday: 'Collected today',
     dueCount_one: '{{count}} fee due',
     dueCount_other: '{{count}} fees due',
@@ -66,7 +68,16 @@ export default {
     title: 'How to pay',
     label: 'Note for every member',
     placeholder: 'e.g. Cash at practice, or PayPay to the treasurer',
+    ask: 'Ask {{names}}.',
     missing: 'Ask your team’s treasurer.',
+  },
+  cancellation: {
+    paid_one:
+      '{{count}} person has paid {{amount}}. If you hand it back, mark them Waived on the fee.',
+    paid_other:
+      '{{count}} people have paid {{amount}}. If you hand it back, mark them Waived on the fee.',
+    refundHint: 'If you hand money back, tap the name and choose Waived.',
+    withoutAccount: 'Tell members without the app yourself: {{names}}',
   },
   reminder: {
     label: 'Remind those who owe',

@@ -1,5 +1,6 @@
 export default {
   undo: '元に戻す',
+  undone: '元に戻しました。',
   everyone: '全員',
   status: '支払い状況',
   method: '支払方法',
@@ -9,7 +10,7 @@ export default {
   due: '期限が来た未払い',
   upcoming: '期限前',
   bulk: {
-    titles: { event: '参加者全員 支払済', standalone: 'まとめて支払済' },
+    titles: { event: '参加者を支払済に', standalone: 'まとめて支払済に' },
     hint: '支払った人を選びます。',
     submit: '{{total}}人を支払済に（{{amount}}）',
   },
@@ -29,6 +30,7 @@ export default {
     hint: '合計がぴったり合うように分けます。支払済の人と個別の金額の人はそのままで、残りをほかの人で割ります。',
     share_other: '1人あたり（{{count}}人）',
     submit: '割り勘にする',
+    done: '割り勘にしました。',
   },
   history: {
     title: '変更履歴',
@@ -46,7 +48,7 @@ export default {
   },
   balances: {
     title: 'メンバー別',
-    debtorCount: '未払いの人数',
+    debtorCount: '期限が来た人数',
     collectedToday: '今日の集金',
     dueCount_other: '未払い{{count}}件',
     upcomingAmount: '期限前 {{amount}}',
@@ -63,7 +65,14 @@ export default {
     title: 'お支払い方法',
     label: '全員に表示する案内',
     placeholder: '例：練習のときに現金、または会計へPayPayで',
+    ask: '会計担当（{{names}}）にお尋ねください。',
     missing: '会計担当にお尋ねください。',
+  },
+  cancellation: {
+    paid_other:
+      '{{count}}人が{{amount}}を支払済です。返金したら、集金の画面で「免除」にしてください。',
+    refundHint: '返金したら、名前を押して「免除」にしてください。',
+    withoutAccount: 'アプリを使っていない人には、直接お伝えください：{{names}}',
   },
   reminder: {
     label: '未払いの人にお知らせ',

@@ -16,7 +16,7 @@ test('a waived line is in no count, badge or total', async () => {
   await admin.put(getPaymentPath(treasurer), { status: 'waived' });
   await admin.put(getPaymentPath(member), { status: 'waived' });
   const { items, summary } = await admin.get('/expenses');
-  assert.deepEqual(summary, { collected: 1000, outstanding: 0, unpaidCount: 0 });
+  assert.deepEqual(summary, { collected: 1000, outstanding: 0, unpaidCount: 0, upcoming: 0 });
   assert.equal(items[0].totalCount, 1);
   assert.equal((await member.get(eventPath)).unpaid, false);
 });

@@ -43,11 +43,11 @@ export const updateExpensesWithPayments = async (tx, expenses, actor) => {
 };
 
 /** One confirmation covers the paid lines of all `expenses`. */
-export const deleteExpensesWithPayments = async (tx, expenses, actor, { confirm, refunded }) => {
+export const deleteExpensesWithPayments = async (tx, expenses, actor, confirmation) => {
   const [{ teamId }] = expenses;
   const expenseIds = listIds(expenses);
-  assertDeletionConfirmed(await listPaymentsOfExpenses(tx, teamId, expenseIds), confirm);
-  if (!refunded) await retainPaidPayments(tx, expenseIds);
+  assertDeletionConfirmed(await listPaymentsOfExpenses(tx, teamId, expenseIds), confirmation);
+  if (!confirmation.refunded) await retainPaidPayments(tx, expenseIds);
   await deletePayments(tx, teamId, expenseIds, actor);
   await deleteExpenses(tx, expenseIds);
 };

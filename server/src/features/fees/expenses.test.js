@@ -38,7 +38,7 @@ test('the summary covers the whole period, not the page', async () => {
     await createExpense(treasurer, team, { dueDate });
   }
   const { summary } = await treasurer.get('/expenses?from=2027-01-01&limit=1');
-  assert.deepEqual(summary, { collected: 0, outstanding: 6000, unpaidCount: 6 });
+  assert.deepEqual(summary, { collected: 0, outstanding: 6000, unpaidCount: 6, upcoming: 0 });
 });
 
 test("the list covers all the caller's teams unless teamId is given, by their role in each", async () => {

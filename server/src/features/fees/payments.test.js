@@ -49,7 +49,7 @@ test("a plain member's counts and totals come from their own lines", async () =>
   await treasurer.put(getPaymentPath(member), PAID);
   const { items, summary } = await member.get('/expenses');
   assert.deepEqual([items[0].paidCount, items[0].totalCount, items[0].unpaid], [1, 1, false]);
-  assert.deepEqual(summary, { collected: 1000, outstanding: 0, unpaidCount: 0 });
+  assert.deepEqual(summary, { collected: 1000, outstanding: 0, unpaidCount: 0, upcoming: 0 });
 });
 
 test('marking a paid line paid again keeps its date and marker', async () => {

@@ -8,7 +8,8 @@ const EXPENSE_COLUMNS = sql`
   x.due_date AS "dueDate", x.due_date_follows_event AS "dueDateFollowsEvent",
   x.created_by AS "createdBy", x.updated_at AS "updatedAt",
   x.role, t.name AS "teamName", c.color AS "teamColor",
-  e.title AS "eventTitle", e.start_date AS "eventDate", e.starts_at AS "eventStartsAt"`;
+  e.title AS "eventTitle", e.start_date AS "eventDate", e.starts_at AS "eventStartsAt",
+  e.cancelled_at IS NOT NULL AS "eventCancelled"`;
 
 const EXPENSE_JOINS = sql`
   JOIN teams t ON t.id = x.team_id
@@ -40,6 +41,10 @@ const selectVisiblePayments = (userId) => sql`
   SELECT status, amount FROM payments
   WHERE expense_id = x.id AND x.role <> ALL(${FEE_ROLES}) AND user_id = ${userId}`;
 
+const hasArrears = (userId, today) => sql`
+  x.due_date <= ${today}
+  AND EXISTS (SELECT FROM (${selectVisiblePayments(userId)}) p WHERE p.status = 'unpaid')`;
+
 const selectExpenseRows = (userId) =>
   sql`SELECT ${EXPENSE_COLUMNS} FROM (${selectExpenses(userId)}) x ${EXPENSE_JOINS}`;
 
@@ -50,12 +55,13 @@ export const listExpensesByIds = (db, userId, expenseIds) =>
   db.queryRows(sql`${selectExpenseRows(userId)} WHERE x.id = ANY(${expenseIds})`);
 
 /** Resolves to up to `filter.limit + 1` rows that sort after `sortKey`, latest due date first. */
-export const listExpenses = (db, userId, filter, sortKey) =>
+export const listExpenses = (db, userId, filter, { sortKey, today }) =>
   db.queryRows(sql`
     SELECT ${EXPENSE_COLUMNS}, totals.*, totals."unpaidCount" > 0 AS unpaid
     FROM (
       SELECT * FROM (${selectFilteredExpenses(userId, filter)}) x
       WHERE EXISTS (${selectVisiblePayments(userId)})
+        ${filter.arrearsOnly ? sql`AND ${hasArrears(userId, today)}` : empty}
         ${sortKey ? sql`AND (due_date, id) < (${sortKey.dueDate}, ${sortKey.id})` : empty}
       ORDER BY due_date DESC, id DESC LIMIT ${filter.limit + 1}
     ) x
@@ -68,9 +74,11 @@ export const listExpenses = (db, userId, filter, sortKey) =>
     ) totals
     ORDER BY x.due_date DESC, x.id DESC`);
 
-export const summarizeExpenses = (db, userId, filter) =>
+export const summarizeExpenses = (db, userId, filter, today) =>
   db.queryRow(sql`
-    SELECT ${SUMMARY_COLUMNS}
+    SELECT ${SUMMARY_COLUMNS},
+      coalesce(sum(p.amount) FILTER (WHERE p.status = 'unpaid' AND x.due_date > ${today}), 0)
+        AS upcoming
     FROM (${selectFilteredExpenses(userId, filter)}) x
     CROSS JOIN LATERAL (${selectVisiblePayments(userId)}) p`);
 

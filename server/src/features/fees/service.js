@@ -10,7 +10,7 @@ import {
 import { handlesFees, isMember } from '@takkyu/core/teams/roles.js';
 import { createOnce } from '../../platform/createOnce.js';
 import { decodeCursor, toPage } from '../../platform/pagination.js';
-import { toZonedDay } from '../../platform/timeZone.js';
+import { getToday, toZonedDay } from '../../platform/timeZone.js';
 import { lockTeamAs, requireRole } from '../teams/access.js';
 import { listMembers } from '../teams/queries.js';
 import * as expenseWrites from './expenseWrites.js';
@@ -44,13 +44,15 @@ export const notifyExpenseChange = ({ live }, expense) => {
   if (expense.eventId) live.notifyTeam(expense.teamId, 'schedule', expense.eventId);
 };
 
-export const listExpenses = async ({ db, settings }, userId, filter) => {
+export const listExpenses = async (context, userId, filter) => {
+  const { db, settings } = context;
+  const today = getToday(context);
   const sortKey = decodeCursor(filter.cursor, sortKeySchema);
   if (filter.teamId) await requireRole(db, userId, filter.teamId, isMember);
   const [rows, summary] = await Promise.all([
-    queries.listExpenses(db, userId, filter, sortKey),
+    queries.listExpenses(db, userId, filter, { sortKey, today }),
     // The summary reads every line of the period, so later pages omit it.
-    sortKey ? null : queries.summarizeExpenses(db, userId, filter),
+    sortKey ? null : queries.summarizeExpenses(db, userId, filter, today),
   ]);
   const expenses = rows.map((row) => resolveEventDate(row, settings));
   return { ...toPage(expenses, filter.limit, sortKeySchema), summary };

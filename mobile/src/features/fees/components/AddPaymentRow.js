@@ -6,30 +6,40 @@ import { useAddPayment } from '../queries';
 import PayerRow from './PayerRow';
 
 /** A visitor, or a member who joined after the expense was created. Neither has a line yet. */
-const AddPaymentRow = ({ expenseId, member }) => {
+const AddPaymentRow = ({ expenseId, member, isAttendee, trackChange }) => {
   const { t } = useTranslation();
   const { showError } = useFeedback();
   const addPayment = useAddPayment();
+  const name = member.displayName;
+
+  const saveLine = async () => {
+    await addPayment.mutateAsync({ expenseId, userId: member.userId });
+    return { message: t('fees.payment.added', { name }) };
+  };
+
+  const getCaption = () => {
+    if (member.isVisitor) return t('fees.payment.visitorNotIncluded');
+    return isAttendee ? t('fees.payment.attendeeNotIncluded') : t('fees.payment.notIncluded');
+  };
+
   return (
     <PayerRow
       person={member}
-      muted
+      muted={!isAttendee}
       control={
         <Button
           small
           variant="secondary"
           icon="plus"
           label={t('fees.payment.add')}
-          aria-label={t('fees.payment.addFor', { name: member.displayName })}
+          aria-label={t('fees.payment.addFor', { name })}
           busy={addPayment.isPending}
-          onPress={() =>
-            addPayment.mutateAsync({ expenseId, userId: member.userId }).catch(showError)
-          }
+          onPress={() => trackChange(saveLine).catch(showError)}
         />
       }
     >
-      <AppText variant="caption" color="secondary">
-        {member.isVisitor ? t('fees.payment.visitorNotIncluded') : t('fees.payment.notIncluded')}
+      <AppText variant="caption" color={isAttendee ? 'bad' : 'secondary'}>
+        {getCaption()}
       </AppText>
     </PayerRow>
   );

@@ -1,7 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { PAYMENT_METHODS } from '@takkyu/core/fees/schemas.js';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
+import Row from '../../../components/Row';
 import SectionLabel from '../../../components/SectionLabel';
 import { useFormat } from '../../../i18n/useFormat';
 import BalanceCard from './BalanceCard';
@@ -11,9 +15,10 @@ import ReminderButton from './ReminderButton';
 const sumField = (members, field) => members.reduce((sum, member) => sum + member[field], 0);
 
 /** Everything above the people on By member. */
-const BalancesOverview = ({ teamId, balances: { members, collectedToday } }) => {
+const BalancesOverview = ({ teamId, balances: { members, collectedToday }, onEditNote }) => {
   const { t } = useTranslation();
   const { formatYen } = useFormat();
+  const navigation = useNavigation();
   const debtorCount = members.filter(({ arrears }) => arrears > 0).length;
   const usedMethods = PAYMENT_METHODS.filter((method) => collectedToday[method] > 0);
   const stats = [
@@ -30,6 +35,22 @@ const BalancesOverview = ({ teamId, balances: { members, collectedToday } }) => 
           stats={stats}
         />
       )}
+      <Row wrap>
+        <Button
+          small
+          variant="secondary"
+          label={t('collection.howToPay.title')}
+          onPress={onEditNote}
+          style={styles.button}
+        />
+        <Button
+          small
+          variant="secondary"
+          label={t('collection.dues.title')}
+          onPress={() => navigation.navigate('MonthlyDues', { teamId })}
+          style={styles.button}
+        />
+      </Row>
       {debtorCount > 0 && <ReminderButton teamId={teamId} />}
       {usedMethods.length > 0 && (
         <Card>
@@ -49,5 +70,7 @@ const BalancesOverview = ({ teamId, balances: { members, collectedToday } }) => 
     </Column>
   );
 };
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
 
 export default BalancesOverview;

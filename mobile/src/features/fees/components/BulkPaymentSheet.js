@@ -9,7 +9,7 @@ import LineSelectionSheet from './LineSelectionSheet';
 import MethodInput from './MethodInput';
 
 /** Marks many unpaid lines paid. The event's attendees start ticked. */
-const BulkPaymentSheet = ({ expense, onClose }) => {
+const BulkPaymentSheet = ({ expense, trackChange, onClose }) => {
   const { t } = useTranslation();
   const { formatYen } = useFormat();
   const settleLines = useSettlement(expense.teamId);
@@ -30,7 +30,7 @@ const BulkPaymentSheet = ({ expense, onClose }) => {
       }
       schema={settlementSchema}
       toInput={(selected) => ({ lines: selected, method })}
-      onSubmit={settleLines}
+      onSubmit={(settlement) => trackChange(() => settleLines(settlement))}
       onClose={onClose}
     >
       <MethodInput hideLabel value={method} onChange={setMethod} />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { listUnbilledAttendees } from '@takkyu/core/fees/expenses.js';
 import { getExpenseBadge, getFeeBadge } from '@takkyu/core/fees/payments.js';
 import { handlesFees } from '@takkyu/core/teams/roles.js';
 import { useTranslation } from 'react-i18next';
@@ -11,8 +12,11 @@ import ListRow from '../../../components/ListRow';
 import Row from '../../../components/Row';
 import { useFormat } from '../../../i18n/useFormat';
 import { getDisplayedAmount } from '../displayedAmount';
+import { useLastChange } from '../useLastChange';
 import { usePaymentMarks } from '../usePaymentMarks';
+import AddPaymentRow from './AddPaymentRow';
 import FeeBadge from './FeeBadge';
+import LastChangeBar from './LastChangeBar';
 import PaymentRow from './PaymentRow';
 
 const PREVIEW_LINE_COUNT = 5;
@@ -20,12 +24,14 @@ const PREVIEW_LINE_COUNT = 5;
 const ExpensePreview = ({ event, onOpen }) => {
   const { t } = useTranslation();
   const { formatDay, formatYen, joinParts } = useFormat();
-  const { expense, markPayment } = usePaymentMarks(event.expense);
+  const lastChange = useLastChange();
+  const { expense, markPayment } = usePaymentMarks(event.expense, lastChange.trackChange);
   const { paidCount, totalCount } = expense;
   const canManage = handlesFees(expense.role);
 
   const formatSubtitle = () => {
     if (canManage) return t('fees.paidOfTotal', { paidCount, totalCount });
+    if (expense.payments.length === 0) return t('fees.payment.notAdded');
     if (totalCount === 0) return t('fees.payment.none');
     return t('fees.dueOn', { day: formatDay(expense.dueDate) });
   };
@@ -44,6 +50,17 @@ const ExpensePreview = ({ event, onOpen }) => {
         </Row>
       </Column>
       <Divider />
+      {listUnbilledAttendees(expense)
+        .slice(0, PREVIEW_LINE_COUNT)
+        .map((member) => (
+          <AddPaymentRow
+            key={member.userId}
+            expenseId={expense.id}
+            member={member}
+            isAttendee
+            trackChange={lastChange.trackChange}
+          />
+        ))}
       {expense.payments.slice(0, PREVIEW_LINE_COUNT).map((payment) => (
         <PaymentRow
           key={payment.userId}
@@ -52,6 +69,7 @@ const ExpensePreview = ({ event, onOpen }) => {
           onMark={canManage ? markPayment : undefined}
         />
       ))}
+      <LastChangeBar lastChange={lastChange} />
       <Button
         small
         variant="text"

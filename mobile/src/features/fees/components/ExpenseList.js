@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { handlesFees } from '@takkyu/core/teams/roles.js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Column from '../../../components/Column';
 import FloatingButton from '../../../components/FloatingButton';
 import PeriodFilter, { usePeriod } from '../../../components/PeriodFilter';
 import QueryList from '../../../components/QueryList';
+import ToggleRow from '../../../components/ToggleRow';
+import { useFormat } from '../../../i18n/useFormat';
 import { useExpenses } from '../queries';
 import ExpenseRow from './ExpenseRow';
 import FeeShortcuts from './FeeShortcuts';
@@ -16,10 +19,20 @@ const SKELETON_HEIGHTS = [180, 100, 100];
 /** The expenses of `selectedTeam`, or of all `teams` without one. */
 const ExpenseList = ({ teams, selectedTeam }) => {
   const { t } = useTranslation();
+  const { formatYen } = useFormat();
   const navigation = useNavigation();
   const { period, setPeriod, range } = usePeriod();
-  const expensesQuery = useExpenses({ teamId: selectedTeam?.id, ...range });
-  const { items, summary } = expensesQuery.data ?? {};
+  const [arrearsOnly, setArrearsOnly] = useState(false);
+  const filter = { teamId: selectedTeam?.id, ...range };
+  // The unfiltered query keeps the summary and the switch on screen while the filtered one loads.
+  const summary = useExpenses(filter).data?.summary;
+  const arrears = summary ? summary.outstanding - summary.upcoming : 0;
+  // Upcoming expenses sort above those in arrears.
+  const hasArrearsFilter = arrears > 0 && summary.upcoming > 0;
+  const expensesQuery = useExpenses(
+    hasArrearsFilter && arrearsOnly ? { ...filter, arrearsOnly } : filter,
+  );
+  const items = expensesQuery.data?.items;
   const shownTeams = selectedTeam ? [selectedTeam] : teams;
   const managedTeam = shownTeams.find(({ role }) => handlesFees(role));
   const canCreate = Boolean(managedTeam);
@@ -38,8 +51,17 @@ const ExpenseList = ({ teams, selectedTeam }) => {
         ListHeaderComponent={
           <Column gap="md">
             <PeriodFilter period={period} onChange={setPeriod} />
-            {items?.length > 0 && <FeeSummaryCard summary={summary} teams={shownTeams} />}
+            {(hasArrearsFilter || items?.length > 0) && (
+              <FeeSummaryCard summary={summary} teams={shownTeams} />
+            )}
             <FeeShortcuts teams={shownTeams} />
+            {hasArrearsFilter && (
+              <ToggleRow
+                label={t('fees.arrearsOnly', { amount: formatYen(arrears) })}
+                value={arrearsOnly}
+                onChange={setArrearsOnly}
+              />
+            )}
           </Column>
         }
         emptyState={

@@ -10,10 +10,12 @@ import SectionLabel from '../../../components/SectionLabel';
 import Touchable from '../../../components/Touchable';
 import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme/tokens';
+import { formatEventTitle } from '../eventTitle';
 import CollectionActions from './CollectionActions';
 import ExpenseCard from './ExpenseCard';
 
-const EventLink = ({ expense: { eventId, eventTitle, eventDate } }) => {
+const EventLink = ({ expense }) => {
+  const { eventId, eventDate } = expense;
   const { t } = useTranslation();
   const { formatDay, joinParts } = useFormat();
   const navigation = useNavigation();
@@ -26,7 +28,7 @@ const EventLink = ({ expense: { eventId, eventTitle, eventDate } }) => {
       <Icon name="calendar" size={20} color="accentText" />
       <Column fill>
         <AppText variant="label" scaling="compact" numberOfLines={1}>
-          {joinParts(formatDay(eventDate), eventTitle)}
+          {joinParts(formatDay(eventDate), formatEventTitle(t, expense))}
         </AppText>
       </Column>
       <Icon name="chevron-right" size={20} color="secondary" />
@@ -38,13 +40,16 @@ const EventLink = ({ expense: { eventId, eventTitle, eventDate } }) => {
 const ExpenseOverview = ({ expense, onSelectAction }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { teamId, eventId, unpaid } = expense;
+  const { teamId, eventId, eventCancelled, paidCount, unpaid } = expense;
   const canManage = handlesFees(expense.role);
 
   return (
     <Column gap="sm">
       <ExpenseCard expense={expense} />
       {eventId && <EventLink expense={expense} />}
+      {canManage && eventCancelled && paidCount > 0 && (
+        <AppText variant="detail">{t('collection.cancellation.refundHint')}</AppText>
+      )}
       {canManage && <CollectionActions expense={expense} onSelect={onSelectAction} />}
       {!canManage && unpaid && (
         <Button

@@ -6,6 +6,7 @@ import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import { useFormat } from '../../../i18n/useFormat';
 import { getDisplayedAmount } from '../displayedAmount';
+import { formatEventTitle } from '../eventTitle';
 import AmountRow from './AmountRow';
 import ExpenseProgress from './ExpenseProgress';
 
@@ -26,7 +27,7 @@ const ExpenseRow = ({ expense, showsTeam }) => {
           amount={getDisplayedAmount(expense)}
           amountColor="accentText"
           details={[
-            eventTitle ?? t(`fees.kinds.${expense.kind}`),
+            eventTitle ? formatEventTitle(t, expense) : t(`fees.kinds.${expense.kind}`),
             eventDate && formatDay(eventDate),
             dueDate !== eventDate && t('fees.dueOn', { day: formatDay(dueDate) }),
           ]}

@@ -5,6 +5,7 @@ const TONES = {
   unpaid: 'alert',
   collecting: 'secondary',
   waived: 'secondary',
+  cancelled: 'secondary',
   paid: 'good',
   settled: 'good',
 };

@@ -11,12 +11,12 @@ const FeeSummaryCard = ({ summary, teams }) => {
   const managedTeamCount = teams.filter(({ role }) => handlesFees(role)).length;
   const scope = managedTeamCount > 0 ? 'team' : 'own';
   const stats = [
+    { label: t('fees.summary.upcoming'), value: formatYen(summary.upcoming) },
     {
       label: t(`fees.summary.${scope}.collected`),
       value: formatYen(summary.collected),
       color: 'good',
     },
-    { label: t(`fees.summary.${scope}.unpaidCount`), value: summary.unpaidCount },
   ];
 
   return (

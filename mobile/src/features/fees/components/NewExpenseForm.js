@@ -38,6 +38,16 @@ const NewExpenseForm = ({ teamId, eventId, eventTitle }) => {
       eventId ? navigation.goBack() : navigation.replace('ExpenseDetail', { expenseId: id }),
   });
 
+  const openMonthlyDues = () => {
+    const { teamId: selectedTeamId, ...draft } = form.getValues();
+    form.markFinished();
+    if (draft.label || draft.amount) {
+      navigation.replace('MonthlyDuesEditor', { teamId: selectedTeamId, draft });
+    } else {
+      navigation.replace('MonthlyDues', { teamId: selectedTeamId });
+    }
+  };
+
   return (
     <FormScreen form={form} header={<Header title={t('fees.editor.create')} subtitle={subtitle} />}>
       {canSelectTeam && (
@@ -70,7 +80,7 @@ const NewExpenseForm = ({ teamId, eventId, eventTitle }) => {
             icon="calendar-sync"
             title={t('collection.dues.title')}
             subtitle={t('collection.dues.summary')}
-            onPress={() => navigation.replace('MonthlyDues', { teamId: form.getValues('teamId') })}
+            onPress={openMonthlyDues}
           />
         </>
       )}

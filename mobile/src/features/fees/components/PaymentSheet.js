@@ -23,7 +23,7 @@ const toPaidAt = (day) => toLocalDate(day, '12:00').toISOString();
 const toInput = ({ paidDay, ...values }) => ({ ...values, paidAt: toPaidAt(paidDay) });
 
 /** Edits one line. It sends only the changed fields, so it cannot revert someone else's mark. */
-const PaymentSheet = ({ teamId, payment, onClose }) => {
+const PaymentSheet = ({ teamId, payment, trackChange, onClose }) => {
   const { t } = useTranslation();
   const today = useToday();
   const { expenseId, userId, status, amount, note } = payment;
@@ -41,7 +41,10 @@ const PaymentSheet = ({ teamId, payment, onClose }) => {
   const saveChanges = async (input) => {
     const changes = pickChangedFields(input, toInput(original));
     if (Object.keys(changes).length === 0) return;
-    await updatePayment.mutateAsync({ expenseId, userId, ...changes });
+    await trackChange(async () => {
+      await updatePayment.mutateAsync({ expenseId, userId, ...changes });
+      return { message: t('fees.payment.saved', { name }) };
+    });
   };
 
   const form = useAppForm({

@@ -41,13 +41,17 @@ const SharePreview = ({ form, payments }) => {
   );
 };
 
-const SplitSheet = ({ expense, onClose }) => {
+const SplitSheet = ({ expense, trackChange, onClose }) => {
   const { t } = useTranslation();
   const splitExpense = useSplitExpense();
+  const saveSplit = async (total) => {
+    await splitExpense.mutateAsync({ id: expense.id, total });
+    return { message: t('collection.split.done') };
+  };
   const form = useAppForm({
     schema: splitFormSchema,
     defaultValues: { total: '' },
-    onSubmit: ({ total }) => splitExpense.mutateAsync({ id: expense.id, total }),
+    onSubmit: ({ total }) => trackChange(() => saveSplit(total)),
     onSuccess: onClose,
   });
 

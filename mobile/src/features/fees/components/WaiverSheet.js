@@ -1,7 +1,6 @@
 import { isPaid, isUnpaid, isWaived } from '@takkyu/core/fees/payments.js';
 import { waiverChangesSchema } from '@takkyu/core/fees/schemas.js';
 import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../../../components/FeedbackProvider';
 import { getActionTitleKeys } from '../actionTitles';
 import { useChangeWaivers } from '../queries';
 import LineSelectionSheet from './LineSelectionSheet';
@@ -14,9 +13,8 @@ const toWaiverChanges = (selected, unselected) => ({
 });
 
 /** Waives the lines left unticked. Without an event, those who are charged now start ticked. */
-const WaiverSheet = ({ expense, onClose }) => {
+const WaiverSheet = ({ expense, trackChange, onClose }) => {
   const { t } = useTranslation();
-  const { showError, showToast } = useFeedback();
   const { mutateAsync: changeWaivers } = useChangeWaivers();
   const { id, eventId, attendeeIds, payments } = expense;
   const unpaidIds = listUserIds(payments.filter(isUnpaid));
@@ -28,10 +26,7 @@ const WaiverSheet = ({ expense, onClose }) => {
   const saveWaivers = async ({ waivedUserIds, restoredUserIds }) => {
     await changeWaivers({ id, waivedUserIds, restoredUserIds });
     const inverse = { id, waivedUserIds: restoredUserIds, restoredUserIds: waivedUserIds };
-    showToast(t('collection.waive.done'), {
-      label: t('collection.undo'),
-      onPress: () => changeWaivers(inverse).catch(showError),
-    });
+    return { message: t('collection.waive.done'), undo: () => changeWaivers(inverse) };
   };
 
   return (
@@ -49,7 +44,7 @@ const WaiverSheet = ({ expense, onClose }) => {
       }
       schema={waiverChangesSchema}
       toInput={toWaiverChanges}
-      onSubmit={saveWaivers}
+      onSubmit={(changes) => trackChange(() => saveWaivers(changes))}
       onClose={onClose}
     />
   );

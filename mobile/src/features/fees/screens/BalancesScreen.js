@@ -1,12 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Column from '../../../components/Column';
-import Divider from '../../../components/Divider';
 import EmptyState from '../../../components/EmptyState';
 import Header from '../../../components/Header';
 import QueryList from '../../../components/QueryList';
 import Screen from '../../../components/Screen';
-import SettingsRow from '../../../components/SettingsRow';
 import { useTeam } from '../../teams/queries';
 import { useBalances } from '../balanceQueries';
 import BalanceRow from '../components/BalanceRow';
@@ -15,7 +12,7 @@ import HowToPaySheet from '../components/HowToPaySheet';
 
 const SKELETON_HEIGHTS = [140, 48, 52, 52];
 
-const BalancesScreen = ({ navigation, route }) => {
+const BalancesScreen = ({ route }) => {
   const { teamId } = route.params;
   const { t } = useTranslation();
   const team = useTeam(teamId).data;
@@ -32,32 +29,21 @@ const BalancesScreen = ({ navigation, route }) => {
         keyExtractor={({ userId }) => userId}
         renderItem={({ item }) => <BalanceRow teamId={teamId} balance={item} />}
         skeletonHeights={SKELETON_HEIGHTS}
-        ListHeaderComponent={balances && <BalancesOverview teamId={teamId} balances={balances} />}
+        ListHeaderComponent={
+          balances && (
+            <BalancesOverview
+              teamId={teamId}
+              balances={balances}
+              onEditNote={() => setIsEditingNote(true)}
+            />
+          )
+        }
         emptyState={
           <EmptyState
             icon="check-circle-outline"
             title={t('collection.balances.emptyTitle')}
             message={t('collection.balances.emptyMessage')}
           />
-        }
-        ListFooterComponent={
-          balances && (
-            <Column>
-              <Divider />
-              <SettingsRow
-                icon="cash-multiple"
-                title={t('collection.howToPay.title')}
-                subtitle={balances.paymentNote || t('common.notSet')}
-                onPress={() => setIsEditingNote(true)}
-              />
-              <SettingsRow
-                icon="calendar-sync"
-                title={t('collection.dues.title')}
-                subtitle={t('collection.dues.summary')}
-                onPress={() => navigation.navigate('MonthlyDues', { teamId })}
-              />
-            </Column>
-          )
         }
       />
       {isEditingNote && (

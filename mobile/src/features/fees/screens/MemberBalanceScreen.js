@@ -3,6 +3,7 @@ import { settlementSchema } from '@takkyu/core/fees/schemas.js';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import ErrorText from '../../../components/ErrorText';
+import { useFeedback } from '../../../components/FeedbackProvider';
 import Footer from '../../../components/Footer';
 import Field from '../../../components/form/Field';
 import { useAppForm } from '../../../components/form/useAppForm';
@@ -21,6 +22,7 @@ const MemberBalanceScreen = ({ navigation, route }) => {
   const { teamId, userId, displayName } = route.params;
   const { t } = useTranslation();
   const { formatName, formatYen } = useFormat();
+  const { showError, showToast } = useFeedback();
   const team = useTeam(teamId).data;
   const balanceQuery = useMemberBalance(teamId, userId);
   const settleLines = useSettlement(teamId);
@@ -33,11 +35,17 @@ const MemberBalanceScreen = ({ navigation, route }) => {
   const settlesAllDue = due.length > 0 && due.every(({ expenseId }) => isSelected(expenseId));
   const amount = formatYen(sumAmounts(selectedLines));
 
+  const submitSettlement = async (settlement) => {
+    const { message, undo } = await settleLines(settlement);
+    const undoAction = { label: t('collection.undo'), onPress: () => undo().catch(showError) };
+    showToast(message, undo && undoAction);
+  };
+
   const form = useAppForm({
     schema: settlementSchema,
     defaultValues: { method: 'cash' },
     toInput: ({ method }) => ({ lines: selectedLines, method }),
-    onSubmit: settleLines,
+    onSubmit: submitSettlement,
     onSuccess: () => {
       if (navigation.isFocused()) navigation.goBack();
     },

@@ -1,5 +1,6 @@
-import { LAST_DUE_DAY } from '@takkyu/core/fees/monthlyDues.js';
+import { getDueDay, LAST_DUE_DAY } from '@takkyu/core/fees/monthlyDues.js';
 import { DUES_STARTS, monthlyDuesFormSchema } from '@takkyu/core/fees/schemas.js';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import DeleteButton from '../../../components/form/DeleteButton';
 import Field from '../../../components/form/Field';
@@ -23,9 +24,9 @@ const DUE_DAYS = [
   ...Array.from({ length: LAST_DUE_DAY - 1 }, (_, index) => index + 1),
 ];
 
-/** `route.params` is `{teamId}` to create, with `dues` to edit. */
+/** `route.params` is `{teamId, dues}` to edit, or `{teamId, draft?}` with New fee's values. */
 const MonthlyDuesEditorScreen = ({ navigation, route }) => {
-  const { teamId, dues } = route.params;
+  const { teamId, dues, draft } = route.params;
   const { t } = useTranslation();
   const newId = useNewId();
   const team = useTeam(teamId).data;
@@ -46,8 +47,17 @@ const MonthlyDuesEditorScreen = ({ navigation, route }) => {
           start: 'thisMonth',
         },
     onSubmit: (input) => saveMutation.mutateAsync({ ...input, teamId }),
-    onSuccess: () => navigation.goBack(),
+    onSuccess: () => navigation.popTo('MonthlyDues', { teamId }),
   });
+
+  // Unlike default values, these make the form dirty, so the leave guard protects them.
+  const { setValue } = form;
+  useEffect(() => {
+    if (!draft) return;
+    if (draft.label) setValue('label', draft.label, { shouldDirty: true });
+    setValue('amount', draft.amount, { shouldDirty: true });
+    setValue('dueDay', getDueDay(draft.dueDate), { shouldDirty: true });
+  }, [draft, setValue]);
 
   const dueDayOptions = DUE_DAYS.map((day) => ({
     value: day,

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { listFeeContacts } from '@takkyu/core/fees/contacts.js';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
@@ -8,7 +9,7 @@ import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
 import SectionLabel from '../../../components/SectionLabel';
 import { useMe } from '../../profile/queries';
-import { useTeam } from '../../teams/queries';
+import { useMembers, useTeam } from '../../teams/queries';
 import { useMemberBalance } from '../balanceQueries';
 import AmountRow from '../components/AmountRow';
 import UnpaidLineList from '../components/UnpaidLineList';
@@ -17,6 +18,12 @@ const OwnBalance = ({ teamId, userId }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const balanceQuery = useMemberBalance(teamId, userId);
+  const names = listFeeContacts(useMembers(teamId).data ?? [])
+    .map(({ displayName }) => displayName)
+    .join(t('common.listSeparator'));
+  const defaultNote = names
+    ? t('collection.howToPay.ask', { names })
+    : t('collection.howToPay.missing');
 
   const renderLine = ({ expenseId }, rowProps) => (
     <AmountRow
@@ -30,9 +37,7 @@ const OwnBalance = ({ teamId, userId }) => {
     <UnpaidLineList balanceQuery={balanceQuery} renderLine={renderLine}>
       <Card>
         <SectionLabel>{t('collection.howToPay.title')}</SectionLabel>
-        <AppText selectable>
-          {balanceQuery.data?.paymentNote || t('collection.howToPay.missing')}
-        </AppText>
+        <AppText selectable>{balanceQuery.data?.paymentNote || defaultNote}</AppText>
       </Card>
     </UnpaidLineList>
   );

@@ -6,12 +6,19 @@ import Field from '../../../components/form/Field';
 import FormSheet from '../../../components/form/FormSheet';
 import { useAppForm } from '../../../components/form/useAppForm';
 import ToggleRow from '../../../components/ToggleRow';
+import { useFormat } from '../../../i18n/useFormat';
+import { useMembers } from '../../teams/queries';
 import { useCancelEvent } from '../queries';
 import EventTimeText from './EventTimeText';
 
 const CancelSheet = ({ event, onClose }) => {
   const { t } = useTranslation();
   const { mutateAsync } = useCancelEvent();
+  const { formatYen } = useFormat();
+  const { paidCount, collected } = event.expense ?? {};
+  const namesWithoutAccount = (useMembers(event.teamId).data ?? [])
+    .filter(({ hasAccount }) => !hasAccount)
+    .map(({ displayName }) => displayName);
   const form = useAppForm({
     schema: cancellationSchema,
     defaultValues: { reason: '', waiveFees: event.unpaid },
@@ -32,6 +39,11 @@ const CancelSheet = ({ event, onClose }) => {
         </AppText>
         <EventTimeText event={event} withDay variant="strong" />
       </Column>
+      {paidCount > 0 && (
+        <AppText variant="detail">
+          {t('collection.cancellation.paid', { count: paidCount, amount: formatYen(collected) })}
+        </AppText>
+      )}
       <Field form={form} name="reason" label={t('schedule.cancellation.reason')} />
       {event.unpaid && (
         <Field
@@ -41,6 +53,13 @@ const CancelSheet = ({ event, onClose }) => {
           label={t('schedule.cancellation.waive')}
           hint={t('schedule.cancellation.waiveHint')}
         />
+      )}
+      {namesWithoutAccount.length > 0 && (
+        <AppText variant="detail">
+          {t('collection.cancellation.withoutAccount', {
+            names: namesWithoutAccount.join(t('common.listSeparator')),
+          })}
+        </AppText>
       )}
       <AppText variant="detail" color="secondary">
         {t('schedule.cancellation.message')}
