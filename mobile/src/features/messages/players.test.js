@@ -58,6 +58,12 @@ const launchOnMemberPicker = async (user) => {
 };
 
 describe('the member picker', () => {
+  test('shows who the admin and the treasurer are', async () => {
+    await launchOnMemberPicker(club.member);
+    expect(await screen.findByRole('button', { name: /Aoi Mori/ })).toHaveTextContent(/Admin/);
+    expect(screen.getByRole('button', { name: /Kenji Ono/ })).toHaveTextContent(/Treasurer/);
+  });
+
   test('filters by name, in any character width', async () => {
     await launchOnMemberPicker(club.member);
     await screen.findByText('Aoi Mori');

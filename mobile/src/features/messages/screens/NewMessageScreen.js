@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
 import Header from '../../../components/Header';
-import PersonRow from '../../../components/PersonRow';
+import PersonBadgeRow from '../../../components/PersonBadgeRow';
 import QueryList from '../../../components/QueryList';
 import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
@@ -14,6 +14,7 @@ import SettingsRow from '../../../components/SettingsRow';
 import { useAccount } from '../../../services/context';
 import { useProfileLabels } from '../../profile/useProfileLabels';
 import { useMembers, useTeams } from '../../teams/queries';
+import { getRoleBadge } from '../../teams/roleBadge';
 import { toTeamOption } from '../../teams/teamOptions';
 import NoTeammatesState from '../components/NoTeammatesState';
 import SearchBox from '../components/SearchBox';
@@ -85,8 +86,9 @@ const NewMessageScreen = ({ navigation }) => {
         keyboardDismissMode="on-drag"
         keyExtractor={(member) => member.userId}
         renderItem={({ item }) => (
-          <PersonRow
+          <PersonBadgeRow
             person={item}
+            badge={getRoleBadge(t, item.role)}
             subtitle={formatPlayStyle(item.playStyle)}
             onPress={() => navigation.replace('Conversation', { userId: item.userId })}
           />
