@@ -1,6 +1,7 @@
 /** A result is `{indexA, indexB, games}`. Null `games` mean that the player `indexB` forfeited. */
 import { commonErrors } from '../common/errors.js';
 import { countGamesWon, getMatchWinner } from '../matches/games.js';
+import { getGamesToWin } from '../scoreboard/score.js';
 import { leagueErrors } from './errors.js';
 
 export const hasPlayer = ({ indexA, indexB }, playerIndex) =>
@@ -15,6 +16,12 @@ export const getPlayerOutcome = (result, playerIndex) => {
   if (!result.games) return { isWin: isSideA, isForfeit: true, games: [] };
   const games = isSideA ? result.games : result.games.map(({ a, b }) => ({ a: b, b: a }));
   return { isWin: getMatchWinner(games) === 'A', isForfeit: false, games };
+};
+
+/** True if neither side has won enough of `games` to finish a match of `bestOf` games. */
+export const isShortResult = (games, bestOf) => {
+  const { A, B } = countGamesWon(games);
+  return Math.max(A, B) < getGamesToWin(bestOf);
 };
 
 /** Throws unless `pairing` is two players of `league` with no result yet. */

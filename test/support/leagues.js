@@ -19,9 +19,9 @@ export const buildLeagueMatch = (indexA, indexB, scores = '11-7') => ({
 });
 
 /** Creates a club with a league of Aoi, Kenji and Mei, in that order, started by Mei. */
-export const createLeagueClub = async (server) => {
+export const createLeagueClub = async (server, overrides) => {
   const club = await createMatchClub(server);
-  const input = buildLeaguesInput(club.team, [club.admin, club.treasurer, club.member]);
+  const input = buildLeaguesInput(club.team, [club.admin, club.treasurer, club.member], overrides);
   const [league] = (await club.member.post('/leagues', input)).items;
   return { ...club, input, league, leaguePath: `/leagues/${league.id}` };
 };

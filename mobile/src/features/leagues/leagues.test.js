@@ -186,3 +186,38 @@ test('a split by level follows the ratings', async () => {
     /Haru Sano,Ren Abe,Aoi Mori/,
   );
 });
+
+describe('in a best of five', () => {
+  beforeEach(async () => {
+    server = createFakeServer();
+    club = await createLeagueClub(server, { bestOf: 5 });
+  });
+
+  const saveOneGame = async () => {
+    await openLeague();
+    await enterScore();
+    await pressButton('Save');
+  };
+
+  test('1–0 is saved after a confirmation', async () => {
+    await saveOneGame();
+    await pressButton('Save as final');
+    expect(await screen.findByLabelText('Mei Kudo vs Aoi Mori: 1–0')).toBeOnTheScreen();
+  });
+
+  test('1–0 can be completed instead', async () => {
+    await saveOneGame();
+    for (const name of ['Keep editing', 'Loser scored 3', 'Loser scored 4', 'Save']) {
+      await pressButton(name);
+    }
+    expect(await screen.findByLabelText('Mei Kudo vs Aoi Mori: 3–0')).toBeOnTheScreen();
+  });
+
+  test('shortening a result from the Matches tab asks first', async () => {
+    await postMatch(0, 2, '11-3 11-4 11-5');
+    await launchApp(server, club.admin);
+    await pressRole('tab', 'Matches');
+    for (const name of [/11–3/, 'Edit match', 'Remove game 3', 'Save']) await pressButton(name);
+    expect(await screen.findByText('Save 2–0 as the final result?')).toBeOnTheScreen();
+  });
+});

@@ -1,14 +1,13 @@
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import * as leaguesApi from '../../api/leagues';
 import { useApi } from '../../services/context';
-import { matchAreas } from '../../services/invalidation';
 import { listPageItems } from '../../services/pages';
 import { useApiMutation } from '../../services/useApiMutation';
+import { getLeagueQuery, LEAGUE_QUERY_META } from '../matches/leagueQuery';
 import { getLeagueQueryKey } from '../matches/matchCache';
 
 const PAGE_SIZE = 10;
 const LISTS_QUERY_KEY = ['leagues'];
-const isAffectedBy = matchAreas('leagues', 'matches', 'schedule', 'teams', 'profile');
 
 const listCachedLeagues = (queryClient) =>
   queryClient
@@ -22,7 +21,7 @@ export const getLeaguesQuery = (api, teamId, eventId = null) => ({
     leaguesApi.listLeagues(api, { teamId, eventId, limit: PAGE_SIZE, cursor: pageParam }),
   initialPageParam: null,
   getNextPageParam: (page) => page.next,
-  meta: { isAffectedBy },
+  meta: LEAGUE_QUERY_META,
 });
 
 /** An event's list starts from the team's cached list, so that it opens offline. */
@@ -48,11 +47,9 @@ export const useLeague = (leagueId) => {
   const api = useApi();
   const queryClient = useQueryClient();
   return useQuery({
-    queryKey: getLeagueQueryKey(leagueId),
-    queryFn: () => leaguesApi.getLeague(api, leagueId),
+    ...getLeagueQuery(api, leagueId),
     initialData: () => listCachedLeagues(queryClient).find(({ id }) => id === leagueId),
     initialDataUpdatedAt: 0,
-    meta: { isAffectedBy },
   });
 };
 

@@ -55,6 +55,12 @@ export default {
     guestName: 'Guest’s name',
     styleHint: 'Optional. It shows which styles you do well against.',
   },
+  shortResult: {
+    title: 'Save {{gamesA}}–{{gamesB}} as the final result?',
+    message:
+      'This round robin is best of {{bestOf}}, so a win takes {{gamesToWin}} games. The result will count in the standings.',
+    confirm: 'Save as final',
+  },
   staleEdit: {
     title: 'Someone else changed this match',
     message: 'Your changes are not saved yet. Saving replaces their version with yours.',

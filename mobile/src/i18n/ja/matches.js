@@ -55,6 +55,12 @@ export default {
     guestName: 'ゲストの名前',
     styleHint: '任意です。入力すると戦型別の成績が分かります。',
   },
+  shortResult: {
+    title: '{{gamesA}}–{{gamesB}}で試合終了ですか？',
+    message:
+      'このリーグ戦は{{bestOf}}ゲームマッチ（{{gamesToWin}}ゲーム先取）です。保存すると、この結果で順位を計算します。',
+    confirm: 'この結果で保存',
+  },
   staleEdit: {
     title: 'ほかの人がこの試合を変更しました',
     message: '入力した内容はまだ保存されていません。保存すると、あなたの内容で上書きします。',

@@ -6,7 +6,7 @@ import Button from '../../../components/Button';
 import Column from '../../../components/Column';
 import ErrorText from '../../../components/ErrorText';
 import Footer from '../../../components/Footer';
-import { useAppForm } from '../../../components/form/useAppForm';
+import { SUBMIT_CANCELLED, useAppForm } from '../../../components/form/useAppForm';
 import { useFormValues } from '../../../components/form/useFormValues';
 import { useLeaveGuard } from '../../../components/form/useLeaveGuard';
 import Row from '../../../components/Row';
@@ -22,6 +22,7 @@ import GamesInput from './GamesInput';
 import PlayersInput from './PlayersInput';
 import ScorePad from './ScorePad';
 import { useEditorScroll } from './useEditorScroll';
+import { useResultConfirmation } from './useResultConfirmation';
 import { useScoreEntry } from './useScoreEntry';
 
 /** `onSubmit` receives the valid match together with its display fields. */
@@ -29,11 +30,13 @@ const MatchForm = ({ isNew, defaultValues, onSubmit, onSuccess }) => {
   const { t } = useTranslation();
   const { userId } = useAccount();
   const [footerHeight, setFooterHeight] = useState(0);
+  const confirmResult = useResultConfirmation(defaultValues.leagueId);
   const form = useAppForm({
     schema: newMatchSchema,
     defaultValues,
     toInput: toMatchInput,
-    onSubmit: () => onSubmit(toMatchInput(form.getValues())),
+    onSubmit: async ({ games }) =>
+      (await confirmResult(games)) ? onSubmit(toMatchInput(form.getValues())) : SUBMIT_CANCELLED,
     onSuccess,
   });
   useLeaveGuard(form);
