@@ -1,6 +1,6 @@
 import { DAY_MS } from '@takkyu/core/common/dates.js';
 import { commonErrors } from '@takkyu/core/common/errors.js';
-import { INVITE_DAYS } from '@takkyu/core/teams/invites.js';
+import { INVITE_DAYS, inviteCodesIn } from '@takkyu/core/teams/invites.js';
 import { act, screen } from '@testing-library/react-native';
 import { doublePress, fillField, pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
@@ -102,6 +102,24 @@ describe('the only admin', () => {
     jest.setSystemTime(Date.now() + (INVITE_DAYS + 1) * DAY_MS);
     await pressButton(/^Invite members/);
     expect(await screen.findByRole('button', { name: 'Create invite code' })).toBeOnTheScreen();
+  });
+
+  describe('sharing the invite', () => {
+    let sharedText;
+
+    beforeEach(async () => {
+      await pressButton(/^Invite members/);
+      await pressButton('Share invite');
+      [sharedText] = phone.device.shareText.mock.lastCall;
+    });
+
+    test('names installing the app as the first step', () => {
+      expect(sharedText).toContain('1. Install the Takkyu Biyori app');
+    });
+
+    test('sends text that can be pasted as the code', () => {
+      expect(inviteCodesIn(sharedText)).toEqual([club.inviteCode]);
+    });
   });
 
   describe('pasting a name that cannot be stored', () => {

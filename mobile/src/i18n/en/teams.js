@@ -52,7 +52,7 @@ export default {
     qrHint: 'With the app installed, point a phone’s camera at this to join.',
     share: 'Share invite',
     shareText:
-      'Join {{name}} on Takkyu Biyori.\nOpen Me, tap “Join with code” and enter: {{code}}\n{{link}}\nValid until {{date}}.',
+      'Join {{name}} on Takkyu Biyori.\n1. Install the Takkyu Biyori app on your phone and create an account.\n2. Open Me, tap “Join with code” and enter: {{code}}\n{{link}}\nValid until {{date}}.',
     renew: 'Make a new code',
     revoke: 'Revoke code',
     revokeTitle: 'Stop the current code?',
