@@ -1,3 +1,5 @@
+import { addHonorific } from '../common/honorific.js';
+
 const getEventTarget = ({ eventId }) => ({ type: 'event', id: eventId });
 const getExpenseTarget = ({ expenseId }) => ({ type: 'expense', id: expenseId });
 
@@ -83,6 +85,19 @@ export const NOTICE_KINDS = {
       ja: ({ title }) => `「${title}」の予定があります`,
     },
     body: EVENT_BODY,
+  },
+  memberNameMatched: {
+    icon: 'link-variant',
+    getTarget: (data) => ({ type: 'memberLink', ...data }),
+    title: {
+      en: ({ displayName }) => `${displayName} joined and is listed twice`,
+      ja: ({ displayName }) => `${addHonorific(displayName)}がアプリで参加しました`,
+    },
+    body: {
+      en: () => 'If both are the same person, link them so that fees are charged once.',
+      ja: () =>
+        '名簿に同じ名前があります。同じ方なら、集金が二重にならないよう記録を引き継いでください。',
+    },
   },
   unpaidFees: {
     icon: 'currency-jpy',

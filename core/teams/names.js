@@ -17,3 +17,16 @@ export const listNewNames = (names, members) =>
   classifyNames(names, members)
     .filter(({ status }) => status === 'new')
     .map(({ name }) => name);
+
+/** Returns `{member, account}` for each account holder named like a member without an account. */
+export const listNameMatches = (members) => {
+  const membersByName = new Map(
+    members
+      .filter(({ hasAccount }) => !hasAccount)
+      .map((member) => [foldName(member.displayName), member]),
+  );
+  return members
+    .filter(({ hasAccount }) => hasAccount)
+    .map((account) => ({ member: membersByName.get(foldName(account.displayName)), account }))
+    .filter(({ member }) => member);
+};

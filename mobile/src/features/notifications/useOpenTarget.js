@@ -2,13 +2,17 @@ import { NavigationContainerRefContext, StackActions } from '@react-navigation/n
 import { useCallback, useContext } from 'react';
 
 const ROUTE_BUILDERS = {
-  event: (eventId) => ({ name: 'EventDetail', params: { eventId } }),
-  expense: (expenseId) => ({ name: 'ExpenseDetail', params: { expenseId } }),
-  conversation: (userId) => ({ name: 'Conversation', params: { userId } }),
+  event: ({ id: eventId }) => ({ name: 'EventDetail', params: { eventId } }),
+  expense: ({ id: expenseId }) => ({ name: 'ExpenseDetail', params: { expenseId } }),
+  conversation: ({ id: userId }) => ({ name: 'Conversation', params: { userId } }),
+  memberLink: ({ teamId, memberId, displayName, accountUserId }) => ({
+    name: 'LinkMember',
+    params: { teamId, userId: memberId, displayName, suggestedUserId: accountUserId },
+  }),
   notices: () => ({ name: 'Notices', params: {} }),
 };
 
-const getTargetRoute = ({ type, id }) => ROUTE_BUILDERS[type](id);
+const getTargetRoute = (target) => ROUTE_BUILDERS[target.type](target);
 
 export const isTargetRoute = (target, route) => {
   const { name, params } = getTargetRoute(target);
@@ -17,7 +21,7 @@ export const isTargetRoute = (target, route) => {
   );
 };
 
-/** Returns a function that opens the screen of a target, `{type, id?}`, unless it is on top. */
+/** Returns a function that opens the screen of a notification's target, unless it is on top. */
 export const useOpenTarget = () => {
   const container = useContext(NavigationContainerRefContext);
   return useCallback(

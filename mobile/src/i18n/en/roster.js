@@ -34,6 +34,19 @@ export default {
       'They become one member, with all answers, payments and matches. This cannot be undone.',
     confirm: 'Link and move history',
     done: 'The history now belongs to {{accountName}}.',
+    emptyTitle: 'Nothing to link',
+    emptyMessage: 'This member has already been linked or removed.',
+    fromAccount: {
+      title: 'Link to a listed name',
+      hint: 'If they were also added by name',
+      message: 'Under which name was {{name}} added?',
+      listHint: 'Only members without the app are shown.',
+    },
+  },
+  nameMatches: {
+    title: 'Listed twice?',
+    account: 'Link to {{accountName}}',
+    hint: 'Until they are linked, fees go to both. If they are two people, rename the one without the app.',
   },
   errors: {
     memberHasAccount: 'This member has their own account.',

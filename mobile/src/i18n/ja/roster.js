@@ -29,9 +29,23 @@ export default {
     joined: '{{date}}参加',
     submit: '引き継ぐ',
     confirmTitle: '{{name, honorific}}の記録を引き継ぎますか？',
-    confirmMessage: '出欠・支払い・試合の記録を{{accountName, honorific}}にまとめます。元には戻せません。',
+    confirmMessage:
+      '出欠・支払い・試合の記録を{{accountName, honorific}}にまとめます。元には戻せません。',
     confirm: '記録を引き継ぐ',
     done: '{{accountName, honorific}}に記録を引き継ぎました。',
+    emptyTitle: '引き継ぎは不要です',
+    emptyMessage: 'すでに引き継ぎ済みか、チームから外れています。',
+    fromAccount: {
+      title: '名簿から引き継ぐ',
+      hint: '先に名前だけで追加していたら',
+      message: '{{name, honorific}}の名簿での名前を選んでください。',
+      listHint: 'アプリを使っていないメンバーだけを表示しています。',
+    },
+  },
+  nameMatches: {
+    title: '同じ名前のメンバー',
+    account: '{{accountName, honorific}}のアカウントに引き継ぐ',
+    hint: '引き継ぐまでは集金が二重になります。別の方なら、名前だけで追加した方の名前を変更してください。',
   },
   errors: {
     memberHasAccount: 'このメンバーは自分のアカウントを持っています。',

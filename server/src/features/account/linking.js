@@ -53,6 +53,7 @@ export const linkMember = async (
     await movePayments(tx, link, { userId, now: clock.now() });
     await queries.moveMatchEntries(tx, link);
     await queries.moveLeagueEntries(tx, link);
+    await queries.deleteNameMatchNotices(tx, link);
     // payment_log keeps the users row alive, and its name must not outlast an account deletion.
     await updateDisplayName(tx, memberId, '');
   });

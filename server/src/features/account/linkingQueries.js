@@ -76,3 +76,8 @@ export const moveMatchEntries = (db, link) =>
     SET ${replaceMemberId(sql`user_id`, link)}, ${replaceMemberId(sql`partner_id`, link)},
       ${replaceMemberId(sql`opponent_id`, link)}
     WHERE match_id IN (SELECT match_id FROM match_players WHERE user_id = ${link.memberId})`);
+
+export const deleteNameMatchNotices = (db, { teamId, memberId }) =>
+  db.execute(sql`
+    DELETE FROM notices
+    WHERE team_id = ${teamId} AND kind = 'memberNameMatched' AND data->>'memberId' = ${memberId}`);

@@ -4,6 +4,7 @@ import { teamErrors } from '@takkyu/core/teams/errors.js';
 import { isAdmin } from '@takkyu/core/teams/roles.js';
 import { runTeamWrite } from './access.js';
 import { admitMember, notifyMemberJoined } from './members.js';
+import { addNameMatchNotices } from './membersWithoutAccounts.js';
 import * as queries from './queries.js';
 import { getTeam } from './service.js';
 
@@ -32,6 +33,7 @@ const redeemInvite = async (tx, userId, code, now) => {
   // A separate statement sees a removal that committed while the first one waited for the lock.
   if (!team || (await queries.findBarredInviteCode(tx, userId, team.id)) === code) return null;
   await admitMember(tx, { teamId: team.id, userId, role: 'member' }, now);
+  await addNameMatchNotices(tx, team.id, { userId, now });
   return team;
 };
 

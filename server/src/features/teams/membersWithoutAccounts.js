@@ -2,9 +2,10 @@ import { requireFound } from '@takkyu/core/common/errors.js';
 import { foldName } from '@takkyu/core/common/text.js';
 import { teamErrors } from '@takkyu/core/teams/errors.js';
 import { assertMembershipLimits } from '@takkyu/core/teams/limits.js';
-import { listNewNames } from '@takkyu/core/teams/names.js';
+import { listNameMatches, listNewNames } from '@takkyu/core/teams/names.js';
 import { isAdmin } from '@takkyu/core/teams/roles.js';
 import { toSinglePage } from '../../platform/pagination.js';
+import { addNotices } from '../notifications/queries.js';
 import { createInTeam, runTeamWrite } from './access.js';
 import * as queries from './queries.js';
 
@@ -42,4 +43,20 @@ export const renameMember = async ({ db, live }, userId, teamId, memberId, { dis
   });
   live.notifyTeam(teamId, 'teams', teamId);
   return renamed;
+};
+
+/** Notifies the admins if `actor`, who has joined, is named like a member without an account. */
+export const addNameMatchNotices = async (tx, teamId, actor) => {
+  const members = await queries.listMembers(tx, teamId);
+  const match = listNameMatches(members).find(({ account }) => account.userId === actor.userId);
+  if (!match) return;
+  const { userId: memberId, displayName } = match.member;
+  const notice = {
+    teamId,
+    key: `memberNameMatched/${memberId}/${actor.userId}`,
+    kind: 'memberNameMatched',
+    data: { teamId, memberId, displayName, accountUserId: actor.userId },
+    userIds: members.filter(({ role }) => isAdmin(role)).map(({ userId }) => userId),
+  };
+  await addNotices(tx, notice, actor);
 };

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Avatar from '../../../components/Avatar';
 import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
 import ErrorText from '../../../components/ErrorText';
 import { useFeedback } from '../../../components/FeedbackProvider';
 import Footer from '../../../components/Footer';
@@ -16,29 +17,50 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useMembers } from '../../teams/queries';
 import { useLinkMember } from '../queries';
 
-/** Returns the account holders: those named `displayName` first, and then the newest. */
-const listCandidates = (members, displayName) => {
-  const hasSameName = (member) => foldName(member.displayName) === foldName(displayName);
-  const accountHolders = members.filter(({ hasAccount }) => hasAccount).reverse();
+/** Returns the members that `subject` can be linked to: the same name first, and then the newest. */
+const listCandidates = (members, subject) => {
+  const hasSameName = (member) => foldName(member.displayName) === foldName(subject.displayName);
+  const candidates = members
+    .filter(({ hasAccount }) => hasAccount !== subject.hasAccount)
+    .reverse();
   return [
-    ...accountHolders.filter(hasSameName),
-    ...accountHolders.filter((member) => !hasSameName(member)),
+    ...candidates.filter(hasSameName),
+    ...candidates.filter((member) => !hasSameName(member)),
   ];
 };
 
+/** `userId` is a member with or without an account. `suggestedUserId` preselects the other side. */
 const LinkMemberScreen = ({ navigation, route }) => {
-  const { teamId, userId, displayName } = route.params;
+  const { teamId, userId, displayName, suggestedUserId } = route.params;
   const { t } = useTranslation();
   const { formatDay, formatError } = useFormat();
   const { confirmAction, showToast } = useFeedback();
   const membersQuery = useMembers(teamId);
   const linkMember = useLinkMember();
-  const [selectedAccount, setSelectedAccount] = useState(null);
+  const [selectedUserId, setSelectedUserId] = useState(suggestedUserId);
+  const subject = membersQuery.data?.find((member) => member.userId === userId);
+  const candidates = subject ? listCandidates(membersQuery.data, subject) : [];
+  const hasCandidates = candidates.length > 0;
+  const selection = candidates.find((member) => member.userId === selectedUserId);
   const isSelectionRefused =
-    linkMember.isError && linkMember.variables.accountUserId === selectedAccount.userId;
+    linkMember.isError &&
+    [linkMember.variables.userId, linkMember.variables.accountUserId].includes(selectedUserId);
+
+  const texts = subject?.hasAccount
+    ? {
+        title: t('roster.link.fromAccount.title'),
+        message: t('roster.link.fromAccount.message', { name: displayName }),
+        hint: t('roster.link.fromAccount.listHint'),
+      }
+    : {
+        title: t('roster.link.title'),
+        message: t('roster.link.message', { name: displayName }),
+        hint: t('roster.link.notListedHint'),
+      };
 
   const confirmLink = async () => {
-    const names = { name: displayName, accountName: selectedAccount.displayName };
+    const [member, account] = subject.hasAccount ? [selection, subject] : [subject, selection];
+    const names = { name: member.displayName, accountName: account.displayName };
     const isConfirmed = await confirmAction({
       title: t('roster.link.confirmTitle', names),
       message: t('roster.link.confirmMessage', names),
@@ -49,7 +71,10 @@ const LinkMemberScreen = ({ navigation, route }) => {
       navigation.goBack();
       showToast(t('roster.link.done', names));
     };
-    linkMember.mutate({ teamId, userId, accountUserId: selectedAccount.userId }, { onSuccess });
+    linkMember.mutate(
+      { teamId, userId: member.userId, accountUserId: account.userId },
+      { onSuccess },
+    );
   };
 
   const formatLinkError = ({ code, details }) =>
@@ -59,10 +84,26 @@ const LinkMemberScreen = ({ navigation, route }) => {
     <RadioRow
       leading={<Avatar name={member.displayName} photoUrl={member.photoUrl} />}
       title={member.displayName}
-      subtitle={t('roster.link.joined', { date: formatDay(toLocalDay(member.joinedAt)) })}
-      selected={member.userId === selectedAccount?.userId}
-      onPress={() => setSelectedAccount(member)}
+      subtitle={
+        member.hasAccount
+          ? t('roster.link.joined', { date: formatDay(toLocalDay(member.joinedAt)) })
+          : t('roster.noAccount')
+      }
+      selected={member.userId === selectedUserId}
+      onPress={() => setSelectedUserId(member.userId)}
     />
+  );
+
+  // The list is also empty while a stale cache refetches, and while the screen closes after a link.
+  const isListFinal = !membersQuery.isFetching && !linkMember.isPending && !linkMember.isSuccess;
+  const emptyState = (
+    <EmptyState
+      icon="link-variant"
+      title={t('roster.link.emptyTitle')}
+      message={t('roster.link.emptyMessage')}
+    >
+      <Button label={t('common.back')} onPress={() => navigation.goBack()} />
+    </EmptyState>
   );
 
   const footer = (
@@ -73,7 +114,7 @@ const LinkMemberScreen = ({ navigation, route }) => {
       />
       <Button
         label={t('roster.link.submit')}
-        disabled={!selectedAccount}
+        disabled={!selection}
         busy={linkMember.isPending}
         onPress={confirmLink}
       />
@@ -81,18 +122,17 @@ const LinkMemberScreen = ({ navigation, route }) => {
   );
 
   return (
-    <Screen footer={footer}>
-      <Header title={t('roster.link.title')} subtitle={displayName} />
+    <Screen footer={hasCandidates && footer}>
+      <Header title={texts.title} subtitle={displayName} />
       <QueryList
         query={membersQuery}
-        items={listCandidates(membersQuery.data ?? [], displayName)}
+        items={candidates}
         keyExtractor={(member) => member.userId}
         renderItem={renderCandidate}
-        ListHeaderComponent={
-          membersQuery.data && <AppText>{t('roster.link.message', { name: displayName })}</AppText>
-        }
+        emptyState={isListFinal && emptyState}
+        ListHeaderComponent={hasCandidates ? <AppText>{texts.message}</AppText> : null}
         ListFooterComponent={
-          membersQuery.data && <AppText color="secondary">{t('roster.link.notListedHint')}</AppText>
+          hasCandidates ? <AppText color="secondary">{texts.hint}</AppText> : null
         }
       />
     </Screen>

@@ -9,12 +9,14 @@ import SectionLabel from '../../../components/SectionLabel';
 import SettingsRow from '../../../components/SettingsRow';
 import Sheet from '../../../components/Sheet';
 import { useAccount } from '../../../services/context';
+import { useMembers } from '../queries';
 
 /** `actions` comes from `useMemberActions` in the screen, which outlives this sheet. */
 const MemberSheet = ({ teamId, member, actions, onOpenProfile, onClose }) => {
   const { t } = useTranslation();
   const { userId } = useAccount();
   const navigation = useNavigation();
+  const canLinkAccount = useMembers(teamId).data?.some(({ hasAccount }) => !hasAccount);
   const options = ROLES.map((value) => ({
     value,
     label: t(`teams.roles.${value}`),
@@ -58,6 +60,14 @@ const MemberSheet = ({ teamId, member, actions, onOpenProfile, onClose }) => {
               value={member.role}
               onChange={selectRole}
             />
+            {canLinkAccount && (
+              <SettingsRow
+                icon="link-variant"
+                title={t('roster.link.fromAccount.title')}
+                subtitle={t('roster.link.fromAccount.hint')}
+                onPress={() => openScreen('LinkMember')}
+              />
+            )}
           </>
         ) : (
           <Column>

@@ -10,6 +10,7 @@ import SectionLabel from '../../../components/SectionLabel';
 import SettingsRow from '../../../components/SettingsRow';
 import { useProfileLabels } from '../../profile/useProfileLabels';
 import MemberList from '../components/MemberList';
+import NameMatches from '../components/NameMatches';
 import TeamLinks from '../components/TeamLinks';
 import { useTeam } from '../queries';
 import { useMemberActions } from '../useMemberActions';
@@ -25,6 +26,7 @@ const TeamScreen = ({ navigation, route }) => {
 
   const renderHeader = () => (
     <Column gap="lg">
+      {canManage && <NameMatches teamId={teamId} />}
       <TeamLinks teamId={teamId} canManage={canManage} />
       <SectionLabel>{t('teams.memberCount', { count: team.memberCount })}</SectionLabel>
     </Column>
