@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { createTestClock } from '../support/clock.js';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -9,12 +10,13 @@ jest.mock(
 );
 
 // With fake timers, findBy and waitFor advance the clock inside act() and never sleep.
-jest.useFakeTimers();
+jest.useFakeTimers({ now: createTestClock().now() });
 configure({ asyncUtilTimeout: 5000 });
 
 let consoleError;
 
 beforeEach(() => {
+  jest.setSystemTime(createTestClock().now());
   consoleError = jest.spyOn(console, 'error');
 });
 

@@ -1,14 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
-import { createTestClock } from '../../../../test/support/clock.js';
 import { createClubWithPractice, GYM_FEE } from '../../../../test/support/practices.js';
 
 let server;
 let club;
 
 beforeEach(async () => {
-  jest.setSystemTime(createTestClock().now());
   server = createFakeServer();
   club = await createClubWithPractice(server, { expense: GYM_FEE });
 });

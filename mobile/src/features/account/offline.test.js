@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { pressButton, pressRole, submitSignIn } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
-import { createTestClock } from '../../../../test/support/clock.js';
 import { buildMatchInput, CHOPPER } from '../../../../test/support/matches.js';
 import { sendMessage } from '../../../../test/support/messages.js';
 import { createClubWithPractice, GYM_FEE, PRACTICE } from '../../../../test/support/practices.js';
@@ -12,7 +11,6 @@ let server;
 let club;
 
 beforeEach(async () => {
-  jest.setSystemTime(createTestClock().now());
   server = createFakeServer();
   club = await createClubWithPractice(server, { expense: GYM_FEE });
   await club.admin.post(

@@ -2,14 +2,12 @@ import { listRounds } from '@takkyu/core/leagues/orderOfPlay.js';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { doublePress, fillField, pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
-import { createTestClock } from '../../../../test/support/clock.js';
 import { buildLeagueMatch, createLeagueClub } from '../../../../test/support/leagues.js';
 
 let server;
 let club;
 
 beforeEach(async () => {
-  jest.setSystemTime(createTestClock().now());
   server = createFakeServer();
   club = await createLeagueClub(server);
 });

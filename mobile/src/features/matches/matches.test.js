@@ -1,7 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
-import { createTestClock } from '../../../../test/support/clock.js';
 import { CHOPPER, createMatchClub } from '../../../../test/support/matches.js';
 
 let server;
@@ -9,7 +8,6 @@ let club;
 let match;
 
 beforeEach(async () => {
-  jest.setSystemTime(createTestClock().now());
   server = createFakeServer();
   club = await createMatchClub(server);
   match = await club.recordMatch([club.member], [club.treasurer]);

@@ -13,7 +13,6 @@ let club;
 let phone;
 
 beforeEach(async () => {
-  jest.setSystemTime(new Date('2027-01-07T12:00:00+09:00'));
   const server = createFakeServer();
   club = await server.createClub();
   phone = await launchApp(server, club.admin);

@@ -29,7 +29,6 @@ describe('with an upcoming event and an unpaid fee', () => {
   let phone;
 
   beforeEach(async () => {
-    jest.setSystemTime(new Date('2027-01-07T12:00:00+09:00'));
     server = createFakeServer();
     club = await server.createClub();
     event = await createPractice(club, { expense: GYM_FEE });

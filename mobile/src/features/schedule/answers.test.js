@@ -1,7 +1,6 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
-import { createTestClock } from '../../../../test/support/clock.js';
 import { createClubWithPractice, GYM_FEE, PRACTICE } from '../../../../test/support/practices.js';
 import * as answers from './answers';
 
@@ -9,7 +8,6 @@ let server;
 let club;
 
 beforeEach(async () => {
-  jest.setSystemTime(createTestClock().now());
   server = createFakeServer();
   club = await createClubWithPractice(server, { expense: GYM_FEE });
 });

@@ -1,14 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
-import { createTestClock } from '../../../../test/support/clock.js';
 import { createClubWithSeries, GYM_FEE, listEvents } from '../../../../test/support/practices.js';
 
 let server;
 let club;
 
 beforeEach(async () => {
-  jest.setSystemTime(createTestClock().now());
   server = createFakeServer();
   club = await createClubWithSeries(server, { expense: GYM_FEE });
   await club.admin.patch(club.paths[1], { title: 'Doubles' });

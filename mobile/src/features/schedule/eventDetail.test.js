@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
-import { createTestClock } from '../../../../test/support/clock.js';
 import { createClubWithPractice } from '../../../../test/support/practices.js';
 
 const RECORD_MATCH = 'Record match for this day';
@@ -10,7 +9,6 @@ let server;
 let club;
 
 beforeEach(async () => {
-  jest.setSystemTime(createTestClock().now());
   server = createFakeServer();
   club = await createClubWithPractice(server);
 });

@@ -2,14 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
-import { createTestClock } from '../../../../test/support/clock.js';
 import { createClubWithPractice, PRACTICE } from '../../../../test/support/practices.js';
 
 const SMALL_WINDOW = { width: 320, height: 568, scale: 2, fontScale: 1 };
 const TALL_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 const launchInWindow = async (window, eventOverrides) => {
-  jest.setSystemTime(createTestClock().now());
   Dimensions.set({ window });
   const server = createFakeServer();
   const club = await createClubWithPractice(server, eventOverrides);

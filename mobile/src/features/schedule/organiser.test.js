@@ -1,7 +1,6 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
-import { createTestClock } from '../../../../test/support/clock.js';
 import {
   createClubWithSeries,
   GYM_FEE,
@@ -13,7 +12,6 @@ let server;
 let club;
 
 beforeEach(async () => {
-  jest.setSystemTime(createTestClock().now());
   server = createFakeServer();
   club = await createClubWithSeries(server, { place: 'Civic Hall', expense: GYM_FEE });
   await club.admin.patch(club.paths[1], { title: 'Doubles' });

@@ -1,14 +1,12 @@
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { doublePressButton, pressButton, pressRole } from '../../../../test/screens/actions';
 import { createFakeServer, launchApp } from '../../../../test/screens/testPhone';
-import { createTestClock } from '../../../../test/support/clock.js';
 import { createMatchClub, parseGames } from '../../../../test/support/matches.js';
 
 let club;
 let phone;
 
 beforeEach(async () => {
-  jest.setSystemTime(createTestClock().now());
   const server = createFakeServer();
   club = await createMatchClub(server);
   await club.join('Ren Abe');
