@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../components/FeedbackProvider';
 import { SUBMIT_CANCELLED } from '../../components/form/useAppForm';
+import { useConfirmedOverwrite } from '../../components/form/useConfirmedOverwrite';
 import { useFormat } from '../../i18n/useFormat';
 import { useNewId } from '../../utils/ids';
 import { useCreateExpense, useDeleteExpense, useExpense, useUpdateExpense } from './queries';
@@ -11,6 +12,7 @@ export const useExpenseActions = ({ id, label, paidCount, collected }) => {
   const { t } = useTranslation();
   const { formatDay, formatYen, joinParts } = useFormat();
   const { confirmAction } = useFeedback();
+  const saveOrOverwrite = useConfirmedOverwrite();
   const confirmAndDelete = useConfirmedDeletion();
   const { refetch: refetchExpense } = useExpense(id);
   const newId = useNewId();
@@ -18,31 +20,28 @@ export const useExpenseActions = ({ id, label, paidCount, collected }) => {
   const updateMutation = useUpdateExpense();
   const deleteMutation = useDeleteExpense();
 
-  const confirmOverwrite = (expense) => {
+  const loadConflict = async () => {
+    const { data: expense } = await refetchExpense({ throwOnError: true });
     const latest = joinParts(
       expense.label,
       formatYen(expense.amount),
       t(`fees.kinds.${expense.kind}`),
       t('fees.dueOn', { day: formatDay(expense.dueDate) }),
     );
-    return confirmAction({
+    return {
       title: t('fees.conflict.title'),
       message: t('fees.conflict.message', { latest }),
       confirmLabel: t('fees.conflict.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-    });
+      updatedAt: expense.updatedAt,
+    };
   };
 
-  const saveChanges = async (changes, updatedAt) => {
-    try {
-      return await updateMutation.mutateAsync({ ...changes, id, updatedAt });
-    } catch (error) {
-      if (error.code !== 'staleEdit') throw error;
-      const { data: latest } = await refetchExpense({ throwOnError: true });
-      const isConfirmed = await confirmOverwrite(latest);
-      return isConfirmed ? saveChanges(changes, latest.updatedAt) : SUBMIT_CANCELLED;
-    }
-  };
+  const saveChanges = (changes, openedUpdatedAt) =>
+    saveOrOverwrite({
+      updatedAt: openedUpdatedAt,
+      sendRequest: (updatedAt) => updateMutation.mutateAsync({ ...changes, id, updatedAt }),
+      loadConflict,
+    });
 
   /** Saves `input` as a new expense, after someone else deleted this one. */
   const recreateExpense = async (input) => {

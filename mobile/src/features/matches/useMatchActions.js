@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../components/FeedbackProvider';
-import { SUBMIT_CANCELLED } from '../../components/form/useAppForm';
+import { useConfirmedOverwrite } from '../../components/form/useConfirmedOverwrite';
 import { useAccount } from '../../services/context';
 import { useDeleteMatch, useUpdateMatch } from './queries';
 import { useMatchLabels } from './useMatchLabels';
@@ -10,6 +10,7 @@ export const useMatchActions = (match) => {
   const { t } = useTranslation();
   const { formatSide } = useMatchLabels();
   const { confirmAction, showError } = useFeedback();
+  const saveOrOverwrite = useConfirmedOverwrite();
   const { outbox } = useAccount();
   const updateMutation = useUpdateMatch();
   const deleteMutation = useDeleteMatch();
@@ -21,20 +22,16 @@ export const useMatchActions = (match) => {
     destructive: true,
   });
 
-  const saveChanges = async (changes) => {
-    try {
-      return await updateMutation.mutateAsync({ ...changes, updatedAt: match.updatedAt });
-    } catch (error) {
-      if (error.code !== 'staleEdit') throw error;
-      const isConfirmed = await confirmAction({
+  const saveChanges = (changes) =>
+    saveOrOverwrite({
+      updatedAt: match.updatedAt,
+      sendRequest: (updatedAt) => updateMutation.mutateAsync({ ...changes, updatedAt }),
+      loadConflict: () => ({
         title: t('matches.staleEdit.title'),
         message: t('matches.staleEdit.message'),
         confirmLabel: t('matches.staleEdit.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-      });
-      return isConfirmed ? updateMutation.mutateAsync(changes) : SUBMIT_CANCELLED;
-    }
-  };
+      }),
+    });
 
   const discardQueuedMatch = async () => {
     if (!(await confirmAction(getDeleteDialog()))) return;

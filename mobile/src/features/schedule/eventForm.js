@@ -164,7 +164,7 @@ export const toEventInput = ({ hasExpense, ...values }, isTeamEvent) => {
 };
 
 /** Returns the edited fields of `input`, so that a save keeps other users' edits to the rest. */
-export const pickChangedFields = (initialInput, input) => {
+export const pickChangedFieldGroups = (input, initialInput) => {
   const hasChanged = (name) => JSON.stringify(input[name]) !== JSON.stringify(initialInput[name]);
   const names = FIELD_GROUPS.filter((group) => group.some(hasChanged)).flat();
   return Object.fromEntries(names.map((name) => [name, input[name]]));

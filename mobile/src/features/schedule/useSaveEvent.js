@@ -1,9 +1,9 @@
 import { validateInput } from '@takkyu/core/common/validation.js';
 import { eventFormSchema } from '@takkyu/core/schedule/schemas.js';
 import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../../components/FeedbackProvider';
+import { useConfirmedOverwrite } from '../../components/form/useConfirmedOverwrite';
 import { getPaidExpenseText, useConfirmedDeletion } from '../fees/useConfirmedDeletion';
-import { pickChangedFields, toEventInput, toFormValues } from './eventForm';
+import { pickChangedFieldGroups, toEventInput, toFormValues } from './eventForm';
 import { useUpdateEvent } from './queries';
 
 // With `timeZone`, later events keep the dates that this phone shows.
@@ -15,7 +15,7 @@ const getSeriesOptions = () => ({
 /** Returns `saveEvent(input)`, with its confirmations. `event` is the copy that the editor opened. */
 export const useSaveEvent = (event, andLater) => {
   const { t } = useTranslation();
-  const { confirmAction } = useFeedback();
+  const saveOrOverwrite = useConfirmedOverwrite();
   const confirmAndDelete = useConfirmedDeletion();
   const { mutateAsync } = useUpdateEvent();
 
@@ -37,22 +37,19 @@ export const useSaveEvent = (event, andLater) => {
     }
   };
 
-  const confirmStaleEdit = () =>
-    confirmAction({
-      title: t('schedule.staleEdit.title'),
-      message: t('schedule.staleEdit.message'),
-      confirmLabel: t('schedule.staleEdit.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-    });
+  const loadConflict = () => ({
+    title: t('schedule.staleEdit.title'),
+    message: t('schedule.staleEdit.message'),
+    confirmLabel: t('schedule.staleEdit.confirm'),
+  });
 
   return async (input) => {
     const initialInput = toEventInput(toFormValues(event), Boolean(event.teamId));
-    const changes = pickChangedFields(validateInput(eventFormSchema, initialInput), input);
-    try {
-      return await sendChanges({ ...changes, updatedAt: event.updatedAt });
-    } catch (error) {
-      if (error.code !== 'staleEdit' || !(await confirmStaleEdit())) throw error;
-      return sendChanges(changes);
-    }
+    const changes = pickChangedFieldGroups(input, validateInput(eventFormSchema, initialInput));
+    return saveOrOverwrite({
+      updatedAt: event.updatedAt,
+      sendRequest: (updatedAt) => sendChanges({ ...changes, updatedAt }),
+      loadConflict,
+    });
   };
 };

@@ -5,7 +5,8 @@ import DateTimeInput from '../../../components/form/DateTimeInput';
 import DeleteButton from '../../../components/form/DeleteButton';
 import Field from '../../../components/form/Field';
 import FormScreen from '../../../components/form/FormScreen';
-import { SUBMIT_CANCELLED, useAppForm } from '../../../components/form/useAppForm';
+import { useAppForm } from '../../../components/form/useAppForm';
+import { useConfirmedOverwrite } from '../../../components/form/useConfirmedOverwrite';
 import Header from '../../../components/Header';
 import { useFormat } from '../../../i18n/useFormat';
 import { useNewId } from '../../../utils/ids';
@@ -20,7 +21,8 @@ const EntryEditorScreen = ({ navigation, route }) => {
   const { teamId, entry } = route.params;
   const { t } = useTranslation();
   const { formatDay, formatYen } = useFormat();
-  const { confirmAction, showToast } = useFeedback();
+  const { showToast } = useFeedback();
+  const saveOrOverwrite = useConfirmedOverwrite();
   const newId = useNewId();
   const today = useToday();
   const team = useTeam(teamId).data;
@@ -28,20 +30,16 @@ const EntryEditorScreen = ({ navigation, route }) => {
   const updateMutation = useUpdateEntry();
   const deleteMutation = useDeleteEntry();
 
-  const updateEntry = async ({ updatedAt, ...input }) => {
-    try {
-      return await updateMutation.mutateAsync({ ...input, updatedAt });
-    } catch (error) {
-      if (error.code !== 'staleEdit') throw error;
-      const isConfirmed = await confirmAction({
+  const updateEntry = (input) =>
+    saveOrOverwrite({
+      updatedAt: entry.updatedAt,
+      sendRequest: (updatedAt) => updateMutation.mutateAsync({ ...input, updatedAt }),
+      loadConflict: () => ({
         title: t('books.entry.conflictTitle'),
         message: t('books.entry.conflictMessage'),
         confirmLabel: t('fees.conflict.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-      });
-      return isConfirmed ? updateMutation.mutateAsync(input) : SUBMIT_CANCELLED;
-    }
-  };
+      }),
+    });
   const saveEntry = entry ? updateEntry : createMutation.mutateAsync;
 
   // The entry may be outside the period that Books shows, so the list alone cannot confirm it.
