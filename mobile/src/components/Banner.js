@@ -3,6 +3,7 @@ import { useTheme } from '../theme/theme';
 import { spacing } from '../theme/tokens';
 import AppText from './AppText';
 import Card from './Card';
+import Chevron from './Chevron';
 import Column from './Column';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -27,7 +28,7 @@ const Banner = ({ icon, caption, text, busy, dismissLabel, onPress, onDismiss })
             {text}
           </AppText>
         </Column>
-        {!onDismiss && <Icon name="chevron-right" size={20} color="secondary" />}
+        {!onDismiss && <Chevron />}
       </Touchable>
       {onDismiss && (
         <IconButton

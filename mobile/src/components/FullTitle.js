@@ -2,8 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { fontSizes, sizes, spacing } from '../theme/tokens';
 import AppText from './AppText';
-
-const HEADER_LINE_COUNT = 2;
+import { TITLE_LINE_COUNT } from './Header';
 
 /** Repeats `title` if a Header with `buttonCount` buttons, Back included, could truncate it. */
 const FullTitle = ({ title, buttonCount }) => {
@@ -12,7 +11,7 @@ const FullTitle = ({ title, buttonCount }) => {
   const lineWidth = width - buttonCount * sizes.touchTarget - 2 * spacing.lg;
   // A full-width character is as wide as the font size.
   const charactersPerLine = Math.floor(lineWidth / (fontSizes.lg * textScales.compact));
-  if (title.length <= HEADER_LINE_COUNT * charactersPerLine) return null;
+  if (title.length <= TITLE_LINE_COUNT * charactersPerLine) return null;
 
   return <AppText variant="strong">{title}</AppText>;
 };

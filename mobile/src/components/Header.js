@@ -7,6 +7,8 @@ import Column from './Column';
 import IconButton from './IconButton';
 import Row from './Row';
 
+export const TITLE_LINE_COUNT = 2;
+
 /**
  * `root` omits the back button. `children` are the trailing actions.
  * `filter` is a trailing chip, which is shortened before the title is.
@@ -29,7 +31,7 @@ const Header = ({ title, subtitle, root, largeTitle = root, leading, filter, chi
           role="heading"
           variant={largeTitle ? 'title' : 'heading'}
           scaling="compact"
-          numberOfLines={root ? 1 : 2}
+          numberOfLines={root ? 1 : TITLE_LINE_COUNT}
           adjustsFontSizeToFit={root}
         >
           {title}

@@ -7,9 +7,9 @@ import DateRangeInput from './form/DateRangeInput';
 import SegmentedControl from './SegmentedControl';
 
 /** State for a PeriodFilter. `range` is the inclusive `{from, to}` to query. */
-export const usePeriod = (initialKind = 'all') => {
+export const usePeriod = () => {
   const today = useToday();
-  const [period, setPeriod] = useState({ kind: initialKind, ...getMonthRange(today) });
+  const [period, setPeriod] = useState({ kind: 'all', ...getMonthRange(today) });
   return { period, setPeriod, range: getPeriodRange(period, today) };
 };
 

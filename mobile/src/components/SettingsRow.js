@@ -1,6 +1,6 @@
 import { createStylesHook, useTheme } from '../theme/theme';
 import { spacing } from '../theme/tokens';
-import Icon from './Icon';
+import Chevron from './Chevron';
 import IconDisc from './IconDisc';
 import ListRow from './ListRow';
 
@@ -11,7 +11,7 @@ const SettingsRow = ({ icon, destructive, ...rowProps }) => {
     <ListRow
       leading={!hasLargeText && <IconDisc icon={icon} color={destructive ? 'bad' : 'accentText'} />}
       titleColor={destructive ? 'bad' : 'text'}
-      trailing={<Icon name="chevron-right" size={20} color="secondary" />}
+      trailing={<Chevron />}
       style={styles.row}
       {...rowProps}
     />

@@ -51,7 +51,17 @@ export const spacing = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24,
 
 export const radii = { xs: 6, sm: 10, md: 14, lg: 20, xl: 28, full: 999 };
 
-export const fontSizes = { cell: 11, xs: 12, sm: 14, md: 16, lg: 18, xl: 24, hero: 44 };
+export const fontSizes = {
+  cell: 11,
+  xs: 12,
+  sm: 14,
+  md: 16,
+  lg: 18,
+  xl: 24,
+  code: 28,
+  brand: 36,
+  hero: 44,
+};
 
 export const sizes = { touchTarget: 48, field: 50, button: 52, floatingButton: 56 };
 

@@ -4,9 +4,9 @@ import AppText from '../../../components/AppText';
 import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
+import DetailLine from '../../../components/DetailLine';
 import Divider from '../../../components/Divider';
 import IconButton from '../../../components/IconButton';
-import PhraseRow from '../../../components/PhraseRow';
 import Row from '../../../components/Row';
 import { useTheme } from '../../../theme/theme';
 import OwnRecordLink from '../../matches/statistics/OwnRecordLink';
@@ -21,12 +21,7 @@ const ProfileCard = ({ me, record }) => {
   const summary = (
     <Column>
       <AppText variant="strong">{me.displayName}</AppText>
-      <PhraseRow
-        phrases={[formatPlayStyle(me.playStyle), formatRegion(me.region)]}
-        separator={t('common.partSeparator')}
-        variant="detail"
-        color="secondary"
-      />
+      <DetailLine parts={[formatPlayStyle(me.playStyle), formatRegion(me.region)]} />
     </Column>
   );
 

@@ -5,6 +5,7 @@ import Column from '../../../components/Column';
 import Logo from '../../../components/Logo';
 import Row from '../../../components/Row';
 import { useTheme } from '../../../theme/theme';
+import { fontSizes } from '../../../theme/tokens';
 
 // In a shorter window, a logo above the name pushes the submit button off the screen.
 const MIN_STACKED_HEIGHT = 760;
@@ -33,6 +34,6 @@ const Brand = () => {
   );
 };
 
-const styles = StyleSheet.create({ name: { fontSize: 36, lineHeight: 52 } });
+const styles = StyleSheet.create({ name: { fontSize: fontSizes.brand, lineHeight: 52 } });
 
 export default Brand;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Card from '../../../components/Card';
-import Icon from '../../../components/Icon';
+import Chevron from '../../../components/Chevron';
 import ListRow from '../../../components/ListRow';
 import { spacing } from '../../../theme/tokens';
 
@@ -12,7 +12,7 @@ const SignUpPrompt = ({ onPress }) => {
       <ListRow
         title={t('auth.signUpPrompt')}
         titleColor="accentText"
-        trailing={<Icon name="chevron-right" size={20} color="accentText" />}
+        trailing={<Chevron color="accentText" />}
       />
     </Card>
   );

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
+import SegmentedInput from '../../../components/form/SegmentedInput';
 import { useFormat } from '../../../i18n/useFormat';
 import BalanceCard from '../../fees/components/BalanceCard';
-import SegmentedInput from '../../fees/components/SegmentedInput';
 import CsvButton from './CsvButton';
 import MonthlyChart from './MonthlyChart';
 import StatementCard from './StatementCard';

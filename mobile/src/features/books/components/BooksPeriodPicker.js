@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
 import DateRangeInput from '../../../components/form/DateRangeInput';
+import SegmentedInput from '../../../components/form/SegmentedInput';
 import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
 import { useFormat } from '../../../i18n/useFormat';
 import { useToday } from '../../../utils/useClock';
-import SegmentedInput from '../../fees/components/SegmentedInput';
 
 const YearStepper = ({ year, statement, onChange }) => {
   const { t } = useTranslation();

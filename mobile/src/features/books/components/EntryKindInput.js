@@ -1,7 +1,7 @@
 import { ENTRY_KINDS, getDirection } from '@takkyu/core/books/kinds.js';
 import { useTranslation } from 'react-i18next';
+import SegmentedInput from '../../../components/form/SegmentedInput';
 import SelectInput from '../../../components/form/SelectInput';
-import SegmentedInput from '../../fees/components/SegmentedInput';
 
 /** An input for `Field`. The kind also decides whether the entry is spending or income. */
 const EntryKindInput = ({ value, onChange }) => {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import Chevron from '../../../components/Chevron';
 import Column from '../../../components/Column';
-import Icon from '../../../components/Icon';
+import DetailLine from '../../../components/DetailLine';
 import Touchable from '../../../components/Touchable';
 import { useFormat } from '../../../i18n/useFormat';
 import { spacing } from '../../../theme/tokens';
-import DetailLine from './DetailLine';
 import FigureRow from './FigureRow';
 
 /**
@@ -27,7 +27,7 @@ const AmountRow = ({ leading, title, amount, amountColor, details, hasChevron, .
         />
         <DetailLine parts={details} />
       </Column>
-      {hasChevron && <Icon name="chevron-right" size={20} color="secondary" />}
+      {hasChevron && <Chevron />}
     </Container>
   );
 };

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import Chevron from '../../../components/Chevron';
 import Column from '../../../components/Column';
 import Icon from '../../../components/Icon';
 import SectionLabel from '../../../components/SectionLabel';
@@ -31,7 +32,7 @@ const EventLink = ({ expense }) => {
           {joinParts(formatDay(eventDate), formatEventTitle(t, expense))}
         </AppText>
       </Column>
-      <Icon name="chevron-right" size={20} color="secondary" />
+      <Chevron />
     </Touchable>
   );
 };

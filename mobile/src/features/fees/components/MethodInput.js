@@ -1,6 +1,6 @@
 import { PAYMENT_METHODS } from '@takkyu/core/fees/schemas.js';
 import { useTranslation } from 'react-i18next';
-import SegmentedInput from './SegmentedInput';
+import SegmentedInput from '../../../components/form/SegmentedInput';
 
 const MethodInput = (inputProps) => {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Avatar from '../../../components/Avatar';
+import Chevron from '../../../components/Chevron';
 import Column from '../../../components/Column';
-import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
 import { useFormat } from '../../../i18n/useFormat';
@@ -24,7 +24,7 @@ const PayerRow = ({ person, muted, control, onPress, children }) => {
             <AppText variant="strong" color={muted ? 'secondary' : 'text'}>
               {name}
             </AppText>
-            {onPress && <Icon name="chevron-right" size={18} color="secondary" />}
+            {onPress && <Chevron />}
           </Row>
           {children}
         </Column>

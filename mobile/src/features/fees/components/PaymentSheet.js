@@ -7,6 +7,7 @@ import Button from '../../../components/Button';
 import DateTimeInput from '../../../components/form/DateTimeInput';
 import Field from '../../../components/form/Field';
 import FormSheet from '../../../components/form/FormSheet';
+import SegmentedInput from '../../../components/form/SegmentedInput';
 import { useAppForm } from '../../../components/form/useAppForm';
 import { useFormat } from '../../../i18n/useFormat';
 import { useToday } from '../../../utils/useClock';
@@ -15,7 +16,6 @@ import { useUpdatePayment } from '../queries';
 import AmountInput from './AmountInput';
 import MethodInput from './MethodInput';
 import PaymentHistorySheet from './PaymentHistorySheet';
-import SegmentedInput from './SegmentedInput';
 
 // Noon stays on the same day in the server's zone for any nearby phone.
 const toPaidAt = (day) => toLocalDate(day, '12:00').toISOString();

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import DeleteButton from '../../../components/form/DeleteButton';
 import Field from '../../../components/form/Field';
 import FormScreen from '../../../components/form/FormScreen';
+import SegmentedInput from '../../../components/form/SegmentedInput';
 import SelectInput from '../../../components/form/SelectInput';
 import { useAppForm } from '../../../components/form/useAppForm';
 import Header from '../../../components/Header';
 import { useNewId } from '../../../utils/ids';
 import { useTeam } from '../../teams/queries';
 import AmountInput from '../components/AmountInput';
-import SegmentedInput from '../components/SegmentedInput';
 import {
   useCreateMonthlyDues,
   useStopMonthlyDues,

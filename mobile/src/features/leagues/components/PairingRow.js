@@ -2,9 +2,9 @@ import { findResult } from '@takkyu/core/leagues/results.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
-import Badge from '../../../components/Badge';
 import Column from '../../../components/Column';
 import Icon from '../../../components/Icon';
+import PendingMark from '../../../components/PendingMark';
 import PhraseRow from '../../../components/PhraseRow';
 import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
@@ -45,9 +45,7 @@ const PairingRow = ({ league, pairing, tableName, onPress }) => {
               {tableName}
             </AppText>
           )}
-          {result?.outboxItem && (
-            <Badge tone="accentText" icon="clock-outline" label={t('common.pending')} />
-          )}
+          {result?.outboxItem && <PendingMark />}
         </Row>
       </Column>
       {result?.games && (

@@ -1,10 +1,10 @@
 import { findResult } from '@takkyu/core/leagues/results.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import DetailLine from '../../../components/DetailLine';
 import { useFeedback } from '../../../components/FeedbackProvider';
 import Header from '../../../components/Header';
 import IconButton from '../../../components/IconButton';
-import PhraseRow from '../../../components/PhraseRow';
 import Screen from '../../../components/Screen';
 import ScrollBody from '../../../components/ScrollBody';
 import SegmentedControl from '../../../components/SegmentedControl';
@@ -66,14 +66,12 @@ const LeagueContent = ({ query }) => {
           value={view}
           onChange={setView}
         />
-        <PhraseRow
-          phrases={[
+        <DetailLine
+          parts={[
             t('scoreboard.bestOf', { bestOf: league.bestOf }),
             hasResults ? progress : t('leagues.recordHint'),
           ]}
-          separator={t('common.partSeparator')}
-          variant="detail"
-          color="secondary"
+
           scaling="compact"
         />
         {view === 'table' ? (

@@ -5,6 +5,7 @@ import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Column from '../../../components/Column';
 import Icon from '../../../components/Icon';
+import PendingMark from '../../../components/PendingMark';
 import PhraseRow from '../../../components/PhraseRow';
 import Row from '../../../components/Row';
 import { useFormat } from '../../../i18n/useFormat';
@@ -19,8 +20,7 @@ const StatusBadge = ({ match }) => {
   const { userId } = useAccount();
   if (match.outboxItem?.status === 'failed')
     return <Badge tone="alert" label={t('matches.refused')} />;
-  if (match.outboxItem)
-    return <Badge tone="accentText" icon="clock-outline" label={t('common.pending')} />;
+  if (match.outboxItem) return <PendingMark />;
 
   const ownSide = SIDES.find((side) =>
     match[SIDE_FIELDS[side]].some((player) => player.userId === userId),

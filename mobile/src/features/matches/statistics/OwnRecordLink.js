@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { getMonthStart } from '@takkyu/core/common/dates.js';
 import { getSampleSize } from '@takkyu/core/matches/splits.js';
 import { useTranslation } from 'react-i18next';
+import Chevron from '../../../components/Chevron';
 import Column from '../../../components/Column';
-import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import StatRow from '../../../components/StatRow';
 import Touchable from '../../../components/Touchable';
@@ -44,7 +44,7 @@ const OwnRecordLink = ({ record }) => {
         <Column fill>
           <StatRow stats={stats} />
         </Column>
-        <Icon name="chevron-right" size={20} color="secondary" />
+        <Chevron />
       </Row>
     </Touchable>
   );

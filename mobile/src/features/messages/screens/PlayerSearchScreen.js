@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
+import Chevron from '../../../components/Chevron';
 import Column from '../../../components/Column';
 import EmptyState from '../../../components/EmptyState';
 import Header from '../../../components/Header';
-import Icon from '../../../components/Icon';
 import PersonRow from '../../../components/PersonRow';
 import QueryList from '../../../components/QueryList';
 import Row from '../../../components/Row';
@@ -93,7 +93,7 @@ const PlayerSearchScreen = ({ navigation, route }) => {
           <PersonRow
             person={item}
             subtitle={describePlayer(item)}
-            trailing={<Icon name="chevron-right" size={20} color="secondary" />}
+            trailing={<Chevron />}
             onPress={() => navigation.navigate('PlayerProfile', { userId: item.id })}
           />
         )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
+import Chevron from '../../../components/Chevron';
 import Column from '../../../components/Column';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
@@ -25,7 +26,7 @@ const NoticeCard = ({ notice, isNew }) => {
           </AppText>
         </Column>
         {isNew && <Badge tone="alert" label={t('notifications.new')} />}
-        {target && <Icon name="chevron-right" size={20} color="secondary" />}
+        {target && <Chevron />}
       </Row>
       <Column gap="xs">
         <AppText variant="strong">{title}</AppText>

@@ -5,6 +5,7 @@ import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import Icon from '../../../components/Icon';
+import PendingMark from '../../../components/PendingMark';
 import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
 import { useFormat } from '../../../i18n/useFormat';
@@ -18,7 +19,6 @@ import AnswerButtons from './AnswerButtons';
 import CancellationLine from './CancellationLine';
 import DeadlineBadge from './DeadlineBadge';
 import EventTimeText from './EventTimeText';
-import PendingMark from './PendingMark';
 import TallyText from './TallyText';
 
 const TallyLine = ({ event, isNarrow }) => (

@@ -1,6 +1,7 @@
 import { canAnswer } from '@takkyu/core/schedule/attendance.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import PendingMark from '../../../components/PendingMark';
 import Row from '../../../components/Row';
 import SectionLabel from '../../../components/SectionLabel';
 import { useAccount } from '../../../services/context';
@@ -9,7 +10,6 @@ import { usePendingAnswers } from '../answers';
 import AnswerButtons from './AnswerButtons';
 import AnswerNoteButton from './AnswerNoteButton';
 import DeadlineBadge from './DeadlineBadge';
-import PendingMark from './PendingMark';
 
 const OwnAnswer = ({ event: storedEvent }) => {
   const { t } = useTranslation();

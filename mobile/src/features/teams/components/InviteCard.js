@@ -10,7 +10,7 @@ import SectionLabel from '../../../components/SectionLabel';
 import { useFormat } from '../../../i18n/useFormat';
 import { useDevice } from '../../../services/context';
 import { createStylesHook } from '../../../theme/theme';
-import { radii, spacing } from '../../../theme/tokens';
+import { fontSizes, radii, spacing } from '../../../theme/tokens';
 
 const QR_CODE_SIZE = 176;
 
@@ -54,7 +54,7 @@ const InviteCard = ({ team: { name, inviteCode, inviteExpiresAt } }) => {
 const useStyles = createStylesHook(({ colors }) => ({
   card: { paddingVertical: spacing.lg },
   // The widest code, WWWW-WWWW, fits on one line at a width of 320.
-  code: { fontSize: 28, lineHeight: 36 },
+  code: { fontSize: fontSizes.code, lineHeight: 36 },
   qrFrame: {
     alignSelf: 'center',
     padding: spacing.xxl,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { isAdmin } from '@takkyu/core/teams/roles.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Icon from '../../../components/Icon';
+import Chevron from '../../../components/Chevron';
 import PersonBadgeRow from '../../../components/PersonBadgeRow';
 import QueryList from '../../../components/QueryList';
 import { useAccount } from '../../../services/context';
@@ -32,7 +32,7 @@ const MemberList = ({ team, actions, header, footer }) => {
       person={member}
       badge={getRoleBadge(t, member.role)}
       subtitle={describeMember(member)}
-      trailing={<Icon name="chevron-right" size={20} color="secondary" />}
+      trailing={<Chevron />}
       onPress={() => selectMember(member)}
     />
   );

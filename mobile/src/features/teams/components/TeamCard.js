@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
+import Chevron from '../../../components/Chevron';
 import Column from '../../../components/Column';
-import Icon from '../../../components/Icon';
-import PhraseRow from '../../../components/PhraseRow';
+import DetailLine from '../../../components/DetailLine';
 import Row from '../../../components/Row';
 import { useProfileLabels } from '../../profile/useProfileLabels';
 import { getRoleBadge } from '../roleBadge';
@@ -24,15 +24,10 @@ const TeamCard = ({ team }) => {
           <AppText variant="strong">{team.name}</AppText>
           <Row wrap>
             {roleBadge && <Badge {...roleBadge} />}
-            <PhraseRow
-              phrases={details}
-              separator={t('common.partSeparator')}
-              variant="detail"
-              color="secondary"
-            />
+            <DetailLine parts={details} />
           </Row>
         </Column>
-        <Icon name="chevron-right" size={20} color="secondary" />
+        <Chevron />
       </Row>
     </Card>
   );

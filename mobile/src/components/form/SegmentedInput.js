@@ -1,5 +1,5 @@
-import InputFrame from '../../../components/form/InputFrame';
-import SegmentedControl from '../../../components/SegmentedControl';
+import InputFrame from './InputFrame';
+import SegmentedControl from '../SegmentedControl';
 
 /** An input for `Field`. `getLabel(option)` names each of `options`. */
 const SegmentedInput = ({ options, getLabel, value, onChange, ...frameProps }) => (

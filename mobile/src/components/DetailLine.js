@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import PhraseRow from '../../../components/PhraseRow';
+import PhraseRow from './PhraseRow';
 
 /** The non-empty `parts` as secondary text, separated by dots. */
-const DetailLine = ({ parts }) => {
+const DetailLine = ({ parts, ...textProps }) => {
   const { t } = useTranslation();
   return (
     <PhraseRow
@@ -10,6 +10,7 @@ const DetailLine = ({ parts }) => {
       separator={t('common.partSeparator')}
       variant="detail"
       color="secondary"
+      {...textProps}
     />
   );
 };

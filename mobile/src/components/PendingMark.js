@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
-import Row from '../../../components/Row';
+import AppText from './AppText';
+import Icon from './Icon';
+import Row from './Row';
 
 const PendingMark = ({ style }) => {
   const { t } = useTranslation();
