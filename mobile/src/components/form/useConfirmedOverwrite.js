@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../FeedbackProvider';
-import { SUBMIT_CANCELLED } from './useAppForm';
 
 /**
  * Returns `saveOrOverwrite({updatedAt, sendRequest, loadConflict})`, which calls
- * `sendRequest(updatedAt)` and, after a `staleEdit` error, asks before sending again. It resolves to
- * the response, or to `SUBMIT_CANCELLED` if the user declines.
+ * `sendRequest(updatedAt)` and, after a `staleEdit` error, asks before sending again. If the user
+ * declines, it rejects with that error, so the form says that nothing was saved.
  *
  * `loadConflict()` returns the dialog's `{title, message, confirmLabel}`. If that shows the stored
  * version, add its `updatedAt`, so that a further edit is not overwritten unseen.
@@ -24,7 +23,7 @@ export const useConfirmedOverwrite = () => {
         ...dialog,
         cancelLabel: t('common.discard.cancel'),
       });
-      if (!isConfirmed) return SUBMIT_CANCELLED;
+      if (!isConfirmed) throw error;
       return saveOrOverwrite({ updatedAt: shownUpdatedAt, sendRequest, loadConflict });
     }
   };
