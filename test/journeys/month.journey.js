@@ -106,7 +106,7 @@ test('an organiser runs a month', async ({ server, openPhone }) => {
     await tapButton(page, 'Cancel this event');
     await fillField(page, 'Reason (optional)', 'The gym is closed');
     await checkScreen(page, 'month-cancel');
-    await tapButton(page, 'Cancel and tell everyone');
+    await tapButton(page, 'Cancel and notify');
     await expect(getText(page, 'Cancelled · The gym is closed')).toBeVisible();
     await tapButton(page, 'Back');
     for (const view of ['Month', 'Week', 'Day', 'List']) {

@@ -42,7 +42,7 @@ export default {
     reason: 'Reason (optional)',
     waive: 'Waive unpaid fees',
     waiveHint: 'Fees already paid stay as they are',
-    confirm: 'Cancel and tell everyone',
+    confirm: 'Cancel and notify',
     cancelled: 'Cancelled',
     titlePrefix: '[Cancelled] {{title}}',
   },
@@ -52,7 +52,7 @@ export default {
     message: 'Earlier answers are kept, and reminders resume.',
     feeMessage:
       'Earlier answers are kept, and reminders resume. Waived fees stay waived until you change them.',
-    confirm: 'Go ahead and tell everyone',
+    confirm: 'Go ahead and notify',
   },
   answerNote: {
     add: 'Add a note',

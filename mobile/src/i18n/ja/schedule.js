@@ -39,7 +39,7 @@ export default {
     reason: '理由（任意）',
     waive: '未払い分を免除',
     waiveHint: '支払済の記録はそのまま残ります',
-    confirm: '中止して全員に知らせる',
+    confirm: '中止して知らせる',
     cancelled: '中止',
     titlePrefix: '【中止】{{title}}',
   },
