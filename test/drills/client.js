@@ -57,7 +57,7 @@ export const startClient = async ({ serverUrl, club, user, partner }) => {
   let isConnected = false;
   chat.subscribe('connect', () => (isConnected = true));
   chat.subscribe('disconnect', () => (isConnected = false));
-  messageSync.startMessageSync(context);
+  messageSync.startMessageSync({ ...context, outbox });
   startSync({ ...context, outbox });
 
   return {
