@@ -13,6 +13,12 @@ module.exports = {
     ],
     'react-native-worklets/plugin',
   ],
-  // Rewrites Paper imports so that unused components stay out of the release bundle.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    // Rewrites Paper imports so that unused components stay out of the release bundle.
+    production: { plugins: ['react-native-paper/babel'] },
+    // Each test file then loads only the modules it uses, as Metro's inline requires do at launch.
+    test: {
+      presets: [['module:@react-native/babel-preset', { lazyImportExportTransform: () => true }]],
+    },
+  },
 };

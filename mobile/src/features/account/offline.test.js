@@ -6,6 +6,7 @@ import { sendMessage } from '../../../../test/support/messages.js';
 import { createClubWithPractice, GYM_FEE, PRACTICE } from '../../../../test/support/practices.js';
 
 const SETTLE_MS = 25_000;
+const PERSIST_MS = 100;
 
 let server;
 let club;
@@ -37,6 +38,8 @@ const removeMember = () => club.admin.delete(`/teams/${club.team.id}/members/${c
 
 const listStoredTeamValues = async (phone) => {
   const { team, event, treasurer } = club;
+  // act() defers effects until it ends, and redux-persist writes their changes on a later timer.
+  await advanceTime(PERSIST_MS);
   const storedText = await phone.readStorage();
   return [
     team.id,
