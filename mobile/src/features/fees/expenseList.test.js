@@ -93,7 +93,7 @@ test('"Only due now" hides upcoming fees', async () => {
     dueDate: '2027-01-07',
   });
   await launchOnFeesTab(club.member);
-  await pressRole('switch', 'Only due now (¥500)');
+  await pressRole('checkbox', 'Only due now (¥500)');
   await screen.findByText('Dues');
   expect(screen.queryByText('Gym fee')).toBeNull();
 });

@@ -25,7 +25,7 @@ export default {
     upcoming: 'うち期限前',
     mixedRoles: '担当外のチームはご自身の分のみ',
   },
-  arrearsOnly: '期限が来た{{amount}}だけ表示',
+  arrearsOnly: '期限が来た分 {{amount}}',
   empty: {
     title: '集金はありません',
     team: '会費や参加費を登録すると、誰が支払ったかを記録できます。',

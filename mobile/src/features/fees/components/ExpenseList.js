@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { handlesFees } from '@takkyu/core/teams/roles.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Chip from '../../../components/Chip';
 import Column from '../../../components/Column';
 import FloatingButton from '../../../components/FloatingButton';
 import PeriodFilter, { usePeriod } from '../../../components/PeriodFilter';
 import QueryList from '../../../components/QueryList';
-import ToggleRow from '../../../components/ToggleRow';
+import Row from '../../../components/Row';
 import { useFormat } from '../../../i18n/useFormat';
 import { useExpenses } from '../queries';
 import ExpenseRow from './ExpenseRow';
@@ -56,11 +57,16 @@ const ExpenseList = ({ teams, selectedTeam }) => {
             )}
             <FeeShortcuts teams={shownTeams} />
             {hasArrearsFilter && (
-              <ToggleRow
-                label={t('fees.arrearsOnly', { amount: formatYen(arrears) })}
-                value={arrearsOnly}
-                onChange={setArrearsOnly}
-              />
+              <Row>
+                <Chip
+                  role="checkbox"
+                  aria-checked={arrearsOnly}
+                  selected={arrearsOnly}
+                  icon="filter-variant"
+                  label={t('fees.arrearsOnly', { amount: formatYen(arrears) })}
+                  onPress={() => setArrearsOnly(!arrearsOnly)}
+                />
+              </Row>
             )}
           </Column>
         }

@@ -48,7 +48,9 @@ const LastChangeBar = ({ lastChange: { change, isSaving } }) => {
 const useStyles = createStylesHook(({ colors }) => ({
   bar: {
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
+    marginHorizontal: spacing.sm,
+    marginVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.md,
     backgroundColor: colors.raised,
   },
