@@ -1,13 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-// The headless shell comes first because it uses less CPU.
-const EXECUTABLE_NAMES = [
-  'chromium-headless-shell',
-  'chromium',
-  'chromium-browser',
-  'google-chrome',
-];
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 const findExecutable = () =>
   process.env.PATH.split(path.delimiter)
