@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { createEmitter } from '../utils/createEmitter';
+import { subscribeToAppState } from '../utils/subscribeToAppState';
 
 /** Tracks whether the server is reachable. `subscribe` reports each change of `isOnline()`. */
 export const createNetworkMonitor = (serverUrl) => {
@@ -31,6 +32,10 @@ export const createNetworkMonitor = (serverUrl) => {
   NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
     setIsOnline(isConnected !== false && isInternetReachable !== false),
   );
+  // iOS sends no network events to an app in the background.
+  subscribeToAppState((appState) => {
+    if (appState === 'active') NetInfo.refresh();
+  });
 
   return {
     isOnline: () => isOnline,

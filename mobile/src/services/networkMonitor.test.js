@@ -1,4 +1,4 @@
-import { NativeModules } from 'react-native';
+import { AppState, NativeModules } from 'react-native';
 
 const SERVER_URL = 'https://club.example.com';
 const PROBE_TIMEOUT_MS = 15_000;
@@ -36,6 +36,16 @@ test('reachability is probed on the app’s own server', async () => {
 test('a phone without a network is offline', async () => {
   nativeState = { isConnected: false };
   expect((await startMonitor()).isOnline()).toBe(false);
+});
+
+test('a network that returned in the background is noticed in the foreground', async () => {
+  nativeState = { isConnected: false };
+  const network = await startMonitor();
+  nativeState = { isConnected: true };
+  const [, handleAppState] = AppState.addEventListener.mock.lastCall;
+  handleAppState('active');
+  await jest.advanceTimersByTimeAsync(0);
+  expect(network.isOnline()).toBe(true);
 });
 
 test('a probe in progress does not count as offline', async () => {
