@@ -28,7 +28,7 @@ test('a new user signs up and sets up a profile', async ({ openPhone }) => {
   await tapButton(page, 'Get started');
 
   await openTab(page, /^Me$/);
-  await expect(getText(page, 'Penhold attack · Saitama')).toBeVisible();
+  await expect(getText(page, /^Penhold attack ·\s*Saitama$/)).toBeVisible();
   await checkScreen(page, 'me');
 });
 

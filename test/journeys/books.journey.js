@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { createClubWithPractice, GYM_FEE } from '../support/practices.js';
+import { toZonedDay } from '../../server/src/platform/timeZone.js';
+import { buildOccurrence, createClubWithPractice, GYM_FEE } from '../support/practices.js';
 import {
   checkScreen,
   confirmDialog,
@@ -27,6 +28,8 @@ test("a practice's collection reaches the year's statement and its CSV", async (
   openPhone,
 }) => {
   const { admin, treasurer, getAnswerPath } = await createClubWithPractice(server, {
+    // Books opens on the current fiscal year.
+    ...buildOccurrence(toZonedDay(new Date(), server.context.settings.TIME_ZONE)),
     expense: GYM_FEE,
   });
   for (const user of [admin, treasurer]) await admin.put(getAnswerPath(user), { answer: 'yes' });
