@@ -25,7 +25,7 @@ const ExpenseList = ({ teams, selectedTeam }) => {
   const { period, setPeriod, range } = usePeriod();
   const [arrearsOnly, setArrearsOnly] = useState(false);
   const filter = { teamId: selectedTeam?.id, ...range };
-  // The unfiltered query keeps the summary and the switch on screen while the filtered one loads.
+  // The unfiltered query keeps the summary and the chip on screen while the filtered one loads.
   const summary = useExpenses(filter).data?.summary;
   const arrears = summary ? summary.outstanding - summary.upcoming : 0;
   // Upcoming expenses sort above those in arrears.
